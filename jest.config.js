@@ -1,0 +1,38 @@
+const ES_MODULE_PACKAGES = [
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'lucide-react-native',
+  'react-native',
+  'react-redux',
+];
+
+const commonOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  transform: {'\\.(js|mjs|ts|tsx)$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+};
+
+function createProject(name, options) {
+  return {
+    ...commonOptions,
+    displayName: name,
+    testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
+    ...options,
+  };
+}
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    createProject('unit'),
+    createProject('engine'),
+    createProject('screen', {
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+    }),
+    createProject('e2e'),
+  ],
+};
