@@ -1,0 +1,130 @@
+#pragma once
+
+#include <cstdint>
+#include <memory>
+#include <optional>
+#include <span>
+#include <string>
+#include <string_view>
+#include <vector>
+
+#include "engine/Patch.h"
+#include "engine/RenderEvent.h"
+#include "engine/Result.h"
+#include "engine/Status.h"
+
+namespace sirocco {
+
+class Renderer;
+class Sample;
+struct EngineLink;
+
+// Port 0 belongs to the control thread (on-screen keyboard); the others are for devices.
+inline constexpr int kControlMidiPort = 0;
+inline constexpr int kMidiPortCount = 17;
+
+double readSteadyClockSeconds();
+
+struct EngineConfig {
+  std::uint32_t seed = 1;
+  // Times each render call for the load meter, on the audio thread.
+  double (*readClockSeconds)() = readSteadyClockSeconds;
+};
+
+// One synthesizer instance. Each group of functions names its permitted thread:
+// - "Audio thread" never allocates, frees, locks or waits.
+// - "Control thread" is any other thread, one call at a time; the owner serializes the calls.
+// Edits work whether or not rendering runs, and sound from the next render call.
+class AudioEngine {
+ public:
+  // The engine starts prepared for 48 kHz with the Init patch.
+  explicit AudioEngine(const EngineConfig& config = {});
+  ~AudioEngine();
+  AudioEngine(const AudioEngine&) = delete;
+  AudioEngine& operator=(const AudioEngine&) = delete;
+
+  // Control thread, while render is not running.
+
+  // Accepts 1 kHz to 768 kHz. Ends all sound; keeps the patch, sample, tuning and settings.
+  Result prepare(double sampleRate);
+
+  // Audio thread.
+
+  // Renders any frameCount. A null `right` selects mono. `events` are sorted by frameOffset;
+  // a late one applies at once, and one past the end applies after the last frame.
+  void render(float* left, float* right, int frameCount, std::span<const RenderEvent> events = {});
+
+  // Any thread, lock-free.
+
+  // Host automation. Clamps `value`, and ignores a non-finite value or an unknown address.
+  void setHostParameter(int address, float value);
+  // Returns 0 for an unknown address.
+  float getParameter(int address) const;
+  // Fades out all voices and effect tails, and resets the controllers.
+  void panic();
+  float getLoad() const;
+  double getSampleRate() const;
+  // The number of frames rendered so far: the time base of sendMidi.
+  std::uint64_t getFrameTime() const;
+
+  // One thread at a time per port, lock-free. An unknown port is ignored.
+
+  // `bytes` may hold several messages or part of one. They apply at `frameTime`, or at the next
+  // rendered frame if that has passed. A full queue releases all notes.
+  void sendMidi(int port, std::span<const std::uint8_t> bytes, std::uint64_t frameTime = 0);
+  // Releases the notes and the sustain pedal of an unplugged or disabled device.
+  void closeMidiPort(int port);
+
+  // Control thread.
+
+  // `path` is a parameter or an envelope step field, such as "envelopes.0.steps.2.level".
+  Result setParam(std::string_view path, double value);
+  Result setEnvelope(int index, const EnvelopeShape& envelope);
+  Result setModSlots(std::span<const ModSlot> modSlots);
+  // Replaces the patch atomically; held notes crossfade to it.
+  Result setPatch(const Patch& patch);
+  Result setSettings(const Settings& settings);
+  // Takes 128 offsets in cents, or none to remove the table.
+  Result setTuning(std::span<const double> cents);
+  // Null removes the sample. Sounding notes crossfade to the new one.
+  void setSample(std::shared_ptr<const Sample> sample);
+  void setViewState(std::string viewState);
+
+  // Sent through kControlMidiPort. `channel` is 1 to 16; `note` and `velocity` are 0 to 127.
+  Result noteOn(int note, int channel, int velocity);
+  Result noteOff(int note, int channel, int velocity);
+
+  // Includes every edit so far, rendered or not. StateBlob.h serializes it.
+  EngineState getState() const;
+  Result setState(const EngineState& state);
+
+  // Also calls releaseRetiredObjects.
+  Status getStatus();
+  GrainSnapshot getGrains();
+  // Frees the samples and patches that the audio thread has finished with. Every edit does too.
+  void releaseRetiredObjects();
+
+  // The parameters changed since the last call: by the host, for the view; and by setParam or
+  // setPatch, for the host. Neither side receives its own changes.
+  ParameterSet takeHostParameterChanges();
+  ParameterSet takeViewParameterChanges();
+  // The new `mpe` setting, if an MPE configuration message has changed it since the last call.
+  std::optional<bool> takeMpeConfiguration();
+
+ private:
+  Result sendNote(std::uint8_t status, int note, int channel, int velocity);
+  void replacePatch(const Patch& patch);
+  void publishProgram();
+
+  // state_.patch.values and state_.settings are unused: link_ holds them as atomics.
+  EngineState state_;
+  std::unique_ptr<EngineLink> link_;
+  std::unique_ptr<Renderer> renderer_;
+};
+
+// Any thread but the audio thread. Writes one LFO cycle, -1 to 1, at phases 0 to 1 inclusive.
+// The four controls are 0 to 1, and pointCount is 2 to 4096.
+Result getLfoShape(float phase, float shape, float skew, float warp, int pointCount,
+                   std::vector<float>& points);
+
+}  // namespace sirocco

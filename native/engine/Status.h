@@ -1,0 +1,54 @@
+#pragma once
+
+#include <array>
+#include <bitset>
+#include <cstdint>
+
+#include "engine/Patch.h"
+
+namespace sirocco {
+
+using ParameterSet = std::bitset<kParameterCount>;
+
+struct VoiceStatus {
+  int note = 0;
+  int channel = 1;  // 1 to 16.
+  int grainCount = 0;
+  bool isReleased = false;
+};
+
+struct ControllerStatus {
+  int number = -1;  // The last controller moved, 0 to 119; -1 before the first.
+  std::uint32_t eventCount = 0;
+};
+
+// The engine as of the last rendered block. Per-voice values are the newest voice's.
+struct Status {
+  float load = 0;  // Average; 1 is the whole block time.
+  float peakLoad = 0;
+  std::array<float, 2> outputPeak{};
+
+  int voiceCount = 0;
+  std::array<VoiceStatus, limits::kVoiceCount> voices{};  // Oldest first.
+
+  ParameterSet isModulated;              // The valid entries of modulatedPositions.
+  ParameterValues modulatedPositions{};  // Knob positions, 0 to 1.
+
+  // Step index plus fraction; -1 when idle.
+  std::array<float, limits::kEnvelopeCount> envelopePositions{-1, -1, -1, -1};
+  std::array<float, limits::kLfoCount> lfoPhases{};  // 0 to 1, the x axis of getLfoShape.
+  float sampleHoldValue = 0;
+  float playPosition = -1;  // 0 to 1, with scan and modulation; -1 when idle.
+  ControllerStatus lastController;
+  double recordedSeconds = 0;  // The engine leaves this 0 for the recorder's owner to fill.
+};
+
+struct GrainSnapshot {
+  static constexpr int kValuesPerGrain = 3;
+
+  int grainCount = 0;
+  // Per grain: position 0 to 1, pan -1 to 1, level 0 to 1.
+  std::array<float, kValuesPerGrain * limits::kMaxGrainMarkers> values{};
+};
+
+}  // namespace sirocco
