@@ -1,0 +1,40 @@
+#pragma once
+
+#include <cstdint>
+
+namespace sirocco {
+
+struct Waveform {
+  /// Sine at 0, triangle at 1/3, saw at 2/3, pulse at 1.
+  float shape = 0;
+  /// The fraction of a cycle in which the pulse is high.
+  float pulseWidth = 0.5F;
+};
+
+/// Adds `frameCount` frames of a band-limited waveform to `output`, morphing from `from` to `to`.
+/// `phase` is in cycles. At or above the Nyquist frequency it adds nothing. Audio thread, once any
+/// Oscillator has been prepared.
+void addWaveform(const Waveform& from, const Waveform& to, double phase, double cyclesPerFrame,
+                 float* output, int frameCount);
+
+/// A morphing oscillator with no DC offset and a peak near 1 (up to 2 for a narrow pulse).
+class Oscillator {
+ public:
+  /// Control thread: the first call builds the shared constant wavetables.
+  void prepare(double sampleRate);
+
+  /// Restarts at phase 0, a rising zero crossing. Audio thread.
+  void start();
+
+  /// Overwrites `output`. The waveform ramps from the previous call's across this call, so call it
+  /// on a fixed grid. Audio thread.
+  void render(double frequencyHz, const Waveform& waveform, float* output, int frameCount);
+
+ private:
+  double secondsPerFrame_ = 0;
+  double phase_ = 0;
+  Waveform waveform_;
+  bool hasRendered_ = false;
+};
+
+}  // namespace sirocco

@@ -1,0 +1,90 @@
+#pragma once
+
+#include <array>
+#include <cstddef>
+#include <cstdint>
+#include <memory>
+#include <span>
+
+namespace sirocco {
+
+/// The rate that Sample::getFrameCount refers to, whatever the file's or the engine's rate.
+inline constexpr int kSampleBaseRate = 48000;
+inline constexpr int kWaveformPeakCount = 512;
+inline constexpr int kMipLevelCount = 22;
+/// Silent frames before and after each mip level, which the interpolation taps may read.
+inline constexpr int kMipGuardFrames = 8;
+/// The int16 value of the sample's peak; the rest is headroom for filter overshoot.
+inline constexpr float kMipFullScale = 16384;
+/// Analysis point i lies at i / kAnalysisRate seconds.
+inline constexpr int kAnalysisRate = 20;
+
+/// What the interface shows of a sample.
+struct SampleSummary {
+  /// The peak of each equal slice, 0..1, relative to the loudest.
+  std::array<float, kWaveformPeakCount> peaks{};
+  /// 0.25, or the nearest position that is not silence.
+  float audiblePosition = 0.25F;
+  /// False when the sample has no single pitch; rootNote is then 60 and rootCents 0.
+  bool hasRoot = false;
+  int rootNote = 60;
+  float rootCents = 0;
+};
+
+/// Describes the sample from one analysis point to the next.
+struct AnalysisPoint {
+  /// The fundamental frequency, or 0 where the sample is not pitched.
+  double frequencyHz = 0;
+  /// The phase of the fundamental at the point, in cycles.
+  float phase = 0;
+  /// The RMS amplitude around the point, relative to the sample's peak.
+  float amplitude = 0;
+};
+
+/// One band-limited copy of the sample, oversampled twice, as interleaved stereo.
+struct MipLevel {
+  int16_t* frames = nullptr;
+  int frameCount = 0;
+  double rate = 0;
+};
+
+/// A sample ready to play at any engine rate: peak-normalized mipmaps half an octave apart, and its
+/// analysis. SampleBuilder creates it. Once filled it is immutable, and the const functions are
+/// safe on any thread.
+class Sample {
+ public:
+  /// Allocates unfilled storage for `frameCount` frames (at least 1) at kSampleBaseRate. Not for
+  /// the audio thread.
+  explicit Sample(int frameCount);
+
+  int getFrameCount() const { return frameCount_; }
+  double getDurationSeconds() const { return static_cast<double>(frameCount_) / kSampleBaseRate; }
+  const SampleSummary& getSummary() const { return *summary_; }
+  const MipLevel& getLevel(int levelIndex) const { return levels_[levelIndex]; }
+
+  /// Returns the analysis point at or before `seconds`, which must lie within the sample.
+  const AnalysisPoint& getAnalysis(double seconds) const {
+    return analysis_[static_cast<size_t>(seconds * kAnalysisRate)];
+  }
+
+  /// Returns the phase of the fundamental at `seconds`, in cycles.
+  double getPhase(double seconds) const;
+
+  /// The whole content, free of pointers. Copying it into a Sample of the same frame count clones
+  /// the sample, also into another WebAssembly instance.
+  std::span<const std::byte> getStorage() const { return {storage_.get(), storageSize_}; }
+  std::span<std::byte> getStorage() { return {storage_.get(), storageSize_}; }
+
+ private:
+  friend class SampleBuilder;
+
+  int frameCount_;
+  size_t storageSize_ = 0;
+  std::unique_ptr<std::byte[]> storage_;
+  // Views into storage_.
+  std::span<AnalysisPoint> analysis_;
+  SampleSummary* summary_ = nullptr;
+  std::array<MipLevel, kMipLevelCount> levels_;
+};
+
+}  // namespace sirocco

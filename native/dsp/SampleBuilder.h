@@ -1,0 +1,33 @@
+#pragma once
+
+#include <memory>
+#include <span>
+#include <vector>
+
+#include "dsp/Resampler.h"
+#include "dsp/Sample.h"
+
+namespace sirocco {
+
+/// Builds a Sample from streamed stereo frames. It allocates and computes for up to a second, so
+/// use it on a loader thread. The caller enforces the duration limit.
+class SampleBuilder {
+ public:
+  /// `sourceRate` is the rate of the appended frames, in Hz, at least 1.
+  explicit SampleBuilder(int sourceRate);
+
+  /// Appends interleaved stereo frames. Non-finite values become 0.
+  void append(std::span<const float> frames);
+
+  /// Returns the sample, or null if no frame was appended. Call it once.
+  std::unique_ptr<Sample> finish();
+
+ private:
+  Resampler resampler_;
+  float sourcePeak_ = 0;
+  std::vector<float> chunk_;
+  // Interleaved stereo at kSampleBaseRate.
+  std::vector<float> baseFrames_;
+};
+
+}  // namespace sirocco
