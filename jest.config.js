@@ -1,4 +1,5 @@
 const ES_MODULE_PACKAGES = [
+  '@dr.pogodin',
   '@gorhom',
   '@react-native',
   '@react-navigation',

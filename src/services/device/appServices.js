@@ -1,0 +1,11 @@
+import {createCommonServices} from './commonServices';
+import {share} from './share';
+
+/** `launchProps` are the root view's initial properties, set by the platform shell. */
+export function createAppServices(launchProps) {
+  return {
+    ...createCommonServices(launchProps),
+    instance: {id: launchProps.instanceId, isPlugin: false},
+    share,
+  };
+}

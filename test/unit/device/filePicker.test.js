@@ -1,0 +1,93 @@
+import {TurboModuleRegistry} from 'react-native';
+import {createFilePicker} from '../../../src/services/device/filePicker';
+
+// The library's real JavaScript runs over this stand-in for its native module.
+jest.mock('react-native', () => {
+  const nativeModule = {pick: jest.fn(), keepLocalCopy: jest.fn()};
+  return {
+    Platform: {OS: 'android', select: options => options.android},
+    TurboModuleRegistry: {getEnforcing: () => nativeModule},
+  };
+});
+
+const nativePicker = TurboModuleRegistry.getEnforcing('RNDocumentPicker');
+const fileSystem = {getSize: async () => 42, remove: jest.fn()};
+const {pickFiles} = createFilePicker(fileSystem);
+
+/** As on Android, the copy's URI is percent-encoded and an empty file fails to copy. */
+function selectDocuments(...descriptions) {
+  const documents = descriptions.map((description, index) => ({
+    uri: `content://${index}`,
+    nativeType: null,
+    ...description,
+  }));
+  nativePicker.pick.mockResolvedValue(documents);
+  nativePicker.keepLocalCopy.mockImplementation(async ({files}) =>
+    files.map(({fileName}, index) =>
+      documents[index].size === 0
+        ? {status: 'error', copyError: 'No data was copied'}
+        : {status: 'success', localUri: `file:///app%20cache/${fileName}`},
+    ),
+  );
+}
+
+beforeEach(() => jest.resetAllMocks());
+
+test('a picked file has its name, and the path and size of its copy', async () => {
+  selectDocuments({name: 'glass.flac', size: null});
+
+  expect(await pickFiles({kind: 'audio'})).toEqual([
+    {path: '/app cache/0', name: 'glass.flac', size: 42},
+  ]);
+});
+
+test('files with the same name get separate copies', async () => {
+  selectDocuments({name: 'pad.xml', size: 1}, {name: 'pad.xml', size: 1});
+
+  const files = await pickFiles({kind: 'preset', allowMultiple: true});
+
+  expect(files[0].path).not.toBe(files[1].path);
+});
+
+test('a tuning file of any type can be picked', async () => {
+  selectDocuments({name: 'just.tun', size: 1});
+
+  await pickFiles({kind: 'tuning'});
+
+  expect(nativePicker.pick.mock.calls[0][0].type).toEqual(['*/*']);
+});
+
+test('cancelling returns no files', async () => {
+  nativePicker.pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+
+  expect(await pickFiles({kind: 'audio'})).toEqual([]);
+});
+
+test('any other picker error is passed on', async () => {
+  nativePicker.pick.mockRejectedValue({code: 'NULL_PRESENTER'});
+
+  await expect(pickFiles({kind: 'audio'})).rejects.toEqual({
+    code: 'NULL_PRESENTER',
+  });
+});
+
+test('a file over 2 GB is rejected before it is copied', async () => {
+  selectDocuments({name: 'concert.wav', size: 2 ** 31 + 1});
+
+  await expect(pickFiles({kind: 'audio'})).rejects.toMatchObject({
+    detail: 'The file is larger than 2 GB.',
+  });
+  expect(nativePicker.keepLocalCopy).not.toHaveBeenCalled();
+});
+
+test('a failed copy names its file and removes the other copies', async () => {
+  selectDocuments({name: 'good.xml', size: 1}, {name: 'bad.xml', size: 0});
+
+  await expect(pickFiles({kind: 'preset'})).rejects.toMatchObject({
+    message: "Can't read this file",
+    detail: 'bad.xml is empty.',
+  });
+  expect(fileSystem.remove.mock.calls.map(([path]) => path)).toEqual([
+    '/app cache/0',
+  ]);
+});
