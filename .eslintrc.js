@@ -34,9 +34,14 @@ function restrictImports({directories = [], libraries = DEVICE_LIBRARIES}) {
       message: 'A plug-in view is not the window: use Sheet and useTheme.',
     },
   ];
-  const patterns = ['dev', 'test', 'scripts', 'device', ...directories].map(
-    directory => `**/${directory}/**`,
-  );
+  const patterns = [
+    ...['dev', 'test', 'scripts', 'device', ...directories].map(
+      directory => `**/${directory}/**`,
+    ),
+    // Any layer may name a route.
+    '!**/navigator/config',
+    '!**/navigator/config/routeNames',
+  ];
   return {'no-restricted-imports': ['error', {paths, patterns}]};
 }
 
@@ -51,6 +56,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
+  rules: {'react/react-in-jsx-scope': 'off'},
   ignorePatterns: ['/build/', '/ios/', '/android/', '!.*.js'],
   overrides: [
     {files: ['src/**'], rules: {'no-console': 'error', ...restrictImports({})}},

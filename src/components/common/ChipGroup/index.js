@@ -1,0 +1,49 @@
+import {ScrollView, View} from 'react-native';
+import {Touchable} from '../Touchable';
+import {Typography} from '../Typography';
+import {useStyles} from './style';
+
+/**
+ * One choice among `options` (`{value, label, color?}`). The chips fill the
+ * row, and scroll when they do not fit.
+ */
+export function ChipGroup({label, options, value, onChange}) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}>
+            <View
+              style={[
+                styles.chip,
+                isSelected && styles.selectedChip,
+                isSelected && option.color && {backgroundColor: option.color},
+              ]}>
+              <Typography
+                variant="control"
+                tone={isSelected ? 'textOnAccent' : 'textSecondary'}
+                numberOfLines={1}>
+                {option.label}
+              </Typography>
+            </View>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}

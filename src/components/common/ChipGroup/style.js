@@ -1,0 +1,20 @@
+import {createStylesHook} from '../../../hooks/useTheme';
+import {getPillStyle} from '../pillStyle';
+
+export const useStyles = createStylesHook(theme => {
+  const {colors, spacing} = theme;
+  return {
+    scroller: {flexGrow: 0, flexShrink: 0},
+    row: {flexGrow: 1, gap: spacing.xs},
+    target: {flexGrow: 1},
+    chip: {
+      ...getPillStyle(theme),
+      paddingHorizontal: spacing.sm,
+      borderColor: colors.border,
+    },
+    selectedChip: {
+      backgroundColor: colors.textActive,
+      borderColor: colors.transparent,
+    },
+  };
+});

@@ -1,0 +1,12 @@
+import {View} from 'react-native';
+import {useTheme} from '../../../hooks/useTheme';
+
+/** `glyph` is a Lucide component; `size` and `tone` name theme values. */
+export function Icon({glyph: Glyph, size = 'icon', tone = 'text'}) {
+  const {colors, sizes} = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={sizes[size]} color={colors[tone]} />
+    </View>
+  );
+}

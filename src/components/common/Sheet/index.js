@@ -1,0 +1,112 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {BackHandler, Platform, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../../../hooks/useTheme';
+import {IconButton} from '../IconButton';
+import {Typography} from '../Typography';
+import {useStyles} from './style';
+
+const ANIMATION = {duration: 220};
+
+function Backdrop(props) {
+  const {opacity} = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={opacity.scrim}
+    />
+  );
+}
+
+function useBackButton(onPress) {
+  const onBackPress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBackPress();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+}
+
+/**
+ * Open while mounted: render it conditionally and unmount it in `onClose`.
+ * With `isPersistent`, only the Close and back buttons close it, so that a
+ * stray touch loses no typed text.
+ */
+export function Sheet({title, onClose, isPersistent = false, children}) {
+  const styles = useStyles();
+  const {spacing} = useTheme();
+  const insets = useSafeAreaInsets();
+  const modal = useRef(null);
+  useBackButton(onClose);
+  useEffect(() => modal.current.present(), []);
+
+  // The modal also reports the dismissal that follows unmounting.
+  const handleDismiss = () => modal.current && onClose();
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      animationConfigs={ANIMATION}
+      topInset={insets.top + spacing.sm}
+      enablePanDownToClose={!isPersistent}
+      keyboardBlurBehavior="restore"
+      backdropComponent={isPersistent ? PersistentBackdrop : Backdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={styles.sheet}
+      onDismiss={handleDismiss}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
+          <View style={styles.header}>
+            <Typography role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Typography>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function PersistentBackdrop(props) {
+  // 'collapse' keeps a one-stop sheet open and still blocks touches behind it.
+  return <Backdrop {...props} pressBehavior="collapse" />;
+}
+
+function SheetBackground({style}) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}

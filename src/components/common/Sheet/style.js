@@ -1,0 +1,32 @@
+import {createStylesHook} from '../../../hooks/useTheme';
+
+export const useStyles = createStylesHook(
+  ({colors, layout, radii, sizes, spacing}) => ({
+    sheet: {
+      marginHorizontal: Math.max(0, (layout.width - sizes.sheetWidth) / 2),
+    },
+    background: {
+      backgroundColor: colors.display,
+      borderColor: colors.borderStrong,
+      borderWidth: sizes.border,
+      borderBottomWidth: 0,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+    },
+    handle: {
+      alignSelf: 'center',
+      width: sizes.sheetHandleWidth,
+      height: spacing.xs,
+      marginTop: spacing.sm,
+      backgroundColor: colors.track,
+      borderRadius: radii.pill,
+    },
+    content: {gap: spacing.md, paddingHorizontal: spacing.lg},
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginBottom: -spacing.sm,
+    },
+    title: {flex: 1},
+  }),
+);

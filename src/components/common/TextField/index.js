@@ -1,0 +1,42 @@
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {useController} from 'react-hook-form';
+import {View} from 'react-native';
+import {useTheme} from '../../../hooks/useTheme';
+import {MAX_FONT_MULTIPLIER, Typography} from '../Typography';
+import {useStyles} from './style';
+
+/** A react-hook-form field inside a Sheet, with its label and its error. */
+export function TextField({control, name, rules, label, hint, ...inputProps}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {field, fieldState} = useController({control, name, rules});
+  const {error} = fieldState;
+  return (
+    <View style={styles.field}>
+      <Typography variant="label" tone="textSecondary">
+        {label}
+      </Typography>
+      <BottomSheetTextInput
+        ref={field.ref}
+        aria-label={label}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        style={[styles.input, error && styles.invalidInput]}
+        {...inputProps}
+      />
+      {(error || hint) && (
+        <Typography
+          role={error && 'alert'}
+          variant="label"
+          tone={error ? 'danger' : 'textSecondary'}>
+          {error?.message ?? hint}
+        </Typography>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function KeyboardDock() {
+  return null;
+}

@@ -1,0 +1,135 @@
+export const COLORS = {
+  background: '#0B0B0B',
+  glow: '#7A3414',
+  display: '#121212',
+  card: '#1E1E1E',
+  raised: '#262626',
+  border: '#2A2A2A',
+  borderStrong: '#3D3D3D',
+  track: '#3A3A3A',
+  scrim: '#000000',
+  transparent: 'transparent',
+  accent: '#FC6C14',
+  accentStart: '#FF6F02',
+  accentEnd: '#FF7E85',
+  accentBorder: '#B5672F',
+  selected: '#3C3129',
+  text: '#FDF5E6',
+  textActive: '#FFD5A9',
+  textSecondary: '#A5A5A5',
+  textOnAccent: '#140A04',
+  danger: '#FF8A80',
+  dangerSurface: '#351A18',
+  success: '#7FD6A4',
+  // Keyed by a modulation source's `group`.
+  modulation: {
+    envelope: '#FF7E85',
+    lfo: '#54B5BB',
+    random: '#FFD5A9',
+    midi: '#A99CFF',
+    controller: '#A99CFF',
+  },
+};
+
+export const OPACITY = {pressed: 0.6, disabled: 0.38, scrim: 0.66};
+
+const FONTS = {
+  heading: 'BricolageGrotesque-Bold',
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semiBold: 'Inter-SemiBold',
+};
+
+const TEXT_STYLES = {
+  title: {font: 'heading', size: 24, lineHeight: 30, tracking: -0.6},
+  heading: {font: 'heading', size: 17, lineHeight: 22, tracking: -0.3},
+  body: {font: 'regular', size: 15, lineHeight: 21},
+  bodyStrong: {font: 'semiBold', size: 15, lineHeight: 21},
+  detail: {font: 'regular', size: 13, lineHeight: 18},
+  control: {font: 'semiBold', size: 13, lineHeight: 17},
+  label: {font: 'medium', size: 12, lineHeight: 15},
+  value: {font: 'semiBold', size: 13, lineHeight: 16, isTabular: true},
+  caption: {font: 'medium', size: 11, lineHeight: 14},
+};
+
+// Every number below is in points at a UI scale of 100%.
+const SPACING = {xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+
+const RADII = {small: 8, control: 12, card: 16, sheet: 24, pill: 999};
+
+const SIZES = {
+  border: 1,
+  touchTarget: 44,
+  control: 34,
+  segment: 30,
+  iconSmall: 16,
+  icon: 20,
+  iconLarge: 28,
+  dot: 7,
+  tabIcon: 36,
+  switchWidth: 46,
+  switchHeight: 28,
+  emptyStateIcon: 64,
+  messageWidth: 320,
+  sheetWidth: 520,
+  sheetHandleWidth: 40,
+  glowHeight: 300,
+};
+
+const MIN_VIEW = {width: 320, height: 300};
+const TABLET_VIEW = {width: 760, height: 720};
+const COMPACT_MAX_HEIGHT = 520;
+const SHORT_MAX_HEIGHT = 740;
+const TAB_LABELS_MIN_HEIGHT = 620;
+const WIDE_MIN_WIDTH = 560;
+
+/** The plug-in's preferred view size at a UI scale of 100%. */
+export const PLUGIN_VIEW = {width: 800, height: 480};
+
+function mapValues(object, transform) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, transform(value)]),
+  );
+}
+
+function createTextStyle(style, scale) {
+  return {
+    fontFamily: FONTS[style.font],
+    fontSize: style.size * scale,
+    lineHeight: style.lineHeight * scale,
+    letterSpacing: (style.tracking ?? 0) * scale,
+    ...(style.isTabular && {fontVariant: ['tabular-nums']}),
+  };
+}
+
+/** Classifies the view by its size in scaled points, so that scale reflows. */
+function classifyLayout(width, height) {
+  const isCompact = height < COMPACT_MAX_HEIGHT;
+  const isWide = width >= WIDE_MIN_WIDTH;
+  return {
+    isTablet: width >= TABLET_VIEW.width && height >= TABLET_VIEW.height,
+    isCompact,
+    isShort: height < SHORT_MAX_HEIGHT,
+    isWide,
+    isLandscape: width > height,
+    hasTabRail: isCompact && isWide,
+    hasTabLabels: height >= TAB_LABELS_MIN_HEIGHT,
+  };
+}
+
+/** `width` and `height` are the root view's size inside the safe area. */
+export function createTheme({width, height, uiScale}) {
+  const maxScale = Math.min(width / MIN_VIEW.width, height / MIN_VIEW.height);
+  const scale = Math.min(uiScale, maxScale);
+  const applyScale = value => value * scale;
+  return {
+    scale,
+    colors: COLORS,
+    opacity: OPACITY,
+    text: mapValues(TEXT_STYLES, style => createTextStyle(style, scale)),
+    spacing: mapValues(SPACING, applyScale),
+    radii: mapValues(RADII, applyScale),
+    sizes: mapValues(SIZES, applyScale),
+    layout: {width, height, ...classifyLayout(width / scale, height / scale)},
+  };
+}

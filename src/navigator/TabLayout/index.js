@@ -1,0 +1,25 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {KeyboardDock} from '../../components/feature/keyboard/KeyboardDock';
+import {PresetBar} from '../../components/feature/presets/PresetBar';
+import {useTheme} from '../../hooks/useTheme';
+import {TabBar} from '../TabBar';
+import {useStyles} from './style';
+
+/** What every tab shares: the preset bar, the keyboard and the tab bar. */
+export function TabLayout({state, navigation, children}) {
+  const styles = useStyles();
+  const {layout} = useTheme();
+  const insets = useSafeAreaInsets();
+  const marginBottom = layout.hasTabRail ? insets.bottom : 0;
+  return (
+    <View style={[styles.root, {marginTop: insets.top, marginBottom}]}>
+      <View style={styles.main}>
+        <PresetBar />
+        <View style={styles.screen}>{children}</View>
+        <KeyboardDock />
+      </View>
+      <TabBar selectedIndex={state.index} onSelect={navigation.navigate} />
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+export const ROUTE_NAMES = {
+  panel: 'Synth',
+  modulators: 'Modulators',
+  matrix: 'Matrix',
+  presets: 'Presets',
+  settings: 'Settings',
+};

@@ -1,0 +1,5 @@
+import {ScreenHeader} from '../../components/common/ScreenHeader';
+
+export function PanelScreen() {
+  return <ScreenHeader title="Panel" />;
+}

@@ -1,0 +1,96 @@
+import {LIMITS} from '../constants/limits';
+import {createId} from '../utils/createId';
+
+// A plug-in instance shares the directory and may still refer to a new file.
+const MIN_UNUSED_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Returns the fields of a decode result that a patch stores. */
+export function describeSample(decoded, fileName) {
+  const {sha256, format, rate, channels, frames} = decoded;
+  return {sha256, fileName, format, sampleRate: rate, channels, frames};
+}
+
+/** Encoded sample files, named by their SHA-256. */
+export function createSampleLibrary({audioEngine, fileSystem}) {
+  const directory = `${fileSystem.documentDirectory}/samples`;
+  const getPath = sha256 => `${directory}/${sha256}`;
+  const hasSample = sha256 => fileSystem.exists(getPath(sha256));
+
+  async function removeIfPresent(path) {
+    if (await fileSystem.exists(path)) {
+      await fileSystem.remove(path);
+    }
+  }
+
+  /**
+   * Stores the file that `writeFile(path)` creates and returns its hash. The
+   * file gets its final name only when complete, so a kill leaves no half file.
+   */
+  async function addSample(writeFile) {
+    await fileSystem.makeDirectory(directory);
+    const temporaryPath = `${directory}/${createId()}.tmp`;
+    try {
+      await writeFile(temporaryPath);
+      const sha256 = await audioEngine.hashFile(temporaryPath);
+      await fileSystem
+        .move(temporaryPath, getPath(sha256))
+        .catch(async error => {
+          if (!(await hasSample(sha256))) {
+            throw error;
+          }
+        });
+      return sha256;
+    } finally {
+      await removeIfPresent(temporaryPath);
+    }
+  }
+
+  const addCopy = path => addSample(target => fileSystem.copy(path, target));
+
+  /** The caller releases the result's `pcm`. */
+  const decodeSample = sha256 => audioEngine.decode(getPath(sha256));
+
+  /**
+   * Stores a user's audio file and decodes what was stored, so that the app
+   * plays exactly what a preset will embed. Rejects as `audioEngine.decode`.
+   */
+  async function importFile(path, {shouldTrim = false} = {}) {
+    if (!shouldTrim) {
+      const decoded = await audioEngine.decode(path);
+      if ((await fileSystem.getSize(path)) <= LIMITS.maxStoredSampleBytes) {
+        await addCopy(path).catch(error => {
+          audioEngine.releaseSample(decoded.pcm);
+          throw error;
+        });
+        return decoded;
+      }
+      audioEngine.releaseSample(decoded.pcm);
+    }
+    return decodeSample(
+      await addSample(target => audioEngine.convertToWav(path, target)),
+    );
+  }
+
+  async function removeUnusedSamples(usedHashes) {
+    await fileSystem.makeDirectory(directory);
+    const files = await fileSystem.listDirectory(directory);
+    const unusedFiles = files.filter(
+      ({name, modifiedAt}) =>
+        !usedHashes.includes(name) &&
+        Date.now() - modifiedAt > MIN_UNUSED_AGE_MS,
+    );
+    await Promise.all(
+      unusedFiles.map(({name}) => removeIfPresent(getPath(name))),
+    );
+  }
+
+  return {
+    getPath,
+    hasSample,
+    addSample,
+    addCopy,
+    decodeSample,
+    importFile,
+    removeUnusedSamples,
+  };
+}

@@ -1,0 +1,58 @@
+import {describeSample} from '../../services/sampleLibrary';
+import {createId} from '../../utils/createId';
+import {selectPatch} from '../selectors';
+
+const VIEW_STATE_VERSION = 1;
+
+const DEFAULT_VIEW_STATE = {
+  preset: null,
+  isEdited: false,
+  sampleFileName: 'Sample',
+  tuningName: 'Tuning table',
+  uiScale: 1,
+  mainDisplay: 'wave',
+};
+
+/** The part of a plug-in's saved state that only the view reads. */
+export function selectViewState(state) {
+  const {preset, isEdited, sample} = selectPatch(state);
+  const {tuningTable, uiScale, mainDisplay} = state.settings;
+  return {
+    version: VIEW_STATE_VERSION,
+    preset,
+    isEdited,
+    sampleFileName: sample?.fileName,
+    tuningName: tuningTable?.name,
+    uiScale,
+    mainDisplay,
+  };
+}
+
+/** Converts `audioEngine.getInstanceState()` to hostStateLoaded's payload. */
+export function readInstanceState(instanceState) {
+  const {params, modSlots, sample, settings, tuningCents} = instanceState;
+  const view = {
+    ...DEFAULT_VIEW_STATE,
+    ...JSON.parse(instanceState.viewState || '{}'),
+  };
+  return {
+    patch: {
+      params,
+      modSlots: modSlots.map(slot => ({...slot, id: createId()})),
+      sample: sample && describeSample(sample, view.sampleFileName),
+      preset: view.preset,
+      isEdited: view.isEdited,
+    },
+    peaks: sample?.peaks,
+    settings: {
+      ...settings,
+      tuningTable: tuningCents && {
+        id: createId(),
+        name: view.tuningName,
+        centsPerNote: tuningCents,
+      },
+      uiScale: view.uiScale,
+      mainDisplay: view.mainDisplay,
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import {getAtPath} from '../utils/objectPath';
+
+export const selectPatch = state => state.history.current;
+export const selectParams = state => selectPatch(state).params;
+export const selectParam = (state, path) =>
+  getAtPath(selectParams(state), path);
+export const selectModSlots = state => selectPatch(state).modSlots;
+export const selectSample = state => selectPatch(state).sample;
+export const selectPreset = state => selectPatch(state).preset;
+export const selectIsEdited = state => selectPatch(state).isEdited;
+export const selectCanUndo = state => state.history.past.length > 0;
+export const selectCanRedo = state => state.history.future.length > 0;
+export const selectAudioState = state => state.audio.state;
+export const selectFileImport = state => state.sample.fileImport;
+
+/** Returns the patch's waveform peaks, or null while its sample decodes. */
+export function selectPeaks(state) {
+  const {waveform} = state.sample;
+  return waveform && waveform.sha256 === selectSample(state)?.sha256
+    ? waveform.peaks
+    : null;
+}
+
+/** The hashes of the sample files that must outlive a restart. */
+export function selectUsedSampleHashes(state) {
+  return [selectPatch(state)].flatMap(patch => patch.sample?.sha256 ?? []);
+}
