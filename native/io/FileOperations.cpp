@@ -1,0 +1,104 @@
+#include "io/FileOperations.h"
+
+#include <cstdio>
+#include <mutex>
+#include <random>
+
+#include "io/FileStream.h"
+#include "io/codec/Base64.h"
+#include "io/codec/ForEachChunk.h"
+#include "io/codec/Sha256.h"
+
+namespace sirocco {
+namespace {
+
+/** Calls `operation(source)` with the opened file. */
+template <typename Operation>
+auto readFile(const std::string& path, Operation operation) -> decltype(operation(nullptr)) {
+  const std::shared_ptr<const ByteSource> source = FileSource::open(path);
+  if (!source) {
+    return createUnreadableError("The file couldn't be opened.");
+  }
+  return operation(source);
+}
+
+/** Calls `operation(sink)` with a temporary file, which replaces `path` only on success. */
+template <typename Value, typename Operation>
+FileResult<Value> replaceFile(const std::string& path, Operation operation) {
+  const std::string temporaryPath = path + "." + std::to_string(std::random_device()()) + ".tmp";
+  const auto sink = FileSink::createNew(temporaryPath);
+  if (!sink) {
+    return createWriteError();
+  }
+  FileResult<Value> result = operation(*sink);
+  if (result.isOk() && std::rename(temporaryPath.c_str(), path.c_str()) != 0) {
+    result = createWriteError();
+  }
+  if (!result.isOk()) {
+    removeFile(temporaryPath);
+  }
+  return result;
+}
+
+using SourcePointer = const std::shared_ptr<const ByteSource>&;
+
+}  // namespace
+
+FileResult<std::shared_ptr<const LoadedSample>> loadSample(
+    std::shared_ptr<const ByteSource> source) {
+  // Plug-in instances share one memory limit, and a host restores them all at once.
+  static std::mutex loadMutex;
+  const std::lock_guard lock(loadMutex);
+  FileResult<DecodedSample> decoded = decodeSample(*source);
+  if (!decoded.isOk()) {
+    return decoded.getError();
+  }
+  return std::make_shared<const LoadedSample>(
+      LoadedSample{std::move(decoded.getValue()), std::move(source)});
+}
+
+FileResult<std::shared_ptr<const LoadedSample>> loadSampleFile(const std::string& path) {
+  return readFile(path, loadSample);
+}
+
+FileResult<> convertFileToWav(const std::string& path, const std::string& wavPath) {
+  return readFile(path, [&](SourcePointer source) {
+    return replaceFile<std::monostate>(wavPath,
+                                       [&](ByteSink& sink) { return convertToWav(*source, sink); });
+  });
+}
+
+FileResult<std::string> hashFile(const std::string& path) {
+  return readFile(path, [](SourcePointer source) { return computeSha256(*source); });
+}
+
+FileResult<> appendFileAsBase64(const std::string& sourcePath, const std::string& targetPath) {
+  return readFile(sourcePath, [&](SourcePointer source) -> FileResult<> {
+    const auto sink = FileSink::openForAppend(targetPath);
+    if (!sink) {
+      return createWriteError();
+    }
+    const uint64_t originalSize = sink->getSize();
+    FileResult<> result = appendBase64(*source, *sink);
+    if (!result.isOk()) {
+      sink->truncate(originalSize);
+    }
+    return result;
+  });
+}
+
+FileResult<uint64_t> extractBase64ToFile(const std::string& sourcePath, uint64_t offset,
+                                         const std::string& targetPath) {
+  return readFile(sourcePath, [&](SourcePointer source) {
+    return replaceFile<uint64_t>(
+        targetPath, [&](ByteSink& sink) { return extractBase64(*source, offset, sink); });
+  });
+}
+
+FileResult<> saveFile(const ByteSource& source, const std::string& path) {
+  return replaceFile<std::monostate>(path, [&](ByteSink& sink) {
+    return forEachChunk(source, [&](std::span<const uint8_t> chunk) { return sink.append(chunk); });
+  });
+}
+
+}  // namespace sirocco

@@ -1,0 +1,30 @@
+#pragma once
+
+#include <memory>
+#include <string>
+
+#include "io/codec/SampleLoader.h"
+
+// The codec functions over paths. They block, so run them through Instrument::postTask. A failed
+// operation leaves no partial output.
+namespace sirocco {
+
+struct LoadedSample {
+  DecodedSample decoded;
+  /** The encoded file. It stays readable after its path is moved or deleted. */
+  std::shared_ptr<const ByteSource> source;
+};
+
+FileResult<std::shared_ptr<const LoadedSample>> loadSample(
+    std::shared_ptr<const ByteSource> source);
+FileResult<std::shared_ptr<const LoadedSample>> loadSampleFile(const std::string& path);
+FileResult<> convertFileToWav(const std::string& path, const std::string& wavPath);
+FileResult<std::string> hashFile(const std::string& path);
+FileResult<> appendFileAsBase64(const std::string& sourcePath, const std::string& targetPath);
+FileResult<uint64_t> extractBase64ToFile(const std::string& sourcePath, uint64_t offset,
+                                         const std::string& targetPath);
+
+/** Copies `source` to `path`, creating its directory. */
+FileResult<> saveFile(const ByteSource& source, const std::string& path);
+
+}  // namespace sirocco

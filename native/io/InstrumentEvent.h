@@ -1,0 +1,47 @@
+#pragma once
+
+#include <variant>
+#include <vector>
+
+#include "io/Recorder.h"
+#include "io/device/AudioDevice.h"
+
+namespace sirocco {
+
+struct ParameterChange {
+  int address = 0;
+  float value = 0;
+};
+
+struct AudioStateEvent {
+  AudioState state = AudioState::kRunning;
+};
+
+/** Changes made by the host, for the view. */
+struct HostParametersEvent {
+  std::vector<ParameterChange> changes;
+};
+
+/** Changes made by the view, for the host. */
+struct ViewParametersEvent {
+  std::vector<ParameterChange> changes;
+};
+
+struct StateRestoredEvent {};
+
+struct MpeConfiguredEvent {
+  bool isEnabled = false;
+};
+
+struct MidiInputsChangedEvent {};
+
+/** A recording ended without a call to stopRecording. */
+struct RecordingStoppedEvent {
+  RecordingStopReason reason = RecordingStopReason::kLimit;
+};
+
+using InstrumentEvent =
+    std::variant<AudioStateEvent, HostParametersEvent, ViewParametersEvent, StateRestoredEvent,
+                 MpeConfiguredEvent, MidiInputsChangedEvent, RecordingStoppedEvent>;
+
+}  // namespace sirocco

@@ -1,0 +1,42 @@
+#pragma once
+
+#include <string>
+#include <utility>
+#include <variant>
+
+namespace sirocco {
+
+enum class FileErrorCode { kUnreadable, kTooLong, kWriteFailed };
+
+struct FileError {
+  FileErrorCode code = FileErrorCode::kUnreadable;
+  /** The cause, in the user's words. */
+  std::string detail;
+
+  /** The `code` of the JavaScript error: "unreadable", "tooLong" or "writeFailed". */
+  const char* getCodeName() const;
+  /** The headline above `detail`, in the user's words. */
+  const char* getMessage() const;
+};
+
+FileError createUnreadableError(std::string detail);
+FileError createDamagedError();
+FileError createWriteError();
+
+/** A value, or the error that prevented it. */
+template <typename Value = std::monostate>
+class [[nodiscard]] FileResult {
+ public:
+  FileResult() = default;
+  FileResult(Value value) : content_(std::move(value)) {}
+  FileResult(FileError error) : content_(std::move(error)) {}
+
+  bool isOk() const { return std::holds_alternative<Value>(content_); }
+  Value& getValue() { return *std::get_if<Value>(&content_); }
+  const FileError& getError() const { return *std::get_if<FileError>(&content_); }
+
+ private:
+  std::variant<Value, FileError> content_;
+};
+
+}  // namespace sirocco

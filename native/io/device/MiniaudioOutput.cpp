@@ -1,0 +1,84 @@
+#include <atomic>
+#include <utility>
+
+#include "io/device/AudioOutput.h"
+#include "io/miniaudio/MiniaudioApi.h"
+
+namespace sirocco {
+namespace {
+
+/** Each stream has a new context, because an iOS media-services reset invalidates the old one. */
+class MiniaudioOutput final : public AudioOutput {
+ public:
+  ~MiniaudioOutput() override { close(); }
+
+  std::optional<double> open(RenderCallback render) override {
+    render_ = std::move(render);
+    isRerouted_ = false;
+    const ma_context_config contextConfig = createContextConfig();
+    const ma_device_config deviceConfig = createDeviceConfig();
+    isOpen_ = ma_device_init_ex(nullptr, 0, &contextConfig, &deviceConfig, &device_) == MA_SUCCESS;
+    return isOpen_ ? std::optional<double>(device_.sampleRate) : std::nullopt;
+  }
+
+  bool start() override { return ma_device_start(&device_) == MA_SUCCESS; }
+
+  void close() final {
+    if (std::exchange(isOpen_, false)) {
+      ma_device_uninit(&device_);
+    }
+  }
+
+  bool isRerouted() const override { return isRerouted_; }
+
+ private:
+  /** The shell's AudioSession owns AVAudioSession. */
+  static ma_context_config createContextConfig() {
+    ma_context_config config = ma_context_config_init();
+    config.coreaudio.sessionCategory = ma_ios_session_category_none;
+    config.coreaudio.noAudioSessionActivate = MA_TRUE;
+    config.coreaudio.noAudioSessionDeactivate = MA_TRUE;
+    return config;
+  }
+
+  ma_device_config createDeviceConfig() {
+    ma_device_config config = ma_device_config_init(ma_device_type_playback);
+    config.playback.format = ma_format_f32;
+    config.playback.channels = 2;
+    config.sampleRate = 0;  // The route's own rate, so that nothing resamples.
+    config.periodSizeInFrames = 256;
+    config.performanceProfile = ma_performance_profile_low_latency;
+    config.noFixedSizedCallback = MA_TRUE;
+    config.noPreSilencedOutputBuffer = MA_TRUE;
+    config.aaudio.usage = ma_aaudio_usage_media;
+    config.aaudio.contentType = ma_aaudio_content_type_music;
+    config.aaudio.allowedCapturePolicy = ma_aaudio_allow_capture_by_all;
+    config.dataCallback = renderFrames;
+    config.notificationCallback = handleNotification;
+    config.pUserData = this;
+    return config;
+  }
+
+  static void renderFrames(ma_device* device, void* output, const void* /*input*/,
+                           ma_uint32 frameCount) {
+    static_cast<MiniaudioOutput*>(device->pUserData)
+        ->render_(static_cast<float*>(output), static_cast<int>(frameCount));
+  }
+
+  static void handleNotification(const ma_device_notification* notification) {
+    if (notification->type == ma_device_notification_type_rerouted) {
+      static_cast<MiniaudioOutput*>(notification->pDevice->pUserData)->isRerouted_ = true;
+    }
+  }
+
+  ma_device device_{};
+  bool isOpen_ = false;
+  std::atomic<bool> isRerouted_ = false;
+  RenderCallback render_;
+};
+
+}  // namespace
+
+std::unique_ptr<AudioOutput> createMiniaudioOutput() { return std::make_unique<MiniaudioOutput>(); }
+
+}  // namespace sirocco

@@ -1,0 +1,14 @@
+# `npm run test:native` builds this target, then runs every add_test.
+add_custom_target(sirocco_checks)
+
+add_library(sirocco_test_main OBJECT support/main.cpp)
+
+# Every .cpp in these directories joins the one test executable.
+file(GLOB TEST_SOURCES CONFIGURE_DEPENDS *.cpp dsp/*.cpp engine/*.cpp io/*.cpp)
+add_executable(sirocco_tests ${TEST_SOURCES})
+target_include_directories(sirocco_tests PRIVATE "${CMAKE_CURRENT_SOURCE_DIR}")
+target_compile_definitions(
+  sirocco_tests PRIVATE SIROCCO_PROJECT_DIRECTORY="${SIROCCO_PROJECT_DIRECTORY}")
+target_link_libraries(sirocco_tests PRIVATE sirocco_core sirocco_test_main)
+add_test(NAME sirocco_tests COMMAND sirocco_tests)
+add_dependencies(sirocco_checks sirocco_tests)
