@@ -1,10 +1,15 @@
 #pragma once
 
+#include <array>
 #include <cstdint>
 #include <span>
 
+#include "dsp/GrainFactory.h"
+#include "dsp/GrainInjector.h"
 #include "dsp/GrainParams.h"
+#include "dsp/GrainScheduler.h"
 #include "dsp/Sample.h"
+#include "dsp/SampleReader.h"
 
 namespace sirocco {
 
@@ -30,13 +35,37 @@ class GrainCloud {
   void render(const GrainParams& params, float* left, float* right, int frameCount);
 
   /// Audio thread.
-  int getGrainCount() const;
+  int getGrainCount() const { return grainCount_; }
 
   /// Returns the position with scan, 0..1. Audio thread.
-  float getPlayPosition() const;
+  float getPlayPosition() const { return playPosition_; }
 
   /// Fills `markers` with an even selection of the grains and returns their count. Audio thread.
   int getMarkers(std::span<GrainMarker> markers) const;
+
+ private:
+  // Grains that end during a run keep their slot until the run is rendered.
+  static constexpr int kGrainCapacity = kMaxGrainCount + 28;
+
+  void renderRun(const GrainParams& params);
+  void startGrains(const GrainParams& params, const GrainFactory& factory);
+  bool hasRoomAt(double frame, int maxGrainCount) const;
+  void advanceGrains();
+  std::span<Grain> getGrains() { return std::span(grains_).first(grainCount_); }
+
+  double sampleRate_ = 0;
+  const Sample* sample_ = nullptr;
+  Random random_;
+  Playhead playhead_;
+  float playPosition_ = 0;
+  bool isFirstRun_ = true;
+  GrainScheduler scheduler_;
+  SampleReader reader_;
+  GrainInjector injector_;
+  std::array<Grain, kGrainCapacity> grains_{};
+  int grainCount_ = 0;
+  StereoRun run_{};
+  int runReadIndex_ = kGrainRunFrames;
 };
 
 }  // namespace sirocco

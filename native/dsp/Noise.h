@@ -29,10 +29,12 @@ class Noise {
     float white;
   };
 
-  static Weights computeWeights(float color);
+  Weights computeWeights(float color) const;
 
   Random random_;
   Float4 coefficients_{};
+  // The weights are normalized at 48 kHz, so that the audible band is the same at every rate.
+  Float4 referenceCoefficients_{};
   Float4 lowpass_{};
   Weights weights_{};
   float densityGain_ = 1;

@@ -12,6 +12,9 @@ namespace sirocco {
 inline constexpr int kSampleBaseRate = 48000;
 inline constexpr int kWaveformPeakCount = 512;
 inline constexpr int kMipLevelCount = 22;
+/// A level passes frequencies up to kMipPassband times its rate, and none above kMipStopband.
+inline constexpr double kMipPassband = 20.0 / 96;
+inline constexpr double kMipStopband = 22.0 / 96;
 /// Silent frames before and after each mip level, which the interpolation taps may read.
 inline constexpr int kMipGuardFrames = 8;
 /// The int16 value of the sample's peak; the rest is headroom for filter overshoot.

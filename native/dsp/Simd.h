@@ -43,7 +43,7 @@ struct alignas(16) StereoTaps {
   int16_t lanes[8];
 };
 
-inline StereoTaps packStereoTaps(int16_t tap0, int16_t tap1, int16_t tap2, int16_t tap3) {
+constexpr StereoTaps packStereoTaps(int16_t tap0, int16_t tap1, int16_t tap2, int16_t tap3) {
 #if defined(__ARM_NEON)
   return {{tap0, tap0, tap1, tap1, tap2, tap2, tap3, tap3}};
 #else

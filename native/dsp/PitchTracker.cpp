@@ -1,0 +1,193 @@
+#include "dsp/PitchTracker.h"
+
+#include <algorithm>
+#include <cmath>
+#include <complex>
+#include <numbers>
+#include <vector>
+
+#include "dsp/Simd.h"
+
+// The period search is YIN (de Cheveigné and Kawahara, 2002). Its aperiodicity is 0 at a lag where
+// the signal repeats exactly, and about 1 for noise.
+namespace sirocco {
+namespace {
+
+constexpr int kMinPeriodFrames = 4;
+constexpr int kMaxPeriodFrames = 896;
+// The comparison window, plus lags up to one analysis interval and a half period.
+constexpr int kExcerptFrames = 3 * kMaxPeriodFrames;
+constexpr double kMaxAperiodicity = 0.3;
+// The period is the shortest lag whose aperiodicity is within this margin of the lowest.
+constexpr double kAperiodicityMargin = 0.04;
+// A point is not pitched if the level holds less than this share of its amplitude.
+constexpr float kMinBandShare = 0.05F;
+constexpr float kMinPitchedAmplitude = 3e-4F;
+
+struct Dip {
+  double lag;
+  double depth;
+};
+
+/// Returns the vertex of the parabola through a local minimum at `lag` and its neighbors.
+Dip interpolateDip(int lag, double before, double center, double after) {
+  const double curvature = before - 2 * center + after;
+  const double offset = curvature > 0 ? 0.5 * (before - after) / curvature : 0;
+  return {lag + offset, center - 0.25 * (before - after) * offset};
+}
+
+/// One channel of a level around an analysis point. Its first third is the comparison window.
+class Excerpt {
+ public:
+  Excerpt(const MipLevel& level, int channel, int centerFrame)
+      : values_(std::min(kExcerptFrames, level.frameCount)),
+        windowFrames_(getFrameCount() / 24 * 8) {
+    const int first =
+        std::clamp(centerFrame - windowFrames_ / 2, 0, level.frameCount - getFrameCount());
+    centerIndex_ = centerFrame - first;
+    for (int index = 0; index < getFrameCount(); ++index) {
+      values_[index] = static_cast<float>(level.frames[2 * (first + index) + channel]);
+    }
+  }
+
+  /// Returns the RMS without DC, relative to the sample's peak.
+  double measureAmplitude() const {
+    double sum = 0;
+    double energy = 0;
+    for (const double value : values_) {
+      sum += value;
+      energy += value * value;
+    }
+    const double mean = sum / getFrameCount();
+    return std::sqrt(std::max(0.0, energy / getFrameCount() - mean * mean)) / kMipFullScale;
+  }
+
+  /// Returns the period in frames, or 0 if the excerpt is not periodic.
+  double findPeriod() const {
+    const std::vector<Dip> dips = findDips();
+    if (dips.empty()) {
+      return 0;
+    }
+    const double lowest = std::ranges::min(dips, {}, &Dip::depth).depth;
+    const auto isPeriod = [&](const Dip& dip) { return dip.depth <= lowest + kAperiodicityMargin; };
+    return lowest > kMaxAperiodicity ? 0 : std::ranges::find_if(dips, isPeriod)->lag;
+  }
+
+  /// Measures `period` again over more and more periods, up to `spanFrames`. The result is the
+  /// mean period over that span, which is what the phase has to advance by.
+  double refinePeriod(double period, int spanFrames) const {
+    const int maxLag = getFrameCount() - windowFrames_ - 1;
+    const double maxCount =
+        std::min(std::round(spanFrames / period), std::floor(maxLag / period - 0.25));
+    for (int count = 1; count < maxCount;) {
+      count = std::min(2 * count, static_cast<int>(maxCount));
+      period = descendToDip(count * period, period / 4, maxLag) / count;
+    }
+    return period;
+  }
+
+  /// Returns the phase, in cycles, of the cosine with `period` at the analysis point.
+  double measurePhase(double period) const {
+    std::complex<double> sum;
+    const auto frameCount = static_cast<int>(std::ceil(windowFrames_ / period) * period);
+    for (int index = 0; index < frameCount; ++index) {
+      const double angle = 2 * std::numbers::pi * (centerIndex_ - index) / period;
+      sum += static_cast<double>(values_[index]) * std::polar(1.0, angle);
+    }
+    return std::arg(sum) / (2 * std::numbers::pi);
+  }
+
+ private:
+  int getFrameCount() const { return static_cast<int>(values_.size()); }
+
+  double measureDifference(int lag) const {
+    const float* values = values_.data();
+    Float4 lowSum{};
+    Float4 highSum{};
+    for (int index = 0; index < windowFrames_; index += 8) {
+      const Float4 low = loadFloat4(values + index) - loadFloat4(values + index + lag);
+      const Float4 high = loadFloat4(values + index + 4) - loadFloat4(values + index + lag + 4);
+      lowSum += low * low;
+      highSum += high * high;
+    }
+    return sumLanes(lowSum + highSum);
+  }
+
+  /// Returns the local minima of the aperiodicity in ascending lag.
+  std::vector<Dip> findDips() const {
+    std::vector<Dip> dips;
+    double before = 0;
+    double center = 0;
+    double sum = 0;
+    for (int lag = 0; lag < windowFrames_; ++lag) {
+      const double after = measureDifference(lag + 1);
+      sum += center;
+      if (lag >= kMinPeriodFrames && center < before && center <= after) {
+        const Dip dip = interpolateDip(lag, before, center, after);
+        dips.push_back({dip.lag, dip.depth * lag / sum});
+        if (dips.back().depth < kAperiodicityMargin / 2) {
+          break;
+        }
+      }
+      before = center;
+      center = after;
+    }
+    return dips;
+  }
+
+  /// Returns the local minimum of the difference within `radius` of `startLag`, else `startLag`.
+  double descendToDip(double startLag, double radius, int maxLag) const {
+    int lag = static_cast<int>(std::lround(startLag));
+    while (std::abs(lag - startLag) <= radius + 1 && lag <= maxLag) {
+      const double before = measureDifference(lag - 1);
+      const double center = measureDifference(lag);
+      const double after = measureDifference(lag + 1);
+      if (center <= before && center <= after) {
+        return interpolateDip(lag, before, center, after).lag;
+      }
+      lag += before < after ? -1 : 1;
+    }
+    return startLag;
+  }
+
+  std::vector<float> values_;
+  int windowFrames_;
+  int centerIndex_ = 0;
+};
+
+/// The channels' sum could cancel, so the tracker reads one channel.
+int findLouderChannel(const MipLevel& level) {
+  int64_t balance = 0;
+  for (ptrdiff_t frame = 0; frame < level.frameCount; ++frame) {
+    balance += std::abs(level.frames[2 * frame + 1]) - std::abs(level.frames[2 * frame]);
+  }
+  return balance > 0 ? 1 : 0;
+}
+
+}  // namespace
+
+void trackPitch(const MipLevel& level, std::span<AnalysisPoint> points) {
+  const int channel = findLouderChannel(level);
+  const int intervalFrames = static_cast<int>(level.rate) / kAnalysisRate;
+  AnalysisPoint previous;
+  int centerFrame = 0;
+  for (AnalysisPoint& point : points) {
+    const Excerpt excerpt(level, channel, centerFrame);
+    const float minAmplitude = std::max(kMinPitchedAmplitude, kMinBandShare * point.amplitude);
+    const double roughPeriod = excerpt.measureAmplitude() > minAmplitude ? excerpt.findPeriod() : 0;
+    if (roughPeriod > 0) {
+      const double period = excerpt.refinePeriod(roughPeriod, intervalFrames);
+      // Within a pitched stretch the phase accumulates, since the fundamental itself may be too
+      // weak to measure.
+      const double phase = previous.frequencyHz > 0
+                               ? previous.phase + previous.frequencyHz / kAnalysisRate
+                               : excerpt.measurePhase(period);
+      point.frequencyHz = level.rate / period;
+      point.phase = static_cast<float>(phase - std::floor(phase));
+    }
+    previous = point;
+    centerFrame += intervalFrames;
+  }
+}
+
+}  // namespace sirocco

@@ -1,0 +1,124 @@
+#include "dsp/SampleAnalysis.h"
+
+#include <algorithm>
+#include <cmath>
+#include <vector>
+
+namespace sirocco {
+namespace {
+
+// A slice 30 dB below the peak counts as silence.
+constexpr float kAudiblePeak = 0.03F;
+// Points within this many semitones of a pitch count as that pitch.
+constexpr double kRootToleranceSemitones = 0.5;
+// The share of the sample, weighted by amplitude, that must have the root's pitch.
+constexpr double kMinRootShare = 0.4;
+// The distance from the audible position at which a point's weight in the fine tuning halves.
+constexpr double kTuningFocusSeconds = 0.1;
+
+struct WeightedPitch {
+  double note;
+  double weight;
+  double seconds;
+};
+
+double sumWeightsNear(const std::vector<WeightedPitch>& pitches, double note) {
+  double sum = 0;
+  for (const WeightedPitch& pitch : pitches) {
+    sum += std::abs(pitch.note - note) <= kRootToleranceSemitones ? pitch.weight : 0;
+  }
+  return sum;
+}
+
+/// Averages the pitches near `note`. Real notes drift by a few cents, so the average favors the
+/// part at `focusSeconds`, which is what plays after a load.
+double refineNote(const std::vector<WeightedPitch>& pitches, double note, double focusSeconds) {
+  double noteSum = 0;
+  double weightSum = 0;
+  for (const WeightedPitch& pitch : pitches) {
+    if (std::abs(pitch.note - note) <= kRootToleranceSemitones) {
+      const double distance = (pitch.seconds - focusSeconds) / kTuningFocusSeconds;
+      const double weight = pitch.weight / (1 + distance * distance);
+      noteSum += weight * pitch.note;
+      weightSum += weight;
+    }
+  }
+  return noteSum / weightSum;
+}
+
+}  // namespace
+
+WaveformPeaks measurePeaks(std::span<const float> baseFrames) {
+  const uint64_t frameCount = baseFrames.size() / 2;
+  WaveformPeaks peaks{};
+  for (uint64_t slice = 0; slice < kWaveformPeakCount; ++slice) {
+    const auto first = static_cast<size_t>(slice * frameCount / kWaveformPeakCount);
+    const auto end = static_cast<size_t>((slice + 1) * frameCount / kWaveformPeakCount);
+    float peak = 0;
+    for (const float value : baseFrames.subspan(2 * first, 2 * std::max<size_t>(end - first, 1))) {
+      peak = std::max(peak, std::abs(value));
+    }
+    peaks[static_cast<size_t>(slice)] = peak;
+  }
+  return peaks;
+}
+
+float findAudiblePosition(const WaveformPeaks& normalizedPeaks) {
+  const float defaultPosition = SampleSummary{}.audiblePosition;
+  const int defaultSlice = static_cast<int>(defaultPosition * kWaveformPeakCount);
+  for (int distance = 0; distance < kWaveformPeakCount; ++distance) {
+    for (const int slice : {defaultSlice + distance, defaultSlice - distance}) {
+      if (slice >= 0 && slice < kWaveformPeakCount && normalizedPeaks[slice] >= kAudiblePeak) {
+        return distance == 0 ? defaultPosition
+                             : (static_cast<float>(slice) + 0.5F) / kWaveformPeakCount;
+      }
+    }
+  }
+  return defaultPosition;
+}
+
+void measureAmplitudes(std::span<const float> baseFrames, float gain,
+                       std::span<AnalysisPoint> points) {
+  constexpr size_t kValuesPerPoint = 2 * kSampleBaseRate / kAnalysisRate;
+  for (size_t index = 0; index * kValuesPerPoint < baseFrames.size(); ++index) {
+    const size_t first = index * kValuesPerPoint;
+    const size_t valueCount = std::min(kValuesPerPoint, baseFrames.size() - first);
+    float energy = 0;
+    for (const float value : baseFrames.subspan(first, valueCount)) {
+      energy += value * value;
+    }
+    points[index].amplitude = gain * std::sqrt(energy / static_cast<float>(valueCount));
+  }
+}
+
+void detectRoot(std::span<const AnalysisPoint> points, double durationSeconds,
+                SampleSummary& summary) {
+  std::vector<WeightedPitch> pitches;
+  double totalWeight = 0;
+  for (size_t index = 0; index < points.size(); ++index) {
+    const AnalysisPoint& point = points[index];
+    totalWeight += point.amplitude;
+    if (point.frequencyHz > 0) {
+      pitches.push_back({69 + 12 * std::log2(point.frequencyHz / 440), point.amplitude,
+                         (static_cast<double>(index) + 0.5) / kAnalysisRate});
+    }
+  }
+
+  double commonNote = 0;
+  double commonWeight = 0;
+  for (const WeightedPitch& pitch : pitches) {
+    if (const double weight = sumWeightsNear(pitches, pitch.note); weight > commonWeight) {
+      commonNote = pitch.note;
+      commonWeight = weight;
+    }
+  }
+  if (commonWeight <= kMinRootShare * totalWeight) {
+    return;
+  }
+  const double note = refineNote(pitches, commonNote, summary.audiblePosition * durationSeconds);
+  summary.hasRoot = true;
+  summary.rootNote = static_cast<int>(std::lround(note));
+  summary.rootCents = static_cast<float>(100 * (note - summary.rootNote));
+}
+
+}  // namespace sirocco

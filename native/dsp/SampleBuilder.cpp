@@ -1,0 +1,62 @@
+#include "dsp/SampleBuilder.h"
+
+#include <algorithm>
+#include <cmath>
+
+#include "dsp/Mipmap.h"
+#include "dsp/PitchTracker.h"
+#include "dsp/SampleAnalysis.h"
+
+namespace sirocco {
+namespace {
+
+constexpr size_t kReservedValueCount = size_t{2} * 61 * kSampleBaseRate;
+// A float file may hold any finite value; this bound keeps the filters' sums finite.
+constexpr float kMaxSourceValue = 1e12F;
+// Normalization adds at most 60 dB, so that dither does not become full-scale noise.
+constexpr float kMinNormalizedPeak = 1e-3F;
+
+}  // namespace
+
+SampleBuilder::SampleBuilder(int sourceRate) : resampler_(sourceRate, kSampleBaseRate) {
+  // Growth would hold two copies at once, whereas unused capacity is never paged in.
+  baseFrames_.reserve(kReservedValueCount);
+}
+
+void SampleBuilder::append(std::span<const float> frames) {
+  chunk_.assign(frames.begin(), frames.end());
+  for (float& value : chunk_) {
+    value = std::isfinite(value) ? std::clamp(value, -kMaxSourceValue, kMaxSourceValue) : 0;
+    sourcePeak_ = std::max(sourcePeak_, std::abs(value));
+  }
+  resampler_.process(chunk_, baseFrames_);
+}
+
+std::unique_ptr<Sample> SampleBuilder::finish() {
+  resampler_.finish(baseFrames_);
+  if (baseFrames_.empty()) {
+    return nullptr;
+  }
+  auto sample = std::make_unique<Sample>(static_cast<int>(baseFrames_.size() / 2));
+  SampleSummary& summary = *sample->summary_;
+
+  summary.peaks = measurePeaks(baseFrames_);
+  const float peak =
+      std::max({*std::ranges::max_element(summary.peaks), sourcePeak_, kMinNormalizedPeak});
+  for (float& slicePeak : summary.peaks) {
+    slicePeak /= peak;
+  }
+  summary.audiblePosition = findAudiblePosition(summary.peaks);
+  measureAmplitudes(baseFrames_, 1 / peak, sample->analysis_);
+
+  fillFinestLevel(baseFrames_, kMipFullScale / peak, sample->levels_[0]);
+  // Freed before the other levels are filled, so that it does not add to the peak memory.
+  baseFrames_ = std::vector<float>();
+  fillCoarserLevels(sample->levels_);
+
+  trackPitch(sample->levels_[kPitchLevelIndex], sample->analysis_);
+  detectRoot(sample->analysis_, sample->getDurationSeconds(), summary);
+  return sample;
+}
+
+}  // namespace sirocco
