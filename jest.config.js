@@ -33,7 +33,11 @@ module.exports = {
     createProject('screen', {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/test/screen/support/setup.js'],
     }),
-    createProject('e2e'),
+    createProject('e2e', {
+      globalSetup: '<rootDir>/test/e2e/support/globalSetup.js',
+      globalTeardown: '<rootDir>/test/e2e/support/globalTeardown.js',
+    }),
   ],
 };

@@ -1,0 +1,41 @@
+@font-face {
+  font-family: BricolageGrotesque-Bold;
+  src: url(/fonts/BricolageGrotesque-Bold.ttf);
+}
+@font-face {
+  font-family: Inter-Regular;
+  src: url(/fonts/Inter-Regular.ttf);
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url(/fonts/Inter-Medium.ttf);
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url(/fonts/Inter-SemiBold.ttf);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #0b0b0b;
+  color-scheme: dark;
+}
+
+#root {
+  display: flex;
+  user-select: none;
+  -webkit-user-select: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+/* A phone draws neither scroll bars that take space nor focus rings on fields. */
+* {
+  scrollbar-width: none;
+}
+input {
+  outline: none;
+}

@@ -1,0 +1,48 @@
+const {createTouchscreen} = require('./touchscreen');
+
+const PHONE_VIEWPORT = {width: 390, height: 844};
+
+/**
+ * Opens the preview in a new, empty browser profile with touch input. Returns
+ * `{page, touchscreen, consoleMessages}`.
+ */
+async function openPreviewPage(
+  browser,
+  url,
+  {viewport = PHONE_VIEWPORT, deviceScaleFactor = 1} = {},
+) {
+  const context = await browser.newContext({
+    viewport,
+    deviceScaleFactor,
+    hasTouch: true,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const page = await context.newPage();
+  const consoleMessages = [];
+  page.on('console', message => consoleMessages.push(message.text()));
+  page.on('pageerror', error => consoleMessages.push(error.stack));
+  await page.goto(url);
+  await page.getByRole('tab', {name: 'Synth'}).first().waitFor();
+  return {page, touchscreen: await createTouchscreen(page), consoleMessages};
+}
+
+function openTab(scope, name) {
+  return scope.getByRole('tab', {name}).tap();
+}
+
+/** Taps `button` and answers the picker with paths or `{name, buffer}` files. */
+async function pickFiles(button, files) {
+  const [chooser] = await Promise.all([
+    button.page().waitForEvent('filechooser'),
+    button.tap(),
+  ]);
+  await chooser.setFiles(
+    files.map(file =>
+      typeof file === 'string'
+        ? file
+        : {mimeType: 'application/octet-stream', ...file},
+    ),
+  );
+}
+
+module.exports = {openPreviewPage, openTab, pickFiles};

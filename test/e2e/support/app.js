@@ -1,0 +1,33 @@
+import {launchChromium} from '../../../scripts/lib/chromium';
+import {openPreviewPage} from '../../../scripts/lib/previewPage';
+
+export {openTab, pickFiles} from '../../../scripts/lib/previewPage';
+export {getPoint} from '../../../scripts/lib/touchscreen';
+
+let browser;
+let sessions = [];
+
+beforeAll(async () => {
+  browser = await launchChromium();
+});
+
+// Anything in the browser's console fails the test that caused it.
+afterEach(async () => {
+  const messages = sessions.flatMap(session => session.consoleMessages);
+  await Promise.all(sessions.map(({page}) => page.context().close()));
+  sessions = [];
+  expect(messages).toEqual([]);
+});
+
+afterAll(() => browser.close());
+
+/** Opens a fresh install; returns `{page, touchscreen}`. */
+export async function openApp({path = '/', ...options} = {}) {
+  const session = await openPreviewPage(
+    browser,
+    process.env.PREVIEW_URL + path,
+    options,
+  );
+  sessions.push(session);
+  return session;
+}

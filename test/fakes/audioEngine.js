@@ -1,0 +1,119 @@
+import {LIMITS} from '../../src/constants/limits';
+import {ENGINE_SETTINGS} from '../../src/constants/parameters';
+import {createDefaultParams} from '../../src/utils/defaultPatch';
+import {createFakeAudioFiles} from './audioFiles';
+
+const FIXED_LOAD = 0.2;
+
+const RECORDED_ONLY_CALLS = [
+  'setParam',
+  'setEnvelope',
+  'setModSlots',
+  'setPatch',
+  'setSettings',
+  'setTuning',
+  'setSample',
+  'setViewState',
+  'setDisabledMidiInputs',
+  'sendMidi',
+];
+
+function createInitialState() {
+  const settings = Object.values(ENGINE_SETTINGS).map(entry => [
+    entry.path,
+    entry.default,
+  ]);
+  return {
+    status: {
+      load: FIXED_LOAD,
+      peakLoad: FIXED_LOAD,
+      outputPeak: [0, 0],
+      voices: [],
+      modulatedPositions: {},
+      envelopePositions: [-1, -1, -1, -1],
+      lfoPhases: [0, 0],
+      sampleHoldValue: 0,
+      playPosition: -1,
+      lastController: {number: 0, eventCount: 0},
+      recordedSeconds: 0,
+    },
+    grains: [],
+    midiInputs: {permission: 'granted', inputs: []},
+    instanceState: {
+      params: {...createDefaultParams(), oscToGrain: 1},
+      modSlots: [],
+      settings: Object.fromEntries(settings),
+      tuningCents: null,
+      viewState: '',
+      sample: null,
+    },
+  };
+}
+
+/**
+ * Records its calls (`getCalls`) and answers from `state`, which a test may
+ * change. `emit` sends an engine event; `openHandles` holds unreleased `pcm`.
+ */
+export function createFakeAudioEngine({fileSystem}) {
+  const state = createInitialState();
+  const calls = [];
+  const listeners = new Set();
+  const openHandles = new Set();
+
+  const setVoices = voices => {
+    state.status = {...state.status, voices: voices.slice(-LIMITS.voiceCount)};
+  };
+  const listOtherVoices = (note, channel) =>
+    state.status.voices.filter(
+      voice => voice.note !== note || voice.channel !== channel,
+    );
+
+  const methods = {
+    ...Object.fromEntries(RECORDED_ONLY_CALLS.map(name => [name, () => {}])),
+    ...createFakeAudioFiles(fileSystem, openHandles),
+    startAudio: async () => {},
+    noteOn: (note, channel) =>
+      setVoices([
+        ...listOtherVoices(note, channel),
+        {note, channel, grainCount: 4, isReleased: false},
+      ]),
+    noteOff: (note, channel) => setVoices(listOtherVoices(note, channel)),
+    panic: () => setVoices([]),
+    releaseSample: pcm => openHandles.delete(pcm),
+    getLoad: () => state.status.load,
+    getStatus: () => state.status,
+    getGrains: () => state.grains,
+    getMidiInputs: async () => state.midiInputs,
+    getInstanceState: async () => state.instanceState,
+    getLfoShape: async ({phase}, pointCount) =>
+      Array.from({length: pointCount}, (_, index) =>
+        Math.sin(2 * Math.PI * (phase + index / pointCount)),
+      ),
+    startRecording: path => fileSystem.writeText(path, 'RIFF'),
+    stopRecording: async () => ({
+      durationSeconds: state.status.recordedSeconds,
+    }),
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+
+  const recordingMethods = Object.entries(methods).map(([name, method]) => [
+    name,
+    (...args) => {
+      calls.push({name, args});
+      return method(...args);
+    },
+  ]);
+
+  return {
+    ...Object.fromEntries(recordingMethods),
+    state,
+    openHandles,
+    emit: event => listeners.forEach(listener => listener(event)),
+    getCalls: name =>
+      calls.filter(call => call.name === name).map(call => call.args),
+    clearCalls: () => calls.splice(0),
+  };
+}

@@ -1,0 +1,75 @@
+import {Buffer} from 'buffer';
+
+const SINE_HZ = 440;
+const SAMPLE_RATE = 48000;
+const FRAME_COUNT = 4800;
+const PEAK_COUNT = 512;
+
+function createDecodeError(code, message) {
+  return Object.assign(new Error(message), {code});
+}
+
+/**
+ * The fake engine's file calls. Every file decodes to a short sine, except one
+ * whose name or contents start with `bad` (unreadable) or `long` (over 60 s).
+ */
+export function createFakeAudioFiles(fileSystem, openHandles) {
+  const readBuffer = async path =>
+    Buffer.from(await fileSystem.readBytes(path));
+
+  async function hashFile(path) {
+    const digest = await crypto.subtle.digest(
+      'SHA-256',
+      await readBuffer(path),
+    );
+    return Buffer.from(digest).toString('hex');
+  }
+
+  async function decode(path) {
+    const labels = [
+      path.split('/').pop().split('.')[0],
+      await fileSystem.readText(path, {length: 4}),
+    ];
+    if (labels.includes('bad')) {
+      throw createDecodeError('unreadable', "Can't read this file");
+    }
+    if (labels.includes('long')) {
+      throw createDecodeError('tooLong', 'Sample is longer than 60 s');
+    }
+    const pcm = {frequencyHz: SINE_HZ, sha256: await hashFile(path)};
+    openHandles.add(pcm);
+    return {
+      pcm,
+      rate: SAMPLE_RATE,
+      channels: 2,
+      frames: FRAME_COUNT,
+      format: 'wav',
+      sha256: pcm.sha256,
+      rms: [Math.SQRT1_2, Math.SQRT1_2],
+      peaks: Array(PEAK_COUNT).fill(1),
+      root: {note: 69, cents: 0},
+      audiblePosition: 0.25,
+    };
+  }
+
+  return {
+    hashFile,
+    decode,
+    convertToWav: async (path, wavPath) =>
+      fileSystem.writeText(wavPath, `RIFF ${await hashFile(path)}`),
+    appendBase64: async (sourcePath, targetPath) =>
+      fileSystem.appendText(
+        targetPath,
+        await fileSystem.readBase64(sourcePath),
+      ),
+    async extractBase64(sourcePath, byteOffset, targetPath) {
+      const text = await fileSystem.readText(sourcePath, {
+        position: byteOffset,
+        encoding: 'latin1',
+      });
+      const length = `${text}<`.search(/[^A-Za-z0-9+/=\s]/);
+      await fileSystem.writeBase64(targetPath, text.slice(0, length));
+      return byteOffset + length;
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import {createFakeAudioEngine} from './audioEngine';
+import {createFakeFileSystem} from './fileSystem';
+
+function createFakeKeyValueStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+    removeItem: async key => items.delete(key),
+  };
+}
+
+/** `queueFiles({name: contents})` sets what the user picks next. */
+function createFakeFilePicker(fileSystem) {
+  const selections = [];
+  async function copyToCache([name, contents]) {
+    const path = `${fileSystem.cacheDirectory}/${name}`;
+    await fileSystem.writeBytes(path, Buffer.from(contents));
+    return {path, name, size: await fileSystem.getSize(path)};
+  }
+  return {
+    queueFiles: contentsByName => selections.push(contentsByName),
+    pickFiles: () =>
+      Promise.all(Object.entries(selections.shift() ?? {}).map(copyToCache)),
+  };
+}
+
+/** Like Android's, it drops text longer than `maxLength` with no error. */
+function createFakeClipboard() {
+  const clipboard = {
+    text: '',
+    maxLength: Infinity,
+    getText: async () => clipboard.text,
+    async setText(text) {
+      clipboard.text =
+        text.length > clipboard.maxLength ? clipboard.text : text;
+    },
+  };
+  return clipboard;
+}
+
+/** Passing an earlier `fileSystem` and `keyValueStorage` simulates a restart. */
+export function createFakeServices({
+  isPlugin = false,
+  fileSystem = createFakeFileSystem(),
+  keyValueStorage = createFakeKeyValueStorage(),
+} = {}) {
+  return {
+    instance: {
+      id: isPlugin ? 'plugin-1' : 'standalone',
+      isPlugin,
+      setPreferredViewSize: jest.fn(),
+    },
+    audioEngine: createFakeAudioEngine({fileSystem}),
+    fileSystem,
+    keyValueStorage,
+    filePicker: createFakeFilePicker(fileSystem),
+    clipboard: createFakeClipboard(),
+    share: {shareFile: jest.fn(async () => {})},
+    haptics: {tick: jest.fn()},
+  };
+}
