@@ -66,6 +66,10 @@ module.exports = {
       rules: restrictImports({libraries: []}),
     },
     {files: ['dev/**'], env: {browser: true}},
+    {
+      files: ['dev/**', 'scripts/**', 'test/**'],
+      globals: {WebAssembly: 'readonly'},
+    },
     {files: ['scripts/**', 'test/**', '*.js'], env: {node: true}},
     {files: ['test/**'], env: {jest: true}},
     {files: ['test/e2e/**'], env: {browser: true}},

@@ -29,7 +29,9 @@ module.exports = {
   testTimeout: 60000,
   projects: [
     createProject('unit'),
-    createProject('engine'),
+    createProject('engine', {
+      globalSetup: '<rootDir>/test/engine/harness/globalSetup.js',
+    }),
     createProject('screen', {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',

@@ -6,15 +6,13 @@
  */
 const fs = require('node:fs');
 const path = require('node:path');
+const {PRESET_DIRECTORY, SAMPLE_DIRECTORY} = require('./lib/bundledFiles');
 const {PROJECT_DIRECTORY} = require('./lib/paths');
 
-const PRESET_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/presets');
-const MODULE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules');
-const SAMPLE_DIRECTORY = path.join(
-  MODULE_DIRECTORY,
-  'supersonic-scsynth-samples/samples',
+const FONT_DIRECTORY = path.join(
+  PROJECT_DIRECTORY,
+  'node_modules/@expo-google-fonts',
 );
-const FONT_DIRECTORY = path.join(MODULE_DIRECTORY, '@expo-google-fonts');
 
 // iOS finds a font by its PostScript name and Android by its file name, so the two are equal.
 const FONT_SOURCES = {

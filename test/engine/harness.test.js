@@ -1,0 +1,35 @@
+import {
+  computeSpectrum,
+  createNoise,
+  createSine,
+  getCentsBetween,
+  measureClickLevel,
+  measureFrequency,
+  measureRms,
+} from './harness';
+
+describe('the measurements that the sound tests rely on', () => {
+  test.each([55.3, 432, 15000.7])('find %f Hz within 0.1 cent', frequencyHz => {
+    const measuredHz = measureFrequency(createSine(frequencyHz), 48000);
+    expect(Math.abs(getCentsBetween(measuredHz, frequencyHz))).toBeLessThan(
+      0.1,
+    );
+  });
+
+  test('read a sine between two bins at its own amplitude', () => {
+    const spectrum = computeSpectrum(createSine(1000.4, {amplitude: 0.25}));
+    expect(spectrum.findPeak().amplitude).toBeCloseTo(0.25, 3);
+  });
+
+  test('give the whole band the RMS of the signal', () => {
+    const noise = createNoise();
+    const bandRms = computeSpectrum(noise).measureBandRms();
+    expect(bandRms).toBeCloseTo(measureRms(noise), 2);
+  });
+
+  test('tell a cut sine from a continuous one', () => {
+    const cutSine = createSine(440).fill(0, 24027);
+    expect(measureClickLevel(createSine(440))).toBeLessThan(0.004);
+    expect(measureClickLevel(cutSine)).toBeGreaterThan(0.9);
+  });
+});

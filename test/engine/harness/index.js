@@ -1,0 +1,4 @@
+export * from './createOfflineEngine';
+export * from './measurements';
+export * from './signals';
+export * from './spectrum';
