@@ -31,7 +31,18 @@ export const COLORS = {
   },
 };
 
-export const OPACITY = {pressed: 0.6, disabled: 0.38, scrim: 0.66};
+export const OPACITY = {
+  pressed: 0.6,
+  disabled: 0.38,
+  scrim: 0.66,
+
+  // Modulator graphs
+  graphFill: 0.3,
+  stepBar: 0.1,
+  selectedStepBar: 0.3,
+  loopRegion: 0.06,
+  playhead: 0.35,
+};
 
 const FONTS = {
   heading: 'BricolageGrotesque-Bold',
@@ -74,6 +85,27 @@ const SIZES = {
   sheetWidth: 520,
   sheetHandleWidth: 40,
   glowHeight: 300,
+
+  // Modulators, Matrix and Settings
+  graphLine: 2,
+  graphInset: 12,
+  graphMinHeight: 120,
+  playheadDot: 9,
+  levelHandle: 12,
+  selectedLevelHandle: 17,
+  curveHandle: 9,
+  loopMarker: 16,
+  minStepWidth: 48,
+  overviewHeight: 28,
+  thumbnailHeight: 48,
+  modulatorControlsWidth: 330,
+  routingCardHeight: 212,
+  sliderTrack: 4,
+  sliderThumb: 20,
+  amountWidth: 44,
+  minColumnWidth: 330,
+  meterHeight: 8,
+  tuningGraphHeight: 56,
 };
 
 const MIN_VIEW = {width: 320, height: 300};

@@ -57,7 +57,9 @@ export function parseTuningTable(files, currentTable = null) {
     getFormat(scale.name) === 'scl'
       ? parseScala(scale, mapping)
       : parseTun(scale);
-  const name = [title || scale.name, mapping?.name]
+  // U+FFFD marks a title in a legacy encoding.
+  const isTitleReadable = title && !title.includes('\uFFFD');
+  const name = [isTitleReadable ? title : scale.name, mapping?.name]
     .filter(Boolean)
     .map(removeExtension)
     .join(' + ');
