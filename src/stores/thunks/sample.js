@@ -1,5 +1,6 @@
 import {describeSample} from '../../services/sampleLibrary';
 import {getSampleParams} from '../../utils/sampleParams';
+import {UserError} from '../../utils/UserError';
 import {selectFileImport} from '../selectors';
 import {sampleLoaded} from '../slices/patch';
 import {fileImportChanged} from '../slices/sample';
@@ -57,8 +58,10 @@ const importSampleFile =
 export const pickSample =
   () =>
   async (dispatch, _, {filePicker}) => {
-    const [file] = await filePicker.pickFiles({kind: 'audio'}).catch(() => {
-      dispatch(fileImportChanged({status: 'failed', ...PICKER_FAILURE}));
+    const [file] = await filePicker.pickFiles({kind: 'audio'}).catch(error => {
+      const {message, detail} =
+        error instanceof UserError ? error : PICKER_FAILURE;
+      dispatch(fileImportChanged({status: 'failed', message, detail}));
       return [];
     });
     if (file) {
