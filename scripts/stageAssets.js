@@ -79,4 +79,9 @@ if (require.main === module) {
   stageAssets(outputDirectory);
 }
 
-module.exports = {stageAssets, FONT_FILE_NAMES: Object.keys(FONT_SOURCES)};
+module.exports = {
+  PRESET_DIRECTORY,
+  SAMPLE_DIRECTORY,
+  stageAssets,
+  FONT_FILE_NAMES: Object.keys(FONT_SOURCES),
+};

@@ -1,0 +1,11 @@
+export {InvalidPresetError, NotPresetError} from './errors';
+export {readPreset} from './readPreset';
+export {
+  SAMPLE_PLACEHOLDER,
+  assertBase64,
+  assertMarkupSize,
+  assertPresetSize,
+  findSampleData,
+  splitSampleData,
+} from './sampleData';
+export {SAMPLE_TAIL, writePreset} from './writePreset';
