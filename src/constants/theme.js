@@ -21,6 +21,15 @@ export const COLORS = {
   danger: '#FF8A80',
   dangerSurface: '#351A18',
   success: '#7FD6A4',
+  // Knobs, the waveform and the keyboard.
+  knobTop: '#3B3B3B',
+  knobBottom: '#171717',
+  knobRim: '#4A4A4A',
+  whiteKeyTop: '#CFC6B6',
+  whiteKey: '#FDF5E6',
+  whiteKeyLabel: '#5C4A36',
+  blackKeyTop: '#0E0E0E',
+  blackKey: '#2B2B2B',
   // Keyed by a modulation source's `group`.
   modulation: {
     envelope: '#FF7E85',
@@ -61,6 +70,7 @@ const TEXT_STYLES = {
   label: {font: 'medium', size: 12, lineHeight: 15},
   value: {font: 'semiBold', size: 13, lineHeight: 16, isTabular: true},
   caption: {font: 'medium', size: 11, lineHeight: 14},
+  smallValue: {font: 'semiBold', size: 12, lineHeight: 15, isTabular: true},
 };
 
 // Every number below is in points at a UI scale of 100%.
@@ -85,6 +95,11 @@ const SIZES = {
   sheetWidth: 520,
   sheetHandleWidth: 40,
   glowHeight: 300,
+  // Knobs, the Panel and the keyboard.
+  knobMin: 44,
+  knob: 58,
+  knobMax: 96,
+  knobTravel: 200,
 
   // Modulators, Matrix and Settings
   graphLine: 2,

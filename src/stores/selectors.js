@@ -1,3 +1,5 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {getModulationRanges} from '../utils/modulationRange';
 import {getAtPath} from '../utils/objectPath';
 
 export const selectPatch = state => state.history.current;
@@ -12,6 +14,11 @@ export const selectCanUndo = state => state.history.past.length > 0;
 export const selectCanRedo = state => state.history.future.length > 0;
 export const selectAudioState = state => state.audio.state;
 export const selectFileImport = state => state.sample.fileImport;
+
+export const selectModulationRanges = createSelector(
+  [selectModSlots, state => selectParams(state).sh.source],
+  getModulationRanges,
+);
 
 /** Returns the patch's waveform peaks, or null while its sample decodes. */
 export function selectPeaks(state) {

@@ -1,0 +1,59 @@
+import {useForm} from 'react-hook-form';
+import {
+  findTypedValueError,
+  formatEditableValue,
+  formatRange,
+  getTypedUnitName,
+  parseValue,
+} from '../../../utils/parseValue';
+import {ButtonRow} from '../ButtonRow';
+import {Sheet} from '../Sheet';
+import {TextField} from '../TextField';
+
+// The decimal pad has no minus sign and no letters.
+function getKeyboardType({min, unit}) {
+  return min < 0 || unit === 'note' ? 'numbers-and-punctuation' : 'decimal-pad';
+}
+
+/** Takes a typed value for a numeric `definition`, and closes. */
+export function ValueSheet({
+  definition,
+  title = definition.label,
+  value,
+  onChange,
+  onClose,
+}) {
+  const {control, handleSubmit} = useForm({
+    defaultValues: {text: formatEditableValue(definition, value)},
+  });
+  const submitValue = handleSubmit(({text}) => {
+    onChange(parseValue(definition, text));
+    onClose();
+  });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <TextField
+        control={control}
+        name="text"
+        rules={{
+          validate: text => findTypedValueError(definition, text) ?? true,
+        }}
+        label={getTypedUnitName(definition)}
+        hint={formatRange(definition)}
+        keyboardType={getKeyboardType(definition)}
+        returnKeyType="done"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={submitValue}
+      />
+      <ButtonRow
+        buttons={[
+          {title: 'Cancel', onPress: onClose},
+          {title: 'Set', variant: 'primary', onPress: submitValue},
+        ]}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,86 @@
+import {formatValue, WAVEFORM_NAMES} from './formatValue';
+import {formatNoteName, parseNoteName} from './noteName';
+
+const QUANTITY = /^([+-]?(?:\d+\.?\d*|\.\d+))(.*)$/;
+
+// `suffixes` maps a typed suffix to its multiple of the bare number, and the
+// bare number is the parameter's value times `factor`.
+const TYPED_UNITS = {
+  amount: {name: 'Amount'},
+  bpm: {name: 'Beats per minute', suffixes: {bpm: 1}},
+  cents: {name: 'Cents', suffixes: {ct: 1}},
+  count: {name: 'Number'},
+  degrees: {name: 'Degrees', factor: 360, suffixes: {'°': 1}},
+  hertz: {name: 'Hertz', suffixes: {hz: 1, k: 1000, khz: 1000}},
+  milliseconds: {name: 'Milliseconds', suffixes: {ms: 1, s: 1000}},
+  note: {name: 'Note name or MIDI number'},
+  pan: {name: 'Percent, negative for left', factor: 100, suffixes: {'%': 1}},
+  percent: {name: 'Percent', factor: 100, suffixes: {'%': 1}},
+  ratio: {name: 'Speed', suffixes: {x: 1, '×': 1}},
+  semitones: {name: 'Semitones', suffixes: {st: 1}},
+  waveform: {name: 'Percent', factor: 100, suffixes: {'%': 1}},
+};
+
+function parseQuantity(unit, text) {
+  const {factor = 1, suffixes = {}} = TYPED_UNITS[unit];
+  const [, number, suffix] = QUANTITY.exec(text) ?? [];
+  const value = (number * (suffix === '' ? 1 : suffixes[suffix])) / factor;
+  // Drops the conversion's binary remainder: 1.1 s is 1100.0000000000002 ms.
+  return Number.isFinite(value) ? Number(value.toPrecision(12)) : null;
+}
+
+function parsePanName(text) {
+  return text === 'centre'
+    ? 0
+    : parseQuantity('pan', text.replace(/^l/, '-').replace(/^r/, ''));
+}
+
+function parseWaveformName(text) {
+  const index = WAVEFORM_NAMES.findIndex(name => name.toLowerCase() === text);
+  return index < 0 ? null : index / (WAVEFORM_NAMES.length - 1);
+}
+
+const NAME_PARSERS = {
+  note: parseNoteName,
+  pan: parsePanName,
+  waveform: parseWaveformName,
+};
+
+/** Reads a bare number or any formatValue text. Returns null for other text. */
+export function parseValue({unit}, typedText) {
+  const text = typedText
+    .toLowerCase()
+    .replace(/\s/g, '')
+    .replace('−', '-')
+    .replace(',', '.');
+  return parseQuantity(unit, text) ?? NAME_PARSERS[unit]?.(text) ?? null;
+}
+
+/** Names the unit in which parseValue reads a bare number. */
+export function getTypedUnitName({unit}) {
+  return TYPED_UNITS[unit].name;
+}
+
+/** Returns `value` as the text that a field starts with. */
+export function formatEditableValue({unit}, value) {
+  const {factor = 1} = TYPED_UNITS[unit];
+  return unit === 'note'
+    ? formatNoteName(value)
+    : `${Number((value * factor).toFixed(3))}`;
+}
+
+export function formatRange(definition) {
+  const {min, max} = definition;
+  return `${formatValue(definition, min)} to ${formatValue(definition, max)}`;
+}
+
+/** Returns the user's message for text that is not a legal value, or null. */
+export function findTypedValueError(definition, text) {
+  const value = parseValue(definition, text);
+  if (value === null || value < definition.min || value > definition.max) {
+    return `Enter a value from ${formatRange(definition)}.`;
+  }
+  return definition.type === 'int' && !Number.isInteger(value)
+    ? 'Enter a whole number.'
+    : null;
+}
