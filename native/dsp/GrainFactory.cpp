@@ -51,11 +51,7 @@ GrainFactory::GrainFactory(const GrainParams& params, const Sample* sample, doub
       playbackRatio_(computePlaybackRatio(params)) {
   const double lengthSeconds = params.lengthMs / 1000.0;
   if (sample != nullptr && params.grainAlign) {
-    const double length = limitLength(lengthSeconds, playbackRatio_);
-    const PeakRange range = getPeakRange(length * playbackRatio_, getPeakProgress(length),
-                                         params.direction == GrainDirection::kReverse ? -1 : 1);
-    const double seconds = getPosition(0) * sample->getDurationSeconds();
-    alignFrequencyHz_ = sample->getAnalysis(std::clamp(seconds, range.min, range.max)).frequencyHz;
+    alignFrequencyHz_ = findAlignFrequency();
   }
   const double deviation = lengthSeconds * kMaxLengthDeviation * params.lengthRandom;
   const double maxLength = limitLength(kMaxGrainSeconds, playbackRatio_);
@@ -101,11 +97,23 @@ Grain GrainFactory::createGrain(double onsetFrame, Random& random) const {
   grain.rightGain = grain.gain * std::sqrt(1 + grain.pan);
 
   if (sample_ != nullptr) {
-    const double secondsToPeak = (grain.peakProgress - grain.progress) * lengthSeconds;
+    const double onsetSeconds = onsetFrame / sampleRate_;
     grain.sourceSeconds =
-        placePeak(grain, secondsToPeak, random) - grain.direction * ratio * secondsToPeak;
+        placeStart(grain, onsetSeconds, random) - grain.direction * ratio * onsetSeconds;
   }
   return grain;
+}
+
+/// Returns the fundamental under the window's peak, for a grain with no random offsets.
+double GrainFactory::findAlignFrequency() const {
+  const float direction = params_.direction == GrainDirection::kReverse ? -1 : 1;
+  const double lengthSeconds = limitLength(params_.lengthMs / 1000.0, playbackRatio_);
+  const double span = lengthSeconds * playbackRatio_;
+  const StartRange range = getStartRange(span, direction);
+  const double start =
+      std::clamp(getPosition(0) * sample_->getDurationSeconds(), range.min, range.max);
+  return sample_->getSteadyFrequency(start + direction * span * getPeakProgress(lengthSeconds),
+                                     span / 4);
 }
 
 /// A grain lasts no longer than the sample does, at its own speed or at `ratio`.
@@ -125,18 +133,17 @@ float GrainFactory::getPeakProgress(double lengthSeconds) const {
   return static_cast<float>(minSlope + params_.shape * (1 - 2 * minSlope));
 }
 
-GrainFactory::PeakRange GrainFactory::getPeakRange(double spanSeconds, float peakProgress,
-                                                   float direction) const {
-  const double min = spanSeconds * (direction > 0 ? peakProgress : 1.0 - peakProgress);
+GrainFactory::StartRange GrainFactory::getStartRange(double spanSeconds, float direction) const {
+  const double min = direction > 0 ? 0 : spanSeconds;
   return {min, min + std::max(0.0, sample_->getDurationSeconds() - spanSeconds)};
 }
 
-/// Returns the position, in seconds, that `grain` reads when its window peaks.
-double GrainFactory::placePeak(const Grain& grain, double secondsToPeak, Random& random) const {
+/// Returns the position, in seconds, that `grain` reads at its onset.
+double GrainFactory::placeStart(const Grain& grain, double onsetSeconds, Random& random) const {
   const double duration = sample_->getDurationSeconds();
   const double ratio = playbackRatio_ * grain.pitchFactor;
-  const PeakRange range =
-      getPeakRange(grain.lengthFrames / sampleRate_ * ratio, grain.peakProgress, grain.direction);
+  const double lengthSeconds = grain.lengthFrames / sampleRate_;
+  const StartRange range = getStartRange(lengthSeconds * ratio, grain.direction);
 
   double spread = params_.positionRandom * duration;
   if (params_.grainAlign && alignFrequencyHz_ == 0) {
@@ -146,22 +153,25 @@ double GrainFactory::placePeak(const Grain& grain, double secondsToPeak, Random&
   }
   // The spread slides to fit the range; clamping each grain would pile them up at its ends.
   spread = std::min(spread, range.max - range.min);
-  const double lowest = getPosition(secondsToPeak) * duration - spread / 2;
-  double peak =
+  const double lowest = getPosition(onsetSeconds) * duration - spread / 2;
+  double start =
       std::max(range.min, std::min(lowest, range.max - spread)) + spread * random.nextUnipolar();
 
+  // The phases are matched at the window's peak, where the grain is loudest.
+  const double attackSeconds = grain.peakProgress * lengthSeconds;
+  const double peak = start + grain.direction * ratio * attackSeconds;
   const double frequencyHz = sample_->getAnalysis(peak).frequencyHz;
   if (alignFrequencyHz_ > 0 && frequencyHz > 0) {
     const double voicePhase =
-        grain.direction * grain.pitchFactor * getPlayhead(secondsToPeak).phase;
-    peak += std::remainder(voicePhase - sample_->getPhase(peak), 1.0) / frequencyHz;
-    if (peak < range.min) {
-      peak += 1 / frequencyHz;
-    } else if (peak > range.max) {
-      peak -= 1 / frequencyHz;
+        grain.direction * grain.pitchFactor * getPlayhead(onsetSeconds + attackSeconds).phase;
+    start += std::remainder(voicePhase - sample_->getPhase(peak), 1.0) / frequencyHz;
+    if (start < range.min) {
+      start += 1 / frequencyHz;
+    } else if (start > range.max) {
+      start -= 1 / frequencyHz;
     }
   }
-  return std::clamp(peak, range.min, range.max);
+  return std::clamp(start, range.min, range.max);
 }
 
 }  // namespace sirocco

@@ -38,16 +38,17 @@ class GrainFactory {
   Grain createGrain(double onsetFrame, Random& random) const;
 
  private:
-  /// The positions, in seconds, at which a window can peak with its whole grain inside the sample.
-  struct PeakRange {
+  /// The positions, in seconds, at which a grain can start and stay inside the sample.
+  struct StartRange {
     double min;
     double max;
   };
 
+  double findAlignFrequency() const;
   double limitLength(double lengthSeconds, double ratio) const;
   float getPeakProgress(double lengthSeconds) const;
-  PeakRange getPeakRange(double spanSeconds, float peakProgress, float direction) const;
-  double placePeak(const Grain& grain, double secondsToPeak, Random& random) const;
+  StartRange getStartRange(double spanSeconds, float direction) const;
+  double placeStart(const Grain& grain, double onsetSeconds, Random& random) const;
 
   const GrainParams& params_;
   const Sample* sample_;

@@ -18,8 +18,11 @@ constexpr int kMaxPeriodFrames = 896;
 // The comparison window, plus lags up to one analysis interval and a half period.
 constexpr int kExcerptFrames = 3 * kMaxPeriodFrames;
 constexpr double kMaxAperiodicity = 0.3;
-// The period is the shortest lag whose aperiodicity is within this margin of the lowest.
-constexpr double kAperiodicityMargin = 0.04;
+// The period is the shortest lag whose aperiodicity is within this margin of the lowest, so a
+// subharmonic 12 dB down does not halve the pitch.
+constexpr double kAperiodicityMargin = 0.13;
+// The search ends at a lag this periodic, since no longer one would be chosen.
+constexpr double kExactAperiodicity = 0.02;
 // A point is not pitched if the level holds less than this share of its amplitude.
 constexpr float kMinBandShare = 0.05F;
 constexpr float kMinPitchedAmplitude = 3e-4F;
@@ -73,12 +76,28 @@ class Excerpt {
     return lowest > kMaxAperiodicity ? 0 : std::ranges::find_if(dips, isPeriod)->lag;
   }
 
+  /// Lowpasses at the fundamental. Otherwise a weak, inharmonic high partial decides where the
+  /// difference has its minimum.
+  void attenuateOvertones(double period) {
+    const auto coefficient = static_cast<float>(1 - std::exp(-2 * std::numbers::pi / period));
+    float state = 0;
+    // One period settles the filter at the state that precedes the first value.
+    for (int index = 0; index < std::lround(period); ++index) {
+      state += coefficient * (values_[index] - state);
+    }
+    for (float& value : values_) {
+      state += coefficient * (value - state);
+      value = state;
+    }
+  }
+
   /// Measures `period` again over more and more periods, up to `spanFrames`. The result is the
   /// mean period over that span, which is what the phase has to advance by.
   double refinePeriod(double period, int spanFrames) const {
     const int maxLag = getFrameCount() - windowFrames_ - 1;
     const double maxCount =
         std::min(std::round(spanFrames / period), std::floor(maxLag / period - 0.25));
+    period = descendToDip(period, period / 4, maxLag);
     for (int count = 1; count < maxCount;) {
       count = std::min(2 * count, static_cast<int>(maxCount));
       period = descendToDip(count * period, period / 4, maxLag) / count;
@@ -125,7 +144,7 @@ class Excerpt {
       if (lag >= kMinPeriodFrames && center < before && center <= after) {
         const Dip dip = interpolateDip(lag, before, center, after);
         dips.push_back({dip.lag, dip.depth * lag / sum});
-        if (dips.back().depth < kAperiodicityMargin / 2) {
+        if (dips.back().depth < kExactAperiodicity) {
           break;
         }
       }
@@ -172,17 +191,17 @@ void trackPitch(const MipLevel& level, std::span<AnalysisPoint> points) {
   AnalysisPoint previous;
   int centerFrame = 0;
   for (AnalysisPoint& point : points) {
-    const Excerpt excerpt(level, channel, centerFrame);
+    Excerpt excerpt(level, channel, centerFrame);
     const float minAmplitude = std::max(kMinPitchedAmplitude, kMinBandShare * point.amplitude);
     const double roughPeriod = excerpt.measureAmplitude() > minAmplitude ? excerpt.findPeriod() : 0;
     if (roughPeriod > 0) {
-      const double period = excerpt.refinePeriod(roughPeriod, intervalFrames);
       // Within a pitched stretch the phase accumulates, since the fundamental itself may be too
       // weak to measure.
       const double phase = previous.frequencyHz > 0
                                ? previous.phase + previous.frequencyHz / kAnalysisRate
-                               : excerpt.measurePhase(period);
-      point.frequencyHz = level.rate / period;
+                               : excerpt.measurePhase(roughPeriod);
+      excerpt.attenuateOvertones(roughPeriod);
+      point.frequencyHz = level.rate / excerpt.refinePeriod(roughPeriod, intervalFrames);
       point.phase = static_cast<float>(phase - std::floor(phase));
     }
     previous = point;

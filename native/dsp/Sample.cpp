@@ -1,5 +1,6 @@
 #include "dsp/Sample.h"
 
+#include <algorithm>
 #include <cmath>
 #include <memory>
 
@@ -45,6 +46,24 @@ double Sample::getPhase(double seconds) const {
   const AnalysisPoint& point = getAnalysis(seconds);
   const double pointSeconds = std::trunc(seconds * kAnalysisRate) / kAnalysisRate;
   return point.phase + point.frequencyHz * (seconds - pointSeconds);
+}
+
+double Sample::getSteadyFrequency(double seconds, double radiusSeconds) const {
+  constexpr int kProbesPerSide = 4;
+  constexpr double kHalfSemitone = 0.03;
+  const double centerHz = getAnalysis(seconds).frequencyHz;
+  std::array<double, 2 * kProbesPerSide + 1> frequencies{};
+  int matchCount = 0;
+  for (int probe = -kProbesPerSide; probe <= kProbesPerSide; ++probe) {
+    const double probeSeconds = seconds + radiusSeconds * probe / kProbesPerSide;
+    const double hz = getAnalysis(std::clamp(probeSeconds, 0.0, getDurationSeconds())).frequencyHz;
+    if (std::abs(hz - centerHz) <= kHalfSemitone * centerHz) {
+      frequencies[matchCount++] = hz;
+    }
+  }
+  const auto median = frequencies.begin() + matchCount / 2;
+  std::nth_element(frequencies.begin(), median, frequencies.begin() + matchCount);
+  return *median;
 }
 
 }  // namespace sirocco

@@ -73,6 +73,10 @@ class Sample {
   /// Returns the phase of the fundamental at `seconds`, in cycles.
   double getPhase(double seconds) const;
 
+  /// Returns the fundamental at `seconds`, or 0. The result is the median of the matching points
+  /// within `radiusSeconds`, which removes the tracker's jitter.
+  double getSteadyFrequency(double seconds, double radiusSeconds) const;
+
   /// The whole content, free of pointers. Copying it into a Sample of the same frame count clones
   /// the sample, also into another WebAssembly instance.
   std::span<const std::byte> getStorage() const { return {storage_.get(), storageSize_}; }

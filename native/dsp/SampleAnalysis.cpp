@@ -9,12 +9,12 @@ namespace {
 
 // A slice 30 dB below the peak counts as silence.
 constexpr float kAudiblePeak = 0.03F;
+// A default grain reads this far past its position.
+constexpr double kDefaultGrainSeconds = 0.2;
 // Points within this many semitones of a pitch count as that pitch.
 constexpr double kRootToleranceSemitones = 0.5;
 // The share of the sample, weighted by amplitude, that must have the root's pitch.
 constexpr double kMinRootShare = 0.4;
-// The distance from the audible position at which a point's weight in the fine tuning halves.
-constexpr double kTuningFocusSeconds = 0.1;
 
 struct WeightedPitch {
   double note;
@@ -22,28 +22,35 @@ struct WeightedPitch {
   double seconds;
 };
 
+bool isNear(const WeightedPitch& pitch, double note) {
+  return std::abs(pitch.note - note) <= kRootToleranceSemitones;
+}
+
 double sumWeightsNear(const std::vector<WeightedPitch>& pitches, double note) {
   double sum = 0;
   for (const WeightedPitch& pitch : pitches) {
-    sum += std::abs(pitch.note - note) <= kRootToleranceSemitones ? pitch.weight : 0;
+    sum += isNear(pitch, note) ? pitch.weight : 0;
   }
   return sum;
 }
 
-/// Averages the pitches near `note`. Real notes drift by a few cents, so the average favors the
-/// part at `focusSeconds`, which is what plays after a load.
-double refineNote(const std::vector<WeightedPitch>& pitches, double note, double focusSeconds) {
-  double noteSum = 0;
-  double weightSum = 0;
+/// Returns the weighted median of the pitches near `note`. Real notes drift by a few cents, so the
+/// weights favor the part at `focusSeconds`, which is what plays after a load.
+double refineNote(std::vector<WeightedPitch> pitches, double note, double focusSeconds) {
+  std::erase_if(pitches, [&](const WeightedPitch& pitch) { return !isNear(pitch, note); });
+  std::ranges::sort(pitches, {}, &WeightedPitch::note);
+  for (WeightedPitch& pitch : pitches) {
+    const double distance = (pitch.seconds - focusSeconds) / kDefaultGrainSeconds;
+    pitch.weight /= 1 + distance * distance;
+  }
+  double remainingWeight = sumWeightsNear(pitches, note) / 2;
   for (const WeightedPitch& pitch : pitches) {
-    if (std::abs(pitch.note - note) <= kRootToleranceSemitones) {
-      const double distance = (pitch.seconds - focusSeconds) / kTuningFocusSeconds;
-      const double weight = pitch.weight / (1 + distance * distance);
-      noteSum += weight * pitch.note;
-      weightSum += weight;
+    remainingWeight -= pitch.weight;
+    if (remainingWeight <= 0) {
+      return pitch.note;
     }
   }
-  return noteSum / weightSum;
+  return note;
 }
 
 }  // namespace
@@ -63,15 +70,30 @@ WaveformPeaks measurePeaks(std::span<const float> baseFrames) {
   return peaks;
 }
 
-float findAudiblePosition(const WaveformPeaks& normalizedPeaks) {
+float findAudiblePosition(const WaveformPeaks& normalizedPeaks, double durationSeconds) {
   const float defaultPosition = SampleSummary{}.audiblePosition;
   const int defaultSlice = static_cast<int>(defaultPosition * kWaveformPeakCount);
-  for (int distance = 0; distance < kWaveformPeakCount; ++distance) {
-    for (const int slice : {defaultSlice + distance, defaultSlice - distance}) {
-      if (slice >= 0 && slice < kWaveformPeakCount && normalizedPeaks[slice] >= kAudiblePeak) {
-        return distance == 0 ? defaultPosition
-                             : (static_cast<float>(slice) + 0.5F) / kWaveformPeakCount;
+  const auto isAudible = [&](int slice) {
+    return slice >= 0 && slice < kWaveformPeakCount && normalizedPeaks[slice] >= kAudiblePeak;
+  };
+  if (isAudible(defaultSlice)) {
+    return defaultPosition;
+  }
+  const auto getPosition = [](int slice) {
+    return (static_cast<float>(slice) + 0.5F) / kWaveformPeakCount;
+  };
+  for (int distance = 1; distance < kWaveformPeakCount; ++distance) {
+    if (isAudible(defaultSlice + distance)) {
+      return getPosition(defaultSlice + distance);
+    }
+    if (const int lastSlice = defaultSlice - distance; isAudible(lastSlice)) {
+      // Grains read forward, so they have to start before the end of the sound.
+      const double grainSlices = kDefaultGrainSeconds / durationSeconds * kWaveformPeakCount;
+      int slice = lastSlice;
+      while (lastSlice - slice < grainSlices && isAudible(slice - 1)) {
+        --slice;
       }
+      return getPosition(slice);
     }
   }
   return defaultPosition;
@@ -115,7 +137,8 @@ void detectRoot(std::span<const AnalysisPoint> points, double durationSeconds,
   if (commonWeight <= kMinRootShare * totalWeight) {
     return;
   }
-  const double note = refineNote(pitches, commonNote, summary.audiblePosition * durationSeconds);
+  const double focusSeconds = summary.audiblePosition * durationSeconds + kDefaultGrainSeconds / 2;
+  const double note = refineNote(pitches, commonNote, focusSeconds);
   summary.hasRoot = true;
   summary.rootNote = static_cast<int>(std::lround(note));
   summary.rootCents = static_cast<float>(100 * (note - summary.rootNote));

@@ -14,7 +14,7 @@ using WaveformPeaks = std::array<float, kWaveformPeakCount>;
 WaveformPeaks measurePeaks(std::span<const float> baseFrames);
 
 /// Returns the default position, or the nearest one that is not silence.
-float findAudiblePosition(const WaveformPeaks& normalizedPeaks);
+float findAudiblePosition(const WaveformPeaks& normalizedPeaks, double durationSeconds);
 
 /// Sets each point's amplitude to the RMS up to the next point, times `gain`.
 void measureAmplitudes(std::span<const float> baseFrames, float gain,

@@ -46,7 +46,7 @@ std::unique_ptr<Sample> SampleBuilder::finish() {
   for (float& slicePeak : summary.peaks) {
     slicePeak /= peak;
   }
-  summary.audiblePosition = findAudiblePosition(summary.peaks);
+  summary.audiblePosition = findAudiblePosition(summary.peaks, sample->getDurationSeconds());
   measureAmplitudes(baseFrames_, 1 / peak, sample->analysis_);
 
   fillFinestLevel(baseFrames_, kMipFullScale / peak, sample->levels_[0]);
