@@ -4,6 +4,12 @@
 
 namespace sirocco {
 
+std::vector<uint8_t> ByteSource::readRange(uint64_t offset, size_t maxSize) const {
+  std::vector<uint8_t> bytes(maxSize);
+  bytes.resize(read(offset, bytes));
+  return bytes;
+}
+
 size_t MemorySource::read(uint64_t offset, std::span<uint8_t> output) const {
   if (offset >= bytes_.size()) {
     return 0;
@@ -12,6 +18,19 @@ size_t MemorySource::read(uint64_t offset, std::span<uint8_t> output) const {
   const size_t byteCount = std::min(available.size(), output.size());
   std::copy_n(available.begin(), byteCount, output.begin());
   return byteCount;
+}
+
+SliceSource::SliceSource(const ByteSource& source, uint64_t offset, uint64_t size)
+    : source_(source),
+      offset_(std::min(offset, source.getSize())),
+      size_(std::min(size, source.getSize() - offset_)) {}
+
+size_t SliceSource::read(uint64_t offset, std::span<uint8_t> output) const {
+  if (offset >= size_) {
+    return 0;
+  }
+  const auto byteCount = static_cast<size_t>(std::min<uint64_t>(output.size(), size_ - offset));
+  return source_.read(offset_ + offset, output.first(byteCount));
 }
 
 bool MemorySink::write(uint64_t offset, std::span<const uint8_t> bytes) {

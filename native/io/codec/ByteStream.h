@@ -21,6 +21,9 @@ class ByteSource {
   bool readExactly(uint64_t offset, std::span<uint8_t> output) const {
     return read(offset, output) == output.size();
   }
+
+  /** Returns up to `maxSize` bytes. */
+  std::vector<uint8_t> readRange(uint64_t offset, size_t maxSize) const;
 };
 
 /** A destination for bytes. One thread at a time. Both writes return false on an I/O error. */
@@ -45,6 +48,20 @@ class MemorySource final : public ByteSource {
 
  private:
   std::vector<uint8_t> bytes_;
+};
+
+/** A range of another source, which must outlive it. The range is clamped to that source. */
+class SliceSource final : public ByteSource {
+ public:
+  SliceSource(const ByteSource& source, uint64_t offset, uint64_t size = UINT64_MAX);
+
+  uint64_t getSize() const override { return size_; }
+  size_t read(uint64_t offset, std::span<uint8_t> output) const override;
+
+ private:
+  const ByteSource& source_;
+  uint64_t offset_;
+  uint64_t size_;
 };
 
 class MemorySink final : public ByteSink {

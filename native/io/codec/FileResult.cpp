@@ -32,6 +32,10 @@ FileError createDamagedError() {
   return createUnreadableError("The file is damaged or incomplete.");
 }
 
+FileError createUnsupportedError(const std::string& kind) {
+  return createUnreadableError(kind + " isn't supported. Export it as a standard WAV file.");
+}
+
 FileError createWriteError() {
   return {FileErrorCode::kWriteFailed, "The device may be out of storage space."};
 }

@@ -21,6 +21,8 @@ struct FileError {
 
 FileError createUnreadableError(std::string detail);
 FileError createDamagedError();
+/** `kind` completes the sentence "… isn't supported", such as "Opus audio". */
+FileError createUnsupportedError(const std::string& kind);
 FileError createWriteError();
 
 /** A value, or the error that prevented it. */

@@ -4,12 +4,11 @@
 #include <memory>
 #include <string>
 
+#include "dsp/Sample.h"
 #include "io/codec/ByteStream.h"
 #include "io/codec/FileResult.h"
 
 namespace sirocco {
-
-class Sample;
 
 /** Describes the source file, before resampling or gain. */
 struct SampleFileInfo {
