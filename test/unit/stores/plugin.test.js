@@ -1,0 +1,83 @@
+import {PLUGIN_VIEW} from '../../../src/constants/theme';
+import {selectParam} from '../../../src/stores/selectors';
+import {paramChanged} from '../../../src/stores/slices/patch';
+import {settingsChanged} from '../../../src/stores/slices/settings';
+import {createFakeServices} from '../../fakes/services';
+import {startStore, waitUntil} from '../support/startStore';
+
+const ENGINE_WRITES = [
+  'setParam',
+  'setPatch',
+  'setSample',
+  'setSettings',
+  'setTuning',
+  'setViewState',
+];
+
+let services;
+let audioEngine;
+
+const listEngineWrites = () => ENGINE_WRITES.flatMap(audioEngine.getCalls);
+
+beforeEach(() => {
+  services = createFakeServices({isPlugin: true});
+  ({audioEngine} = services);
+});
+
+test('a view that opens fills its store from the engine', async () => {
+  audioEngine.state.instanceState.settings.aRefHz = 432;
+  audioEngine.state.instanceState.viewState = '{"uiScale":2}';
+  const {store} = await startStore(services);
+  expect(store.getState().settings).toMatchObject({aRefHz: 432, uiScale: 2});
+});
+
+test('a view that opens writes nothing to the engine', async () => {
+  await startStore(services);
+  expect(listEngineWrites()).toEqual([]);
+});
+
+test('host automation reaches the store without an echo', async () => {
+  const {store} = await startStore(services);
+  audioEngine.emit({type: 'hostParameters', values: {pan: 0.5}});
+  store.dispatch({type: 'unrelated'});
+  expect([selectParam(store.getState(), 'pan'), listEngineWrites()]).toEqual([
+    0.5,
+    [],
+  ]);
+});
+
+test('an edit after host automation sends only that edit', async () => {
+  const {store} = await startStore(services);
+  audioEngine.emit({type: 'hostParameters', values: {pan: 0.5}});
+  store.dispatch(paramChanged({path: 'volume', value: 0.1}));
+  expect(audioEngine.getCalls('setParam')).toEqual([['volume', 0.1]]);
+});
+
+test('a state restored under an open view replaces the store', async () => {
+  const {store} = await startStore(services);
+  const {instanceState} = audioEngine.state;
+  audioEngine.state.instanceState = {
+    ...instanceState,
+    params: {...instanceState.params, pan: -1},
+  };
+  audioEngine.emit({type: 'stateRestored'});
+  await waitUntil(() => selectParam(store.getState(), 'pan') !== 0);
+  expect(selectParam(store.getState(), 'pan')).toBe(-1);
+});
+
+test("the UI scale is saved in the engine's state", async () => {
+  const {store} = await startStore(services);
+  store.dispatch(settingsChanged({uiScale: 0.5}));
+  expect(JSON.parse(audioEngine.getCalls('setViewState')[0][0]).uiScale).toBe(
+    0.5,
+  );
+});
+
+test('the UI scale sets the preferred view size', async () => {
+  const {store} = await startStore(services);
+  store.dispatch(settingsChanged({uiScale: 2}));
+  expect(services.instance.setPreferredViewSize).toHaveBeenLastCalledWith(
+    PLUGIN_VIEW.width * 2,
+    PLUGIN_VIEW.height * 2,
+  );
+});

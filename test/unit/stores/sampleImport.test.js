@@ -1,0 +1,103 @@
+import {LIMITS} from '../../../src/constants/limits';
+import {
+  selectFileImport,
+  selectParam,
+  selectPatch,
+  selectSample,
+} from '../../../src/stores/selectors';
+import {editUndone} from '../../../src/stores/slices/history';
+import {
+  acceptSampleTrim,
+  dismissSampleImport,
+  pickSample,
+} from '../../../src/stores/thunks/sample';
+import {startStore} from '../support/startStore';
+
+let store;
+let services;
+
+function importFile(name, contents = name) {
+  services.filePicker.queueFiles({[name]: contents});
+  return store.dispatch(pickSample());
+}
+
+const readStoredSample = () =>
+  services.fileSystem.readText(
+    services.sampleLibrary.getPath(selectSample(store.getState()).sha256),
+  );
+const listCacheFiles = () =>
+  services.fileSystem.listDirectory(services.fileSystem.cacheDirectory);
+
+beforeEach(async () => {
+  ({store, services} = await startStore());
+});
+
+test("a sample is stored as the picked file's own bytes", async () => {
+  await importFile('tone.wav', 'original bytes');
+  expect(await readStoredSample()).toBe('original bytes');
+});
+
+test('a file above the stored size limit is stored as a WAV', async () => {
+  await importFile('large.aiff', Buffer.alloc(LIMITS.maxStoredSampleBytes + 1));
+  expect(await readStoredSample()).toMatch(/^RIFF/);
+});
+
+test('loading a sample sets the root note', async () => {
+  await importFile('tone.wav');
+  expect(selectParam(store.getState(), 'rootNote')).toBe(69);
+});
+
+test('the sample and its root note are one undo step', async () => {
+  const originalPatch = selectPatch(store.getState());
+  await importFile('tone.wav');
+  store.dispatch(editUndone());
+  expect(selectPatch(store.getState())).toEqual(originalPatch);
+});
+
+test('the same file loads a second time', async () => {
+  await importFile('first.wav', 'same');
+  await importFile('second.wav', 'same');
+  expect(selectSample(store.getState()).fileName).toBe('second.wav');
+});
+
+test("the picker's copy is removed after the load", async () => {
+  await importFile('tone.wav');
+  expect(await listCacheFiles()).toEqual([]);
+});
+
+test('an unreadable file is reported and keeps the current sample', async () => {
+  await importFile('tone.wav');
+  await importFile('bad.wav');
+  expect(selectFileImport(store.getState()).message).toBe(
+    "Can't read this file",
+  );
+  expect(selectSample(store.getState()).fileName).toBe('tone.wav');
+});
+
+test('a full disk is reported as a storage error', async () => {
+  services.fileSystem.copy = () => Promise.reject(new Error('ENOSPC'));
+  await importFile('tone.wav');
+  expect(selectFileImport(store.getState()).message).toBe(
+    "Can't store this sample",
+  );
+});
+
+test('accepting the trim offer loads the long file', async () => {
+  await importFile('long.wav');
+  await store.dispatch(acceptSampleTrim());
+  expect(selectSample(store.getState()).fileName).toBe('long.wav');
+});
+
+test("declining the trim offer removes the picker's copy", async () => {
+  await importFile('long.wav');
+  await store.dispatch(dismissSampleImport());
+  expect(await listCacheFiles()).toEqual([]);
+});
+
+test('overlapping imports end on the last file chosen', async () => {
+  await Promise.all([
+    importFile('first.wav', Buffer.alloc(4e6)),
+    importFile('second.wav'),
+  ]);
+  expect(selectSample(store.getState()).fileName).toBe('second.wav');
+});
