@@ -27,7 +27,6 @@ function createReducer({instance, keyValueStorage}, onWriteFailure) {
             key: `${instance.id}.${key}`,
             version: STORED_STATE_VERSION,
             storage: keyValueStorage,
-            throttle: PERSIST_THROTTLE_MS,
             // A timeout would replace slowly read state with the defaults.
             timeout: 0,
             writeFailHandler: onWriteFailure,
@@ -36,7 +35,10 @@ function createReducer({instance, keyValueStorage}, onWriteFailure) {
           reducer,
         );
   return combineReducers({
-    history: persistInApp('patch', history, {whitelist: ['current']}),
+    history: persistInApp('patch', history, {
+      whitelist: ['current'],
+      throttle: PERSIST_THROTTLE_MS,
+    }),
     settings: persistInApp('settings', settings),
     audio,
     notice,

@@ -54,7 +54,10 @@ test('the engine gets the stored settings after a restart', async () => {
 });
 
 test('a launch removes only the old samples that nothing uses', async () => {
-  const hashes = [await loadSample('replaced.wav'), await loadSample('current.wav')];
+  const hashes = [
+    await loadSample('replaced.wav'),
+    await loadSample('current.wav'),
+  ];
   ageAllFiles();
   await restart();
   expect(
@@ -66,7 +69,9 @@ test('a failed write of the patch is reported', async () => {
   // redux-persist logs the failure too.
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   await waitUntilStored('aRefHz');
-  jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
+  jest
+    .spyOn(services.keyValueStorage, 'setItem')
+    .mockRejectedValueOnce(new Error('ENOSPC'));
   store.dispatch(paramChanged({path: 'pan', value: 1}));
   await waitUntil(() => store.getState().notice);
   expect(store.getState().notice.message).toBe("Can't keep your changes");
