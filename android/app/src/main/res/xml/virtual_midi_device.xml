@@ -1,0 +1,8 @@
+<devices>
+    <device
+        name="Sirocco"
+        manufacturer="Sirocco"
+        product="Sirocco">
+        <input-port name="Input" />
+    </device>
+</devices>
