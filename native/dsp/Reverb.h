@@ -1,0 +1,71 @@
+#pragma once
+
+#include <span>
+
+#include "dsp/ControlRate.h"
+#include "dsp/DelayLine.h"
+
+namespace sirocco {
+
+// A hall: three 16-channel diffusion steps turn an impulse into 4,096 echoes, which feed a
+// 16-line feedback delay network. The lines' lengths drift slowly, so that no mode rings.
+// It outputs only the reverberation. Audio thread, except prepare.
+class Reverb {
+ public:
+  struct Params {
+    float size = 0.5f;     // The decay time, from 0.6 s at 0 to 15 s at 1.
+    float damping = 0.5f;  // How much sooner the treble decays.
+
+    bool operator==(const Params&) const = default;
+  };
+
+  // Control thread.
+  void prepare(double sampleRate);
+
+  // Empties the reverb and jumps to `params`.
+  void start(const Params& params);
+  // Call once per tick.
+  void update(const Params& params);
+  void process(std::span<StereoVector> frames);
+
+  // Returns how long the output can be silent while more is still to come.
+  int getMaxSilenceFrames() const { return maxSilenceFrames_; }
+
+ private:
+  static constexpr int kChannelCount = 16;
+  static constexpr int kDiffusionStepCount = 3;
+  using Channels = std::array<float, kChannelCount>;
+
+  struct DiffusionLine {
+    DelayLine line;
+    int delayFrames = 1;
+    float polarity = 1;
+  };
+
+  struct FeedbackLine {
+    DelayLine line;
+    float meanSeconds = 0;
+    float driftPerTick = 0;  // Cycles.
+    float driftCycles = 0;
+    TickRamp delayFrames;
+    float bassGain = 0;
+    float trebleGain = 0;
+    float lowpass = 0;
+  };
+
+  static void applyHadamard(Channels& channels);
+  void setDecay(const Params& params);
+  float computeDelayFrames(const FeedbackLine& line) const;
+  Channels diffuse(StereoVector frame);
+  Channels readFeedback();
+
+  float sampleRate_ = 0;
+  float crossoverCoefficient_ = 0;
+  int maxSilenceFrames_ = 0;
+  Params params_;
+  float inputGain_ = 0;
+  std::array<std::array<DiffusionLine, kChannelCount>, kDiffusionStepCount> diffusionSteps_;
+  std::array<FeedbackLine, kChannelCount> feedbackLines_;
+};
+
+}  // namespace sirocco
