@@ -101,7 +101,8 @@ class AudioEngine {
   // Also calls releaseRetiredObjects.
   Status getStatus();
   GrainSnapshot getGrains();
-  // Frees the samples and patches that the audio thread has finished with. Every edit does too.
+  // Frees the samples and patches that the audio thread has finished with. setSample and
+  // every edit but that of a host parameter do too.
   void releaseRetiredObjects();
 
   // The parameters changed since the last call: by the host, for the view; and by setParam or
@@ -113,7 +114,6 @@ class AudioEngine {
 
  private:
   Result sendNote(std::uint8_t status, int note, int channel, int velocity);
-  void replacePatch(const Patch& patch);
   void publishProgram();
 
   // state_.patch.values and state_.settings are unused: link_ holds them as atomics.

@@ -1,0 +1,89 @@
+#include "engine/OutputChain.h"
+
+#include <bit>
+
+namespace sirocco {
+namespace {
+
+constexpr float kSilentOutputLevel = 1e-6f;
+// Keeps kAntiDenormal out of the output.
+constexpr float kFlushedOutputLevel = 1e-12f;
+constexpr double kMeterSeconds = 0.3;
+
+Delay::Params createDelayParams(const ModulatedValues& values, const MusicalClock& clock) {
+  const double seconds = values.isOn(param::kDelaySync)
+                             ? values.getBeats(param::kDelayDivision) / clock.getBeatsPerSecond()
+                             : values[param::kDelayTimeMs] / 1000.0;
+  return {seconds, values[param::kDelayFeedback]};
+}
+
+Reverb::Params createReverbParams(const ModulatedValues& values) {
+  return {values[param::kReverbSize], values[param::kReverbDamping]};
+}
+
+// A vector comparison sets all bits of each lane where it holds.
+Float4 keepLanes(Float4 vector, Int4 mask) {
+  return std::bit_cast<Float4>(std::bit_cast<Int4>(vector) & mask);
+}
+
+Float4 getLaneMaximums(Float4 first, Float4 second) {
+  return keepLanes(first, first > second) + keepLanes(second, first <= second);
+}
+
+Float4 getLaneMagnitudes(Float4 vector) { return keepLanes(vector, Int4{} + INT32_MAX); }
+
+}  // namespace
+
+void OutputChain::prepare(double sampleRate) {
+  sampleRate_ = sampleRate;
+  meterDecay_ = 1 - computeSmoothing(kTickFrames / sampleRate, kMeterSeconds);
+  isRunning_ = false;
+  meterPeak_ = StereoVector{};
+  delay_.prepare(sampleRate);
+  reverb_.prepare(sampleRate);
+}
+
+void OutputChain::start(const ModulatedValues& values, const MusicalClock& clock) {
+  isRunning_ = true;
+  silentFrameCount_ = 0;
+  delay_.start(values[param::kDelayMix], createDelayParams(values, clock));
+  reverb_.start(values[param::kReverbMix], createReverbParams(values));
+  dcBlocker_.start(sampleRate_);
+  limiter_.start(sampleRate_);
+}
+
+void OutputChain::update(const ModulatedValues& values, const MusicalClock& clock, bool hasInput) {
+  const bool isSilent = !hasInput && std::max(tickPeak_[0], tickPeak_[1]) < kSilentOutputLevel;
+  silentFrameCount_ = isSilent ? silentFrameCount_ + kTickFrames : 0;
+  meterPeak_ = getLaneMaximums(meterPeak_ * meterDecay_ + kAntiDenormal, tickPeak_);
+  tickPeak_ = StereoVector{};
+  if (silentFrameCount_ >
+      kTickFrames + delay_.getMaxSilenceFrames() + reverb_.getMaxSilenceFrames()) {
+    isRunning_ = false;
+    meterPeak_ = StereoVector{};
+    return;
+  }
+  delay_.update(values[param::kDelayMix], createDelayParams(values, clock));
+  reverb_.update(values[param::kReverbMix], createReverbParams(values));
+}
+
+void OutputChain::process(std::span<StereoVector> frames) {
+  delay_.process(frames);
+  reverb_.process(frames);
+  dcBlocker_.process(frames);
+  limiter_.process(frames);
+  StereoVector peak = tickPeak_;
+  for (StereoVector& frame : frames) {
+    const Float4 magnitudes = getLaneMagnitudes(frame);
+    frame = keepLanes(frame, magnitudes > kFlushedOutputLevel);
+    peak = getLaneMaximums(peak, magnitudes);
+  }
+  tickPeak_ = peak;
+}
+
+void OutputChain::clearTails() {
+  delay_.clearTail();
+  reverb_.clearTail();
+}
+
+}  // namespace sirocco

@@ -1,0 +1,44 @@
+#pragma once
+
+#include "engine/EditReceiver.h"
+#include "engine/LoadMeter.h"
+#include "engine/MidiDispatcher.h"
+
+namespace sirocco {
+
+// The audio thread's half of AudioEngine. It splits a block at every event and every tick, so the
+// output does not depend on the block size. Audio thread, except the constructor and prepare.
+class Renderer {
+ public:
+  Renderer(EngineLink& link, const EngineConfig& config);
+
+  // Control thread, while render is not running.
+  void prepare(double sampleRate);
+  void render(float* left, float* right, int frameCount, std::span<const RenderEvent> events);
+
+ private:
+  void applyEvent(const RenderEvent& event);
+  void renderChunk(float* left, float* right, int frameCount);
+  void startOutput();
+  void advanceTick();
+  void updateGlobalValues();
+  void updateFreeLfos();
+  void publishStatus();
+
+  EngineLink& link_;
+  double (*readClockSeconds_)();
+  RenderContext context_;
+  VoicePool voices_;
+  OutputChain output_;
+  MidiReceiver midiReceiver_;
+  MidiDispatcher midiDispatcher_;
+  EditReceiver editReceiver_;
+  ModulatedValues globalValues_;  // For the effects and the free LFOs.
+  LoadMeter loadMeter_;
+
+  std::uint64_t frameTime_ = 0;
+  int framesUntilTick_ = 0;
+  std::uint64_t nextGrainSnapshotTime_ = 0;
+};
+
+}  // namespace sirocco

@@ -1,0 +1,86 @@
+#include "engine/Snapshots.h"
+
+#include <algorithm>
+
+#include "engine/DspParams.h"
+
+namespace sirocco {
+namespace {
+
+void describeVoices(std::span<const Voice> voices, Status& status) {
+  for (const Voice& voice : voices) {
+    if (!voice.isActive()) {
+      continue;
+    }
+    const auto olderCount = std::ranges::count_if(voices, [&](const Voice& other) {
+      return other.isActive() && other.startOrder < voice.startOrder;
+    });
+    const Note& note = voice.modulators.getNote();
+    status.voices[olderCount] = {note.number, note.channel + 1,
+                                 voice.sound.getGrains().getGrainCount(),
+                                 voice.modulators.isReleased()};
+    ++status.voiceCount;
+  }
+}
+
+void describePositions(const ModMatrix& matrix, const ModulatedValues& values, Status& status) {
+  for (const ModRoute& route : matrix.routes) {
+    status.modulatedPositions[route.destination] = values.getPosition(route.destination);
+  }
+  status.isModulated |= matrix.destinations;
+}
+
+void describeNewestVoice(const RenderContext& context, const Voice& voice, Status& status) {
+  const Modulators& modulators = voice.modulators;
+  describePositions(context.program->voiceMatrix, modulators.getValues(), status);
+  for (int index = 0; index < limits::kEnvelopeCount; ++index) {
+    status.envelopePositions[index] = modulators.getEnvelopePosition(index);
+  }
+  for (int index = 0; index < limits::kLfoCount; ++index) {
+    if (!isLfoFree(context, index)) {
+      status.lfoPhases[index] = static_cast<float>(wrapCycles(modulators.getLfoCycles(index)));
+    }
+  }
+  status.sampleHoldValue = modulators.readSource(context, source::kSh);
+  status.playPosition = voice.sound.getGrains().getPlayPosition();
+}
+
+}  // namespace
+
+Status createVoiceStatus(const RenderContext& context, const VoicePool& voices,
+                         const ModulatedValues& globalValues) {
+  Status status;
+  describePositions(context.program->globalMatrix, globalValues, status);
+  for (int index = 0; index < limits::kLfoCount; ++index) {
+    if (isLfoFree(context, index)) {
+      status.lfoPhases[index] = static_cast<float>(context.freeLfos[index].cycles);
+    }
+  }
+  describeVoices(voices.getVoices(), status);
+  if (status.voiceCount > 0) {
+    describeNewestVoice(context, voices.findNewestVoice(), status);
+  }
+  return status;
+}
+
+GrainSnapshot createGrainSnapshot(const VoicePool& voices) {
+  GrainSnapshot snapshot;
+  const auto activeCount = std::ranges::count_if(voices.getVoices(), &Voice::isActive);
+  std::array<GrainMarker, limits::kMaxGrainMarkers> markers;
+  size_t valueIndex = 0;
+  for (const Voice& voice : voices.getVoices()) {
+    if (!voice.isActive()) {
+      continue;
+    }
+    const std::span share = std::span(markers).first(markers.size() / activeCount);
+    for (const GrainMarker& marker : share.first(voice.sound.getGrains().getMarkers(share))) {
+      for (const float value : {marker.position, marker.pan, marker.level}) {
+        snapshot.values[valueIndex++] = value;
+      }
+      ++snapshot.grainCount;
+    }
+  }
+  return snapshot;
+}
+
+}  // namespace sirocco
