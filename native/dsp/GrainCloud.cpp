@@ -1,6 +1,7 @@
 #include "dsp/GrainCloud.h"
 
 #include <algorithm>
+#include <cmath>
 
 namespace sirocco {
 
@@ -40,9 +41,10 @@ int GrainCloud::getMarkers(std::span<GrainMarker> markers) const {
   for (int index = 0; index < markerCount; ++index) {
     const Grain& grain = grains_[index * grainCount_ / markerCount];
     const double position =
-        sample_ == nullptr ? grain.progress : grain.sourceSeconds / sample_->getDurationSeconds();
+        sample_ == nullptr ? 1 - grain.window.getRemainingFrames() / grain.window.getLengthFrames()
+                           : grain.sourceSeconds / sample_->getDurationSeconds();
     markers[index] = {static_cast<float>(std::clamp(position, 0.0, 1.0)), grain.pan,
-                      grain.level * evaluateWindow(grain.progress, grain.peakProgress)};
+                      grain.level * grain.window.getValue(0)};
   }
   return markerCount;
 }
@@ -77,7 +79,7 @@ void GrainCloud::startGrains(const GrainParams& params, const GrainFactory& fact
     for (int index = static_cast<int>(std::ceil(overlap)) - 1; index > 0; --index) {
       const Grain grain =
           factory.createGrain(-index * timing.intervalFrames / timing.keptShare, random_);
-      if (grain.progress < 1) {
+      if (grain.window.getRemainingFrames() > 0) {
         grains_[grainCount_++] = grain;
       }
     }
@@ -95,21 +97,22 @@ bool GrainCloud::hasRoomAt(double frame, int maxGrainCount) const {
   // A grain that ends on the onset, but for rounding, leaves room for it.
   constexpr double kToleranceFrames = 0.01;
   const double endFrame = std::min<double>(frame + kToleranceFrames, kGrainRunFrames);
-  const auto isSounding = [&](const Grain& grain) { return grain.getRemainingFrames() > endFrame; };
+  const auto isSounding = [&](const Grain& grain) {
+    return grain.window.getRemainingFrames() > endFrame;
+  };
   return grainCount_ < kGrainCapacity &&
          std::count_if(grains_.begin(), grains_.begin() + grainCount_, isSounding) < maxGrainCount;
 }
 
 void GrainCloud::advanceGrains() {
-  // The order is kept, so that neighbors in the array read neighboring memory.
-  int keptCount = 0;
-  for (Grain& grain : getGrains()) {
-    if (grain.getRemainingFrames() > kGrainRunFrames) {
-      grain.progress += kGrainRunFrames / grain.lengthFrames;
-      grains_[keptCount++] = grain;
-    }
+  const std::span<Grain> grains = getGrains();
+  for (Grain& grain : grains) {
+    grain.window.advanceRun();
   }
-  grainCount_ = keptCount;
+  // Removal keeps the order, so that grains at one position read neighboring memory in turn.
+  const auto hasEnded = [](const Grain& grain) { return grain.window.getRemainingFrames() <= 0; };
+  grainCount_ =
+      static_cast<int>(std::remove_if(grains.begin(), grains.end(), hasEnded) - grains.begin());
 }
 
 }  // namespace sirocco

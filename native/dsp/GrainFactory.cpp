@@ -74,19 +74,18 @@ Playhead GrainFactory::getPlayhead(double seconds) const {
 }
 
 Grain GrainFactory::createGrain(double onsetFrame, Random& random) const {
-  Grain grain{};
+  Grain grain;
   const float semitones =
       quantizePitch(params_.pitchRandom * random.nextBipolar(), params_.pitchQuantizeScale);
   grain.pitchFactor = std::exp2(semitones / 12);
   grain.direction = chooseDirection(params_.direction, random);
-  grain.levelIndex = -1;
 
   const double ratio = playbackRatio_ * grain.pitchFactor;
   const double lengthScale = 1 + kMaxLengthDeviation * params_.lengthRandom * random.nextBipolar();
   const double lengthSeconds = limitLength(params_.lengthMs / 1000.0 * lengthScale, ratio);
-  grain.lengthFrames = lengthSeconds * sampleRate_;
-  grain.progress = -onsetFrame / grain.lengthFrames;
-  grain.peakProgress = getPeakProgress(lengthSeconds);
+  const double attackSeconds = getAttackSeconds(lengthSeconds);
+  grain.window = {onsetFrame, attackSeconds * sampleRate_,
+                  (lengthSeconds - attackSeconds) * sampleRate_};
 
   const double overlap = std::min<double>(uncappedOverlap_, params_.grainCount);
   grain.level = params_.grainLevel * (1 - params_.levelRandom * random.nextUnipolar());
@@ -112,8 +111,8 @@ double GrainFactory::findAlignFrequency() const {
   const StartRange range = getStartRange(span, direction);
   const double start =
       std::clamp(getPosition(0) * sample_->getDurationSeconds(), range.min, range.max);
-  return sample_->getSteadyFrequency(start + direction * span * getPeakProgress(lengthSeconds),
-                                     span / 4);
+  return sample_->getSteadyFrequency(
+      start + direction * playbackRatio_ * getAttackSeconds(lengthSeconds), span / 4);
 }
 
 /// A grain lasts no longer than the sample does, at its own speed or at `ratio`.
@@ -128,9 +127,9 @@ double GrainFactory::limitLength(double lengthSeconds, double ratio) const {
   return std::min({length, duration, (duration - room) / ratio});
 }
 
-float GrainFactory::getPeakProgress(double lengthSeconds) const {
-  const double minSlope = std::min(kMinSlopeSeconds / lengthSeconds, 0.2);
-  return static_cast<float>(minSlope + params_.shape * (1 - 2 * minSlope));
+double GrainFactory::getAttackSeconds(double lengthSeconds) const {
+  const double minSlope = std::min(kMinSlopeSeconds, lengthSeconds / 5);
+  return minSlope + params_.shape * (lengthSeconds - 2 * minSlope);
 }
 
 GrainFactory::StartRange GrainFactory::getStartRange(double spanSeconds, float direction) const {
@@ -142,7 +141,7 @@ GrainFactory::StartRange GrainFactory::getStartRange(double spanSeconds, float d
 double GrainFactory::placeStart(const Grain& grain, double onsetSeconds, Random& random) const {
   const double duration = sample_->getDurationSeconds();
   const double ratio = playbackRatio_ * grain.pitchFactor;
-  const double lengthSeconds = grain.lengthFrames / sampleRate_;
+  const double lengthSeconds = grain.window.getLengthFrames() / sampleRate_;
   const StartRange range = getStartRange(lengthSeconds * ratio, grain.direction);
 
   double spread = params_.positionRandom * duration;
@@ -158,7 +157,7 @@ double GrainFactory::placeStart(const Grain& grain, double onsetSeconds, Random&
       std::max(range.min, std::min(lowest, range.max - spread)) + spread * random.nextUnipolar();
 
   // The phases are matched at the window's peak, where the grain is loudest.
-  const double attackSeconds = grain.peakProgress * lengthSeconds;
+  const double attackSeconds = grain.window.getAttackFrames() / sampleRate_;
   const double peak = start + grain.direction * ratio * attackSeconds;
   const double frequencyHz = sample_->getAnalysis(peak).frequencyHz;
   if (alignFrequencyHz_ > 0 && frequencyHz > 0) {

@@ -46,7 +46,7 @@ class GrainFactory {
 
   double findAlignFrequency() const;
   double limitLength(double lengthSeconds, double ratio) const;
-  float getPeakProgress(double lengthSeconds) const;
+  double getAttackSeconds(double lengthSeconds) const;
   StartRange getStartRange(double spanSeconds, float direction) const;
   double placeStart(const Grain& grain, double onsetSeconds, Random& random) const;
 

@@ -16,10 +16,8 @@ constexpr double kInitialInjectionPhase = 100003;
 constexpr double kMaxInjectionCyclesPerFrame = 2;
 
 /// Adds `grain`'s window, with its gain and pan, to `sum`; times `signal` unless that is null.
-/// Returns the mean of the window over the run.
-float addWindow(const Grain& grain, const RunBuffer* signal, StereoRun& sum) {
-  float windowSum = 0;
-  forEachWindowSegment(grain, [&](const WindowSegment& segment) {
+void addWindow(const Grain& grain, const RunBuffer* signal, StereoRun& sum) {
+  grain.window.forEachSegment([&](const WindowSegment& segment) {
     const float slope = segment.getSlope();
     const int endFrame = segment.firstFrame + segment.frameCount;
     Float4 window = segment.startValue + slope * Float4{0, 1, 2, 3};
@@ -30,14 +28,13 @@ float addWindow(const Grain& grain, const RunBuffer* signal, StereoRun& sum) {
       storeFloat4(&sum.right[frame], loadFloat4(&sum.right[frame]) + grain.rightGain * value);
       window += 4 * slope;
     }
-    for (int lane = 0; frame < endFrame; ++frame, ++lane) {
-      const float value = signal == nullptr ? window[lane] : window[lane] * (*signal)[frame];
+    for (; frame < endFrame; ++frame) {
+      const float value = signal == nullptr ? window[0] : window[0] * (*signal)[frame];
+      window += slope;
       sum.left[frame] += grain.leftGain * value;
       sum.right[frame] += grain.rightGain * value;
     }
-    windowSum += segment.getSum();
   });
-  return windowSum / kGrainRunFrames;
 }
 
 /// Adds `input` to `output` under a gain that ramps across the run.
@@ -99,11 +96,12 @@ void GrainInjector::addOscillator(const GrainParams& params, double cyclesPerFra
   StereoRun mix{};
   for (const Grain& grain : grains) {
     if (grain.pitchFactor == 1) {
-      compensator_.addGrain(grain.gain * addWindow(grain, nullptr, unisonWindows));
+      addWindow(grain, nullptr, unisonWindows);
     } else {
       const RunBuffer wave = renderWave(grain.pitchFactor);
-      compensator_.addGrain(grain.gain * addWindow(grain, &wave, mix));
+      addWindow(grain, &wave, mix);
     }
+    compensator_.addGrain(grain.gain * grain.window.getRunMean());
   }
   const RunBuffer unisonWave = renderWave(1);
   for (int frame = 0; frame < kGrainRunFrames; ++frame) {

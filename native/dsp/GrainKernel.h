@@ -1,7 +1,9 @@
 #pragma once
 
+#include <array>
 #include <cstdint>
 
+#include "dsp/GrainParams.h"
 #include "dsp/Simd.h"
 
 // The 4-tap interpolator that reads a mip level.
@@ -13,10 +15,42 @@ inline constexpr float kKernelGain = 32768;
 /// Returns the kernel's relative gain at `frequency`, in cycles per frame of a level. Any thread.
 double getKernelResponse(double frequency);
 
-/// Adds `frameCount` interpolated frames to `mix`, whose lanes are {left, right, left, right} and
-/// still have to be summed per channel. `position` and `step` are 32.32 fixed-point frames. `gain`
-/// grows by `gainStep` per frame. Audio thread.
-void addInterpolatedFrames(const int16_t* frames, int64_t position, int64_t step, Float4 gain,
-                           Float4 gainStep, Float4* mix, int frameCount);
+/// Consecutive output frames of one grain.
+struct KernelJob {
+  /// {left, right, left, right}, at the first frame and as its change per frame.
+  Float4 gain;
+  Float4 gainStep;
+  const int16_t* levelFrames;
+  /// In frames of the level, as 32.32 fixed point.
+  int64_t position;
+  int64_t step;
+  int firstFrame;
+  int frameCount;
+};
+
+/// Sums one run of grains. Jobs are rendered in batches, so that preparing them does not stall the
+/// inner loop and the next job's data can be fetched early. Audio thread.
+class GrainKernel {
+ public:
+  void addJob(const KernelJob& job) {
+    if (jobCount_ == kBatchSize) {
+      renderJobs();
+    }
+    jobs_[jobCount_++] = job;
+  }
+
+  /// Writes kGrainRunFrames frames, the sum of all jobs.
+  void finish(float* left, float* right);
+
+ private:
+  static constexpr int kBatchSize = kMaxGrainCount + 8;
+
+  void renderJobs();
+
+  // Each frame holds two partial sums per channel, which finish adds once for all grains.
+  std::array<Float4, kGrainRunFrames> mix_{};
+  std::array<KernelJob, kBatchSize> jobs_;
+  int jobCount_ = 0;
+};
 
 }  // namespace sirocco

@@ -67,7 +67,7 @@ class Sample {
 
   /// Returns the analysis point at or before `seconds`, which must lie within the sample.
   const AnalysisPoint& getAnalysis(double seconds) const {
-    return analysis_[static_cast<size_t>(seconds * kAnalysisRate)];
+    return analysis_[static_cast<int>(seconds * kAnalysisRate)];
   }
 
   /// Returns the phase of the fundamental at `seconds`, in cycles.

@@ -12,8 +12,6 @@ constexpr double kAudibleBandHz = 20000;
 constexpr double kMaxOutputBandHz = 28000;
 constexpr double kFixedPointScale = 0x1p32;
 
-using RunMix = std::array<Float4, kGrainRunFrames>;
-
 /// Returns the finest level that `grain` can read at `secondsPerFrame`.
 int selectLevel(const Sample& sample, const Grain& grain, double secondsPerFrame, double maxStep) {
   const auto isAliasing = [&](int index) {
@@ -33,22 +31,26 @@ void shortenToFit(Grain& grain, double durationSeconds, double secondsPerFrame) 
   const double secondsToEdge =
       grain.direction > 0 ? durationSeconds - grain.sourceSeconds : grain.sourceSeconds;
   // A grain that has not begun was placed for the current speed.
-  if (grain.progress > 0 && grain.getRemainingFrames() * secondsPerFrame > secondsToEdge) {
+  if (grain.window.hasBegun() &&
+      grain.window.getRemainingFrames() * secondsPerFrame > secondsToEdge) {
     constexpr double kMinFrames = 1e-3;
-    grain.lengthFrames =
-        std::max(secondsToEdge / secondsPerFrame, kMinFrames) / (1 - grain.progress);
+    grain.window.shorten(std::max(secondsToEdge / secondsPerFrame, kMinFrames));
   }
 }
 
-void addSegment(const MipLevel& level, const Grain& grain, double velocity,
-                const WindowSegment& segment, RunMix& mix) {
+KernelJob createJob(const MipLevel& level, const Grain& grain, double velocity,
+                    const WindowSegment& segment) {
   const double scale = level.rate * kFixedPointScale;
   const double seconds = grain.sourceSeconds + velocity * segment.firstFrame;
   const Float4 gain = Float4{grain.leftGain, grain.rightGain, grain.leftGain, grain.rightGain} /
                       (kKernelGain * kMipFullScale);
-  addInterpolatedFrames(level.frames, static_cast<int64_t>(seconds * scale),
-                        static_cast<int64_t>(velocity * scale), gain * segment.startValue,
-                        gain * segment.getSlope(), &mix[segment.firstFrame], segment.frameCount);
+  return {.gain = gain * segment.startValue,
+          .gainStep = gain * segment.getSlope(),
+          .levelFrames = level.frames,
+          .position = static_cast<int64_t>(seconds * scale),
+          .step = static_cast<int64_t>(velocity * scale),
+          .firstFrame = segment.firstFrame,
+          .frameCount = segment.frameCount};
 }
 
 /// Returns `segment` under a fade that rises from 0 to 1 across the run, or falls from 1 to 0.
@@ -59,6 +61,15 @@ WindowSegment applyFade(WindowSegment segment, bool isRising) {
   segment.startValue *= getFade(segment.firstFrame);
   segment.endValue *= getFade(segment.firstFrame + segment.frameCount);
   return segment;
+}
+
+/// Neighboring levels differ in their top band, so a switch without a crossfade would click.
+void addCrossfade(const MipLevel& from, const MipLevel& to, const Grain& grain, double velocity,
+                  GrainKernel& kernel) {
+  grain.window.forEachSegment([&](const WindowSegment& segment) {
+    kernel.addJob(createJob(from, grain, velocity, applyFade(segment, false)));
+    kernel.addJob(createJob(to, grain, velocity, applyFade(segment, true)));
+  });
 }
 
 }  // namespace
@@ -75,7 +86,7 @@ void SampleReader::start(double sampleRate) {
 void SampleReader::renderRun(const Sample& sample, double playbackRatio, std::span<Grain> grains,
                              StereoRun& output) {
   const double durationSeconds = sample.getDurationSeconds();
-  RunMix mix{};
+  GrainKernel kernel;
   for (Grain& grain : grains) {
     const double secondsPerFrame = playbackRatio * grain.pitchFactor * secondsPerFrame_;
     const double velocity = grain.direction * secondsPerFrame;
@@ -83,30 +94,22 @@ void SampleReader::renderRun(const Sample& sample, double playbackRatio, std::sp
     const int levelIndex = selectLevel(sample, grain, secondsPerFrame, maxStep_);
     const MipLevel& level = sample.getLevel(levelIndex);
 
-    float windowSum = 0;
-    forEachWindowSegment(grain, [&](const WindowSegment& segment) {
-      if (grain.levelIndex == levelIndex || grain.levelIndex < 0) {
-        addSegment(level, grain, velocity, segment, mix);
-      } else {
-        // The levels differ in their top band, so a switch without a crossfade would click.
-        addSegment(sample.getLevel(grain.levelIndex), grain, velocity, applyFade(segment, false),
-                   mix);
-        addSegment(level, grain, velocity, applyFade(segment, true), mix);
-      }
-      windowSum += segment.getSum();
-    });
+    if (grain.levelIndex == levelIndex || grain.levelIndex < 0) {
+      grain.window.forEachSegment([&](const WindowSegment& segment) {
+        kernel.addJob(createJob(level, grain, velocity, segment));
+      });
+    } else {
+      addCrossfade(sample.getLevel(grain.levelIndex), level, grain, velocity, kernel);
+    }
 
     const double seconds = std::clamp(grain.sourceSeconds, 0.0, durationSeconds);
-    compensator_.addGrain(grain.gain * sample.getAnalysis(seconds).amplitude * windowSum /
-                          kGrainRunFrames);
+    compensator_.addGrain(grain.gain * sample.getAnalysis(seconds).amplitude *
+                          grain.window.getRunMean());
     grain.sourceSeconds += velocity * kGrainRunFrames;
     grain.levelIndex = levelIndex;
   }
 
-  for (int frame = 0; frame < kGrainRunFrames; ++frame) {
-    output.left[frame] = mix[frame][0] + mix[frame][2];
-    output.right[frame] = mix[frame][1] + mix[frame][3];
-  }
+  kernel.finish(output.left.data(), output.right.data());
   compensator_.process(output, 1);
 }
 

@@ -55,10 +55,11 @@ constexpr StereoTaps packStereoTaps(int16_t tap0, int16_t tap1, int16_t tap2, in
 /// frames 0 and 2, then {left, right} of frames 1 and 3.
 inline Int4 multiplyStereoTaps(const int16_t* frames, const StereoTaps& taps) {
 #if defined(__SSE2__)
-  const __m128i head = _mm_loadl_epi64(reinterpret_cast<const __m128i*>(frames));
-  const __m128i tail = _mm_loadl_epi64(reinterpret_cast<const __m128i*>(frames + 4));
+  const __m128i samples = _mm_loadu_si128(reinterpret_cast<const __m128i*>(frames));
+  const __m128i pairs =
+      _mm_unpacklo_epi16(samples, _mm_shuffle_epi32(samples, _MM_SHUFFLE(3, 2, 3, 2)));
   const __m128i coefficients = _mm_load_si128(reinterpret_cast<const __m128i*>(taps.lanes));
-  return reinterpret_cast<Int4>(_mm_madd_epi16(_mm_unpacklo_epi16(head, tail), coefficients));
+  return reinterpret_cast<Int4>(_mm_madd_epi16(pairs, coefficients));
 #elif defined(__ARM_NEON)
   const int16x8_t samples = vld1q_s16(frames);
   const int16x8_t coefficients = vld1q_s16(taps.lanes);

@@ -1,0 +1,112 @@
+#pragma once
+
+#include <algorithm>
+
+#include "dsp/GrainParams.h"
+
+namespace sirocco {
+
+/// A stretch of a run over which a window is taken as linear.
+struct WindowSegment {
+  int firstFrame;
+  int frameCount;
+  float startValue;
+  float endValue;
+
+  float getSlope() const { return (endValue - startValue) / static_cast<float>(frameCount); }
+};
+
+/// A grain's envelope: a raised cosine up to its peak and another one down, so its mean is 0.5
+/// wherever the peak lies. Frames are counted from the start of the current run. Audio thread.
+class GrainWindow {
+ public:
+  GrainWindow() = default;
+
+  GrainWindow(double onsetFrame, double attackFrames, double decayFrames)
+      : ageFrames_(-onsetFrame),
+        attackFrames_(attackFrames),
+        decayFrames_(decayFrames),
+        runStartValue_(getValue(0)),
+        runEndValue_(getValue(kGrainRunFrames)) {}
+
+  bool hasBegun() const { return ageFrames_ > 0; }
+  double getLengthFrames() const { return attackFrames_ + decayFrames_; }
+  double getAttackFrames() const { return attackFrames_; }
+  double getRemainingFrames() const { return getLengthFrames() - ageFrames_; }
+
+  /// Returns the approximate mean over this run.
+  float getRunMean() const { return (runStartValue_ + runEndValue_) / 2; }
+
+  /// Returns the value, 0..1, at `frame`.
+  float getValue(int frame) const {
+    const double age = ageFrames_ + frame;
+    const double height =
+        age < attackFrames_ ? age / attackFrames_ : (getLengthFrames() - age) / decayFrames_;
+    const auto x = static_cast<float>(std::max(height, 0.0));
+    const float x2 = x * x;
+    // sin(pi x / 2), within 1e-6.
+    const float sine = x * (1.5707910F + x2 * (-0.6458928F + x2 * (0.0794343F - x2 * 0.0043331F)));
+    return sine * sine;
+  }
+
+  void advanceRun() {
+    ageFrames_ += kGrainRunFrames;
+    runStartValue_ = runEndValue_;
+    runEndValue_ = getValue(kGrainRunFrames);
+  }
+
+  /// Speeds the window up, from its current value, so that it closes in `remainingFrames`.
+  void shorten(double remainingFrames) {
+    const double scale = remainingFrames / getRemainingFrames();
+    ageFrames_ *= scale;
+    attackFrames_ *= scale;
+    decayFrames_ *= scale;
+    runEndValue_ = getValue(kGrainRunFrames);
+  }
+
+  /// Calls `visit(segment)` for the frames of this run in which the window is open. A long grain
+  /// takes one segment per run, and a short one no more in total, which bounds the cost per voice.
+  template <typename Visit>
+  void forEachSegment(Visit visit) const {
+    const bool isSlow =
+        std::min(attackFrames_, decayFrames_) >= kSegmentsPerSlope * kGrainRunFrames;
+    if (isSlow && hasBegun() && getRemainingFrames() > kGrainRunFrames) {
+      visit(WindowSegment{0, kGrainRunFrames, runStartValue_, runEndValue_});
+    } else {
+      forEachShortSegment(visit);
+    }
+  }
+
+ private:
+  // With this many segments in the attack and in the decay, their corners stay below -75 dB.
+  static constexpr double kSegmentsPerSlope = 32;
+
+  template <typename Visit>
+  void forEachShortSegment(Visit visit) const {
+    const int peakFrame = findFrame(attackFrames_);
+    const int endFrame = findFrame(getLengthFrames());
+    for (int frame = findFrame(0); frame < endFrame;) {
+      const bool isAttack = frame < peakFrame;
+      const double maxFrames = (isAttack ? attackFrames_ : decayFrames_) / kSegmentsPerSlope;
+      const int nextFrame =
+          std::min(frame + 1 + static_cast<int>(maxFrames), isAttack ? peakFrame : endFrame);
+      visit(WindowSegment{frame, nextFrame - frame, getValue(frame), getValue(nextFrame)});
+      frame = nextFrame;
+    }
+  }
+
+  /// Returns the first frame of the run, or its end, at which the window is at least `age` old.
+  int findFrame(double age) const {
+    const double framesToRunEnd = ageFrames_ + kGrainRunFrames - age;
+    return kGrainRunFrames -
+           static_cast<int>(std::clamp<double>(framesToRunEnd, 0, kGrainRunFrames));
+  }
+
+  double ageFrames_ = 0;
+  double attackFrames_ = 1;
+  double decayFrames_ = 1;
+  float runStartValue_ = 0;
+  float runEndValue_ = 0;
+};
+
+}  // namespace sirocco
