@@ -41,6 +41,9 @@ export const COLORS = {
 };
 
 export const OPACITY = {
+  waveform: 0.34,
+  waveGlow: 0.3,
+  wheelFill: 0.55,
   pressed: 0.6,
   disabled: 0.38,
   scrim: 0.66,
@@ -100,6 +103,17 @@ const SIZES = {
   knob: 58,
   knobMax: 96,
   knobTravel: 200,
+  displayMinHeight: 108,
+  waveBar: 2,
+  waveBarPitch: 4,
+  positionHandle: 9,
+  keysCompact: 64,
+  keysShort: 76,
+  keys: 96,
+  keysTall: 140,
+  wheelThumb: 22,
+  meterWidth: 76,
+  voiceListWidth: 190,
 
   // Modulators, Matrix and Settings
   graphLine: 2,

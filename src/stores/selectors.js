@@ -15,6 +15,11 @@ export const selectCanRedo = state => state.history.future.length > 0;
 export const selectAudioState = state => state.audio.state;
 export const selectFileImport = state => state.sample.fileImport;
 
+export function selectHasGrainSource(state) {
+  const {oscToGrain, noiseToGrain} = selectParams(state);
+  return selectSample(state) !== null || oscToGrain > 0 || noiseToGrain > 0;
+}
+
 export const selectModulationRanges = createSelector(
   [selectModSlots, state => selectParams(state).sh.source],
   getModulationRanges,

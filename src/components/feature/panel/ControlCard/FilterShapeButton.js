@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import Svg, {Path} from 'react-native-svg';
+import {useParameter} from '../../../../hooks/useParameter';
+import {useTheme} from '../../../../hooks/useTheme';
+import {formatValue} from '../../../../utils/formatValue';
+import {EnumSheet} from '../../../common/EnumSheet';
+import {RoundButton} from '../../../common/RoundButton';
+
+const GLYPH_SHARE = 0.46;
+
+// Frequency responses in a 24-unit square, by filter type and by pole count.
+const GLYPHS = {
+  lp: 'M2 8h9c5 0 7 4 10 10',
+  hp: 'M22 8h-9c-5 0-7 4-10 10',
+  bp: 'M2 18c5 0 6-11 10-11s5 11 10 11',
+  notch: 'M2 8h3c4 0 6 4 7 10c1-6 3-10 7-10h3',
+  2: 'M2 8h5l15 10',
+  4: 'M2 7h11l4 12',
+};
+
+/** A tap steps to the next option; a tap on the caption lists them all. */
+export function FilterShapeButton({path, color, size, ...props}) {
+  const {colors} = useTheme();
+  const {definition, value, setValue} = useParameter(path);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const {options} = definition;
+  const index = options.findIndex(option => option.value === value);
+  const valueText = formatValue(definition, value);
+  const glyphSize = size * GLYPH_SHARE;
+  return (
+    <>
+      <RoundButton
+        label={`${definition.label}: ${valueText}`}
+        name={definition.shortLabel}
+        valueText={valueText}
+        size={size}
+        onPress={() => setValue(options[(index + 1) % options.length].value)}
+        onCaptionPress={() => setIsListOpen(true)}
+        {...props}>
+        <Svg width={glyphSize} height={glyphSize} viewBox="0 0 24 24">
+          <Path
+            d={GLYPHS[value]}
+            fill="none"
+            stroke={color ?? colors.textActive}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </RoundButton>
+      {isListOpen && (
+        <EnumSheet
+          definition={definition}
+          value={value}
+          onChange={setValue}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import {createStylesHook} from '../../../../hooks/useTheme';
+
+export const useStyles = createStylesHook(
+  ({colors, radii, sizes, spacing}) => ({
+    display: {
+      minHeight: sizes.displayMinHeight,
+      overflow: 'hidden',
+      backgroundColor: colors.display,
+      borderColor: colors.border,
+      borderWidth: sizes.border,
+      borderRadius: radii.card,
+    },
+    header: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      paddingHorizontal: spacing.xs + spacing.xxs,
+    },
+    actions: {flexDirection: 'row'},
+    footer: {
+      flexDirection: 'row',
+      gap: spacing.md,
+      paddingTop: spacing.xs,
+      paddingBottom: spacing.sm,
+      paddingHorizontal: spacing.md,
+    },
+    sourceName: {flex: 1},
+    hint: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      paddingBottom: spacing.sm,
+      paddingHorizontal: spacing.sm,
+    },
+    hintText: {textAlign: 'center'},
+  }),
+);

@@ -1,0 +1,61 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {useDispatch} from 'react-redux';
+import {useTheme} from '../../../../hooks/useTheme';
+import {paramChanged} from '../../../../stores/slices/patch';
+import {createId} from '../../../../utils/createId';
+import {clamp} from '../../../../utils/parameterScale';
+import {getBarsPath} from '../../../../utils/waveformShape';
+import {GradientStroke} from '../../../common/GradientStroke';
+import {GrainMarkers} from '../GrainMarkers';
+import {PositionOverlay} from './PositionOverlay';
+
+function useScrubGesture(width) {
+  const dispatch = useDispatch();
+  return useMemo(() => {
+    let gestureId;
+    const scrubTo = ({x}) => {
+      const value = Number(clamp(x / width, 0, 1).toFixed(4));
+      dispatch(paramChanged({path: 'position', value, gestureId}));
+    };
+    return Gesture.Pan()
+      .withTestId('waveform scrub')
+      .runOnJS(true)
+      .minDistance(0)
+      .onBegin(event => {
+        gestureId = createId();
+        scrubTo(event);
+      })
+      .onUpdate(scrubTo);
+  }, [dispatch, width]);
+}
+
+/** Screen readers set the position with its knob, so this is only a picture. */
+export function Waveform({peaks, size}) {
+  const {opacity, sizes} = useTheme();
+  const isFocused = useIsFocused();
+  const gesture = useScrubGesture(size.width);
+  const barsPath = useMemo(
+    () => getBarsPath(peaks, size, sizes.waveBarPitch),
+    [peaks, size, sizes.waveBarPitch],
+  );
+  return (
+    <GestureDetector gesture={gesture}>
+      <View accessible role="img" aria-label="Waveform" collapsable={false}>
+        <GradientStroke
+          path={barsPath}
+          size={size}
+          opacity={opacity.waveform}
+        />
+        {isFocused && (
+          <>
+            <PositionOverlay barsPath={barsPath} size={size} />
+            <GrainMarkers size={size} />
+          </>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

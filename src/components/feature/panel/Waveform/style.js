@@ -1,0 +1,26 @@
+import {createStylesHook} from '../../../../hooks/useTheme';
+
+export const useStyles = createStylesHook(({colors, radii, sizes}) => {
+  const column = {position: 'absolute', top: 0, bottom: 0};
+  const lineWidth = sizes.border * 1.5;
+  return {
+    overlay: {...column, left: 0, right: 0, pointerEvents: 'none'},
+    range: {...column, left: 0, overflow: 'hidden'},
+    litBars: {position: 'absolute', top: 0, left: 0},
+    line: {
+      ...column,
+      left: -lineWidth / 2,
+      width: lineWidth,
+      backgroundColor: colors.text,
+    },
+    handle: {
+      position: 'absolute',
+      bottom: 0,
+      left: -sizes.positionHandle / 2,
+      width: sizes.positionHandle,
+      height: sizes.positionHandle,
+      backgroundColor: colors.text,
+      borderRadius: radii.pill,
+    },
+  };
+});

@@ -1,0 +1,64 @@
+import {clamp} from './parameterScale';
+
+// In scaled points, of the whole view.
+const PORTRAIT_TABLET = {width: 740, height: 900};
+const LANDSCAPE_TABLET = {width: 980, height: 680};
+const SPLIT_MIN_WIDTH = 640;
+// In scaled points, of the Panel.
+const CARD_HEADER_MIN_HEIGHT = 262;
+const DENSE_CELL_WIDTH = 64;
+
+/** The share of a split Panel's width that its cards take. */
+export const SPLIT_CARDS_SHARE = 0.56;
+
+// `columnCount` is the widest row's, and `heightShare` one card's at most.
+const ARRANGEMENTS = {
+  stacked: {columnCount: 5, widthShare: 1, heightShare: 0.52},
+  split: {columnCount: 6, widthShare: SPLIT_CARDS_SHARE, heightShare: 1},
+  portrait: {columnCount: 13, widthShare: 1, heightShare: 0.32},
+  landscape: {columnCount: 17, widthShare: 1, heightShare: 0.47},
+};
+
+function chooseArrangement({layout, scale}) {
+  const width = layout.width / scale;
+  const height = layout.height / scale;
+  const canHold = view => width >= view.width && height >= view.height;
+  if (canHold(PORTRAIT_TABLET)) {
+    return 'portrait';
+  }
+  if (canHold(LANDSCAPE_TABLET)) {
+    return 'landscape';
+  }
+  return width >= SPLIT_MIN_WIDTH && width > height ? 'split' : 'stacked';
+}
+
+/**
+ * Returns the Panel's `arrangement`, and the largest `dialSize` at which its
+ * two-row cards fit the measured `size`.
+ */
+export function getPanelLayout(theme, size) {
+  const {scale, sizes, spacing, text} = theme;
+  const arrangement = chooseArrangement(theme);
+  const {columnCount, widthShare, heightShare} = ARRANGEMENTS[arrangement];
+  const isSplit = arrangement === 'split';
+  const hasSections = isSplit || arrangement === 'stacked';
+  const hasHeaders = !isSplit || size.height >= CARD_HEADER_MIN_HEIGHT * scale;
+
+  const cardHeight =
+    (size.height - (hasSections ? sizes.touchTarget : 0)) * heightShare;
+  const headerHeight = hasHeaders ? sizes.touchTarget : text.caption.lineHeight;
+  const captionHeight = text.label.lineHeight + text.value.lineHeight;
+  const rowHeight = (cardHeight - headerHeight - spacing.lg) / 2;
+  const cellWidth = (size.width * widthShare) / columnCount;
+  const dialSize = clamp(
+    Math.min(cellWidth - spacing.sm, rowHeight - captionHeight),
+    sizes.knobMin,
+    sizes.knobMax,
+  );
+  return {
+    arrangement,
+    hasHeaders,
+    dialSize: Math.floor(dialSize),
+    isDense: cellWidth < DENSE_CELL_WIDTH * scale || !hasHeaders,
+  };
+}
