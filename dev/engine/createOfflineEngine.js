@@ -2,7 +2,6 @@ import {createAudioEngine} from '../../src/services/audioEngine';
 import {interleaveBlocks} from './createRecorder';
 import {createWasmBinding} from './createWasmBinding';
 import {instantiateWasm} from './instantiateWasm';
-import {encodeRenderEvent} from './renderEvents';
 import {takeEngineEvents} from './takeEngineEvents';
 
 /** Returns `events` in order of time, each with the `frame` of its `seconds`. */
@@ -28,24 +27,19 @@ export function createOfflineEngine({
 }) {
   const wasm = instantiateWasm(wasmModule);
   const {runEngineCommand, runFileCommand} = wasm;
-  const {nativeModule, host, recorder, emitEvent} = createWasmBinding({
-    runEngineCommand,
-    runFileCommand,
-    fileSystem,
-    readFile: fileSystem.openBytes,
-  });
+  const {nativeModule, host, recorder, emitEvent, queueEvent} =
+    createWasmBinding({
+      runEngineCommand,
+      runFileCommand,
+      fileSystem,
+      readFile: fileSystem.openBytes,
+    });
   let sampleRate;
 
   function setSampleRate(newSampleRate) {
     runEngineCommand('prepare', {numbers: [newSampleRate]});
     sampleRate = newSampleRate;
     recorder.interrupt('rateChanged');
-  }
-
-  function queueEvent(event, frameOffset) {
-    encodeRenderEvent(event, frameOffset).forEach(message =>
-      runEngineCommand('queueEvent', message),
-    );
   }
 
   /**
@@ -93,8 +87,6 @@ export function createOfflineEngine({
     renderFrames,
     render: (seconds, options) =>
       renderFrames(Math.round(seconds * sampleRate), options),
-    /** Applies at the next rendered frame. */
-    setTransport: transport => queueEvent({transport}, 0),
     /** Ports 1 to 16 stand for hardware devices. */
     sendDeviceMidi(port, bytes) {
       runEngineCommand('sendDeviceMidi', {

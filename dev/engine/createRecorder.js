@@ -68,5 +68,6 @@ export function createRecorder({runFileCommand, fileSystem, emitEvent}) {
     stop,
     interrupt,
     getRecordedSeconds,
+    getIsRecording: () => recording !== null,
   };
 }

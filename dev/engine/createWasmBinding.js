@@ -4,7 +4,7 @@ import {
 } from '../../src/services/audioEngine/statusMessages';
 import {createRecorder} from './createRecorder';
 import {createSampleStore} from './createSampleStore';
-import {encodeHostParameter} from './renderEvents';
+import {encodeHostParameter, encodeRenderEvent} from './renderEvents';
 
 /**
  * The part of the native module that the browser and the offline renderer
@@ -13,12 +13,20 @@ import {encodeHostParameter} from './renderEvents';
  * with the `bytes` argument of a file command.
  */
 export function createWasmBinding(options) {
-  const {runEngineCommand, runFileCommand, fileSystem, readFile} = options;
+  const {runEngineCommand, runFileCommand, fileSystem} = options;
   let listener = null;
   const emitEvent = event => listener?.(event);
   const samples = createSampleStore(options);
   const recorder = createRecorder({runFileCommand, fileSystem, emitEvent});
 
+  // On a phone the codec opens the file, so a missing one has its error too.
+  const readFile = path =>
+    options.readFile(path).catch(() => {
+      throw Object.assign(new Error("Can't read this file"), {
+        code: 'unreadable',
+        detail: "The file couldn't be opened.",
+      });
+    });
   const processFile = async (name, path, numbers) =>
     runFileCommand(name, {numbers, bytes: await readFile(path)});
 
@@ -59,8 +67,16 @@ export function createWasmBinding(options) {
     },
   };
 
+  function queueEvent(event, frameOffset) {
+    encodeRenderEvent(event, frameOffset).forEach(message =>
+      runEngineCommand('queueEvent', message),
+    );
+  }
+
   // What a plug-in host does to an instance.
   const host = {
+    /** Applies at the next rendered frame. */
+    setTransport: transport => queueEvent({transport}, 0),
     setHostParameter(path, value) {
       const numbers = encodeHostParameter(path, value);
       runEngineCommand('setHostParameter', {numbers});
@@ -83,5 +99,5 @@ export function createWasmBinding(options) {
     },
   };
 
-  return {nativeModule, host, recorder, emitEvent};
+  return {nativeModule, host, recorder, emitEvent, queueEvent};
 }

@@ -1,13 +1,10 @@
 #include "binding/EngineCommands.h"
 
-#include <algorithm>
 #include <array>
 #include <cstdint>
 #include <functional>
-#include <span>
+#include <optional>
 #include <string>
-#include <tuple>
-#include <type_traits>
 #include <vector>
 
 #include "binding/PatchMessages.h"
@@ -16,54 +13,93 @@
 namespace sirocco {
 namespace {
 
-struct CommandContext {
-  AudioEngine& engine;
-  MessageReader reader;
-  Message& reply;
+// A command whose arguments have been read. It runs only if they were complete.
+using Command = std::function<Result(AudioEngine&)>;
 
-  // Calls `function` with `arguments`, provided that reading them consumed the whole message.
-  // Callers build the tuple with braces, which evaluate the reads from left to right.
-  template <typename Function, typename... Arguments>
-  Result call(Function function, const std::tuple<Arguments...>& arguments) {
-    if (!reader.isComplete()) {
-      return Result::failure("The command's arguments have the wrong length");
-    }
-    const auto invoke = [&] { return std::apply(std::bind_front(function, &engine), arguments); };
-    if constexpr (std::is_void_v<decltype(invoke())>) {
-      invoke();
+Command readEdit(std::string_view name, MessageReader& reader) {
+  if (name == "setParam") {
+    return [path = reader.readString(), value = reader.readNumber()](AudioEngine& engine) {
+      return engine.setParam(path, value);
+    };
+  }
+  if (name == "setEnvelope") {
+    const int index = reader.readInt();
+    return [index, envelope = readEnvelope(reader)](AudioEngine& engine) {
+      return engine.setEnvelope(index, envelope);
+    };
+  }
+  if (name == "setModSlots") {
+    return
+        [slots = readModSlots(reader)](AudioEngine& engine) { return engine.setModSlots(slots); };
+  }
+  if (name == "setPatch") {
+    return [patch = readPatch(reader)](AudioEngine& engine) { return engine.setPatch(patch); };
+  }
+  if (name == "setSettings") {
+    return [settings = readSettings(reader)](AudioEngine& engine) {
+      return engine.setSettings(settings);
+    };
+  }
+  if (name == "setTuning") {
+    return [cents = reader.readList()](AudioEngine& engine) { return engine.setTuning(cents); };
+  }
+  if (name == "setViewState") {
+    return [viewState = reader.readString()](AudioEngine& engine) {
+      engine.setViewState(viewState);
       return Result::success();
-    } else {
-      return invoke();
+    };
+  }
+  return nullptr;
+}
+
+Command readPerformance(std::string_view name, MessageReader& reader) {
+  if (name == "noteOn" || name == "noteOff") {
+    const int note = reader.readInt();
+    const int channel = reader.readInt();
+    const int velocity = reader.readInt();
+    return [=, isNoteOn = name == "noteOn"](AudioEngine& engine) {
+      return isNoteOn ? engine.noteOn(note, channel, velocity)
+                      : engine.noteOff(note, channel, velocity);
+    };
+  }
+  if (name == "sendMidi") {
+    std::vector<std::uint8_t> bytes(reader.readLength());
+    for (std::uint8_t& byte : bytes) {
+      byte = static_cast<std::uint8_t>(reader.readInt());
     }
+    return [bytes](AudioEngine& engine) {
+      engine.sendMidi(kControlMidiPort, bytes);
+      return Result::success();
+    };
   }
-
-  Result respond(Message message) {
-    reply = std::move(message);
-    return Result::success();
+  if (name == "panic") {
+    return [](AudioEngine& engine) {
+      engine.panic();
+      return Result::success();
+    };
   }
-};
-
-Result sendMidiCommand(CommandContext& context) {
-  std::vector<std::uint8_t> bytes(context.reader.readLength());
-  for (std::uint8_t& byte : bytes) {
-    byte = static_cast<std::uint8_t>(context.reader.readInt());
-  }
-  return context.call(&AudioEngine::sendMidi, std::tuple{kControlMidiPort, bytes, 0U});
+  return nullptr;
 }
 
-Result getGrainsCommand(CommandContext& context) {
-  const GrainSnapshot grains = context.engine.getGrains();
-  const int valueCount = grains.grainCount * GrainSnapshot::kValuesPerGrain;
-  return context.respond({{grains.values.begin(), grains.values.begin() + valueCount}, {}});
+std::optional<Message> readSnapshot(std::string_view name, AudioEngine& engine) {
+  if (name == "getStatus") {
+    return describeStatus(engine.getStatus());
+  }
+  if (name == "getGrains") {
+    return describeGrains(engine.getGrains());
+  }
+  if (name == "getState") {
+    return describeState(engine.getState());
+  }
+  return std::nullopt;
 }
 
-Result getLfoShapeCommand(CommandContext& context) {
-  MessageReader& reader = context.reader;
+Result computeLfoShape(MessageReader& reader, Message& reply) {
   const auto [phase, shape, skew, warp] =
       std::array{reader.readFloat(), reader.readFloat(), reader.readFloat(), reader.readFloat()};
   std::vector<float> points;
   Result result = getLfoShape(phase, shape, skew, warp, reader.readInt(), points);
-  context.reply.numbers.assign(points.begin(), points.end());
+  reply.numbers.assign(points.begin(), points.end());
   return result;
 }
 
@@ -71,54 +107,25 @@ Result getLfoShapeCommand(CommandContext& context) {
 
 Result runEngineCommand(AudioEngine& engine, std::string_view name, const Message& arguments,
                         Message& reply) {
-  CommandContext context{engine, MessageReader(arguments), reply};
-  MessageReader& reader = context.reader;
-  if (name == "setParam") {
-    return context.call(&AudioEngine::setParam,
-                        std::tuple{reader.readString(), reader.readNumber()});
+  if (std::optional<Message> snapshot = readSnapshot(name, engine)) {
+    reply = std::move(*snapshot);
+    return Result::success();
   }
-  if (name == "setEnvelope") {
-    return context.call(&AudioEngine::setEnvelope,
-                        std::tuple{reader.readInt(), readEnvelope(reader)});
-  }
-  if (name == "setModSlots") {
-    return context.call(&AudioEngine::setModSlots, std::tuple{readModSlots(reader)});
-  }
-  if (name == "setPatch") {
-    return context.call(&AudioEngine::setPatch, std::tuple{readPatch(reader)});
-  }
-  if (name == "setSettings") {
-    return context.call(&AudioEngine::setSettings, std::tuple{readSettings(reader)});
-  }
-  if (name == "setTuning") {
-    return context.call(&AudioEngine::setTuning, std::tuple{reader.readList()});
-  }
-  if (name == "setViewState") {
-    return context.call(&AudioEngine::setViewState, std::tuple{reader.readString()});
-  }
-  if (name == "noteOn" || name == "noteOff") {
-    return context.call(name == "noteOn" ? &AudioEngine::noteOn : &AudioEngine::noteOff,
-                        std::tuple{reader.readInt(), reader.readInt(), reader.readInt()});
-  }
-  if (name == "sendMidi") {
-    return sendMidiCommand(context);
-  }
-  if (name == "panic") {
-    return context.call(&AudioEngine::panic, std::tuple{});
-  }
-  if (name == "getStatus") {
-    return context.respond(describeStatus(engine.getStatus()));
-  }
-  if (name == "getGrains") {
-    return getGrainsCommand(context);
-  }
+  MessageReader reader(arguments);
   if (name == "getLfoShape") {
-    return getLfoShapeCommand(context);
+    return computeLfoShape(reader, reply);
   }
-  if (name == "getState") {
-    return context.respond(describeState(engine.getState()));
+  Command command = readEdit(name, reader);
+  if (!command) {
+    command = readPerformance(name, reader);
   }
-  return Result::failure("Unknown engine command: " + std::string(name));
+  if (!command) {
+    return Result::failure("Unknown engine command: " + std::string(name));
+  }
+  if (!reader.isComplete()) {
+    return Result::failure("The arguments of " + std::string(name) + " have the wrong length");
+  }
+  return command(engine);
 }
 
 }  // namespace sirocco

@@ -37,6 +37,11 @@ Message describeStatus(const Status& status) {
   return message;
 }
 
+Message describeGrains(const GrainSnapshot& grains) {
+  const int valueCount = grains.grainCount * GrainSnapshot::kValuesPerGrain;
+  return {{grains.values.begin(), grains.values.begin() + valueCount}, {}};
+}
+
 Message describeParameters(const ParameterSet& addresses, const AudioEngine& engine) {
   Message message;
   writeAddressedValues(

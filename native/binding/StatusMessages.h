@@ -9,6 +9,7 @@
 namespace sirocco {
 
 Message describeStatus(const Status& status);
+Message describeGrains(const GrainSnapshot& grains);
 Message describeParameters(const ParameterSet& addresses, const AudioEngine& engine);
 Message describeSample(const DecodedSample& decoded);
 

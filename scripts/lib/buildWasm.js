@@ -20,7 +20,7 @@ const COMPILE_FLAGS = [
 ];
 const LINK_FLAGS = [
   '-mexec-model=reactor',
-  '-Wl,-z,stack-size=1048576,--stack-first,--strip-debug',
+  '-Wl,-z,stack-size=1048576,--stack-first,--strip-debug,--fatal-warnings',
 ];
 const INCLUDE_DIRECTIVE = /^\s*#\s*include\s*["<](.+?)[">]/gm;
 

@@ -87,7 +87,7 @@ export function createFakeAudioEngine({fileSystem}) {
     getInstanceState: async () => state.instanceState,
     getLfoShape: async ({phase}, pointCount) =>
       Array.from({length: pointCount}, (_, index) =>
-        Math.sin(2 * Math.PI * (phase + index / pointCount)),
+        Math.sin(2 * Math.PI * (phase + index / (pointCount - 1))),
       ),
     startRecording: path => fileSystem.writeText(path, 'RIFF'),
     stopRecording: async () => ({
