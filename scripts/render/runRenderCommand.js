@@ -1,0 +1,87 @@
+import fs from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {createOfflineEngine} from '../../dev/engine/createOfflineEngine';
+import {createPresetFiles} from '../../src/services/presets/presetFiles';
+import {createSampleLibrary} from '../../src/services/sampleLibrary';
+import {loadInputs} from './loadInputs';
+import {createNodeFileSystem} from './nodeFileSystem';
+import {parseOptions} from './parseOptions';
+
+const MIDI_NOTE_COUNT = 128;
+
+function createServices(audioEngine, fileSystem) {
+  const sampleLibrary = createSampleLibrary({audioEngine, fileSystem});
+  const services = {audioEngine, fileSystem, sampleLibrary};
+  return {...services, presetFiles: createPresetFiles(services)};
+}
+
+function renderAudio(audioEngine, {durationSeconds, events}) {
+  let maxGrainCountPerVoice = 0;
+  const audio = audioEngine.render(durationSeconds, {
+    events,
+    onBlock() {
+      const counts = audioEngine
+        .getStatus()
+        .voices.map(voice => voice.grainCount);
+      maxGrainCountPerVoice = Math.max(maxGrainCountPerVoice, ...counts);
+    },
+  });
+  return {audio, maxGrainCountPerVoice};
+}
+
+function describeSource({format, rate, channels, frames, rms}) {
+  return {format, sampleRate: rate, channels, frames, rms};
+}
+
+async function renderToFiles(services, options) {
+  const {audioEngine, presetFiles} = services;
+  const {document, sample, tuningCents, settings} = await loadInputs(
+    services,
+    options,
+  );
+  document.warnings.forEach(warning => console.error(warning));
+  audioEngine.setSettings(settings);
+  audioEngine.setTuning(tuningCents);
+  audioEngine.setPatch(document.patch);
+  audioEngine.setSample(sample?.stored.pcm ?? null, sample?.stored.rate);
+
+  const {audio, maxGrainCountPerVoice} = renderAudio(audioEngine, options);
+  if (options.outputPath) {
+    fs.writeFileSync(options.outputPath, audioEngine.encodeWav(audio));
+  }
+  if (options.savedPresetPath) {
+    await presetFiles.writeFile(options.savedPresetPath, document);
+  }
+  const activeNotes = audioEngine.getStatus().voices.map(voice => voice.note);
+  return {
+    sample: sample && describeSource(sample.source),
+    tableCents: tuningCents ?? Array(MIDI_NOTE_COUNT).fill(0),
+    activeNotes: activeNotes.sort((first, second) => first - second),
+    maxGrainCountPerVoice,
+  };
+}
+
+/** Runs `npm run render` with `args`, and resolves with its report. */
+export async function runRenderCommand(args, {wasmPath, getBundledPath}) {
+  const options = parseOptions(args);
+  const {sampleRate, blockSize, seed} = options;
+  const wasmModule = new WebAssembly.Module(fs.readFileSync(wasmPath));
+  const rootDirectory = fs.mkdtempSync(join(tmpdir(), 'sirocco-render-'));
+  try {
+    const fileSystem = createNodeFileSystem({rootDirectory, getBundledPath});
+    const audioEngine = createOfflineEngine({
+      wasmModule,
+      fileSystem,
+      sampleRate,
+      blockSize,
+      seed,
+    });
+    return await renderToFiles(
+      createServices(audioEngine, fileSystem),
+      options,
+    );
+  } finally {
+    fs.rmSync(rootDirectory, {recursive: true});
+  }
+}
