@@ -1,3 +1,4 @@
+import {LIMITS} from '../constants/limits';
 import {createSelector} from '@reduxjs/toolkit';
 import {getModulationRanges} from '../utils/modulationRange';
 import {getAtPath} from '../utils/objectPath';
@@ -7,6 +8,8 @@ export const selectParams = state => selectPatch(state).params;
 export const selectParam = (state, path) =>
   getAtPath(selectParams(state), path);
 export const selectModSlots = state => selectPatch(state).modSlots;
+export const selectIsMatrixFull = state =>
+  selectModSlots(state).length >= LIMITS.maxModSlots;
 export const selectSample = state => selectPatch(state).sample;
 export const selectPreset = state => selectPatch(state).preset;
 export const selectIsEdited = state => selectPatch(state).isEdited;

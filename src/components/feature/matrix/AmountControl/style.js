@@ -1,0 +1,9 @@
+import {createStylesHook} from '../../../../hooks/useTheme';
+
+export const useStyles = createStylesHook(({sizes, spacing}) => ({
+  amount: {
+    width: sizes.touchTarget,
+    alignItems: 'center',
+    marginLeft: spacing.xs,
+  },
+}));

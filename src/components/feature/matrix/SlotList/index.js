@@ -1,0 +1,60 @@
+import {FlatList, View} from 'react-native';
+import {useTheme} from '../../../../hooks/useTheme';
+import {getColumns} from '../../../../utils/columns';
+import {clamp} from '../../../../utils/parameterScale';
+import {SlotRow} from '../SlotRow';
+import {useStyles} from './style';
+
+// In viewport heights; each row holds a native slider.
+const WINDOW_SIZE = 5;
+
+/**
+ * Opens with the first slot that `isHighlighted` in view. To scroll there
+ * again, mount it with a new key: that needs no measured rows.
+ */
+export function SlotList({slots, size, isHighlighted}) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const columns = getColumns(size.width, theme);
+  const rowPitch = theme.sizes.slotRowHeight + theme.spacing.sm;
+  const rowCount = Math.ceil(slots.length / columns.count);
+  const visibleRowCount = Math.max(1, Math.floor(size.height / rowPitch));
+  const highlightedRow = Math.floor(
+    slots.findIndex(isHighlighted) / columns.count,
+  );
+  // A row above the highlighted one shows that the list has scrolled.
+  const leadingRowCount = visibleRowCount > 2 ? 1 : 0;
+  const firstRow = clamp(
+    highlightedRow - leadingRowCount,
+    0,
+    Math.max(0, rowCount - visibleRowCount),
+  );
+  return (
+    <FlatList
+      key={columns.count}
+      role="list"
+      aria-label="Modulation slots"
+      data={slots}
+      numColumns={columns.count}
+      columnWrapperStyle={columns.count > 1 ? styles.columns : undefined}
+      initialScrollIndex={firstRow}
+      initialNumToRender={visibleRowCount + 1}
+      windowSize={WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
+      getItemLayout={(_, index) => ({
+        index,
+        length: rowPitch,
+        offset: index * rowPitch,
+      })}
+      renderItem={({item}) => (
+        <View style={styles.cell}>
+          <SlotRow
+            slot={item}
+            width={columns.width}
+            isHighlighted={isHighlighted(item)}
+          />
+        </View>
+      )}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import {createStylesHook} from '../../../../hooks/useTheme';
+
+export const useStyles = createStylesHook(({spacing}) => ({
+  columns: {gap: spacing.sm},
+  cell: {paddingBottom: spacing.sm},
+}));

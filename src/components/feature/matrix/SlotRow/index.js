@@ -1,0 +1,72 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import {memo, useState} from 'react';
+import {View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {
+  findModulationSource,
+  findParameter,
+} from '../../../../constants/parameters';
+import {useTheme} from '../../../../hooks/useTheme';
+import {modSlotChanged} from '../../../../stores/slices/patch';
+import {describeSlot} from '../../../../utils/modSlots';
+import {getSourceColor} from '../../../../utils/modulation';
+import {Card} from '../../../common/Card';
+import {Icon} from '../../../common/Icon';
+import {SelectButton} from '../../../common/SelectButton';
+import {AmountControl} from '../AmountControl';
+import {DeleteSlotButton} from '../DeleteSlotButton';
+import {DestinationSheet} from '../DestinationSheet';
+import {SourceSheet} from '../SourceSheet';
+import {useStyles} from './style';
+
+const SHEETS = {source: SourceSheet, destination: DestinationSheet};
+
+export const SlotRow = memo(function SlotRow({slot, width, isHighlighted}) {
+  const styles = useStyles();
+  const {colors, sizes} = useTheme();
+  const dispatch = useDispatch();
+  const [editedField, setEditedField] = useState(null);
+  const FieldSheet = SHEETS[editedField];
+  // A narrow row needs its whole first line for the two names.
+  const isNarrow = width < sizes.minColumnWidth;
+  const changeField = value =>
+    dispatch(modSlotChanged({id: slot.id, changes: {[editedField]: value}}));
+  return (
+    <Card
+      role="listitem"
+      aria-label={describeSlot(slot)}
+      aria-selected={isHighlighted}
+      isHighlighted={isHighlighted}
+      style={[styles.card, {width}]}>
+      <View style={styles.line}>
+        <View style={styles.route}>
+          <SelectButton
+            label="Source"
+            title={findModulationSource(slot.source).label}
+            color={getSourceColor(colors, slot.source)}
+            onPress={() => setEditedField('source')}
+          />
+          <Icon glyph={ArrowRight} size="iconSmall" tone="textSecondary" />
+          <SelectButton
+            label="Destination"
+            title={findParameter(slot.destination).label}
+            style={styles.destination}
+            onPress={() => setEditedField('destination')}
+          />
+        </View>
+        {!isNarrow && <DeleteSlotButton slot={slot} />}
+      </View>
+      <View style={styles.line}>
+        <AmountControl slot={slot} />
+        {isNarrow && <DeleteSlotButton slot={slot} />}
+      </View>
+      {FieldSheet && (
+        <FieldSheet
+          value={slot[editedField]}
+          onChange={changeField}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+    </Card>
+  );
+});
