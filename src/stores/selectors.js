@@ -7,6 +7,8 @@ export const selectPatch = state => state.history.current;
 export const selectParams = state => selectPatch(state).params;
 export const selectParam = (state, path) =>
   getAtPath(selectParams(state), path);
+export const selectEnvelope = (state, index) =>
+  selectParams(state).envelopes[index];
 export const selectModSlots = state => selectPatch(state).modSlots;
 export const selectIsMatrixFull = state =>
   selectModSlots(state).length >= LIMITS.maxModSlots;

@@ -32,4 +32,3 @@ export function formatAmount(amount) {
 export function describeSlot({source, destination}) {
   return `${findModulationSource(source).label} to ${findParameter(destination).label}`;
 }
-

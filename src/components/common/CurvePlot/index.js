@@ -43,7 +43,14 @@ function AreaFill({outline, size, baselineY, color}) {
  * Draws a line through `points` (`[x, y]`) over its parent, shaded towards
  * `baselineY` if given. `children` are SVG elements that go behind it.
  */
-export function CurvePlot({size, points, color, baselineY, children}) {
+export function CurvePlot({
+  size,
+  points,
+  color,
+  lineWidth,
+  baselineY,
+  children,
+}) {
   const {sizes} = useTheme();
   const line = points.map(formatPoint).join('L');
   return (
@@ -62,7 +69,7 @@ export function CurvePlot({size, points, color, baselineY, children}) {
           d={`M${line}`}
           fill="none"
           stroke={color}
-          strokeWidth={sizes.graphLine}
+          strokeWidth={lineWidth ?? sizes.graphLine}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

@@ -10,7 +10,11 @@ export function SelectButton({label, title, color, style, onPress}) {
   const styles = useStyles();
   return (
     <Touchable label={`${label}: ${title}`} style={style} onPress={onPress}>
-      <View style={[styles.pill, color && {borderColor: `${color}${BORDER_ALPHA_HEX}`}]}>
+      <View
+        style={[
+          styles.pill,
+          color && {borderColor: `${color}${BORDER_ALPHA_HEX}`},
+        ]}>
         {color && <View style={[styles.dot, {backgroundColor: color}]} />}
         <Typography
           variant="control"

@@ -56,7 +56,13 @@ export function ValueSlider({
             style={[styles.origin, {left: formatPercent(getFraction(origin))}]}
           />
         )}
-        <View style={[styles.fill, origin === min && styles.fillFromStart, fillStyle]} />
+        <View
+          style={[
+            styles.fill,
+            origin === min && styles.fillFromStart,
+            fillStyle,
+          ]}
+        />
         <View
           style={[styles.thumb, {left: formatPercent(getFraction(value))}]}
         />

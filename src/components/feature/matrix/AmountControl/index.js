@@ -2,7 +2,11 @@ import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useTheme} from '../../../../hooks/useTheme';
 import {modSlotChanged} from '../../../../stores/slices/patch';
-import {AMOUNT_DEFINITION, describeSlot, formatAmount} from '../../../../utils/modSlots';
+import {
+  AMOUNT_DEFINITION,
+  describeSlot,
+  formatAmount,
+} from '../../../../utils/modSlots';
 import {getSourceColor} from '../../../../utils/modulation';
 import {Touchable} from '../../../common/Touchable';
 import {Typography} from '../../../common/Typography';

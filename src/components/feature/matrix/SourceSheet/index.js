@@ -22,7 +22,11 @@ const GROUP_TITLES = {
 };
 
 const PAGES = [
-  {value: 'main', label: 'Sources', groups: ['envelope', 'lfo', 'random', 'midi']},
+  {
+    value: 'main',
+    label: 'Sources',
+    groups: ['envelope', 'lfo', 'random', 'midi'],
+  },
   {value: 'controllers', label: 'Controllers', groups: ['controller']},
 ];
 
@@ -54,7 +58,9 @@ export function SourceSheet({title = 'Source', value, onChange, onClose}) {
   const {colors} = useTheme();
   const [isLearning, setIsLearning] = useState(false);
   const [pageValue, setPageValue] = useState(
-    findModulationSource(value)?.group === 'controller' ? 'controllers' : 'main',
+    findModulationSource(value)?.group === 'controller'
+      ? 'controllers'
+      : 'main',
   );
   const page = PAGES.find(entry => entry.value === pageValue);
   const groups = page.groups.map(group => ({
@@ -84,7 +90,11 @@ export function SourceSheet({title = 'Source', value, onChange, onClose}) {
           value={pageValue}
           onChange={setPageValue}
         />
-        <ToggleButton title="Learn" isOn={isLearning} onChange={setIsLearning} />
+        <ToggleButton
+          title="Learn"
+          isOn={isLearning}
+          onChange={setIsLearning}
+        />
       </View>
       {isLearning && <LearnPrompt onLearn={selectLearnedSource} />}
     </OptionSheet>

@@ -1,7 +1,7 @@
 import {Path, Rect} from 'react-native-svg';
 import {useSelector} from 'react-redux';
 import {useTheme} from '../../../../hooks/useTheme';
-import {selectParams} from '../../../../stores/selectors';
+import {selectEnvelope} from '../../../../stores/selectors';
 import {
   getStepEdges,
   getStepLevel,
@@ -40,7 +40,7 @@ function LoopRegion({left, right, height}) {
 
 function EnvelopePlot({index, size, isThumbnail}) {
   const {colors, sizes} = useTheme();
-  const envelope = useSelector(state => selectParams(state).envelopes[index]);
+  const envelope = useSelector(state => selectEnvelope(state, index));
   const {steps, loopStart, loopEnd} = envelope;
   const inset = isThumbnail ? sizes.graphLine : sizes.graphInset;
   const {width, height} = size;

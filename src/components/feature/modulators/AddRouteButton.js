@@ -1,0 +1,36 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {findModulationSource} from '../../../constants/parameters';
+import {selectIsMatrixFull} from '../../../stores/selectors';
+import {modSlotAdded} from '../../../stores/slices/patch';
+import {createRoutedSlot} from '../../../utils/modSlots';
+import {Button} from '../../common/Button';
+import {DestinationSheet} from '../matrix/DestinationSheet';
+
+export function AddRouteButton({source}) {
+  const dispatch = useDispatch();
+  const isFull = useSelector(selectIsMatrixFull);
+  const [isPicking, setIsPicking] = useState(false);
+  const title = `Route ${findModulationSource(source).label}`;
+  const addRoute = destination =>
+    dispatch(modSlotAdded({slot: createRoutedSlot(source, destination)}));
+  return (
+    <>
+      <Button
+        title={isFull ? 'Matrix full' : 'Route'}
+        label={title}
+        icon={Plus}
+        isDisabled={isFull}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <DestinationSheet
+          title={`${title} to`}
+          onChange={addRoute}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import {useParameter} from '../../../hooks/useParameter';
+import {ParameterToggle} from '../parameters/ParameterToggle';
+import {LfoGraph} from './LfoGraph';
+import {LfoShapeButtons} from './LfoShapeButtons';
+import {ModulatorLayout} from './ModulatorLayout';
+
+const SHAPING_FIELDS = ['phase', 'shape', 'skew', 'warp'];
+
+export function LfoEditor({source, index}) {
+  const getPath = field => `lfos.${index}.${field}`;
+  const isSynced = useParameter(getPath('sync')).value;
+  const isRetriggered = useParameter(getPath('retrigger')).value;
+  const rateField = isSynced ? 'division' : 'rateHz';
+  return (
+    <ModulatorLayout
+      source={source}
+      title={`LFO ${index + 1}`}
+      detail={isRetriggered ? 'Restarts with each note' : 'Shared by all notes'}
+      toolbar={
+        <>
+          <LfoShapeButtons index={index} />
+          <ParameterToggle path={getPath('retrigger')} />
+          <ParameterToggle path={getPath('sync')} />
+        </>
+      }
+      knobPaths={[rateField, ...SHAPING_FIELDS].map(getPath)}>
+      <LfoGraph index={index} />
+    </ModulatorLayout>
+  );
+}

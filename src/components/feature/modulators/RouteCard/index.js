@@ -1,0 +1,51 @@
+import {memo} from 'react';
+import {FlatList, View} from 'react-native';
+import {findParameter} from '../../../../constants/parameters';
+import {useSourceSlots} from '../../../../hooks/useSourceSlots';
+import {Card} from '../../../common/Card';
+import {Typography} from '../../../common/Typography';
+import {AmountControl} from '../../matrix/AmountControl';
+import {DeleteSlotButton} from '../../matrix/DeleteSlotButton';
+import {AddRouteButton} from '../AddRouteButton';
+import {useStyles} from './style';
+
+const RouteRow = memo(function RouteRow({slot}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Typography variant="control" numberOfLines={2} style={styles.name}>
+        {findParameter(slot.destination).label}
+      </Typography>
+      <AmountControl slot={slot} />
+      <DeleteSlotButton slot={slot} />
+    </View>
+  );
+});
+
+/** A modulator's matrix slots, editable beside it. */
+export const RouteCard = memo(function RouteCard({source, emptyText}) {
+  const styles = useStyles();
+  const slots = useSourceSlots(source);
+  return (
+    <Card
+      title="Destinations"
+      accessory={<AddRouteButton source={source} />}
+      style={styles.card}>
+      {slots.length === 0 ? (
+        <View style={styles.empty}>
+          <Typography tone="textSecondary">{emptyText}</Typography>
+          <Typography variant="detail" tone="textSecondary">
+            Tap Route to choose a knob for it to move.
+          </Typography>
+        </View>
+      ) : (
+        <FlatList
+          data={slots}
+          keyboardShouldPersistTaps="handled"
+          style={styles.list}
+          renderItem={({item}) => <RouteRow slot={item} />}
+        />
+      )}
+    </Card>
+  );
+});

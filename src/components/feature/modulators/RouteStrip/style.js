@@ -1,0 +1,6 @@
+import {createStylesHook} from '../../../../hooks/useTheme';
+
+export const useStyles = createStylesHook(({spacing}) => ({
+  strip: {flexDirection: 'row', gap: spacing.sm},
+  routes: {alignItems: 'center', gap: spacing.xs},
+}));

@@ -1,0 +1,60 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useParameter} from '../../../../hooks/useParameter';
+import {useTheme} from '../../../../hooks/useTheme';
+import {formatValue} from '../../../../utils/formatValue';
+import {getSourceColor} from '../../../../utils/modulation';
+import {SelectButton} from '../../../common/SelectButton';
+import {Typography} from '../../../common/Typography';
+import {SourceSheet} from '../../matrix/SourceSheet';
+import {ParameterToggle} from '../../parameters/ParameterToggle';
+import {ModulatorLayout} from '../ModulatorLayout';
+import {HISTORY_SECONDS, SampleHoldGraph} from '../SampleHoldGraph';
+import {useStyles} from './style';
+
+function SourcePicker() {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {definition, value, setValue} = useParameter('sh.source');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View style={styles.source}>
+      <Typography variant="label" tone="textSecondary">
+        Samples
+      </Typography>
+      <SelectButton
+        label={definition.label}
+        title={formatValue(definition, value)}
+        color={getSourceColor(colors, value)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SourceSheet
+          title={definition.label}
+          value={value}
+          onChange={setValue}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function SampleHoldEditor({source}) {
+  const isSynced = useParameter('sh.sync').value;
+  return (
+    <ModulatorLayout
+      source={source}
+      title="Sample and hold"
+      detail={`The last ${HISTORY_SECONDS} seconds`}
+      toolbar={
+        <>
+          <SourcePicker />
+          <ParameterToggle path="sh.sync" />
+        </>
+      }
+      knobPaths={[isSynced ? 'sh.division' : 'sh.rateHz']}>
+      <SampleHoldGraph />
+    </ModulatorLayout>
+  );
+}

@@ -1,0 +1,56 @@
+import {View} from 'react-native';
+import {ENVELOPE_STEP_FIELDS} from '../../../../constants/parameters';
+import {formatValue} from '../../../../utils/formatValue';
+import {stepNumber} from '../../../../utils/knobScale';
+import {getLevelY, getPositionX} from '../../../../utils/stepGeometry';
+import {getAdjustableProps} from '../../../common/adjustableProps';
+import {Typography} from '../../../common/Typography';
+import {useStyles} from './style';
+
+const LEVEL = ENVELOPE_STEP_FIELDS.level;
+
+export function StepBar({
+  geometry,
+  index,
+  step,
+  timeField,
+  isSelected,
+  editor,
+}) {
+  const styles = useStyles();
+  const tone = isSelected ? 'text' : 'textSecondary';
+  const frame = {
+    left: getPositionX(geometry, index),
+    width: geometry.stepWidth,
+  };
+  const adjustLevel = direction => {
+    editor.selectStep(index);
+    editor.setStepField(
+      {index, field: 'level'},
+      stepNumber(LEVEL, step.level, direction),
+    );
+  };
+  return (
+    <View
+      style={[styles.column, frame]}
+      {...getAdjustableProps({
+        label: `Step ${index + 1}`,
+        valueText: formatValue(LEVEL, step.level),
+        onAdjust: adjustLevel,
+      })}>
+      <View
+        style={[
+          styles.bar,
+          isSelected && styles.selectedBar,
+          {top: getLevelY(geometry, step.level)},
+        ]}
+      />
+      <Typography variant="caption" tone={tone}>
+        {index + 1}
+      </Typography>
+      <Typography variant="caption" tone={tone} numberOfLines={1}>
+        {formatValue(ENVELOPE_STEP_FIELDS[timeField], step[timeField])}
+      </Typography>
+    </View>
+  );
+}

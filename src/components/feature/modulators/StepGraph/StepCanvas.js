@@ -1,0 +1,88 @@
+import {View} from 'react-native';
+import {useTheme} from '../../../../hooks/useTheme';
+import {
+  getStepLevel,
+  getStepPoints,
+  splitPosition,
+} from '../../../../utils/envelopeShape';
+import {getLevelY, getPositionX} from '../../../../utils/stepGeometry';
+import {CurvePlot} from '../../../common/CurvePlot';
+import {GraphGrid} from '../GraphGrid';
+import {Playhead} from '../Playhead';
+import {LoopMarker} from './LoopMarker';
+import {StepBar} from './StepBar';
+import {StepHandles} from './StepHandles';
+import {useStyles} from './style';
+
+const SEGMENT_COUNT = 24;
+
+function LoopRegion({geometry, envelope: {loopStart, loopEnd}}) {
+  const styles = useStyles();
+  const frame = {
+    left: getPositionX(geometry, loopStart),
+    width: (loopEnd + 1 - loopStart) * geometry.stepWidth,
+  };
+  return <View style={[styles.loopRegion, frame]} />;
+}
+
+/** Draws only the steps in view, so a drag costs the same at any step count. */
+export function StepCanvas({size, geometry, editor}) {
+  const {colors} = useTheme();
+  const {envelope, envelopeIndex, selectedIndex, timeField} = editor;
+  const {steps} = envelope;
+  const indexes = Array.from(
+    {length: geometry.lastIndex - geometry.firstIndex + 1},
+    (_, offset) => geometry.firstIndex + offset,
+  );
+  const getY = level => getLevelY(geometry, level);
+  const points = indexes.flatMap(index =>
+    getStepPoints(steps, index, {
+      getX: (_, time) => getPositionX(geometry, index + time),
+      getY,
+      segmentCount: SEGMENT_COUNT,
+    }),
+  );
+  const getPlayheadPoint = ({envelopePositions}) => {
+    'worklet';
+    const split = splitPosition(envelopePositions[envelopeIndex], steps.length);
+    return (
+      split && {
+        x: getPositionX(geometry, split.index + split.time),
+        y: getLevelY(geometry, getStepLevel(steps, split.index, split.time)),
+      }
+    );
+  };
+  const hasLoop = envelope.loopStart !== null;
+  const loopProps = {geometry, envelope, editor};
+  return (
+    <>
+      {hasLoop && <LoopRegion {...loopProps} />}
+      {indexes.map(index => (
+        <StepBar
+          key={index}
+          geometry={geometry}
+          index={index}
+          step={steps[index]}
+          timeField={timeField}
+          isSelected={index === selectedIndex}
+          editor={editor}
+        />
+      ))}
+      {hasLoop && <LoopMarker point="loopStart" {...loopProps} />}
+      {hasLoop && <LoopMarker point="loopEnd" {...loopProps} />}
+      <CurvePlot size={size} points={points} color={colors.modulation.envelope}>
+        <GraphGrid size={size} ys={[getY(0)]} />
+      </CurvePlot>
+      {indexes.map(index => (
+        <StepHandles
+          key={index}
+          geometry={geometry}
+          steps={steps}
+          index={index}
+          isSelected={index === selectedIndex}
+        />
+      ))}
+      <Playhead getPoint={getPlayheadPoint} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {
+  canAddStep,
+  canRemoveStep,
+  describeLoop,
+} from '../../../../utils/envelopeEdits';
+import {getAdjustableProps} from '../../../common/adjustableProps';
+import {Button} from '../../../common/Button';
+import {IconButton} from '../../../common/IconButton';
+import {Typography} from '../../../common/Typography';
+import {ParameterToggle} from '../../parameters/ParameterToggle';
+import {LoopSheet} from './LoopSheet';
+import {useStyles} from './style';
+
+export function StepToolbar({editor}) {
+  const styles = useStyles();
+  const [isLoopSheetOpen, setIsLoopSheetOpen] = useState(false);
+  const {envelope, envelopeIndex, selectedIndex} = editor;
+  const stepText = `${selectedIndex + 1} of ${envelope.steps.length}`;
+  return (
+    <>
+      <View style={styles.stepper}>
+        <IconButton
+          icon={Minus}
+          label="Remove step"
+          isDisabled={!canRemoveStep(envelope)}
+          onPress={editor.removeStep}
+        />
+        <View
+          style={styles.selection}
+          {...getAdjustableProps({
+            label: 'Selected step',
+            valueText: stepText,
+            onAdjust: direction => editor.selectStep(selectedIndex + direction),
+          })}>
+          <Typography variant="caption" tone="textSecondary">
+            Step
+          </Typography>
+          <Typography variant="value" numberOfLines={1}>
+            {stepText}
+          </Typography>
+        </View>
+        <IconButton
+          icon={Plus}
+          label="Add step"
+          isDisabled={!canAddStep(envelope)}
+          onPress={editor.addStep}
+        />
+      </View>
+      <Button
+        title={describeLoop(envelope)}
+        label={`Loop: ${describeLoop(envelope)}`}
+        style={styles.loopButton}
+        onPress={() => setIsLoopSheetOpen(true)}
+      />
+      <ParameterToggle path={`envelopes.${envelopeIndex}.sync`} />
+      {isLoopSheetOpen && (
+        <LoopSheet editor={editor} onClose={() => setIsLoopSheetOpen(false)} />
+      )}
+    </>
+  );
+}

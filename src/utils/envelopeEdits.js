@@ -1,0 +1,93 @@
+import {LIMITS} from '../constants/limits';
+import {clamp} from './parameterScale';
+
+// An edit that changes nothing returns the same envelope.
+
+export const NO_LOOP = {loopStart: null, loopEnd: null};
+
+export function canAddStep({steps}) {
+  return steps.length < LIMITS.maxEnvelopeSteps;
+}
+
+export function canRemoveStep({steps}) {
+  return steps.length > 1;
+}
+
+function shiftLoopPoints({loopStart, loopEnd}, index, offset) {
+  const shiftPoint = point => (point > index ? point + offset : point);
+  return loopStart === null
+    ? NO_LOOP
+    : {loopStart: shiftPoint(loopStart), loopEnd: shiftPoint(loopEnd)};
+}
+
+/** Adds a step after `index`, with its timing, halfway to the next level. */
+export function addStepAfter(envelope, index) {
+  if (!canAddStep(envelope)) {
+    return envelope;
+  }
+  const steps = [...envelope.steps];
+  const step = steps[index];
+  const nextLevel = (steps[index + 1] ?? step).level;
+  steps.splice(index + 1, 0, {...step, level: (step.level + nextLevel) / 2});
+  return {...envelope, steps, ...shiftLoopPoints(envelope, index, 1)};
+}
+
+/** Clears the loop if one of its points is on the removed step. */
+export function removeStep(envelope, index) {
+  if (!canRemoveStep(envelope)) {
+    return envelope;
+  }
+  const isLoopPoint = [envelope.loopStart, envelope.loopEnd].includes(index);
+  return {
+    ...envelope,
+    steps: envelope.steps.filter((_, stepIndex) => stepIndex !== index),
+    ...(isLoopPoint ? NO_LOOP : shiftLoopPoints(envelope, index, -1)),
+  };
+}
+
+export function setStepField(envelope, index, field, value) {
+  const step = envelope.steps[index];
+  // Undo can remove a step while another finger drags it.
+  if (step === undefined || step[field] === value) {
+    return envelope;
+  }
+  const steps = [...envelope.steps];
+  steps[index] = {...step, [field]: value};
+  return {...envelope, steps};
+}
+
+export function setLoop(envelope, {loopStart, loopEnd}) {
+  const isUnchanged =
+    loopStart === envelope.loopStart && loopEnd === envelope.loopEnd;
+  return isUnchanged || loopEnd >= envelope.steps.length
+    ? envelope
+    : {...envelope, loopStart, loopEnd};
+}
+
+/**
+ * Returns the loop with `point` ('loopStart' or 'loopEnd') at `index`. It
+ * pushes the other point along, so that the start never passes the end.
+ */
+export function moveLoopPoint({steps, loopStart, loopEnd}, point, index) {
+  const lastIndex = steps.length - 1;
+  const target = clamp(index, 0, lastIndex);
+  return point === 'loopStart'
+    ? {loopStart: target, loopEnd: Math.max(loopEnd ?? lastIndex, target)}
+    : {loopStart: Math.min(loopStart ?? 0, target), loopEnd: target};
+}
+
+/** Whether the level stays above zero for as long as a key is held. */
+export function hasSustain({steps, loopStart, loopEnd}) {
+  const heldSteps =
+    loopStart === null ? steps.slice(-1) : steps.slice(loopStart, loopEnd + 1);
+  return heldSteps.some(step => step.level > 0);
+}
+
+export function describeLoop({loopStart, loopEnd}) {
+  if (loopStart === null) {
+    return 'No loop';
+  }
+  return loopStart === loopEnd
+    ? `Sustain ${loopStart + 1}`
+    : `Loop ${loopStart + 1}–${loopEnd + 1}`;
+}
