@@ -6,6 +6,7 @@ const Metro = require('metro');
 const serveStatic = require('serve-static');
 const metroConfig = require('../../dev/metro.config');
 const {stageAssets} = require('../stageAssets');
+const {buildEngineAssets} = require('./buildEngineAssets');
 const {BUILD_DIRECTORY, PROJECT_DIRECTORY} = require('./paths');
 
 const HOST = '127.0.0.1';
@@ -33,7 +34,10 @@ async function startPreviewServer({port, watch}) {
   const server = http.createServer(app).listen(port, HOST);
   await once(server, 'listening');
   const url = `http://localhost:${server.address().port}`;
-  await buildBundle(url);
+  await Promise.all([
+    buildBundle(url),
+    buildEngineAssets(path.join(ASSET_DIRECTORY, 'engine')),
+  ]);
   return {
     url,
     async close() {
