@@ -44,7 +44,6 @@ export const COLORS = {
 export const OPACITY = {
   waveform: 0.34,
   waveGlow: 0.3,
-  wheelFill: 0.55,
   pressed: 0.6,
   disabled: 0.38,
   scrim: 0.66,
@@ -108,13 +107,13 @@ const SIZES = {
   waveBar: 2,
   waveBarPitch: 4,
   positionHandle: 9,
-  keysCompact: 64,
-  keysShort: 76,
-  keys: 96,
-  keysTall: 140,
+  keysMin: 66,
+  keysMax: 150,
+  keyRadius: 4,
+  keyGap: 1.5,
   wheelThumb: 22,
-  meterWidth: 76,
-  voiceListWidth: 190,
+  meterWidth: 70,
+  voiceListWidth: 196,
 
   // Modulators, Matrix and Settings
   graphLine: 2,

@@ -1,19 +1,26 @@
-const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
-const DIRECTIONS = {increment: 1, decrement: -1};
-
-/** Makes a View a screen reader's slider; `onAdjust` receives 1 or -1. */
-export function getAdjustableProps({label, valueText, onAdjust}) {
+/**
+ * Makes a View a screen reader's slider; `onAdjust` receives 1 or -1.
+ * `otherActions` are `{name, label, onAction}`.
+ */
+export function getAdjustableProps({
+  label,
+  valueText,
+  onAdjust,
+  otherActions = [],
+}) {
+  const actions = [
+    {name: 'increment', onAction: () => onAdjust(1)},
+    {name: 'decrement', onAction: () => onAdjust(-1)},
+    ...otherActions,
+  ];
   return {
     accessible: true,
     // iOS derives no adjustable trait from role="slider".
     accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuetext': valueText,
-    accessibilityActions: ACTIONS,
-    onAccessibilityAction({nativeEvent: {actionName}}) {
-      if (actionName in DIRECTIONS) {
-        onAdjust(DIRECTIONS[actionName]);
-      }
-    },
+    accessibilityActions: actions.map(({onAction, ...action}) => action),
+    onAccessibilityAction: ({nativeEvent: {actionName}}) =>
+      actions.find(({name}) => name === actionName)?.onAction(),
   };
 }

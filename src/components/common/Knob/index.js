@@ -5,6 +5,7 @@ import {useServices} from '../../../hooks/useServices';
 import {useTheme} from '../../../hooks/useTheme';
 import {formatValue} from '../../../utils/formatValue';
 import {createKnobScale, stepNumber} from '../../../utils/knobScale';
+import {getAdjustableProps} from '../adjustableProps';
 import {ControlCaption} from '../ControlCaption';
 import {EnumSheet} from '../EnumSheet';
 import {ValueSheet} from '../ValueSheet';
@@ -12,17 +13,10 @@ import {Dial} from './Dial';
 import {useStyles} from './style';
 import {useKnobGesture} from './useKnobGesture';
 
-const ACTIONS = [
-  {name: 'increment'},
-  {name: 'decrement'},
-  {name: 'activate', label: 'Enter a value'},
-  {name: 'reset', label: 'Reset'},
-];
-
 /**
  * Edits a numeric or enum `definition`. One drag calls
  * `onChange(value, gestureId)` with one `gestureId`. `longPress` is an optional
- * `{label, onPress}`, and `renderOverlay({position, size})` draws over the dial.
+ * `{label, onAction}`, and `renderOverlay({position, size})` draws over the dial.
  */
 export function Knob({
   definition,
@@ -50,49 +44,35 @@ export function Knob({
   const valueText = formatValue(definition, value);
   const dialSize = size ?? sizes.knob;
 
-  const step = direction =>
-    onChange(toValue(stepNumber(range, number, direction)));
-  const actionHandlers = {
-    increment: () => step(1),
-    decrement: () => step(-1),
-    activate: () => setIsEditing(true),
-    reset: () => {
-      haptics.tick();
-      onChange(defaultValue);
-    },
-    longpress:
-      longPress &&
-      (() => {
-        haptics.tick();
-        longPress.onPress();
-      }),
+  const openEditor = () => setIsEditing(true);
+  const resetValue = () => {
+    haptics.tick();
+    onChange(defaultValue);
   };
+  const accessibilityProps = getAdjustableProps({
+    label,
+    valueText,
+    onAdjust: direction =>
+      onChange(toValue(stepNumber(range, number, direction))),
+    otherActions: [
+      {name: 'activate', label: 'Enter a value', onAction: openEditor},
+      {name: 'reset', label: 'Reset', onAction: resetValue},
+      ...(longPress ? [{name: 'longpress', ...longPress}] : []),
+    ],
+  });
   const {gesture, position, isDragging} = useKnobGesture({
     label,
     range,
     number,
     onChange: (nextNumber, gestureId) =>
       onChange(toValue(nextNumber), gestureId),
-    onReset: actionHandlers.reset,
-    onLongPress: actionHandlers.longpress,
+    onReset: resetValue,
+    onLongPress: longPress?.onAction,
   });
   const EditorSheet = definition.type === 'enum' ? EnumSheet : ValueSheet;
 
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label={label}
-      aria-valuetext={valueText}
-      accessibilityActions={
-        longPress
-          ? [...ACTIONS, {name: 'longpress', label: longPress.label}]
-          : ACTIONS
-      }
-      onAccessibilityAction={({nativeEvent}) =>
-        actionHandlers[nativeEvent.actionName]()
-      }
-      style={[styles.knob, style]}>
+    <View {...accessibilityProps} style={[styles.knob, style]}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.touchArea}>
           <View>
@@ -112,7 +92,7 @@ export function Knob({
         valueText={valueText}
         isActive={isDragging}
         isDense={isDense}
-        onPress={actionHandlers.activate}
+        onPress={openEditor}
       />
       {isEditing && (
         <EditorSheet

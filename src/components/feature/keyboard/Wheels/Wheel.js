@@ -1,0 +1,93 @@
+import {useEffect, useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {useLayoutSize} from '../../../../hooks/useLayoutSize';
+import {useTheme} from '../../../../hooks/useTheme';
+import {clamp} from '../../../../utils/parameterScale';
+import {getAdjustableProps} from '../../../common/adjustableProps';
+import {Typography} from '../../../common/Typography';
+import {useStyles} from './style';
+
+const ACCESSIBILITY_STEP = 0.125;
+
+/**
+ * Drags the shared `position` (0 to 1), which springs back to `restPosition`
+ * if there is one. `onChange` must keep its identity.
+ */
+export function Wheel({name, position, restPosition, isHorizontal, onChange}) {
+  const styles = useStyles();
+  const {sizes} = useTheme();
+  const [size, onLayout] = useLayoutSize();
+  const [settledPosition, setSettledPosition] = useState(0);
+  useEffect(() => setSettledPosition(position.get()), [position]);
+  const label = `${name} wheel`;
+  const thumbLength = isHorizontal ? sizes.touchTarget : sizes.wheelThumb;
+  const length = size?.[isHorizontal ? 'width' : 'height'] ?? 0;
+  const travel = Math.max(1, length - thumbLength - 2 * sizes.border);
+
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId(label)
+        .minDistance(0)
+        .onChange(({changeX, changeY}) => {
+          const change = isHorizontal ? changeX : -changeY;
+          const nextPosition = clamp(position.get() + change / travel, 0, 1);
+          position.set(nextPosition);
+          scheduleOnRN(onChange, nextPosition);
+        })
+        .onFinalize(() => {
+          const finalPosition = restPosition ?? position.get();
+          position.set(finalPosition);
+          scheduleOnRN(onChange, finalPosition);
+          scheduleOnRN(setSettledPosition, finalPosition);
+        }),
+    [isHorizontal, label, onChange, position, restPosition, travel],
+  );
+  const thumbStyle = useAnimatedStyle(() => {
+    const offset = position.get() * travel;
+    return {
+      transform: [isHorizontal ? {translateX: offset} : {translateY: -offset}],
+    };
+  });
+
+  const origin = restPosition ?? 0;
+  const accessibilityProps = getAdjustableProps({
+    label,
+    valueText: `${Math.round((100 * (settledPosition - origin)) / (1 - origin))}%`,
+    onAdjust(direction) {
+      const next = clamp(
+        settledPosition + direction * ACCESSIBILITY_STEP,
+        0,
+        1,
+      );
+      position.set(next);
+      setSettledPosition(next);
+      onChange(next);
+    },
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        {...accessibilityProps}
+        collapsable={false}
+        style={isHorizontal ? styles.horizontalWheel : styles.verticalWheel}>
+        <View style={styles.track} onLayout={onLayout}>
+          <Animated.View
+            style={[
+              styles.thumb,
+              isHorizontal ? styles.horizontalThumb : styles.verticalThumb,
+              thumbStyle,
+            ]}>
+            <Typography variant="caption" tone="textActive" numberOfLines={1}>
+              {name}
+            </Typography>
+          </Animated.View>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,37 @@
+import {createStylesHook} from '../../../../hooks/useTheme';
+
+export const useStyles = createStylesHook(
+  ({colors, radii, sizes, spacing}) => ({
+    wheels: {flexDirection: 'row'},
+    horizontalWheels: {flex: 1},
+    horizontalWheel: {
+      flex: 1,
+      paddingRight: spacing.xs + spacing.xxs,
+      paddingVertical: (sizes.touchTarget - sizes.control) / 2,
+    },
+    verticalWheel: {
+      width: sizes.touchTarget + spacing.xs,
+      paddingRight: spacing.xs + spacing.xxs,
+    },
+    track: {
+      flex: 1,
+      backgroundColor: colors.display,
+      borderColor: colors.borderStrong,
+      borderWidth: sizes.border,
+      borderRadius: radii.small,
+    },
+    thumb: {
+      position: 'absolute',
+      bottom: 0,
+      left: 0,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.selected,
+      borderColor: colors.accentBorder,
+      borderWidth: sizes.border,
+      borderRadius: radii.small - sizes.border,
+    },
+    horizontalThumb: {top: 0, width: sizes.touchTarget},
+    verticalThumb: {right: 0, height: sizes.wheelThumb},
+  }),
+);
