@@ -137,6 +137,7 @@ const SIZES = {
   slotRowHeight: 96,
   minColumnWidth: 330,
   meterHeight: 8,
+  meterNameWidth: 68,
   tuningGraphHeight: 56,
 };
 

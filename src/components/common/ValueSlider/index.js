@@ -32,14 +32,15 @@ export function ValueSlider({
   const gestureId = useRef(null);
   const getFraction = number => (number - min) / (max - min);
   // The native sliders report single-precision values.
-  const snapValue = number => clamp(Math.round(number / step) * step, min, max);
+  const snapValue = number =>
+    clamp(Number((Math.round(number / step) * step).toFixed(4)), min, max);
   const fillStyle = {
     left: formatPercent(getFraction(Math.min(origin, value))),
     right: formatPercent(1 - getFraction(Math.max(origin, value))),
     backgroundColor: color ?? colors.accent,
   };
   const adjustValue = direction => {
-    const nextValue = clamp(value + direction * adjustStep, min, max);
+    const nextValue = snapValue(value + direction * adjustStep);
     onChange(nextValue);
     onComplete?.(nextValue);
   };

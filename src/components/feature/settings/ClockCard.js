@@ -1,0 +1,29 @@
+import Link from 'lucide-react-native/icons/link';
+import {ENGINE_SETTINGS} from '../../../constants/parameters';
+import {useServices} from '../../../hooks/useServices';
+import {useSetting} from '../../../hooks/useSetting';
+import {Card} from '../../common/Card';
+import {SettingNote} from './SettingNote';
+import {SettingSlider} from './SettingSlider';
+
+export function ClockCard() {
+  const {instance} = useServices();
+  const [tempoBpm, setTempoBpm] = useSetting('tempoBpm');
+  return (
+    <Card title="Clock">
+      {instance.isPlugin ? (
+        <SettingNote
+          icon={Link}
+          title="Tempo follows the host"
+          detail="Change it there for everything that has Sync on."
+        />
+      ) : (
+        <SettingSlider
+          definition={ENGINE_SETTINGS.tempoBpm}
+          value={tempoBpm}
+          onChange={setTempoBpm}
+        />
+      )}
+    </Card>
+  );
+}

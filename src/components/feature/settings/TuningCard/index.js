@@ -1,0 +1,110 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {ENGINE_SETTINGS} from '../../../../constants/parameters';
+import {useSetting} from '../../../../hooks/useSetting';
+import {pickTuningTable} from '../../../../stores/thunks/tuning';
+import {UserError} from '../../../../utils/UserError';
+import {Button} from '../../../common/Button';
+import {Card} from '../../../common/Card';
+import {SegmentedControl} from '../../../common/SegmentedControl';
+import {Typography} from '../../../common/Typography';
+import {SettingNote} from '../SettingNote';
+import {SettingSlider} from '../SettingSlider';
+import {TuningGraph} from '../TuningGraph';
+import {useStyles} from './style';
+
+const NO_TABLE_NAME = 'Equal temperament';
+
+const READ_FAILURE = {
+  message: "Can't read this file",
+  detail: 'It may not be downloaded yet.',
+};
+
+const COMMON_REFERENCES = [415, 432, 440, 442, 444].map(value => ({
+  value,
+  label: `${value}`,
+}));
+
+function ReferencePitch() {
+  const [aRefHz, setARefHz] = useSetting('aRefHz');
+  return (
+    <>
+      <SettingSlider
+        definition={ENGINE_SETTINGS.aRefHz}
+        name="Global tuning of A"
+        value={aRefHz}
+        origin={ENGINE_SETTINGS.aRefHz.default}
+        onChange={setARefHz}
+      />
+      <SegmentedControl
+        label="Common tunings of A, in hertz"
+        options={COMMON_REFERENCES}
+        value={aRefHz}
+        onChange={setARefHz}
+      />
+    </>
+  );
+}
+
+export function TuningCard() {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const [table, setTable] = useSetting('tuningTable');
+  const [failure, setFailure] = useState(null);
+  const tableName = table?.name ?? NO_TABLE_NAME;
+
+  const loadTable = () => {
+    setFailure(null);
+    dispatch(pickTuningTable()).catch(error =>
+      setFailure(error instanceof UserError ? error : READ_FAILURE),
+    );
+  };
+  const clearTable = () => {
+    setFailure(null);
+    setTable(null);
+  };
+
+  return (
+    <Card
+      title="Tuning"
+      accessory={
+        <Button
+          title="Load table"
+          label="Load tuning table"
+          icon={FolderOpen}
+          onPress={loadTable}
+        />
+      }>
+      {failure && (
+        <SettingNote
+          icon={CircleAlert}
+          title={failure.message}
+          detail={`${failure.detail} ${tableName} is still playing.`}
+          isError
+        />
+      )}
+      <View style={styles.table}>
+        <View style={styles.tableText}>
+          <Typography numberOfLines={2}>{tableName}</Typography>
+          <Typography variant="label" tone="textSecondary">
+            {table
+              ? 'Tuning table'
+              : 'Load a .tun file, or a Scala .scl with its .kbm'}
+          </Typography>
+        </View>
+        {table && (
+          <Button
+            title="Clear"
+            label="Clear tuning table"
+            onPress={clearTable}
+          />
+        )}
+      </View>
+      {table && <TuningGraph centsPerNote={table.centsPerNote} />}
+      <ReferencePitch />
+    </Card>
+  );
+}

@@ -1,0 +1,11 @@
+import {createStylesHook} from '../../../../hooks/useTheme';
+
+export const useStyles = createStylesHook(({spacing}) => ({
+  table: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  tableText: {flex: 1},
+}));

@@ -1,0 +1,6 @@
+import {createStylesHook} from '../../hooks/useTheme';
+
+export const useStyles = createStylesHook(({spacing}) => ({
+  columns: {flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.xs},
+  column: {flex: 1, gap: spacing.sm},
+}));
