@@ -11,6 +11,8 @@ namespace sirocco {
 struct ParameterChange {
   int address = 0;
   float value = 0;
+
+  bool operator==(const ParameterChange&) const = default;
 };
 
 struct AudioStateEvent {

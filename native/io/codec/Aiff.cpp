@@ -3,6 +3,7 @@
 #include <array>
 #include <cmath>
 
+#include "io/codec/Adpcm.h"
 #include "io/codec/ByteOrder.h"
 #include "io/codec/ChunkList.h"
 #include "io/codec/Decoders.h"
@@ -97,7 +98,7 @@ FileResult<> decodeAiff(const ByteSource& source, StereoStream& stream) {
   const uint64_t firstFrameOffset = readBigEndian<uint32_t>(soundHeader.data());
   const SliceSource data(sound, soundHeader.size() + firstFrameOffset);
   if (format.compressionTag == "ima4") {
-    return decodeIma4(data, format.stream, stream);
+    return decodeAiffImaAdpcm(data, format.stream, stream);
   }
   for (const auto& [tag, encoding] : kAiffCompressions) {
     if (tag == format.compressionTag) {

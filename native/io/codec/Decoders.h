@@ -13,7 +13,6 @@ FileResult<> decodeAudio(const ByteSource& source, StereoStream& stream);
 
 FileResult<> decodeWav(const ByteSource& source, StereoStream& stream);
 FileResult<> decodeAiff(const ByteSource& source, StereoStream& stream);
-FileResult<> decodeIma4(const ByteSource& source, StreamFormat format, StereoStream& stream);
 FileResult<> decodeFlac(const ByteSource& source, StereoStream& stream);
 FileResult<> decodeOgg(const ByteSource& source, StereoStream& stream);
 /** Writes nothing when `source` has no MP3 frames. */

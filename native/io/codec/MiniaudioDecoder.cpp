@@ -32,17 +32,6 @@ ma_result moveCursor(ma_decoder* decoder, ma_int64 distance, ma_seek_origin orig
   return MA_SUCCESS;
 }
 
-ma_encoding_format getEncodingFormat(MiniaudioCodec codec) {
-  switch (codec) {
-    case MiniaudioCodec::kWav:
-      return ma_encoding_format_wav;
-    case MiniaudioCodec::kFlac:
-      return ma_encoding_format_flac;
-    default:
-      return ma_encoding_format_mp3;
-  }
-}
-
 void copyDecodedFrames(ma_decoder& decoder, StereoStream& stream) {
   const size_t channelCount = decoder.outputChannels;
   std::vector<float> samples(kDecodeChunkSampleCount);
@@ -58,7 +47,8 @@ void copyDecodedFrames(ma_decoder& decoder, StereoStream& stream) {
 
 uint64_t decodeWithMiniaudio(const ByteSource& source, MiniaudioCodec codec, StereoStream& stream) {
   ma_decoder_config config = ma_decoder_config_init(ma_format_f32, 0, 0);
-  config.encodingFormat = getEncodingFormat(codec);
+  config.encodingFormat =
+      codec == MiniaudioCodec::kFlac ? ma_encoding_format_flac : ma_encoding_format_mp3;
   SourceCursor cursor{source};
   ma_decoder decoder;
   if (ma_decoder_init(readAtCursor, moveCursor, &cursor, &config, &decoder) != MA_SUCCESS) {

@@ -5,7 +5,7 @@
 
 namespace sirocco {
 
-enum class MiniaudioCodec { kWav, kFlac, kMp3 };
+enum class MiniaudioCodec { kFlac, kMp3 };
 
 /**
  * Decodes `source` into a stream that has begun, and returns the offset that decoding reached.

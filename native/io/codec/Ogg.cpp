@@ -74,8 +74,14 @@ FileResult<> decodeOgg(const ByteSource& source, StereoStream& stream) {
     return audioHeader.empty() && page.isFirstOfStream();
   });
 
+  constexpr size_t kVorbisChannelCountOffset = 11;
   constexpr size_t kFlacMappingSize = 9;
   if (hasTag(audioHeader, 1, "vorbis")) {
+    // Encoders couple the channels of 5.1 audio, and stb_vorbis turns more than two coupled
+    // channels into noise. Other counts above two are stored uncoupled.
+    if (hasTag(audioHeader, kVorbisChannelCountOffset, "\x06")) {
+      return createUnsupportedError("5.1 surround Ogg Vorbis");
+    }
     return decodeOggVorbis(source, stream);
   }
   if (hasTag(audioHeader, kFlacMappingSize, "fLaC")) {

@@ -1,11 +1,11 @@
-// The container is parsed here, because miniaudio reports neither the encoding, the channel mask
-// nor a Broadcast WAV chunk, and reads no audio from a file whose sizes were never written.
+// miniaudio's WAV decoder reports neither the channel mask nor a Broadcast WAV chunk, fails on some
+// streamed files, and reads ADPCM one byte at a time, so it is not used.
 #include <array>
 
+#include "io/codec/Adpcm.h"
 #include "io/codec/ByteOrder.h"
 #include "io/codec/ChunkList.h"
 #include "io/codec/Decoders.h"
-#include "io/codec/MiniaudioDecoder.h"
 #include "io/codec/Pcm.h"
 
 namespace sirocco {
@@ -77,25 +77,12 @@ FileResult<> decodeWavPcm(const ByteSource& data, const WavFormat& format, PcmEn
   return decodePcm(data, {type, sampleSize, format.byteOrder}, format.stream, stream);
 }
 
-FileResult<> decodeWavAdpcm(const ByteSource& file, const ByteSource& data, const WavFormat& format,
-                            StereoStream& stream) {
-  const uint32_t channelCount = format.stream.channelCount;
-  const uint32_t blockHeaderSize = (format.tag == kWavMsAdpcm ? 7 : 4) * channelCount;
-  if (channelCount > 2 || format.bitsPerSample != 4 || format.blockSize <= blockHeaderSize ||
-      format.byteOrder != std::endian::little) {
+FileResult<> decodeWavAdpcm(const ByteSource& data, const WavFormat& format, StereoStream& stream) {
+  if (format.bitsPerSample != 4 || format.byteOrder != std::endian::little) {
     return createUnsupportedError("This kind of ADPCM audio");
   }
-  if (!stream.begin(format.stream)) {
-    return {};
-  }
-  decodeWithMiniaudio(file, MiniaudioCodec::kWav, stream);
-  // miniaudio ends early, with no error, at an invalid block. The last block may be partial.
-  const uint64_t blockFrameCount = (format.blockSize - blockHeaderSize) * 2 / channelCount;
-  const uint64_t blockCount = data.getSize() / format.blockSize;
-  if (!stream.isStopped() && stream.getFrameCount() / blockFrameCount + 1 < blockCount) {
-    return createDamagedError();
-  }
-  return {};
+  const auto decode = format.tag == kWavMsAdpcm ? decodeMsAdpcm : decodeWavImaAdpcm;
+  return decode(data, format.stream, format.blockSize, stream);
 }
 
 }  // namespace
@@ -130,7 +117,7 @@ FileResult<> decodeWav(const ByteSource& source, StereoStream& stream) {
       return decodeWavPcm(data, format, PcmEncoding::Type::kMuLaw, stream);
     case kWavMsAdpcm:
     case kWavImaAdpcm:
-      return decodeWavAdpcm(source, data, format, stream);
+      return decodeWavAdpcm(data, format, stream);
     case kWavMp2:
     case kWavMp3:
       return decodeMp3(data, stream);

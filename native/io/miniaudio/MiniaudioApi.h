@@ -8,6 +8,7 @@
 #define MA_NO_GENERATION
 #define MA_NO_NODE_GRAPH
 #define MA_NO_RESOURCE_MANAGER
+#define MA_NO_WAV
 
 // The null back end always opens, so on a phone it would hide a device that failed to start.
 #define MA_ENABLE_ONLY_SPECIFIC_BACKENDS
