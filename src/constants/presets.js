@@ -3,3 +3,6 @@ export const FIRST_LAUNCH_PRESET_ID = 'init';
 export const INIT_PRESET_ID = 'init';
 
 export const PRESET_MIME_TYPE = 'application/xml';
+
+/** Marks the factory presets of the Designer collection. */
+export const DESIGNER_TAG = 'designer';

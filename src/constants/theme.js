@@ -31,6 +31,16 @@ export const COLORS = {
   whiteKeyLabel: '#5C4A36',
   blackKeyTop: '#0E0E0E',
   blackKey: '#2B2B2B',
+  // Preset artwork, by category: a dark corner, then the colours it may fade to.
+  artwork: {
+    pad: ['#E24A00', '#FF7E85', '#FFB054', '#FF8FB8'],
+    keys: ['#A5541F', '#FFD5A9', '#F7B977', '#F5A896'],
+    bass: ['#4A0F24', '#E8452C', '#D23A66', '#F0732A'],
+    texture: ['#12444F', '#54B5BB', '#6CC49A', '#5F9FE0'],
+    pulse: ['#3A2A86', '#FF7E85', '#A99CFF', '#E27FD8'],
+    fx: ['#1B2350', '#F59B42', '#54B5BB', '#C56BE8'],
+  },
+  recording: '#FF5247',
   // Keyed by a modulation source's `group`.
   modulation: {
     envelope: '#FF7E85',
@@ -47,6 +57,7 @@ export const OPACITY = {
   pressed: 0.6,
   disabled: 0.38,
   scrim: 0.66,
+  artworkLayers: [0.16, 0.55, 0.95],
 
   // Modulator graphs
   graphFill: 0.3,
@@ -66,6 +77,7 @@ const FONTS = {
 const TEXT_STYLES = {
   title: {font: 'heading', size: 24, lineHeight: 30, tracking: -0.6},
   heading: {font: 'heading', size: 17, lineHeight: 22, tracking: -0.3},
+  barTitle: {font: 'heading', size: 15, lineHeight: 19, tracking: -0.25},
   body: {font: 'regular', size: 15, lineHeight: 21},
   bodyStrong: {font: 'semiBold', size: 15, lineHeight: 21},
   detail: {font: 'regular', size: 13, lineHeight: 18},
@@ -98,6 +110,15 @@ const SIZES = {
   sheetWidth: 520,
   sheetHandleWidth: 40,
   glowHeight: 300,
+  // Presets and recordings.
+  presetRow: 68,
+  shortPresetRow: 56,
+  presetColumnWidth: 300,
+  presetSelectorWidth: 460,
+  narrowBarWidth: 360,
+  searchField: 38,
+  progressLine: 2,
+  recordMark: 12,
   // Knobs, the Panel and the keyboard.
   knobMin: 44,
   knob: 58,

@@ -1,10 +1,15 @@
 import {combineReducers, configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
+import {createPresetServices} from '../services/presets';
+import {createRecordingLibrary} from '../services/recordingLibrary';
 import {createSampleLibrary} from '../services/sampleLibrary';
 import {createEngineMiddleware} from './engine/engineMiddleware';
 import audio from './slices/audio';
 import history from './slices/history';
 import notice, {noticeShown} from './slices/notice';
+import presets from './slices/presets';
+import recentEdits from './slices/recentEdits';
+import recordings from './slices/recordings';
 import sample from './slices/sample';
 import settings from './slices/settings';
 
@@ -35,6 +40,8 @@ function createReducer({instance, keyValueStorage}, onWriteFailure) {
           reducer,
         );
   return combineReducers({
+    // Written before the patch that replaces the kept edits.
+    recentEdits: persistInApp('recentEdits', recentEdits),
     history: persistInApp('patch', history, {
       whitelist: ['current'],
       throttle: PERSIST_THROTTLE_MS,
@@ -42,15 +49,20 @@ function createReducer({instance, keyValueStorage}, onWriteFailure) {
     settings: persistInApp('settings', settings),
     audio,
     notice,
+    presets,
+    recordings,
     sample,
   });
 }
 
 /** Returns one instance's `store`, and a promise of its persisted state's load. */
 export function createStore(deviceServices) {
+  const sampleLibrary = createSampleLibrary(deviceServices);
   const services = {
     ...deviceServices,
-    sampleLibrary: createSampleLibrary(deviceServices),
+    ...createPresetServices({...deviceServices, sampleLibrary}),
+    recordingLibrary: createRecordingLibrary(deviceServices),
+    sampleLibrary,
   };
   const store = configureStore({
     reducer: createReducer(services, () =>

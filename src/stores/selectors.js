@@ -17,6 +17,7 @@ export const selectPreset = state => selectPatch(state).preset;
 export const selectIsEdited = state => selectPatch(state).isEdited;
 export const selectCanUndo = state => state.history.past.length > 0;
 export const selectCanRedo = state => state.history.future.length > 0;
+export const selectRecentEdits = state => state.recentEdits.entries;
 export const selectAudioState = state => state.audio.state;
 export const selectFileImport = state => state.sample.fileImport;
 
@@ -40,5 +41,8 @@ export function selectPeaks(state) {
 
 /** The hashes of the sample files that must outlive a restart. */
 export function selectUsedSampleHashes(state) {
-  return [selectPatch(state)].flatMap(patch => patch.sample?.sha256 ?? []);
+  const keptPatches = selectRecentEdits(state).map(({patch}) => patch);
+  return [selectPatch(state), ...keptPatches].flatMap(
+    patch => patch.sample?.sha256 ?? [],
+  );
 }

@@ -1,5 +1,6 @@
 import {LIMITS} from '../constants/limits';
-import {normalizeText, truncateText} from './text';
+import {DESIGNER_TAG} from '../constants/presets';
+import {countCharacters, normalizeText, truncateText} from './text';
 
 export const UNTITLED_NAME = 'Untitled';
 
@@ -35,3 +36,46 @@ export function getUniqueName(name, presets) {
   }
   return candidate;
 }
+
+/** Returns what Save as suggests for a sound that came from `preset`, or from none. */
+export function getSaveAsMetadata(preset, userPresets) {
+  const isOwnPreset = preset?.bank === 'user';
+  const tags = preset?.tags ?? [];
+  return {
+    name: preset ? getUniqueName(preset.name, userPresets) : '',
+    // The factory's credit and collection do not describe the user's version.
+    author: isOwnPreset ? preset.author : '',
+    tags: isOwnPreset ? tags : tags.filter(tag => tag !== DESIGNER_TAG),
+  };
+}
+
+function checkLength(text, maxLength) {
+  return (
+    countCharacters(normalizeText(text)) <= maxLength ||
+    `Use at most ${maxLength} characters.`
+  );
+}
+
+/** The form's rules: each returns true or the message to show. */
+export const METADATA_VALIDATORS = {
+  name(name, otherPresets) {
+    const key = getNameKey(name);
+    if (key === '') {
+      return 'Enter a name.';
+    }
+    return otherPresets.some(preset => preset.name.toLowerCase() === key)
+      ? 'You already have a preset with this name.'
+      : checkLength(name, LIMITS.maxPresetNameLength);
+  },
+  author: author => checkLength(author, LIMITS.maxAuthorLength),
+  tags(text) {
+    const tags = splitTags(text);
+    if (normalizeTags(tags).length > LIMITS.maxTagCount) {
+      return `Use at most ${LIMITS.maxTagCount} tags.`;
+    }
+    return (
+      tags.every(tag => checkLength(tag, LIMITS.maxTagLength) === true) ||
+      `Keep each tag within ${LIMITS.maxTagLength} characters.`
+    );
+  },
+};

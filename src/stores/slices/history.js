@@ -81,18 +81,26 @@ function markSaved(state, {preset, patch: savedPatch}) {
     if (patch === savedPatch) {
       return {...patch, preset, isEdited: false};
     }
-    return patch.preset?.id === preset.id
+    const isEditedDuringSave =
+      patch === state.current && patch.preset === savedPatch.preset;
+    return isEditedDuringSave || patch.preset?.id === preset.id
       ? {...patch, preset, isEdited: true}
       : patch;
   });
 }
 
-function replacePreset(state, {id, preset}) {
-  return mapPatches(state, patch =>
-    patch.preset?.id === id
-      ? {...patch, preset, isEdited: patch.isEdited || preset === null}
-      : patch,
-  );
+/** Applies presetReplaced's payload to one patch. */
+export function applyPresetReplacement(patch, {id, preset}) {
+  if (patch.preset?.id !== id) {
+    return patch;
+  }
+  if (preset === null) {
+    return {...patch, preset, isEdited: true};
+  }
+  // A patch from before another save keeps its revision, so Save still sees the conflict.
+  const {revision} = patch.preset;
+  const isStale = revision < preset.revision - 1;
+  return {...patch, preset: isStale ? {...preset, revision} : preset};
 }
 
 /** Wraps the patch slice as `current`, with its undo and redo stacks. */
@@ -109,7 +117,9 @@ export default function historyReducer(state, action) {
     case presetSaved.type:
       return markSaved(state, action.payload);
     case presetReplaced.type:
-      return replacePreset(state, action.payload);
+      return mapPatches(state, patch =>
+        applyPresetReplacement(patch, action.payload),
+      );
     case patchLoaded.type:
       return action.payload.isInitial
         ? createHistory(current)

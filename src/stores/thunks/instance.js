@@ -4,6 +4,9 @@ import {selectUsedSampleHashes} from '../selectors';
 import {audioStateChanged, instanceRestored} from '../slices/audio';
 import {errorShown, noticeShown} from '../slices/notice';
 import {settingsChanged} from '../slices/settings';
+import {refreshUserBank} from './presets/listing';
+import {loadFirstLaunchPreset} from './presets/loading';
+import {reportRecordingStop} from './recordings';
 
 export const startAudio =
   () =>
@@ -50,6 +53,7 @@ const ENGINE_EVENT_ACTIONS = {
   audioState: ({state}) => audioStateChanged(state),
   hostParameters: ({values}) => hostParametersChanged(values),
   stateRestored: reloadHostState,
+  recordingStopped: ({reason}) => reportRecordingStop(reason),
   mpeConfigured: ({isEnabled}) => applyMpeConfiguration(isEnabled),
 };
 
@@ -68,11 +72,11 @@ export const subscribeToEngine =
 export const startInstance =
   () =>
   async (dispatch, getState, {instance, sampleLibrary}) => {
-    if (instance.isPlugin) {
-      await dispatch(reloadHostState());
-    }
+    await dispatch(
+      instance.isPlugin ? reloadHostState() : loadFirstLaunchPreset(),
+    );
     dispatch(instanceRestored());
-    await dispatch(startAudio());
+    await Promise.all([dispatch(startAudio()), dispatch(refreshUserBank())]);
     if (!instance.isPlugin) {
       // A file that cannot be removed now is tried again at the next launch.
       await sampleLibrary

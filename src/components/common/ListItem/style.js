@@ -1,0 +1,11 @@
+import {createStylesHook} from '../../../hooks/useTheme';
+
+export const useStyles = createStylesHook(({sizes, spacing}) => ({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  text: {flex: 1},
+  indentedText: {marginLeft: spacing.md},
+}));

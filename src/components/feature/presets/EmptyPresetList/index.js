@@ -1,0 +1,57 @@
+import Library from 'lucide-react-native/icons/library';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useDispatch, useSelector} from 'react-redux';
+import {
+  selectFilter,
+  selectShownBankPresets,
+} from '../../../../stores/presetSelectors';
+import {filterChanged} from '../../../../stores/slices/presets';
+import {Button} from '../../../common/Button';
+import {EmptyState} from '../../../common/EmptyState';
+import {useLibraryActions} from '../useLibraryActions';
+
+function NoResults() {
+  const dispatch = useDispatch();
+  const {bank} = useSelector(selectFilter);
+  const [otherBank, otherTitle] =
+    bank === 'factory'
+      ? ['user', 'Search User']
+      : ['factory', 'Search Factory'];
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No presets match"
+      detail="Try another name or tag.">
+      <Button
+        title="Show all"
+        onPress={() => dispatch(filterChanged({query: '', tag: null}))}
+      />
+      <Button
+        title={otherTitle}
+        onPress={() => dispatch(filterChanged({bank: otherBank, tag: null}))}
+      />
+    </EmptyState>
+  );
+}
+
+export function EmptyPresetList() {
+  const {importFile, paste} = useLibraryActions();
+  const isListed = useSelector(state => state.presets.userPresets !== null);
+  const hasPresets = useSelector(
+    state => selectShownBankPresets(state).length > 0,
+  );
+  if (hasPresets) {
+    return <NoResults />;
+  }
+  if (!isListed) {
+    return <EmptyState icon={Library} title="Reading your presets…" />;
+  }
+  return (
+    <EmptyState
+      icon={Library}
+      title="No presets yet — save one from the Panel.">
+      <Button {...importFile} />
+      <Button {...paste} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,82 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {FlatList} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useTheme} from '../../../../hooks/useTheme';
+import {
+  selectChosenPreset,
+  selectFilter,
+  selectVisiblePresets,
+} from '../../../../stores/presetSelectors';
+import {EmptyPresetList} from '../EmptyPresetList';
+import {getRowGap, getRowHeight} from '../presetLayout';
+import {PresetRow} from '../PresetRow';
+import {useStyles} from './style';
+
+const RENDERED_SCREEN_COUNT = 7;
+
+const getPresetId = preset => preset.id;
+
+/** Fills `width` by `height` with the presets that match the filter. */
+export function PresetList({width, height}) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const presets = useSelector(selectVisiblePresets);
+  const filter = useSelector(selectFilter);
+  const chosenId = useSelector(state => selectChosenPreset(state)?.id);
+  const list = useRef(null);
+  const scrollOffset = useRef(0);
+
+  const gap = getRowGap(theme);
+  const rowStride = getRowHeight(theme) + gap;
+  const columnCount = Math.max(
+    1,
+    Math.floor(width / theme.sizes.presetColumnWidth),
+  );
+  const columnWidth = (width + gap) / columnCount - gap;
+  const chosenIndex = presets.findIndex(preset => preset.id === chosenId);
+
+  const scrollTo = offset => {
+    scrollOffset.current = offset;
+    list.current.scrollToOffset({offset, animated: false});
+  };
+  const revealChosenRow = useEffectEvent(() => {
+    const top = Math.floor(chosenIndex / columnCount) * rowStride;
+    const isHidden =
+      top + rowStride < scrollOffset.current + gap ||
+      top > scrollOffset.current + height - gap;
+    if (chosenIndex >= 0 && isHidden) {
+      scrollTo(Math.max(0, top - (height - rowStride) / 2));
+    }
+  });
+  useEffect(() => scrollTo(0), [filter, columnCount]);
+  useEffect(() => revealChosenRow(), [chosenId, filter.bank, columnCount]);
+
+  return (
+    <FlatList
+      // FlatList cannot change its number of columns.
+      key={columnCount}
+      ref={list}
+      testID="preset list"
+      data={presets}
+      keyExtractor={getPresetId}
+      renderItem={({item}) => <PresetRow preset={item} width={columnWidth} />}
+      getItemLayout={(_, index) => ({
+        length: rowStride,
+        offset: index * rowStride,
+        index,
+      })}
+      numColumns={columnCount}
+      columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
+      initialNumToRender={Math.ceil(height / rowStride)}
+      windowSize={RENDERED_SCREEN_COUNT}
+      ListEmptyComponent={EmptyPresetList}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      onScroll={({nativeEvent}) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}

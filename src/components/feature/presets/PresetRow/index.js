@@ -1,0 +1,47 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import {memo} from 'react';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectChosenPreset} from '../../../../stores/presetSelectors';
+import {dialogOpened} from '../../../../stores/slices/presets';
+import {loadPreset} from '../../../../stores/thunks/presets/loading';
+import {formatTags} from '../../../../utils/presetSearch';
+import {Icon} from '../../../common/Icon';
+import {IconButton} from '../../../common/IconButton';
+import {ListItem} from '../../../common/ListItem';
+import {Touchable} from '../../../common/Touchable';
+import {PresetArtwork} from '../PresetArtwork';
+import {useStyles} from './style';
+
+export const PresetRow = memo(function Row({preset, width}) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const isChosen = useSelector(
+    state => selectChosenPreset(state)?.id === preset.id,
+  );
+  const openMenu = () => dispatch(dialogOpened({type: 'presetMenu', preset}));
+  return (
+    <View style={[styles.row, isChosen && styles.chosenRow, {width}]}>
+      <Touchable
+        label={`Load ${preset.name}`}
+        aria-selected={isChosen}
+        onPress={() => dispatch(loadPreset(preset))}
+        onLongPress={openMenu}
+        style={styles.loadTarget}>
+        <ListItem
+          leading={<PresetArtwork preset={preset} />}
+          title={preset.name}
+          detail={formatTags(preset.tags) || preset.author}>
+          {isChosen && <Icon glyph={AudioLines} tone="accent" />}
+        </ListItem>
+      </Touchable>
+      <IconButton
+        icon={EllipsisVertical}
+        label={`Actions for ${preset.name}`}
+        isPlain
+        onPress={openMenu}
+      />
+    </View>
+  );
+});

@@ -1,0 +1,108 @@
+import {getArtworkTraits} from '../../utils/presetArtwork';
+import {UNTITLED_NAME} from '../../utils/presetMetadata';
+import {getFileName} from './presetDirectory';
+
+const STORAGE_KEY = 'presetIndex.1';
+
+/** Returns what the list shows of a user preset, and what identifies its file. */
+export function createEntry({metadata, patch}, {id, revision}) {
+  return {
+    ...metadata,
+    name: metadata.name || UNTITLED_NAME,
+    id,
+    revision,
+    bank: 'user',
+    artwork: getArtworkTraits(patch.params),
+  };
+}
+
+function isValidEntry(entry) {
+  return (
+    [entry.name, entry.author, ...entry.tags].every(
+      text => typeof text === 'string',
+    ) && Object.values(entry.artwork).every(Number.isFinite)
+  );
+}
+
+/**
+ * Lists the user bank. The files are the source of truth; the stored index only
+ * spares parsing those that have not changed.
+ */
+export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
+  let cachedEntries = null;
+  let lastReconciliation = Promise.resolve();
+
+  /** Returns null when the stored index is damaged. */
+  async function readStoredEntries() {
+    try {
+      const json = await keyValueStorage.getItem(STORAGE_KEY);
+      const entries = JSON.parse(json ?? '[]');
+      return entries.every(isValidEntry) ? entries : null;
+    } catch {
+      return null;
+    }
+  }
+
+  async function readEntry(file) {
+    const document = await presetFiles.readHeader(directory.getPath(file.name));
+    return {...createEntry(document, file), size: file.size};
+  }
+
+  async function listEntries(previousEntries, onProgress) {
+    const files = await directory.listFiles();
+    const cache = new Map(
+      previousEntries.map(entry => [getFileName(entry), entry]),
+    );
+    const isCached = file => cache.get(file.name)?.size === file.size;
+    const totalCount = files.filter(file => !isCached(file)).length;
+    let completedCount = 0;
+    const entriesById = new Map();
+    const unreadableFiles = [];
+    for (const file of files) {
+      if (entriesById.has(file.id)) {
+        // A newer revision has been read, so this one is no longer a fallback.
+        await directory.discardFile(file.name);
+      } else if (isCached(file)) {
+        entriesById.set(file.id, cache.get(file.name));
+      } else {
+        onProgress({completedCount: completedCount++, totalCount});
+        const entry = file.id && (await readEntry(file).catch(() => null));
+        if (entry) {
+          entriesById.set(file.id, entry);
+        } else if (await directory.hasFile(file.name)) {
+          unreadableFiles.push(file.name);
+        }
+      }
+    }
+    return {presets: [...entriesById.values()], unreadableFiles};
+  }
+
+  async function reconcileNow(onProgress) {
+    const previousEntries = cachedEntries ?? (await readStoredEntries());
+    const listing = await listEntries(previousEntries ?? [], onProgress);
+    const previousSet = new Set(previousEntries);
+    const isUnchanged =
+      previousEntries?.length === listing.presets.length &&
+      listing.presets.every(entry => previousSet.has(entry));
+    cachedEntries = isUnchanged ? previousEntries : listing.presets;
+    if (!isUnchanged) {
+      // A stale index costs only time: the next launch reads the changed files.
+      await keyValueStorage
+        .setItem(STORAGE_KEY, JSON.stringify(cachedEntries))
+        .catch(() => {});
+    }
+    return {...listing, presets: cachedEntries, wasRebuilt: !previousEntries};
+  }
+
+  /**
+   * Returns `{presets, unreadableFiles, wasRebuilt}`. Calls run in order, so an
+   * older listing never replaces a newer one.
+   */
+  function reconcile(onProgress = () => {}) {
+    const result = lastReconciliation.then(() => reconcileNow(onProgress));
+    lastReconciliation = result.catch(() => {});
+    return result;
+  }
+
+  return {reconcile};
+}

@@ -1,0 +1,57 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {patchLoaded} from './patch';
+
+const presetsSlice = createSlice({
+  name: 'presets',
+  initialState: {
+    /** Null until the directory has been listed. */
+    userPresets: null,
+    unreadableFiles: [],
+    filter: {bank: 'factory', query: '', tag: null},
+    /** The last preset chosen, while its file is read. */
+    loadingPreset: null,
+    /** Each running operation by name: `{completedCount, totalCount}` or `{}`. */
+    activities: {},
+    /** The open sheet: `{type, ...props}`, or null. */
+    dialog: null,
+  },
+  reducers: {
+    userBankListed(presets, {payload}) {
+      presets.userPresets = payload.presets;
+      presets.unreadableFiles = payload.unreadableFiles;
+    },
+    filterChanged({filter}, {payload}) {
+      Object.assign(filter, payload);
+    },
+    loadingPresetChanged(presets, {payload}) {
+      presets.loadingPreset = payload;
+    },
+    activityChanged({activities}, {payload: {name, progress = {}}}) {
+      activities[name] = progress;
+    },
+    activityEnded({activities}, {payload: name}) {
+      delete activities[name];
+    },
+    dialogOpened(presets, {payload}) {
+      presets.dialog = payload;
+    },
+    dialogClosed(presets) {
+      presets.dialog = null;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(patchLoaded, presets => {
+      presets.loadingPreset = null;
+    }),
+});
+
+export const {
+  userBankListed,
+  filterChanged,
+  loadingPresetChanged,
+  activityChanged,
+  activityEnded,
+  dialogOpened,
+  dialogClosed,
+} = presetsSlice.actions;
+export default presetsSlice.reducer;

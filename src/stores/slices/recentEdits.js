@@ -1,0 +1,36 @@
+import {createSlice, nanoid} from '@reduxjs/toolkit';
+import {LIMITS} from '../../constants/limits';
+import {applyPresetReplacement, presetReplaced} from './history';
+
+const serializeSound = ({params, modSlots, sample}) =>
+  JSON.stringify([params, modSlots, sample]);
+
+/** Unsaved patches that a load replaced: `{id, keptAt, patch}`, newest first. */
+const recentEditsSlice = createSlice({
+  name: 'recentEdits',
+  initialState: {entries: []},
+  reducers: {
+    editKept: {
+      prepare: patch => ({payload: {id: nanoid(), keptAt: Date.now(), patch}}),
+      reducer(state, {payload}) {
+        const sound = serializeSound(payload.patch);
+        const otherEntries = state.entries.filter(
+          ({patch}) => serializeSound(patch) !== sound,
+        );
+        state.entries = [payload, ...otherEntries].slice(
+          0,
+          LIMITS.maxRecentEdits,
+        );
+      },
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(presetReplaced, ({entries}, {payload}) => {
+      entries.forEach(entry => {
+        entry.patch = applyPresetReplacement(entry.patch, payload);
+      });
+    }),
+});
+
+export const {editKept} = recentEditsSlice.actions;
+export default recentEditsSlice.reducer;

@@ -1,0 +1,27 @@
+import {errorShown} from '../../slices/notice';
+import {activityChanged, activityEnded} from '../../slices/presets';
+
+export const STORAGE_ADVICE = 'Free some space on this device, then try again.';
+
+/**
+ * Runs `operation(reportProgress)` as the activity `name` and returns its
+ * result. A repeated tap while it runs does nothing, and an error is shown as
+ * `failure`; both return undefined.
+ */
+export const runActivity =
+  (name, failure, operation) => async (dispatch, getState) => {
+    if (getState().presets.activities[name]) {
+      return undefined;
+    }
+    const reportProgress = progress =>
+      dispatch(activityChanged({name, progress}));
+    reportProgress();
+    try {
+      return await operation(reportProgress);
+    } catch (error) {
+      dispatch(errorShown(error, failure));
+      return undefined;
+    } finally {
+      dispatch(activityEnded(name));
+    }
+  };

@@ -1,0 +1,75 @@
+import {errorShown, noticeShown} from '../../slices/notice';
+import {
+  activityChanged,
+  activityEnded,
+  dialogClosed,
+  filterChanged,
+  userBankListed,
+} from '../../slices/presets';
+import {runActivity} from './activity';
+
+// Fewer files are read before a progress message could be seen.
+const MIN_FILE_COUNT_FOR_PROGRESS = 10;
+
+const LIST_FAILURE = {
+  message: "Can't list your presets",
+  detail: 'Restart Sirocco to try again.',
+};
+
+const reportListing =
+  ({unreadableFiles, wasRebuilt}) =>
+  (dispatch, getState) => {
+    const knownFiles = getState().presets.unreadableFiles;
+    if (unreadableFiles.some(name => !knownFiles.includes(name))) {
+      dispatch(
+        noticeShown({
+          kind: 'error',
+          message: "A preset file can't be read",
+          detail: 'It is kept on this device. See Presets, under User.',
+        }),
+      );
+    } else if (wasRebuilt) {
+      dispatch(
+        noticeShown({message: 'Your preset list was rebuilt from its files'}),
+      );
+    }
+  };
+
+/** Brings the list up to the files, which another instance may have changed. */
+export const refreshUserBank =
+  () =>
+  async (dispatch, getState, {userBank}) => {
+    try {
+      const listing = await userBank.reconcile(progress => {
+        if (progress.totalCount >= MIN_FILE_COUNT_FOR_PROGRESS) {
+          dispatch(activityChanged({name: 'list', progress}));
+        }
+      });
+      dispatch(reportListing(listing));
+      dispatch(userBankListed(listing));
+      const {bank, tag} = getState().presets.filter;
+      const hasTag = preset => preset.tags.includes(tag);
+      if (bank === 'user' && tag !== null && !listing.presets.some(hasTag)) {
+        dispatch(filterChanged({tag: null}));
+      }
+    } catch (error) {
+      dispatch(errorShown(error, LIST_FAILURE));
+    } finally {
+      dispatch(activityEnded('list'));
+    }
+  };
+
+/** Shows the whole user bank, so that a new preset is in the list. */
+export const showUserBank = () =>
+  filterChanged({bank: 'user', query: '', tag: null});
+
+export const deleteUnreadableFile =
+  fileName =>
+  (dispatch, _, {userBank}) =>
+    dispatch(
+      runActivity('delete', {message: "Can't delete this file"}, async () => {
+        dispatch(dialogClosed());
+        await userBank.removeFile(fileName);
+        await dispatch(refreshUserBank());
+      }),
+    );
