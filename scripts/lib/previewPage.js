@@ -3,18 +3,22 @@ const {createTouchscreen} = require('./touchscreen');
 const PHONE_VIEWPORT = {width: 390, height: 844};
 
 /**
- * Opens the preview in a new, empty browser profile with touch input. Returns
+ * Opens the preview in a new browser profile with touch input. Returns
  * `{page, touchscreen, consoleMessages}`.
  */
 async function openPreviewPage(
   browser,
   url,
-  {viewport = PHONE_VIEWPORT, deviceScaleFactor = 1} = {},
+  {viewport = PHONE_VIEWPORT, deviceScaleFactor = 1, localStorage = []} = {},
 ) {
   const context = await browser.newContext({
     viewport,
     deviceScaleFactor,
     hasTouch: true,
+    storageState: {
+      cookies: [],
+      origins: [{origin: new URL(url).origin, localStorage}],
+    },
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   const page = await context.newPage();

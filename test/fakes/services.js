@@ -1,8 +1,10 @@
 import {createFakeAudioEngine} from './audioEngine';
 import {createFakeFileSystem} from './fileSystem';
+import {STORED_INIT_PATCH} from './storedInitPatch';
 
-function createFakeKeyValueStorage() {
-  const items = new Map();
+function createFakeKeyValueStorage(isFirstLaunch) {
+  const {name, value} = STORED_INIT_PATCH;
+  const items = new Map(isFirstLaunch ? [] : [[name, value]]);
   return {
     items,
     getItem: async key => items.get(key) ?? null,
@@ -43,8 +45,9 @@ function createFakeClipboard() {
 /** Passing an earlier `fileSystem` and `keyValueStorage` simulates a restart. */
 export function createFakeServices({
   isPlugin = false,
+  isFirstLaunch = false,
   fileSystem = createFakeFileSystem(),
-  keyValueStorage = createFakeKeyValueStorage(),
+  keyValueStorage = createFakeKeyValueStorage(isFirstLaunch),
 } = {}) {
   return {
     instance: {

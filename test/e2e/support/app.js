@@ -1,5 +1,6 @@
 import {launchChromium} from '../../../scripts/lib/chromium';
 import {openPreviewPage} from '../../../scripts/lib/previewPage';
+import {STORED_INIT_PATCH} from '../../fakes/storedInitPatch';
 
 export {openTab, pickFiles} from '../../../scripts/lib/previewPage';
 export {getPoint} from '../../../scripts/lib/touchscreen';
@@ -21,12 +22,16 @@ afterEach(async () => {
 
 afterAll(() => browser.close());
 
-/** Opens a fresh install; returns `{page, touchscreen}`. */
-export async function openApp({path = '/', ...options} = {}) {
+/** Opens a new install, on Init unless `isFirstLaunch`; returns `{page, touchscreen}`. */
+export async function openApp({
+  path = '/',
+  isFirstLaunch = false,
+  ...options
+} = {}) {
   const session = await openPreviewPage(
     browser,
     process.env.PREVIEW_URL + path,
-    options,
+    {localStorage: isFirstLaunch ? [] : [STORED_INIT_PATCH], ...options},
   );
   sessions.push(session);
   return session;

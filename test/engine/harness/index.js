@@ -2,3 +2,4 @@ export * from './createOfflineEngine';
 export * from './measurements';
 export * from './signals';
 export * from './spectrum';
+export * from './loudness';
