@@ -1,4 +1,4 @@
-const HIGH_LOAD = 0.8;
+export const HIGH_LOAD = 0.8;
 const RECOVERED_LOAD = 0.7;
 
 /** Has hysteresis, so that a load near the threshold does not flash a hint. */

@@ -3,13 +3,13 @@ import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {useIsAppActive} from '../../../../hooks/useIsAppActive';
 import {useServices} from '../../../../hooks/useServices';
+import {HIGH_LOAD} from '../../../../utils/audioLoad';
 import {Card} from '../../../common/Card';
 import {Typography} from '../../../common/Typography';
 import {useStyles} from './style';
 
 // Slow enough to read the numbers.
 const REFRESH_INTERVAL_MS = 400;
-const HIGH_LOAD = 0.8;
 
 function Meter({name, load}) {
   const styles = useStyles();
