@@ -7,6 +7,7 @@ import {useServices} from '../../../../hooks/useServices';
 import {useTheme} from '../../../../hooks/useTheme';
 import {selectAudioState} from '../../../../stores/selectors';
 import {IconButton} from '../../../common/IconButton';
+import {RecordButton} from '../../recordings/RecordButton';
 import {KeyboardStrip} from '../KeyboardStrip';
 import {Keys} from '../Keys';
 import {Wheels} from '../Wheels';
@@ -35,10 +36,13 @@ export const KeyboardDock = memo(function Dock() {
   const stopAllNotes = () => {
     tracker.releaseAllNotes();
     audioEngine.panic();
+    // The engine's panic resets its controllers too.
+    modWheelPosition.set(0);
   };
   const tools = (
     <>
       <IconButton icon={OctagonX} label="Panic" onPress={stopAllNotes} />
+      <RecordButton />
     </>
   );
   return (

@@ -1,7 +1,10 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useLayoutSize} from '../../../../hooks/useLayoutSize';
 import {useTheme} from '../../../../hooks/useTheme';
@@ -12,6 +15,16 @@ import {useStyles} from './style';
 
 const ACCESSIBILITY_STEP = 0.125;
 
+/** Returns the deflection from `origin`, for screen readers. */
+function usePercent(position, origin) {
+  const [percent, setPercent] = useState(0);
+  useAnimatedReaction(
+    () => Math.round((100 * (position.get() - origin)) / (1 - origin)),
+    nextPercent => scheduleOnRN(setPercent, nextPercent),
+  );
+  return percent;
+}
+
 /**
  * Drags the shared `position` (0 to 1), which springs back to `restPosition`
  * if there is one. `onChange` must keep its identity.
@@ -20,8 +33,7 @@ export function Wheel({name, position, restPosition, isHorizontal, onChange}) {
   const styles = useStyles();
   const {sizes} = useTheme();
   const [size, onLayout] = useLayoutSize();
-  const [settledPosition, setSettledPosition] = useState(0);
-  useEffect(() => setSettledPosition(position.get()), [position]);
+  const percent = usePercent(position, restPosition ?? 0);
   const label = `${name} wheel`;
   const thumbLength = isHorizontal ? sizes.touchTarget : sizes.wheelThumb;
   const length = size?.[isHorizontal ? 'width' : 'height'] ?? 0;
@@ -42,7 +54,6 @@ export function Wheel({name, position, restPosition, isHorizontal, onChange}) {
           const finalPosition = restPosition ?? position.get();
           position.set(finalPosition);
           scheduleOnRN(onChange, finalPosition);
-          scheduleOnRN(setSettledPosition, finalPosition);
         }),
     [isHorizontal, label, onChange, position, restPosition, travel],
   );
@@ -53,18 +64,12 @@ export function Wheel({name, position, restPosition, isHorizontal, onChange}) {
     };
   });
 
-  const origin = restPosition ?? 0;
   const accessibilityProps = getAdjustableProps({
     label,
-    valueText: `${Math.round((100 * (settledPosition - origin)) / (1 - origin))}%`,
+    valueText: `${percent}%`,
     onAdjust(direction) {
-      const next = clamp(
-        settledPosition + direction * ACCESSIBILITY_STEP,
-        0,
-        1,
-      );
+      const next = clamp(position.get() + direction * ACCESSIBILITY_STEP, 0, 1);
       position.set(next);
-      setSettledPosition(next);
       onChange(next);
     },
   });
