@@ -1,0 +1,53 @@
+#pragma once
+
+#include <atomic>
+#include <utility>
+#include <vector>
+
+#include "io/device/AudioOutput.h"
+#include "io/device/AudioSession.h"
+
+namespace sirocco {
+
+struct FakeAudioSession final : AudioSession {
+  bool activate() override {
+    isActive = isActive || canActivate;
+    return canActivate;
+  }
+  void deactivate() override { isActive = false; }
+
+  std::atomic<bool> canActivate = true;
+  std::atomic<bool> isActive = false;
+};
+
+/** A stream that renders only when the test pulls from it. */
+struct FakeAudioOutput final : AudioOutput {
+  std::optional<double> open(RenderCallback callback) override {
+    ++openCount;
+    isRouteChanged = false;
+    render = std::move(callback);
+    return routeSampleRate;
+  }
+  bool start() override { return isRunning = canStart; }
+  void close() override { isRunning = false; }
+  bool isRerouted() const override { return isRouteChanged; }
+
+  /** Returns interleaved stereo, which is silent while stopped. */
+  std::vector<float> pull(int frameCount) const {
+    std::vector<float> samples(size_t{2} * frameCount);
+    if (isRunning) {
+      render(samples.data(), frameCount);
+    }
+    return samples;
+  }
+
+  /** Empty when the stream cannot open. */
+  std::optional<double> routeSampleRate = 48000;
+  bool canStart = true;
+  bool isRouteChanged = false;
+  bool isRunning = false;
+  int openCount = 0;
+  RenderCallback render;
+};
+
+}  // namespace sirocco
