@@ -61,8 +61,8 @@ export const OPACITY = {
 
   // Modulator graphs
   graphFill: 0.3,
-  stepBar: 0.1,
-  selectedStepBar: 0.3,
+  stepBar: 0.16,
+  selectedStepBar: 0.5,
   loopRegion: 0.06,
   playhead: 0.35,
 };

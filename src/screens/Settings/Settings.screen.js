@@ -1,5 +1,6 @@
 import {ScrollView, View} from 'react-native';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
+import {RecordingsCard} from '../../components/feature/recordings/RecordingsCard';
 import {AboutCard} from '../../components/feature/settings/AboutCard';
 import {ClockCard} from '../../components/feature/settings/ClockCard';
 import {CpuCard} from '../../components/feature/settings/CpuCard';
@@ -18,6 +19,7 @@ const CARDS = {
   midiInputs: MidiInputsCard,
   display: DisplayCard,
   cpu: CpuCard,
+  recordings: RecordingsCard,
   about: AboutCard,
 };
 
@@ -26,12 +28,12 @@ const COLUMN_LAYOUTS = {
   1: [Object.keys(CARDS)],
   2: [
     ['tuning', 'clock', 'display', 'cpu'],
-    ['expression', 'midiInputs', 'about'],
+    ['expression', 'midiInputs', 'recordings', 'about'],
   ],
   3: [
     ['tuning', 'clock', 'cpu'],
     ['expression', 'midiInputs'],
-    ['display', 'about'],
+    ['display', 'recordings', 'about'],
   ],
 };
 

@@ -5,9 +5,9 @@ import {useStyles} from './style';
 
 /**
  * One choice among `options` (`{value, label, color?}`). The chips fill the
- * row, and scroll when they do not fit.
+ * row, and scroll when they do not fit. `isDense` fits more short labels.
  */
-export function ChipGroup({label, options, value, onChange}) {
+export function ChipGroup({label, options, value, onChange, isDense = false}) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -17,7 +17,7 @@ export function ChipGroup({label, options, value, onChange}) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.row}>
+      contentContainerStyle={[styles.row, isDense && styles.denseRow]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -27,10 +27,11 @@ export function ChipGroup({label, options, value, onChange}) {
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, isDense && styles.denseTarget]}>
             <View
               style={[
                 styles.chip,
+                isDense && styles.denseChip,
                 isSelected && styles.selectedChip,
                 isSelected && option.color && {backgroundColor: option.color},
               ]}>

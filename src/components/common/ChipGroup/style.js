@@ -12,6 +12,9 @@ export const useStyles = createStylesHook(theme => {
       paddingHorizontal: spacing.sm,
       borderColor: colors.border,
     },
+    denseRow: {gap: 0},
+    denseTarget: {minWidth: 0, paddingHorizontal: spacing.xxs},
+    denseChip: {paddingHorizontal: spacing.xxs},
     selectedChip: {
       backgroundColor: colors.textActive,
       borderColor: colors.transparent,

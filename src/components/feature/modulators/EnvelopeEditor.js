@@ -1,6 +1,7 @@
 import {useEnvelopeEditor} from '../../../hooks/useEnvelopeEditor';
 import {hasSustain} from '../../../utils/envelopeEdits';
 import {MeasuredView} from '../../common/MeasuredView';
+import {ModulatorKnobs} from './ModulatorKnobs';
 import {ModulatorLayout} from './ModulatorLayout';
 import {StepGraph} from './StepGraph';
 import {StepToolbar} from './StepToolbar';
@@ -23,8 +24,13 @@ export function EnvelopeEditor({source, index}) {
     <ModulatorLayout
       source={source}
       {...describeEnvelope(index, editor.envelope)}
-      toolbar={<StepToolbar editor={editor} />}
-      knobPaths={knobPaths}>
+      controls={
+        <ModulatorKnobs
+          source={source}
+          paths={knobPaths}
+          toolbar={<StepToolbar editor={editor} />}
+        />
+      }>
       <MeasuredView testID="step graph">
         {size => <StepGraph size={size} editor={editor} />}
       </MeasuredView>

@@ -2,6 +2,7 @@ import {useParameter} from '../../../hooks/useParameter';
 import {ParameterToggle} from '../parameters/ParameterToggle';
 import {LfoGraph} from './LfoGraph';
 import {LfoShapeButtons} from './LfoShapeButtons';
+import {ModulatorKnobs} from './ModulatorKnobs';
 import {ModulatorLayout} from './ModulatorLayout';
 
 const SHAPING_FIELDS = ['phase', 'shape', 'skew', 'warp'];
@@ -11,19 +12,22 @@ export function LfoEditor({source, index}) {
   const isSynced = useParameter(getPath('sync')).value;
   const isRetriggered = useParameter(getPath('retrigger')).value;
   const rateField = isSynced ? 'division' : 'rateHz';
+  const knobPaths = [rateField, ...SHAPING_FIELDS].map(getPath);
+  const toolbar = (
+    <>
+      <LfoShapeButtons index={index} />
+      <ParameterToggle path={getPath('retrigger')} />
+      <ParameterToggle path={getPath('sync')} />
+    </>
+  );
   return (
     <ModulatorLayout
       source={source}
       title={`LFO ${index + 1}`}
       detail={isRetriggered ? 'Restarts with each note' : 'Shared by all notes'}
-      toolbar={
-        <>
-          <LfoShapeButtons index={index} />
-          <ParameterToggle path={getPath('retrigger')} />
-          <ParameterToggle path={getPath('sync')} />
-        </>
-      }
-      knobPaths={[rateField, ...SHAPING_FIELDS].map(getPath)}>
+      controls={
+        <ModulatorKnobs source={source} paths={knobPaths} toolbar={toolbar} />
+      }>
       <LfoGraph index={index} />
     </ModulatorLayout>
   );

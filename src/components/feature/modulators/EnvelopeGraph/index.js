@@ -24,7 +24,7 @@ function LoopRegion({left, right, height}) {
         x={left}
         width={right - left}
         height={height}
-        fill={colors.textActive}
+        fill={colors.accent}
         opacity={opacity.loopRegion}
       />
       <Path

@@ -1,9 +1,7 @@
 import {ScrollView, View} from 'react-native';
 import {useTheme} from '../../../../hooks/useTheme';
-import {getSourceColor} from '../../../../utils/modulation';
 import {Card} from '../../../common/Card';
 import {Typography} from '../../../common/Typography';
-import {ParameterKnob} from '../../parameters/ParameterKnob';
 import {RouteCard} from '../RouteCard';
 import {RouteStrip} from '../RouteStrip';
 import {useStyles} from './style';
@@ -29,36 +27,12 @@ function Display({title, detail, warning, children}) {
   );
 }
 
-function Controls({source, toolbar, knobPaths}) {
-  const styles = useStyles();
-  const {colors, layout, sizes} = useTheme();
-  const knobSize = layout.isShort ? sizes.knobMin : sizes.knob;
-  return (
-    <Card style={styles.controls}>
-      <View style={styles.toolbar}>{toolbar}</View>
-      <View style={styles.knobs}>
-        {knobPaths.map(path => (
-          <ParameterKnob
-            key={path}
-            path={path}
-            size={layout.isTablet ? sizes.modulatorKnob : knobSize}
-            color={getSourceColor(colors, source)}
-            style={styles.knob}
-          />
-        ))}
-      </View>
-    </Card>
-  );
-}
-
 /** Arranges one modulator's graph (`children`), controls and destinations. */
-export function ModulatorLayout({source, toolbar, knobPaths, ...displayProps}) {
+export function ModulatorLayout({source, controls, ...displayProps}) {
   const styles = useStyles();
   const {layout} = useTheme();
   const display = <Display {...displayProps} />;
-  const controls = (
-    <Controls source={source} toolbar={toolbar} knobPaths={knobPaths} />
-  );
+  const controlCard = <Card style={styles.controls}>{controls}</Card>;
   const routeProps = {
     source,
     emptyText: source === 'env1' ? 'Moves only the volume' : 'Not routed yet',
@@ -69,7 +43,7 @@ export function ModulatorLayout({source, toolbar, knobPaths, ...displayProps}) {
       <View style={styles.tablet}>
         {display}
         <View style={styles.tabletControls}>
-          {controls}
+          {controlCard}
           <RouteCard {...routeProps} />
         </View>
       </View>
@@ -82,7 +56,7 @@ export function ModulatorLayout({source, toolbar, knobPaths, ...displayProps}) {
       contentContainerStyle={[styles.page, isSideBySide && styles.sideBySide]}>
       {display}
       <View style={isSideBySide && styles.sidebar}>
-        {controls}
+        {controlCard}
         <RouteStrip {...routeProps} />
       </View>
     </ScrollView>

@@ -34,13 +34,5 @@ export const useStyles = createStylesHook(
       ...(layout.isWide && layout.isLandscape && {flexGrow: 1}),
       ...(layout.isTablet && layout.isLandscape && {flexBasis: 0}),
     },
-    toolbar: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-    knobs: {
-      flexGrow: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingBottom: layout.isShort ? 0 : spacing.xs,
-    },
-    knob: {flex: 1},
   }),
 );

@@ -59,6 +59,7 @@ export function ModulatorPicker({value, onChange}) {
     return (
       <ChipGroup
         label={LABEL}
+        isDense
         options={options}
         value={value}
         onChange={onChange}

@@ -8,6 +8,7 @@ import {SelectButton} from '../../../common/SelectButton';
 import {Typography} from '../../../common/Typography';
 import {SourceSheet} from '../../matrix/SourceSheet';
 import {ParameterToggle} from '../../parameters/ParameterToggle';
+import {ModulatorKnobs} from '../ModulatorKnobs';
 import {ModulatorLayout} from '../ModulatorLayout';
 import {HISTORY_SECONDS, SampleHoldGraph} from '../SampleHoldGraph';
 import {useStyles} from './style';
@@ -18,16 +19,16 @@ function SourcePicker() {
   const {definition, value, setValue} = useParameter('sh.source');
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <View style={styles.source}>
-      <Typography variant="label" tone="textSecondary">
-        Samples
-      </Typography>
+    <View style={styles.column}>
       <SelectButton
         label={definition.label}
         title={formatValue(definition, value)}
         color={getSourceColor(colors, value)}
         onPress={() => setIsOpen(true)}
       />
+      <Typography variant="label" tone="textSecondary">
+        Source
+      </Typography>
       {isOpen && (
         <SourceSheet
           title={definition.label}
@@ -41,19 +42,28 @@ function SourcePicker() {
 }
 
 export function SampleHoldEditor({source}) {
+  const styles = useStyles();
   const isSynced = useParameter('sh.sync').value;
   return (
     <ModulatorLayout
       source={source}
       title="Sample and hold"
       detail={`The last ${HISTORY_SECONDS} seconds`}
-      toolbar={
-        <>
+      controls={
+        <View style={styles.row}>
           <SourcePicker />
-          <ParameterToggle path="sh.sync" />
-        </>
-      }
-      knobPaths={[isSynced ? 'sh.division' : 'sh.rateHz']}>
+          <ModulatorKnobs
+            source={source}
+            paths={[isSynced ? 'sh.division' : 'sh.rateHz']}
+          />
+          <View style={styles.column}>
+            <ParameterToggle path="sh.sync" />
+            <Typography variant="label" tone="textSecondary">
+              {isSynced ? 'To the tempo' : 'Free rate'}
+            </Typography>
+          </View>
+        </View>
+      }>
       <SampleHoldGraph />
     </ModulatorLayout>
   );

@@ -1,10 +1,6 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 
-export const useStyles = createStylesHook(({spacing}) => ({
-  source: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+export const useStyles = createStylesHook(({sizes}) => ({
+  row: {flexGrow: 1, flexDirection: 'row', alignItems: 'center'},
+  column: {minWidth: sizes.routeNameWidth, alignItems: 'center'},
 }));

@@ -9,8 +9,9 @@ import {getLevelY, getPositionX} from '../../../../utils/stepGeometry';
 import {CurvePlot} from '../../../common/CurvePlot';
 import {GraphGrid} from '../GraphGrid';
 import {Playhead} from '../Playhead';
+import {BarFills} from './BarFills';
 import {LoopMarker} from './LoopMarker';
-import {StepBar} from './StepBar';
+import {StepColumn} from './StepColumn';
 import {StepHandles} from './StepHandles';
 import {useStyles} from './style';
 
@@ -58,7 +59,7 @@ export function StepCanvas({size, geometry, editor}) {
     <>
       {hasLoop && <LoopRegion {...loopProps} />}
       {indexes.map(index => (
-        <StepBar
+        <StepColumn
           key={index}
           geometry={geometry}
           index={index}
@@ -72,6 +73,12 @@ export function StepCanvas({size, geometry, editor}) {
       {hasLoop && <LoopMarker point="loopEnd" {...loopProps} />}
       <CurvePlot size={size} points={points} color={colors.modulation.envelope}>
         <GraphGrid size={size} ys={[getY(0)]} />
+        <BarFills
+          geometry={geometry}
+          steps={steps}
+          indexes={indexes}
+          selectedIndex={selectedIndex}
+        />
       </CurvePlot>
       {indexes.map(index => (
         <StepHandles

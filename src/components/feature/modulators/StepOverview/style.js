@@ -13,7 +13,7 @@ export const useStyles = createStylesHook(
       loop: {
         ...band,
         opacity: opacity.stepBar,
-        backgroundColor: colors.textActive,
+        backgroundColor: colors.accent,
       },
       viewport: {
         ...band,

@@ -5,6 +5,7 @@ export const useStyles = createStylesHook(({spacing}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
   tableText: {flex: 1},

@@ -2,14 +2,15 @@ import {View} from 'react-native';
 import {ENVELOPE_STEP_FIELDS} from '../../../../constants/parameters';
 import {formatValue} from '../../../../utils/formatValue';
 import {stepNumber} from '../../../../utils/knobScale';
-import {getLevelY, getPositionX} from '../../../../utils/stepGeometry';
+import {getPositionX} from '../../../../utils/stepGeometry';
 import {getAdjustableProps} from '../../../common/adjustableProps';
 import {Typography} from '../../../common/Typography';
 import {useStyles} from './style';
 
 const LEVEL = ENVELOPE_STEP_FIELDS.level;
 
-export function StepBar({
+/** A step's number and time, and its level for screen readers. */
+export function StepColumn({
   geometry,
   index,
   step,
@@ -38,13 +39,6 @@ export function StepBar({
         valueText: formatValue(LEVEL, step.level),
         onAdjust: adjustLevel,
       })}>
-      <View
-        style={[
-          styles.bar,
-          isSelected && styles.selectedBar,
-          {top: getLevelY(geometry, step.level)},
-        ]}
-      />
       <Typography variant="caption" tone={tone}>
         {index + 1}
       </Typography>
