@@ -15,7 +15,10 @@ import {createEntry, createPresetIndex} from './presetIndex';
 /** The preset has a newer revision than the one that the caller started from. */
 export class RevisionConflictError extends UserError {
   constructor() {
-    super('This preset has just changed', 'Check it, then try again.');
+    super(
+      'This preset was just saved elsewhere',
+      'Listen to it, then try again.',
+    );
   }
 }
 
@@ -40,7 +43,9 @@ export function createUserBank(services) {
     await directory.addFile(getFileName(entry), async path => {
       await presetFiles.writeFile(path, {metadata, patch});
       // Only a file that opens may become the preset.
-      await presetFiles.readHeader(path);
+      await presetFiles.readHeader(path).catch(cause => {
+        throw new Error(`Written preset is unreadable: ${path}`, {cause});
+      });
       // Checked last, since writing a long sample takes a while.
       if (revision > 1 && (await listRevisions(id))[0]?.revision >= revision) {
         throw new RevisionConflictError();
@@ -100,10 +105,16 @@ export function createUserBank(services) {
     return updatePreset({...metadata, ...fields}, patch);
   }
 
-  /** Keeps a newer revision that another instance has saved meanwhile. */
   async function deletePreset({id, revision}) {
+    const newestEntry = (await reconcile()).presets.find(
+      entry => entry.id === id,
+    );
+    if (newestEntry?.revision > revision) {
+      throw new RevisionConflictError();
+    }
     const files = await listRevisions(id);
     // Oldest first, so that an interruption cannot bring an old revision back.
+    // A newer file that cannot be read is kept.
     for (const file of files.reverse()) {
       if (file.revision <= revision) {
         await directory.removeFile(file.name);

@@ -82,9 +82,10 @@ export const deletePreset =
     dispatch(
       runActivity('delete', DELETE_FAILURE, async () => {
         dispatch(dialogClosed());
-        await userBank.deletePreset(preset);
+        await userBank
+          .deletePreset(preset)
+          .finally(() => dispatch(refreshUserBank()));
         dispatch(presetReplaced({id: preset.id, preset: null}));
         dispatch(noticeShown({message: `Deleted “${preset.name}”`}));
-        await dispatch(refreshUserBank());
       }),
     );

@@ -1,0 +1,193 @@
+import {FIRST_LAUNCH_PRESET_ID} from '../../../src/constants/presets';
+import {selectVisiblePresets} from '../../../src/stores/presetSelectors';
+import {
+  selectCanUndo,
+  selectRecentEdits,
+  selectUsedSampleHashes,
+} from '../../../src/stores/selectors';
+import {editUndone} from '../../../src/stores/slices/history';
+import {filterChanged} from '../../../src/stores/slices/presets';
+import {
+  loadAdjacentPreset,
+  loadInitPreset,
+  loadPreset,
+  replacePatch,
+} from '../../../src/stores/thunks/presets/loading';
+import {createDefaultPatch} from '../../../src/utils/defaultPatch';
+import {waitUntil} from '../support/startStore';
+import {getSound} from './support/documents';
+import {restartLibrary, startLibrary, startPlugin} from './support/library';
+
+let app;
+
+beforeEach(async () => {
+  app = await startLibrary();
+});
+
+async function savePresets(tagsByName) {
+  for (const [name, tags] of Object.entries(tagsByName)) {
+    await app.saveAs(name, tags);
+  }
+}
+
+const getLoadedName = () => app.getPatch().preset.name;
+const listKeptRates = ({getState}) =>
+  selectRecentEdits(getState()).map(({patch}) => patch.params.grainRate);
+
+async function loadInitOverEdit(grainRate) {
+  app.setGrainRate(grainRate);
+  await app.dispatch(loadInitPreset());
+}
+
+describe('launch', () => {
+  test('a first launch opens its factory preset, with nothing to undo', async () => {
+    app = await startLibrary({isFirstLaunch: true});
+
+    expect(app.getPatch().preset.id).toBe(FIRST_LAUNCH_PRESET_ID);
+    expect(selectCanUndo(app.getState())).toBe(false);
+  });
+
+  test("a plug-in keeps its host's patch", async () => {
+    expect((await startPlugin(app)).getPatch()).toMatchObject({
+      preset: null,
+      params: {oscToGrain: 1},
+    });
+  });
+
+  test('Init is the default patch', async () => {
+    await app.loadSample(1);
+    await loadInitOverEdit(7);
+
+    expect(getSound(app.getPatch())).toEqual(createDefaultPatch());
+  });
+});
+
+describe('search', () => {
+  const search = filter => {
+    app.dispatch(filterChanged(filter));
+    return selectVisiblePresets(app.getState()).map(({name}) => name);
+  };
+
+  beforeEach(() =>
+    savePresets({
+      'Pad 10': ['pad'],
+      'pad 2': ['pad', 'warm'],
+      Été: ['keys', 'warm'],
+    }),
+  );
+
+  test('names sort without case or accents, and numbers by value', () => {
+    expect(search({})).toEqual(['Été', 'pad 2', 'Pad 10']);
+  });
+
+  test('a query ignores case and accents', () => {
+    expect(search({query: 'ETE'})).toEqual(['Été']);
+  });
+
+  test('each word of a query must be in the name or a tag', () => {
+    expect(search({query: 'warm pa'})).toEqual(['pad 2']);
+  });
+
+  test('a tag chip matches the whole tag', () => {
+    expect(search({tag: 'warm'})).toEqual(['Été', 'pad 2']);
+  });
+});
+
+describe('previous and next', () => {
+  beforeEach(() => savePresets({A: ['pad'], B: [], C: [], D: ['pad']}));
+
+  test('next wraps from the last preset to the first', async () => {
+    await app.dispatch(loadAdjacentPreset(1));
+
+    expect(getLoadedName()).toBe('A');
+  });
+
+  test('previous stays within the search results', async () => {
+    app.dispatch(filterChanged({tag: 'pad'}));
+    await app.dispatch(loadAdjacentPreset(-1));
+
+    expect(getLoadedName()).toBe('A');
+  });
+
+  test('rapid taps each move one preset', async () => {
+    await Promise.all(
+      [1, 1, 1].map(offset => app.dispatch(loadAdjacentPreset(offset))),
+    );
+
+    expect(getLoadedName()).toBe('C');
+  });
+
+  test('the last choice wins over a slower earlier one', async () => {
+    const {loadPreset: readPreset} = app.userBank;
+    const fastLoad = Promise.resolve().then(() =>
+      app.dispatch(loadPreset(app.findPreset('B'))),
+    );
+    jest
+      .spyOn(app.userBank, 'loadPreset')
+      .mockImplementationOnce(preset =>
+        fastLoad.then(() => readPreset(preset)),
+      );
+
+    await app.dispatch(loadPreset(app.findPreset('A')));
+
+    expect(getLoadedName()).toBe('B');
+  });
+
+  test('undo returns to the preset before a load', async () => {
+    await app.dispatch(loadAdjacentPreset(1));
+    app.dispatch(editUndone());
+
+    expect(getLoadedName()).toBe('D');
+  });
+});
+
+describe('recent edits', () => {
+  test('the last ten unsaved sounds are kept, newest first', async () => {
+    for (let grainRate = 1; grainRate <= 11; grainRate++) {
+      await loadInitOverEdit(grainRate);
+    }
+
+    expect(listKeptRates(app)).toEqual([11, 10, 9, 8, 7, 6, 5, 4, 3, 2]);
+  });
+
+  test('an unedited sound is not kept', async () => {
+    await app.dispatch(loadInitPreset());
+
+    expect(listKeptRates(app)).toEqual([]);
+  });
+
+  test('the same sound is kept once', async () => {
+    await loadInitOverEdit(7);
+    app.dispatch(editUndone());
+    await app.dispatch(loadInitPreset());
+
+    expect(listKeptRates(app)).toEqual([7]);
+  });
+
+  test('restoring one keeps the edits that it replaces', async () => {
+    await loadInitOverEdit(7);
+    app.setGrainRate(8);
+    app.dispatch(replacePatch(selectRecentEdits(app.getState())[0].patch));
+
+    expect(app.getPatch()).toMatchObject({
+      params: {grainRate: 7},
+      isEdited: true,
+    });
+    expect(listKeptRates(app)).toEqual([8, 7]);
+  });
+
+  test('they return after a restart, and their samples count as used', async () => {
+    await app.loadSample(1);
+    const {sha256} = app.getPatch().sample;
+    await loadInitOverEdit(7);
+    await waitUntil(() =>
+      [...app.keyValueStorage.items].some(
+        ([key, json]) => key.endsWith('recentEdits') && json.includes(sha256),
+      ),
+    );
+    const restarted = await restartLibrary(app);
+
+    expect(listKeptRates(restarted)).toEqual([7]);
+    expect(selectUsedSampleHashes(restarted.getState())).toContain(sha256);
+  });
+});
