@@ -12,8 +12,8 @@
     <rootNote>78</rootNote>
     <grainRate>64</grainRate>
     <length>45</length>
-    <position>0.35</position>
-    <positionRandom>0.2</positionRandom>
+    <position>0.42</position>
+    <positionRandom>0.05</positionRandom>
     <panRandom>0.6</panRandom>
     <oscShape>0.55</oscShape>
     <oscPitch>12</oscPitch>
@@ -23,7 +23,8 @@
     <delayDivision>1/8</delayDivision>
     <reverbMix>0.28</reverbMix>
     <rootCents>-4</rootCents>
-    <volume>0.13</volume>
+    <grainLevel>0.86</grainLevel>
+    <volume>0.15</volume>
     <filters>
       <filter type="lp" cutoff="1200" resonance="0.3" poles="2"/>
       <filter enabled="false"/>
@@ -59,7 +60,7 @@
     </envelopes>
   </params>
   <modSlots>
-    <modSlot source="env2" destination="volume" amount="73"/>
+    <modSlot source="env2" destination="volume" amount="85"/>
     <modSlot source="env3" destination="oscLevel" amount="45"/>
     <modSlot source="env3" destination="filters.0.cutoff" amount="12"/>
     <modSlot source="env4" destination="filters.0.cutoff" amount="18"/>
