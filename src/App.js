@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider, useSelector} from 'react-redux';
@@ -40,7 +39,6 @@ export default function App({services: deviceServices}) {
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        {!services.instance.isPlugin && <StatusBar barStyle="light-content" />}
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <ThemedRoot>
