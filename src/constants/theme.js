@@ -145,10 +145,13 @@ const SIZES = {
   selectedLevelHandle: 17,
   curveHandle: 11,
   loopMarker: 16,
-  minStepWidth: 52,
-  stepFooterHeight: 26,
+  minStepWidth: 46,
+  stepHeaderHeight: 25,
+  stepFooterHeight: 24,
   overviewHeight: 28,
   thumbnailHeight: 32,
+  modulatorHeaderMinViewHeight: 620,
+  modulatorKnobMinViewHeight: 440,
   modulatorKnob: 68,
   modulatorControlsWidth: 360,
   routeCardHeight: 190,
@@ -167,6 +170,7 @@ const TABLET_VIEW = {width: 760, height: 720};
 const COMPACT_MAX_HEIGHT = 520;
 const SHORT_MAX_HEIGHT = 740;
 const TAB_LABELS_MIN_HEIGHT = 620;
+const NARROW_MAX_WIDTH = 360;
 const WIDE_MIN_WIDTH = 560;
 
 /** The plug-in's preferred view size at a UI scale of 100%. */
@@ -196,6 +200,7 @@ function classifyLayout(width, height) {
     isTablet: width >= TABLET_VIEW.width && height >= TABLET_VIEW.height,
     isCompact,
     isShort: height < SHORT_MAX_HEIGHT,
+    isNarrow: width < NARROW_MAX_WIDTH,
     isWide,
     isLandscape: width > height,
     hasTabRail: isCompact && isWide,

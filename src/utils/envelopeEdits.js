@@ -83,11 +83,16 @@ export function hasSustain({steps, loopStart, loopEnd}) {
   return heldSteps.some(step => step.level > 0);
 }
 
-export function describeLoop({loopStart, loopEnd}) {
-  if (loopStart === null) {
+export function formatLoopSteps({loopStart, loopEnd}) {
+  return loopStart === loopEnd
+    ? `${loopStart + 1}`
+    : `${loopStart + 1}–${loopEnd + 1}`;
+}
+
+export function describeLoop(envelope) {
+  if (envelope.loopStart === null) {
     return 'No loop';
   }
-  return loopStart === loopEnd
-    ? `Sustain ${loopStart + 1}`
-    : `Loop ${loopStart + 1}–${loopEnd + 1}`;
+  const kind = envelope.loopStart === envelope.loopEnd ? 'Sustain' : 'Loop';
+  return `${kind} ${formatLoopSteps(envelope)}`;
 }

@@ -20,7 +20,7 @@ export function createStepGeometry({size, sizes, stepCount, scrollX}) {
   const maxScrollX = Math.max(0, overflowWidth);
   const offset = clamp(scrollX, 0, maxScrollX);
   const left = sizes.graphInset - offset;
-  const top = sizes.loopMarker + sizes.graphInset;
+  const top = sizes.stepHeaderHeight;
   return {
     viewportWidth,
     stepWidth,

@@ -1,4 +1,5 @@
 import {useParameter} from '../../../hooks/useParameter';
+import {useTheme} from '../../../hooks/useTheme';
 import {ParameterToggle} from '../parameters/ParameterToggle';
 import {LfoGraph} from './LfoGraph';
 import {LfoShapeButtons} from './LfoShapeButtons';
@@ -8,6 +9,7 @@ import {ModulatorLayout} from './ModulatorLayout';
 const SHAPING_FIELDS = ['phase', 'shape', 'skew', 'warp'];
 
 export function LfoEditor({source, index}) {
+  const {layout} = useTheme();
   const getPath = field => `lfos.${index}.${field}`;
   const isSynced = useParameter(getPath('sync')).value;
   const isRetriggered = useParameter(getPath('retrigger')).value;
@@ -16,7 +18,10 @@ export function LfoEditor({source, index}) {
   const toolbar = (
     <>
       <LfoShapeButtons index={index} />
-      <ParameterToggle path={getPath('retrigger')} />
+      <ParameterToggle
+        path={getPath('retrigger')}
+        title={layout.isNarrow ? 'Retrig' : 'Retrigger'}
+      />
       <ParameterToggle path={getPath('sync')} />
     </>
   );

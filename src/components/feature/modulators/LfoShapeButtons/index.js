@@ -1,4 +1,4 @@
-import {ScrollView} from 'react-native';
+import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTheme} from '../../../../hooks/useTheme';
@@ -52,11 +52,10 @@ export function LfoShapeButtons({index}) {
     );
   };
   return (
-    <ScrollView
-      horizontal
+    <View
       role="radiogroup"
       aria-label="Waveform"
-      showsHorizontalScrollIndicator={false}
+
       style={styles.row}>
       {SHAPES.map(shape => (
         <Touchable
@@ -82,6 +81,6 @@ export function LfoShapeButtons({index}) {
           </Svg>
         </Touchable>
       ))}
-    </ScrollView>
+    </View>
   );
 }

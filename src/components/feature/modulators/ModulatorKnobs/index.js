@@ -8,7 +8,10 @@ function getKnobSize({layout, sizes}) {
   if (layout.isTablet) {
     return sizes.modulatorKnob;
   }
-  return layout.isShort ? sizes.knobMin : sizes.knob;
+  const hasRoom = layout.isWide
+    ? layout.height >= sizes.modulatorKnobMinViewHeight
+    : !layout.isShort;
+  return hasRoom ? sizes.knob : sizes.knobMin;
 }
 
 /** A row of knobs in the colour of `source`, below an optional `toolbar`. */

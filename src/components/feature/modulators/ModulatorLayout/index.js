@@ -6,22 +6,31 @@ import {RouteCard} from '../RouteCard';
 import {RouteStrip} from '../RouteStrip';
 import {useStyles} from './style';
 
-function Display({title, detail, warning, children}) {
+const AMPLITUDE_SOURCE = 'env1';
+
+function Display({source, title, detail, warning, children}) {
   const styles = useStyles();
+  const {layout, sizes} = useTheme();
+  // Only the amplitude envelope's header says more than its chip does.
+  const hasHeader =
+    source === AMPLITUDE_SOURCE ||
+    layout.height >= sizes.modulatorHeaderMinViewHeight;
   return (
     <View style={styles.display}>
-      <View style={styles.displayHeader}>
-        <Typography role="heading" variant="control">
-          {title}
-        </Typography>
-        <Typography
-          variant="label"
-          tone={warning ? 'textActive' : 'textSecondary'}
-          numberOfLines={1}
-          style={styles.detail}>
-          {warning ?? detail}
-        </Typography>
-      </View>
+      {hasHeader && (
+        <View style={styles.displayHeader}>
+          <Typography role="heading" variant="control">
+            {title}
+          </Typography>
+          <Typography
+            variant="label"
+            tone={warning ? 'textActive' : 'textSecondary'}
+            numberOfLines={1}
+            style={styles.detail}>
+            {warning ?? detail}
+          </Typography>
+        </View>
+      )}
       {children}
     </View>
   );
@@ -31,11 +40,12 @@ function Display({title, detail, warning, children}) {
 export function ModulatorLayout({source, controls, ...displayProps}) {
   const styles = useStyles();
   const {layout} = useTheme();
-  const display = <Display {...displayProps} />;
+  const display = <Display source={source} {...displayProps} />;
   const controlCard = <Card style={styles.controls}>{controls}</Card>;
   const routeProps = {
     source,
-    emptyText: source === 'env1' ? 'Moves only the volume' : 'Not routed yet',
+    emptyText:
+      source === AMPLITUDE_SOURCE ? 'Moves only the volume' : 'Not routed yet',
   };
 
   if (layout.isTablet) {

@@ -24,6 +24,11 @@ export function StepColumn({
     left: getPositionX(geometry, index),
     width: geometry.stepWidth,
   };
+  // A division's label, such as "1/32 trip", is wider than a step.
+  const timeText =
+    timeField === 'division'
+      ? step.division
+      : formatValue(ENVELOPE_STEP_FIELDS.durationMs, step.durationMs);
   const adjustLevel = direction => {
     editor.selectStep(index);
     editor.setStepField(
@@ -43,7 +48,7 @@ export function StepColumn({
         {index + 1}
       </Typography>
       <Typography variant="caption" tone={tone} numberOfLines={1}>
-        {formatValue(ENVELOPE_STEP_FIELDS[timeField], step[timeField])}
+        {timeText}
       </Typography>
     </View>
   );

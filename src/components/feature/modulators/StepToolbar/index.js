@@ -1,11 +1,15 @@
 import Minus from 'lucide-react-native/icons/minus';
+import Pause from 'lucide-react-native/icons/pause';
 import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import {useState} from 'react';
 import {View} from 'react-native';
+import {useTheme} from '../../../../hooks/useTheme';
 import {
   canAddStep,
   canRemoveStep,
   describeLoop,
+  formatLoopSteps,
 } from '../../../../utils/envelopeEdits';
 import {getAdjustableProps} from '../../../common/adjustableProps';
 import {Button} from '../../../common/Button';
@@ -15,8 +19,17 @@ import {ParameterToggle} from '../../parameters/ParameterToggle';
 import {LoopSheet} from './LoopSheet';
 import {useStyles} from './style';
 
+function getLoopButtonContent(envelope, {isNarrow}) {
+  if (!isNarrow || envelope.loopStart === null) {
+    return {title: describeLoop(envelope)};
+  }
+  const icon = envelope.loopStart === envelope.loopEnd ? Pause : Repeat;
+  return {icon, title: formatLoopSteps(envelope)};
+}
+
 export function StepToolbar({editor}) {
   const styles = useStyles();
+  const {layout} = useTheme();
   const [isLoopSheetOpen, setIsLoopSheetOpen] = useState(false);
   const {envelope, envelopeIndex, selectedIndex} = editor;
   const stepText = `${selectedIndex + 1} of ${envelope.steps.length}`;
@@ -51,7 +64,7 @@ export function StepToolbar({editor}) {
         />
       </View>
       <Button
-        title={describeLoop(envelope)}
+        {...getLoopButtonContent(envelope, layout)}
         label={`Loop: ${describeLoop(envelope)}`}
         style={styles.loopButton}
         onPress={() => setIsLoopSheetOpen(true)}
