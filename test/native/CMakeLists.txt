@@ -1,11 +1,15 @@
 # `npm run test:native` builds this target, then runs every add_test.
 add_custom_target(sirocco_checks)
 
+# Optimizing the tests' own code would lengthen the build by more than it shortens the run.
+add_compile_options(-O0)
+
 add_library(sirocco_test_main OBJECT support/main.cpp)
 
 # Every .cpp in these directories joins the one test executable.
 file(GLOB TEST_SOURCES CONFIGURE_DEPENDS *.cpp dsp/*.cpp engine/*.cpp io/*.cpp)
 add_executable(sirocco_tests ${TEST_SOURCES})
+group_sources_by_directory(sirocco_tests)
 target_include_directories(sirocco_tests PRIVATE "${CMAKE_CURRENT_SOURCE_DIR}")
 target_compile_definitions(
   sirocco_tests PRIVATE SIROCCO_PROJECT_DIRECTORY="${SIROCCO_PROJECT_DIRECTORY}")
