@@ -8,6 +8,8 @@ namespace {
 constexpr int kCenterNote = 60;
 // An amount of 50 on a cutoff, whose knob spans 120 semitones, then tracks the keyboard.
 constexpr float kNoteNumberSpan = 60;
+// A tap whose note-on and note-off arrive in one block would otherwise be silent.
+constexpr double kMinGateSeconds = 0.005;
 constexpr float kSettledExpression = 1e-5f;
 
 float smoothExpressionValue(float value, float target, float smoothing) {
@@ -22,6 +24,8 @@ void Modulators::start(const RenderContext& context, const Note& note, std::uint
                        float startLevel) {
   note_ = note;
   isReleased_ = false;
+  isGateOpen_ = true;
+  ageSeconds_ = 0;
   random_ = Random(seed);
   noteRandom_ = random_.nextBipolar();
   noise_ = random_.nextBipolar();
@@ -37,7 +41,11 @@ void Modulators::start(const RenderContext& context, const Note& note, std::uint
 }
 
 void Modulators::advanceTick(const RenderContext& context) {
+  if (isGateOpen_ && isReleased_ && ageSeconds_ >= kMinGateSeconds) {
+    closeGate(context);
+  }
   const double seconds = context.timing.tickSeconds;
+  ageSeconds_ += seconds;
   const double beats = seconds * context.clock.getBeatsPerSecond();
   for (int index = 0; index < limits::kEnvelopeCount; ++index) {
     const bool isSynced = values_.isOn(param::kEnvelopes0Sync + index);
@@ -59,8 +67,8 @@ void Modulators::advanceTick(const RenderContext& context) {
   updateValues(context);
 }
 
-void Modulators::release(const RenderContext& context) {
-  isReleased_ = true;
+void Modulators::closeGate(const RenderContext& context) {
+  isGateOpen_ = false;
   for (int index = 0; index < limits::kEnvelopeCount; ++index) {
     envelopes_[index].release(context.program->envelopes[index]);
   }

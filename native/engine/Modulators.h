@@ -14,7 +14,7 @@ class Modulators {
   // Envelope 1 rises from `startLevel`; the others start from 0.
   void start(const RenderContext& context, const Note& note, std::uint64_t seed, float startLevel);
   void advanceTick(const RenderContext& context);
-  void release(const RenderContext& context);
+  void release() { isReleased_ = true; }
   // Call after an edit has replaced `previous` with context.program.
   void changeProgram(const RenderContext& context, const Program& previous);
 
@@ -33,6 +33,7 @@ class Modulators {
   double getLfoCycles(int index) const { return lfoCycles_[index]; }
 
  private:
+  void closeGate(const RenderContext& context);
   Expression readExpression(const RenderContext& context) const;
   void smoothExpression(const RenderContext& context);
   float readLfo(const RenderContext& context, int index) const;
@@ -43,6 +44,8 @@ class Modulators {
 
   Note note_;
   bool isReleased_ = false;
+  bool isGateOpen_ = false;  // Until the envelopes have been released.
+  double ageSeconds_ = 0;
   Expression expression_;
   Random random_;
   float noteRandom_ = 0;

@@ -28,9 +28,7 @@ void VoicePool::startNote(const Note& note) {
   // A repeated key ends its previous note even under the pedal, and lets the release ring.
   forEachVoice(matchKey(note.channel, note.number), [this](Voice& voice) {
     liftKey(voice.modulators.getNote());
-    if (!voice.modulators.isReleased()) {
-      voice.modulators.release(context_);
-    }
+    voice.modulators.release();
   });
   Voice& voice = findVoiceToStart();
   moveToSpareSlot(voice);
@@ -48,9 +46,8 @@ void VoicePool::setPolyPressure(int channel, int number, float pressure) {
 void VoicePool::releaseUnsustained() {
   for (Voice& voice : voices_) {
     const Note& note = voice.modulators.getNote();
-    if (voice.isActive() && !voice.modulators.isReleased() && !note.isKeyDown &&
-        !context_.midi.isSustained(note.channel)) {
-      voice.modulators.release(context_);
+    if (!note.isKeyDown && !context_.midi.isSustained(note.channel)) {
+      voice.modulators.release();
     }
   }
 }
