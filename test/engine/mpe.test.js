@@ -1,0 +1,306 @@
+import {measureFrequency} from './harness';
+import {
+  BEND_CENTER,
+  BEND_MAX,
+  bendRange,
+  channelPressure,
+  controlChange,
+  CONTROLLERS,
+  mpeConfiguration,
+  noteOff,
+  noteOn,
+  pitchBend,
+  polyPressure,
+  sustain,
+} from './support/midi';
+import {
+  createSettings,
+  createToneEngine,
+  findAudibleNotes,
+  findLevel,
+  findPitch,
+  playSpectrum,
+} from './support/toneEngine';
+
+/** A quarter of the range: 12 semitones on a member, 0.5 on a manager. */
+const QUARTER_BEND = BEND_CENTER + 2048;
+const MEMBER_SHIFT = 12;
+const MANAGER_SHIFT = 0.5;
+const PRESET_SHIFT = 2;
+
+/** Pressure and timbre each add up to 0.25 to a level of 0.5. */
+function createMpeEngine(settings) {
+  return createToneEngine({
+    params: {volume: 0.5, pitchBendRange: 8},
+    slots: [
+      ['pressure', 'volume', 25],
+      ['timbre', 'volume', 25],
+    ],
+    settings: {mpe: true, ...settings},
+  });
+}
+
+const timbre = (channel, value) =>
+  controlChange(channel, CONTROLLERS.timbre, value);
+
+function playLevels(...messages) {
+  const notes = [noteOn(2, 72), noteOn(3, 79)];
+  const spectrum = playSpectrum(createMpeEngine(), ...notes, ...messages);
+  return [72, 79].map(note => Number(findLevel(spectrum, note).toFixed(2)));
+}
+
+/** Returns how far a quarter bend on `channel` shifts a note played there. */
+function measureShift(channel, setup = [], settings = {}) {
+  const messages = [
+    setup,
+    pitchBend(channel, QUARTER_BEND),
+    noteOn(channel, 72),
+  ];
+  const pitch = findPitch(playSpectrum(createMpeEngine(settings), ...messages));
+  return Number((pitch - 72).toFixed(2));
+}
+
+describe('expression', () => {
+  test('pressure on channel 3 changes only the note on channel 3', () => {
+    expect(playLevels(channelPressure(3, 127))).toEqual([0.5, 0.75]);
+  });
+
+  test('CC74 is per note, and neutral until it arrives', () => {
+    expect(playLevels(timbre(2, 0))).toEqual([0.25, 0.5]);
+  });
+
+  test('manager pressure adds to every member', () => {
+    const messages = [channelPressure(1, 51), channelPressure(3, 51)];
+    expect(playLevels(...messages)).toEqual([0.6, 0.7]);
+  });
+
+  test('manager CC74 adds to every member', () => {
+    expect(playLevels(timbre(1, 127), timbre(2, 0))).toEqual([0.5, 0.75]);
+  });
+
+  test('poly pressure is ignored on a member', () => {
+    expect(playLevels(polyPressure(2, 72, 127))).toEqual([0.5, 0.5]);
+  });
+
+  test('a new note starts at the stored pressure, without smoothing', () => {
+    const engine = createMpeEngine({atSmoothingMs: 500});
+
+    const spectrum = playSpectrum(
+      engine,
+      channelPressure(2, 127),
+      noteOn(2, 72),
+    );
+
+    expect(findLevel(spectrum, 72)).toBeCloseTo(0.75, 2);
+  });
+
+  test('after note-off the member channel no longer affects the note', () => {
+    const levels = playLevels(
+      [...sustain(1, true), ...channelPressure(2, 127), ...noteOff(2, 72)],
+      [...channelPressure(2, 0), ...timbre(2, 0), ...pitchBend(2, 0)],
+    );
+
+    expect(levels).toEqual([0.75, 0.5]);
+  });
+});
+
+describe('notes', () => {
+  const playNotes = (engine, ...messages) =>
+    findAudibleNotes(playSpectrum(engine, ...messages), [72, 79, 84, 91]);
+
+  test('the same note on two channels stays independent', () => {
+    const engine = createMpeEngine();
+    const notes = [noteOn(2, 72), noteOn(3, 72)];
+
+    expect(playNotes(engine, ...notes, pitchBend(3, QUARTER_BEND))).toEqual([
+      72, 84,
+    ]);
+    expect(playNotes(engine, noteOff(2, 72))).toEqual([84]);
+  });
+
+  test('two notes on one member share its bend', () => {
+    const messages = [noteOn(2, 72), noteOn(2, 79), pitchBend(2, QUARTER_BEND)];
+    expect(playNotes(createMpeEngine(), ...messages)).toEqual([84, 91]);
+  });
+
+  test('manager sustain holds member notes', () => {
+    const engine = createMpeEngine();
+
+    expect(
+      playNotes(engine, sustain(1, true), noteOn(5, 72), noteOff(5, 72)),
+    ).toEqual([72]);
+    expect(playNotes(engine, sustain(1, false))).toEqual([]);
+  });
+
+  test('sustain is ignored on a member', () => {
+    const messages = [sustain(5, true), noteOn(5, 72), noteOff(5, 72)];
+    expect(playNotes(createMpeEngine(), ...messages)).toEqual([]);
+  });
+
+  test.each([CONTROLLERS.allSoundOff, CONTROLLERS.allNotesOff])(
+    'CC%i ends one channel on a member, and the zone on the manager',
+    controller => {
+      const engine = createMpeEngine();
+      const notes = [noteOn(2, 72), noteOn(3, 79)];
+
+      expect(playNotes(engine, ...notes, controlChange(2, controller))).toEqual(
+        [79],
+      );
+      expect(playNotes(engine, controlChange(1, controller))).toEqual([]);
+    },
+  );
+
+  test.each([
+    ['one channel on a member', 2, [0.5, 0.75]],
+    ['the zone on the manager', 1, [0.5, 0.5]],
+  ])('CC121 resets %s', (_, channel, expected) => {
+    const pressures = [channelPressure(2, 127), channelPressure(3, 127)];
+    const reset = controlChange(channel, CONTROLLERS.resetControllers);
+    expect(playLevels(...pressures, reset)).toEqual(expected);
+  });
+});
+
+describe('bend', () => {
+  test("is the manager's plus the member's (the MPE test vector)", () => {
+    const bends = [pitchBend(1, BEND_MAX), pitchBend(2, 9387)];
+
+    const spectrum = playSpectrum(createMpeEngine(), ...bends, noteOn(2, 72));
+
+    expect(findPitch(spectrum)).toBeCloseTo(72 + 9.003, 2);
+  });
+
+  test('applies once to a note on the manager channel', () => {
+    expect(measureShift(1)).toBe(MANAGER_SHIFT);
+  });
+
+  test('from the manager still moves a note after its note-off', () => {
+    const engine = createMpeEngine();
+    playSpectrum(engine, sustain(1, true), noteOn(2, 72), noteOff(2, 72));
+
+    const spectrum = playSpectrum(engine, pitchBend(1, BEND_MAX));
+
+    expect(findPitch(spectrum)).toBeCloseTo(74, 2);
+  });
+
+  test('of the previous note does not leak into a reused channel', () => {
+    const engine = createMpeEngine();
+    playSpectrum(engine, noteOn(2, 60), pitchBend(2, BEND_MAX));
+    playSpectrum(engine, noteOff(2, 60));
+
+    engine.sendMidi([...pitchBend(2, BEND_CENTER), ...noteOn(2, 93)]);
+
+    const firstMilliseconds = engine.render(0.02).left;
+    expect(measureFrequency(firstMilliseconds, 48000)).toBeCloseTo(1760, 0);
+  });
+
+  test('RPN 0 on one member sets the range of all members only', () => {
+    expect(measureShift(7, bendRange(2, 24))).toBe(6);
+    expect(measureShift(1, bendRange(2, 24))).toBe(MANAGER_SHIFT);
+  });
+
+  test('RPN 0 on the manager sets only its own range', () => {
+    expect(measureShift(1, bendRange(1, 12))).toBe(3);
+    expect(measureShift(2, bendRange(1, 12))).toBe(MEMBER_SHIFT);
+  });
+
+  test('the override applies to members only', () => {
+    expect(measureShift(2, [], {pbOverride: 12})).toBe(3);
+    expect(measureShift(1, [], {pbOverride: 12})).toBe(MANAGER_SHIFT);
+  });
+});
+
+describe('zones', () => {
+  const SHIFTS = {
+    manager: MANAGER_SHIFT,
+    member: MEMBER_SHIFT,
+    none: PRESET_SHIFT,
+  };
+  const lowerZone = memberCount => mpeConfiguration(1, memberCount);
+  const upperZone = memberCount => mpeConfiguration(16, memberCount);
+
+  test.each([
+    ['the setting alone gives a full lower zone', [], {16: 'member'}],
+    [
+      'a channel outside all zones is plain MIDI',
+      lowerZone(3),
+      {4: 'member', 5: 'none'},
+    ],
+    [
+      'the upper zone counts down from 16',
+      upperZone(2),
+      {16: 'manager', 14: 'member'},
+    ],
+    [
+      'the newer zone takes the overlap',
+      [...upperZone(10), ...lowerZone(14)],
+      {16: 'none'},
+    ],
+    [
+      'a count of 0 disables one zone',
+      [...upperZone(2), ...lowerZone(0)],
+      {2: 'none', 15: 'member'},
+    ],
+    [
+      'a message on a member channel is ignored',
+      mpeConfiguration(5, 0),
+      {5: 'member'},
+    ],
+    [
+      'a message resets the bend range',
+      [...bendRange(2, 4), ...lowerZone(15)],
+      {2: 'member'},
+    ],
+  ])('%s', (_, setup, rolesByChannel) => {
+    Object.entries(rolesByChannel).forEach(([channel, role]) =>
+      expect(measureShift(Number(channel), setup)).toBe(SHIFTS[role]),
+    );
+  });
+
+  test("one zone's manager does not affect the other zone", () => {
+    const setup = [...upperZone(2), ...pitchBend(1, BEND_MAX)];
+    expect(measureShift(15, setup)).toBe(MEMBER_SHIFT);
+  });
+
+  test('a change stops only the notes of channels that leave the zone', () => {
+    expect(playLevels(lowerZone(1))).toEqual([0.5, 0]);
+  });
+
+  test('a change resets the controllers of channels that leave the zone', () => {
+    const levels = playLevels(
+      channelPressure(3, 127),
+      lowerZone(1),
+      noteOn(3, 79),
+    );
+    expect(levels).toEqual([0.5, 0.5]);
+  });
+
+  test.each([
+    ['on', false, lowerZone(5)],
+    ['off', true, lowerZone(0)],
+  ])('a message turns the setting %s, with a notice', async (_, mpe, bytes) => {
+    const engine = createMpeEngine({mpe});
+    const listener = jest.fn();
+    engine.addListener(listener);
+
+    playSpectrum(engine, bytes);
+
+    expect(listener.mock.calls).toEqual([
+      [{type: 'mpeConfigured', isEnabled: !mpe}],
+    ]);
+    expect((await engine.getInstanceState()).settings.mpe).toBe(!mpe);
+  });
+
+  test("the view's echo of the setting keeps the configured zone", () => {
+    const engine = createMpeEngine({mpe: false});
+    playSpectrum(engine, lowerZone(3));
+
+    engine.setSettings(createSettings({mpe: true}));
+
+    const spectrum = playSpectrum(
+      engine,
+      pitchBend(9, QUARTER_BEND),
+      noteOn(9, 72),
+    );
+    expect(findPitch(spectrum)).toBeCloseTo(72 + PRESET_SHIFT, 2);
+  });
+});

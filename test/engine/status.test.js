@@ -1,0 +1,96 @@
+import {createSine} from './harness';
+import {controlChange, noteOff, noteOn} from './support/midi';
+import {
+  createEnvelope,
+  createToneEngine,
+  VOICE_AMPLITUDE,
+} from './support/toneEngine';
+
+const SLOW_ENVELOPE = createEnvelope(
+  [
+    [1, 100],
+    [0.5, 400],
+    [0, 400],
+  ],
+  [1, 1],
+);
+
+function playStatus(engine, seconds, ...messages) {
+  engine.sendMidi(messages.flat());
+  engine.render(seconds);
+  return engine.getStatus();
+}
+
+test('an idle engine reports no voice, playhead or grain', () => {
+  const engine = createToneEngine();
+
+  expect(playStatus(engine, 0.01)).toMatchObject({
+    outputPeak: [0, 0],
+    voices: [],
+    modulatedPositions: {},
+    envelopePositions: [-1, -1, -1, -1],
+    playPosition: -1,
+  });
+  expect(engine.getGrains()).toEqual([]);
+});
+
+test('voices are listed oldest first', () => {
+  const engine = createToneEngine({envelope: SLOW_ENVELOPE});
+
+  const {voices} = playStatus(
+    engine,
+    0.01,
+    noteOn(3, 72),
+    noteOn(1, 60),
+    noteOff(3, 72),
+  );
+
+  expect(voices).toMatchObject([
+    {note: 72, channel: 3, isReleased: true},
+    {note: 60, channel: 1, isReleased: false},
+  ]);
+});
+
+test('the modulators report the positions of the newest voice', () => {
+  const engine = createToneEngine({
+    params: {'lfos.1.retrigger': true, 'sh.source': 'velocity', volume: 0.25},
+    slots: [['velocity', 'volume', 50]],
+    envelope: SLOW_ENVELOPE,
+  });
+  playStatus(engine, 0.5, noteOn(1, 60, 10));
+
+  const status = playStatus(engine, 0.2, noteOn(1, 64, 127));
+
+  expect(status.envelopePositions[0]).toBeCloseTo(1.25, 2);
+  expect(status.lfoPhases).toEqual([expect.closeTo(0.7), expect.closeTo(0.2)]);
+  expect(status.sampleHoldValue).toBe(1);
+  expect(status.modulatedPositions).toEqual({volume: 0.75});
+});
+
+test('the output peak is that of the rendered audio', () => {
+  const {outputPeak} = playStatus(createToneEngine(), 0.2, noteOn(1, 81));
+
+  expect(outputPeak[0]).toBeCloseTo(VOICE_AMPLITUDE, 2);
+});
+
+test('each controller move is counted, for Learn', () => {
+  const moves = [controlChange(1, 7, 1), controlChange(4, 21, 1)];
+
+  const {lastController} = playStatus(createToneEngine(), 0.01, ...moves);
+
+  expect(lastController).toEqual({number: 21, eventCount: 2});
+});
+
+test('six dense voices share at most 64 markers, around the play position', async () => {
+  const engine = createToneEngine({
+    params: {grainRate: 200, length: 100, position: 0.5},
+  });
+  await engine.loadSignal(createSine(440, {seconds: 2}));
+  const chord = [55, 56, 57, 58, 59, 60].flatMap(note => noteOn(1, note));
+
+  const {playPosition} = playStatus(engine, 0.1, chord);
+
+  const positions = engine.getGrains().filter((_, index) => index % 3 === 0);
+  expect(playPosition).toBe(0.5);
+  expect(positions).toEqual(new Array(60).fill(expect.closeTo(0.52, 1)));
+});

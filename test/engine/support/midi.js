@@ -1,0 +1,59 @@
+// MIDI 1.0 messages as byte arrays. Channels are 1 to 16.
+const getStatusByte = (type, channel) => type + channel - 1;
+
+export const CONTROLLERS = {
+  modWheel: 1,
+  dataEntry: 6,
+  dataEntryFine: 38,
+  sustain: 64,
+  timbre: 74,
+  nrpnLsb: 98,
+  rpnLsb: 100,
+  rpnMsb: 101,
+  allSoundOff: 120,
+  resetControllers: 121,
+  allNotesOff: 123,
+};
+export const BEND_MAX = 16383;
+export const BEND_CENTER = 8192;
+
+export const noteOn = (channel, note, velocity = 127) => [
+  getStatusByte(0x90, channel),
+  note,
+  velocity,
+];
+export const noteOff = (channel, note) => [
+  getStatusByte(0x80, channel),
+  note,
+  64,
+];
+export const polyPressure = (channel, note, value) => [
+  getStatusByte(0xa0, channel),
+  note,
+  value,
+];
+export const controlChange = (channel, controller, value = 0) => [
+  getStatusByte(0xb0, channel),
+  controller,
+  value,
+];
+export const channelPressure = (channel, value) => [
+  getStatusByte(0xd0, channel),
+  value,
+];
+export const pitchBend = (channel, value) => [
+  getStatusByte(0xe0, channel),
+  value % 128,
+  Math.floor(value / 128),
+];
+export const sustain = (channel, isDown) =>
+  controlChange(channel, CONTROLLERS.sustain, isDown ? 127 : 0);
+
+export const rpn = (channel, number, value) => [
+  ...controlChange(channel, CONTROLLERS.rpnMsb, 0),
+  ...controlChange(channel, CONTROLLERS.rpnLsb, number),
+  ...controlChange(channel, CONTROLLERS.dataEntry, value),
+];
+export const bendRange = (channel, semitones) => rpn(channel, 0, semitones);
+export const mpeConfiguration = (channel, memberCount) =>
+  rpn(channel, 6, memberCount);
