@@ -10,7 +10,7 @@ const getFilterRow = index =>
 const PANEL_CARDS = {
   grain: {
     title: 'Grain',
-    span: 5,
+    span: 5.6,
     accessory: 'direction',
     rows: [
       ['grainRate', 'length', 'position', 'grainPitch'],
@@ -55,7 +55,7 @@ const PANEL_CARDS = {
   },
   effects: {
     title: 'Effects',
-    span: 3,
+    span: 3.3,
     accessory: 'delaySync',
     rows: [
       ['delayMix', 'delayTimeMs', 'delayFeedback'],
@@ -75,6 +75,9 @@ export const PANEL_SECTIONS = [
   {value: 'voice', label: 'Voice', cards: [voice]},
   {value: 'effects', label: 'FX', cards: [effects]},
 ];
+
+/** A view with no room for both shows the display as one more section. */
+export const DISPLAY_SECTION = {value: 'display', label: 'Display'};
 
 /** A tablet's two rows of cards. In landscape the display shares the first. */
 export const TABLET_ROWS = {

@@ -52,8 +52,8 @@ export const COLORS = {
 };
 
 export const OPACITY = {
-  waveform: 0.34,
-  waveGlow: 0.3,
+  waveform: 0.42,
+  waveGlow: 0.42,
   pressed: 0.6,
   disabled: 0.38,
   scrim: 0.66,
@@ -128,7 +128,7 @@ const SIZES = {
   waveBar: 2,
   waveBarPitch: 4,
   positionHandle: 9,
-  keysMin: 66,
+  keysMin: 64,
   keysMax: 150,
   keyRadius: 4,
   keyGap: 1.5,

@@ -14,6 +14,7 @@ export const SPLIT_CARDS_SHARE = 0.56;
 // `columnCount` is the widest row's, and `heightShare` one card's at most.
 const ARRANGEMENTS = {
   stacked: {columnCount: 5, widthShare: 1, heightShare: 0.52},
+  paged: {columnCount: 6, widthShare: 1, heightShare: 1},
   split: {columnCount: 6, widthShare: SPLIT_CARDS_SHARE, heightShare: 1},
   portrait: {columnCount: 13, widthShare: 1, heightShare: 0.32},
   landscape: {columnCount: 17, widthShare: 1, heightShare: 0.47},
@@ -29,7 +30,10 @@ function chooseArrangement({layout, scale}) {
   if (canHold(LANDSCAPE_TABLET)) {
     return 'landscape';
   }
-  return width >= SPLIT_MIN_WIDTH && width > height ? 'split' : 'stacked';
+  if (width >= SPLIT_MIN_WIDTH && width > height) {
+    return 'split';
+  }
+  return layout.isCompact ? 'paged' : 'stacked';
 }
 
 /**
@@ -40,13 +44,13 @@ export function getPanelLayout(theme, size) {
   const {scale, sizes, spacing, text} = theme;
   const arrangement = chooseArrangement(theme);
   const {columnCount, widthShare, heightShare} = ARRANGEMENTS[arrangement];
-  const isSplit = arrangement === 'split';
-  const hasSections = isSplit || arrangement === 'stacked';
-  const hasHeaders = !isSplit || size.height >= CARD_HEADER_MIN_HEIGHT * scale;
+  const hasSections = !['portrait', 'landscape'].includes(arrangement);
+  const hasHeaders =
+    !theme.layout.isCompact || size.height >= CARD_HEADER_MIN_HEIGHT * scale;
 
   const cardHeight =
     (size.height - (hasSections ? sizes.touchTarget : 0)) * heightShare;
-  const headerHeight = hasHeaders ? sizes.touchTarget : text.caption.lineHeight;
+  const headerHeight = hasHeaders ? sizes.touchTarget : 0;
   const captionHeight = text.label.lineHeight + text.value.lineHeight;
   const rowHeight = (cardHeight - headerHeight - spacing.lg) / 2;
   const cellWidth = (size.width * widthShare) / columnCount;
@@ -57,8 +61,9 @@ export function getPanelLayout(theme, size) {
   );
   return {
     arrangement,
+    hasSections,
     hasHeaders,
     dialSize: Math.floor(dialSize),
-    isDense: cellWidth < DENSE_CELL_WIDTH * scale || !hasHeaders,
+    isDense: cellWidth < DENSE_CELL_WIDTH * scale,
   };
 }

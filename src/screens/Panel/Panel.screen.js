@@ -4,7 +4,11 @@ import {ChipGroup} from '../../components/common/ChipGroup';
 import {MeasuredView} from '../../components/common/MeasuredView';
 import {ControlCard} from '../../components/feature/panel/ControlCard';
 import {MainDisplay} from '../../components/feature/panel/MainDisplay';
-import {PANEL_SECTIONS, TABLET_ROWS} from '../../constants/panelSections';
+import {
+  DISPLAY_SECTION,
+  PANEL_SECTIONS,
+  TABLET_ROWS,
+} from '../../constants/panelSections';
 import {useTheme} from '../../hooks/useTheme';
 import {getPanelLayout} from '../../utils/panelLayout';
 import {useStyles} from './Panel.style';
@@ -48,27 +52,37 @@ function TabletPanel({layout}) {
 /** Scrolls only in a view too short for the smallest knobs. */
 function SectionedPanel({layout, sectionName, onSectionChange}) {
   const styles = useStyles();
-  const {cards} = PANEL_SECTIONS.find(({value}) => value === sectionName);
-  const isSplit = layout.arrangement === 'split';
+  const {arrangement} = layout;
+  const sections =
+    arrangement === 'paged'
+      ? [DISPLAY_SECTION, ...PANEL_SECTIONS]
+      : PANEL_SECTIONS;
+  const {value, cards} =
+    sections.find(section => section.value === sectionName) ?? sections[0];
   return (
     <View style={[styles.fill, styles.row]}>
-      {isSplit && <MainDisplay />}
-      <View style={isSplit ? styles.splitCards : styles.fill}>
+      {arrangement === 'split' && <MainDisplay />}
+      <View style={arrangement === 'split' ? styles.splitCards : styles.fill}>
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.grow}>
-          {!isSplit && <MainDisplay />}
+          {arrangement === 'stacked' && <MainDisplay />}
           <ChipGroup
             label="Section"
-            options={PANEL_SECTIONS}
-            value={sectionName}
+            options={sections}
+            value={value}
+            isDense={layout.isDense}
             onChange={onSectionChange}
           />
-          <CardRow
-            cards={cards}
-            layout={layout}
-            style={isSplit && styles.grow}
-          />
+          {cards ? (
+            <CardRow
+              cards={cards}
+              layout={layout}
+              style={arrangement !== 'stacked' && styles.grow}
+            />
+          ) : (
+            <MainDisplay />
+          )}
         </ScrollView>
       </View>
     </View>
@@ -77,19 +91,19 @@ function SectionedPanel({layout, sectionName, onSectionChange}) {
 
 export function PanelScreen() {
   const theme = useTheme();
-  const [sectionName, setSectionName] = useState(PANEL_SECTIONS[0].value);
+  const [sectionName, setSectionName] = useState(null);
   return (
     <MeasuredView>
       {size => {
         const layout = getPanelLayout(theme, size);
-        return TABLET_ROWS[layout.arrangement] ? (
-          <TabletPanel layout={layout} />
-        ) : (
+        return layout.hasSections ? (
           <SectionedPanel
             layout={layout}
             sectionName={sectionName}
             onSectionChange={setSectionName}
           />
+        ) : (
+          <TabletPanel layout={layout} />
         );
       }}
     </MeasuredView>

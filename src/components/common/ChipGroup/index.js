@@ -36,7 +36,7 @@ export function ChipGroup({label, options, value, onChange, isDense = false}) {
                 isSelected && option.color && {backgroundColor: option.color},
               ]}>
               <Typography
-                variant="control"
+                variant={isDense ? 'smallValue' : 'control'}
                 tone={isSelected ? 'textOnAccent' : 'textSecondary'}
                 numberOfLines={1}>
                 {option.label}

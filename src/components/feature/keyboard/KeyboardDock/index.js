@@ -1,4 +1,3 @@
-import OctagonX from 'lucide-react-native/icons/octagon-x';
 import {memo, useState} from 'react';
 import {View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
@@ -6,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {useServices} from '../../../../hooks/useServices';
 import {useTheme} from '../../../../hooks/useTheme';
 import {selectAudioState} from '../../../../stores/selectors';
-import {IconButton} from '../../../common/IconButton';
+import {Button} from '../../../common/Button';
 import {RecordButton} from '../../recordings/RecordButton';
 import {KeyboardStrip} from '../KeyboardStrip';
 import {Keys} from '../Keys';
@@ -29,9 +28,9 @@ export const KeyboardDock = memo(function Dock() {
   const modWheelPosition = useSharedValue(0);
   const [lowestNote, setLowestNote] = useState(DEFAULT_LOWEST_NOTE);
   const [isToolRowOpen, setIsToolRowOpen] = useState(false);
-  const [hasKeys, setHasKeys] = useState(
-    layout.height >= KEYS_MIN_VIEW_HEIGHT * scale,
-  );
+  const [chosenHasKeys, setHasKeys] = useState(null);
+  const hasKeys =
+    chosenHasKeys ?? layout.height >= KEYS_MIN_VIEW_HEIGHT * scale;
 
   const stopAllNotes = () => {
     tracker.releaseAllNotes();
@@ -41,7 +40,7 @@ export const KeyboardDock = memo(function Dock() {
   };
   const tools = (
     <>
-      <IconButton icon={OctagonX} label="Panic" onPress={stopAllNotes} />
+      <Button title="Panic" onPress={stopAllNotes} />
       <RecordButton />
     </>
   );

@@ -14,6 +14,18 @@ import {Typography} from '../../../common/Typography';
 import {useStyles} from './style';
 
 const ACCESSIBILITY_STEP = 0.125;
+const RIDGE_COUNT = 9;
+
+function WheelRidges({isHorizontal}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.ridges, isHorizontal && styles.horizontalRidges]}>
+      {Array.from({length: RIDGE_COUNT}, (_, index) => (
+        <View key={index} style={styles.ridge} />
+      ))}
+    </View>
+  );
+}
 
 /** Returns the deflection from `origin`, for screen readers. */
 function usePercent(position, origin) {
@@ -81,6 +93,7 @@ export function Wheel({name, position, restPosition, isHorizontal, onChange}) {
         collapsable={false}
         style={isHorizontal ? styles.horizontalWheel : styles.verticalWheel}>
         <View style={styles.track} onLayout={onLayout}>
+          <WheelRidges isHorizontal={isHorizontal} />
           <Animated.View
             style={[
               styles.thumb,

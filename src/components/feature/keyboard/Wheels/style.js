@@ -20,6 +20,13 @@ export const useStyles = createStylesHook(
       borderWidth: sizes.border,
       borderRadius: radii.small,
     },
+    ridges: {flex: 1, justifyContent: 'space-between', padding: spacing.sm},
+    horizontalRidges: {flexDirection: 'row'},
+    ridge: {
+      minWidth: sizes.border,
+      minHeight: sizes.border,
+      backgroundColor: colors.track,
+    },
     thumb: {
       position: 'absolute',
       bottom: 0,

@@ -8,6 +8,8 @@ import {ParameterToggle} from '../../parameters/ParameterToggle';
 import {ControlCell} from './ControlCell';
 import {useStyles} from './style';
 
+const TITLE_CELL = 'title';
+
 function Accessory({path}) {
   const {type, label} = findParameter(path);
   return type === 'bool' ? (
@@ -17,12 +19,17 @@ function Accessory({path}) {
   );
 }
 
-/** With no header to hold it, the accessory ends the first row. */
-function getRows({rows: [firstRow, ...otherRows], accessory}, hasHeader) {
-  return [
-    accessory && !hasHeader ? [...firstRow, accessory] : firstRow,
-    ...otherRows,
-  ];
+/** With no header, the title and the accessory become cells of the grid. */
+function getHeaderlessRows({rows: [firstRow, secondRow], accessory}) {
+  if (accessory) {
+    return [
+      [TITLE_CELL, ...firstRow],
+      [accessory, ...secondRow],
+    ];
+  }
+  const paths = [...firstRow, ...secondRow];
+  const cells = paths.length % 2 === 0 ? paths : [TITLE_CELL, ...paths];
+  return [cells.slice(0, cells.length / 2), cells.slice(cells.length / 2)];
 }
 
 /** One entry of PANEL_CARDS. */
@@ -33,33 +40,44 @@ export const ControlCard = memo(function CardOfControls({
   isDense,
 }) {
   const styles = useStyles();
-  const rows = getRows(card, hasHeader);
+  const rows = hasHeader ? card.rows : getHeaderlessRows(card);
   const columnCount = Math.max(...rows.map(row => row.length));
   const cellStyle = {width: `${100 / columnCount}%`};
-  return (
-    <Card style={[styles.card, {flexGrow: card.span}]}>
-      <View style={hasHeader ? styles.header : styles.slimHeader}>
+  const renderCell = path =>
+    path === TITLE_CELL ? (
+      <View key={path} style={[styles.titleCell, cellStyle]}>
         <Typography
           role="heading"
-          variant={hasHeader ? 'heading' : 'caption'}
-          tone={hasHeader ? 'text' : 'textActive'}
-          numberOfLines={1}>
+          variant="smallValue"
+          tone="textActive"
+          numberOfLines={1}
+          style={styles.cellTitle}>
           {card.title}
         </Typography>
-        {hasHeader && card.accessory && <Accessory path={card.accessory} />}
       </View>
-      <View style={styles.rows}>
+    ) : (
+      <ControlCell
+        key={path}
+        path={path}
+        size={dialSize}
+        isDense={isDense}
+        style={cellStyle}
+      />
+    );
+  return (
+    <Card style={[styles.card, {flexGrow: card.span}]}>
+      {hasHeader && (
+        <View style={styles.header}>
+          <Typography role="heading" variant="heading" numberOfLines={1}>
+            {card.title}
+          </Typography>
+          {card.accessory && <Accessory path={card.accessory} />}
+        </View>
+      )}
+      <View style={hasHeader ? styles.rows : styles.headerlessRows}>
         {rows.map(row => (
-          <View key={row[0]} style={hasHeader ? styles.centredRow : styles.row}>
-            {row.map(path => (
-              <ControlCell
-                key={path}
-                path={path}
-                size={dialSize}
-                isDense={isDense}
-                style={cellStyle}
-              />
-            ))}
+          <View key={row[0]} style={styles.row}>
+            {row.map(renderCell)}
           </View>
         ))}
       </View>

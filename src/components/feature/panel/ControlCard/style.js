@@ -1,6 +1,6 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 
-export const useStyles = createStylesHook(({sizes, spacing}) => ({
+export const useStyles = createStylesHook(({layout, sizes, spacing}) => ({
   card: {flexBasis: 0, paddingHorizontal: spacing.xs, paddingVertical: 0},
   header: {
     height: sizes.touchTarget,
@@ -10,13 +10,14 @@ export const useStyles = createStylesHook(({sizes, spacing}) => ({
     paddingLeft: spacing.sm,
     paddingRight: spacing.xxs,
   },
-  slimHeader: {paddingTop: spacing.xs, paddingLeft: spacing.sm},
   rows: {
     flexGrow: 1,
     justifyContent: 'space-around',
-    gap: spacing.xs,
+    gap: layout.isShort ? spacing.xs : spacing.sm,
     paddingBottom: spacing.sm,
   },
-  row: {flexDirection: 'row'},
-  centredRow: {flexDirection: 'row', justifyContent: 'center'},
+  headerlessRows: {flexGrow: 1, justifyContent: 'space-evenly'},
+  row: {flexDirection: 'row', justifyContent: 'center'},
+  titleCell: {justifyContent: 'center'},
+  cellTitle: {marginHorizontal: -spacing.xs, textAlign: 'center'},
 }));

@@ -22,7 +22,10 @@ export function Banner({icon, title, detail, isError = false, children}) {
           {title}
         </Typography>
         {detail && (
-          <Typography variant="label" tone="textSecondary" numberOfLines={4}>
+          <Typography
+            variant="label"
+            tone="textSecondary"
+            numberOfLines={isError ? 4 : 2}>
             {detail}
           </Typography>
         )}

@@ -3,7 +3,11 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {LIMITS} from '../../../../constants/limits';
-import {selectFileImport, selectSample} from '../../../../stores/selectors';
+import {
+  selectFileImport,
+  selectHasGrainSource,
+  selectSample,
+} from '../../../../stores/selectors';
 import {sampleRemoved} from '../../../../stores/slices/patch';
 import {
   acceptSampleTrim,
@@ -21,6 +25,7 @@ export function SampleActions({isNarrow}) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const hasSample = useSelector(state => selectSample(state) !== null);
+  const hasGrainSource = useSelector(selectHasGrainSource);
   const {status, file} = useSelector(selectFileImport);
   const loadProps = {
     icon: FolderOpen,
@@ -42,7 +47,7 @@ export function SampleActions({isNarrow}) {
       ) : (
         <Button
           title="Load sample"
-          variant={hasSample ? 'secondary' : 'primary'}
+          variant={hasGrainSource ? 'secondary' : 'primary'}
           {...loadProps}
         />
       )}

@@ -54,11 +54,11 @@ function SampleView({size}) {
 }
 
 /** The Wave view: what the grains read. */
-export function SourceView({isTall}) {
+export function SourceView({isTall, isVeryTall}) {
   const sample = useSelector(selectSample);
   const hasGrainSource = useSelector(selectHasGrainSource);
   if (!hasGrainSource) {
-    return <NoSourceHint hasButton={isTall} />;
+    return <NoSourceHint hasButton={isTall} hasIcon={isVeryTall} />;
   }
   const Picture = sample ? SampleView : InjectedSource;
   return (

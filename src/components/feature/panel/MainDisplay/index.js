@@ -19,7 +19,7 @@ const VIEWS = [
 // In scaled points.
 const BUTTON_TITLE_MIN_WIDTH = 336;
 const TALL_MIN_HEIGHT = 144;
-const TWO_ROWS_MIN_HEIGHT = 190;
+const VERY_TALL_MIN_HEIGHT = 196;
 
 function DisplayContent({size}) {
   const styles = useStyles();
@@ -27,6 +27,7 @@ function DisplayContent({size}) {
   const [mainDisplay, setMainDisplay] = useSetting('mainDisplay');
   const width = size.width / scale;
   const height = size.height / scale;
+  const isVeryTall = height >= VERY_TALL_MIN_HEIGHT;
   return (
     <>
       <View style={styles.header}>
@@ -39,12 +40,12 @@ function DisplayContent({size}) {
         <SampleActions isNarrow={width < BUTTON_TITLE_MIN_WIDTH} />
       </View>
       {mainDisplay === 'wave' ? (
-        <SourceView isTall={height >= TALL_MIN_HEIGHT} />
-      ) : (
-        <ModulatorOverview
-          kind={mainDisplay}
-          hasTwoRows={height >= TWO_ROWS_MIN_HEIGHT}
+        <SourceView
+          isTall={height >= TALL_MIN_HEIGHT}
+          isVeryTall={isVeryTall}
         />
+      ) : (
+        <ModulatorOverview kind={mainDisplay} hasTwoRows={isVeryTall} />
       )}
       <DisplayBanner />
     </>

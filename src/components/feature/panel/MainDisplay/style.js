@@ -32,6 +32,12 @@ export const useStyles = createStylesHook(
       paddingBottom: spacing.sm,
       paddingHorizontal: spacing.sm,
     },
+    hintBadge: {
+      marginBottom: spacing.xs,
+      padding: spacing.md,
+      backgroundColor: colors.selected,
+      borderRadius: radii.pill,
+    },
     hintText: {textAlign: 'center'},
   }),
 );

@@ -5,7 +5,7 @@ import Animated, {
   useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import Svg, {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
 import {useEngineStatus} from '../../../../hooks/useEngineStatus';
 import {useParameter} from '../../../../hooks/useParameter';
 import {useSvgId} from '../../../../hooks/useSvgId';
@@ -25,15 +25,14 @@ function RangeGlow({width, height}) {
   return (
     <Svg width={width} height={height}>
       <Defs>
-        <LinearGradient id={id} x1="0" y1="0" x2="1" y2="0">
-          <Stop offset="0" stopColor={stopColor} stopOpacity={0} />
+        <RadialGradient id={id} cx="0.5" cy="0.5" fx="0.5" fy="0.5" r="0.5">
           <Stop
-            offset="0.5"
+            offset="0"
             stopColor={stopColor}
             stopOpacity={opacity.waveGlow}
           />
           <Stop offset="1" stopColor={stopColor} stopOpacity={0} />
-        </LinearGradient>
+        </RadialGradient>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${id})`} />
     </Svg>
@@ -80,7 +79,10 @@ export function PositionOverlay({barsPath, size}) {
     <View style={styles.overlay}>
       <RandomRange playX={playX} barsPath={barsPath} size={size} />
       <Animated.View style={[styles.line, lineStyle]} />
-      <Animated.View style={[styles.handle, handleStyle]} />
+      <Animated.View style={[styles.marker, handleStyle]}>
+        <View style={styles.stem} />
+        <View style={styles.handle} />
+      </Animated.View>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 
-export const useStyles = createStylesHook(({colors, radii, sizes}) => {
+export const useStyles = createStylesHook(({colors, opacity, radii, sizes}) => {
   const column = {position: 'absolute', top: 0, bottom: 0};
   const lineWidth = sizes.border * 1.5;
   return {
@@ -13,10 +13,14 @@ export const useStyles = createStylesHook(({colors, radii, sizes}) => {
       width: lineWidth,
       backgroundColor: colors.text,
     },
+    marker: {...column, left: -sizes.positionHandle / 2, alignItems: 'center'},
+    stem: {
+      flex: 1,
+      width: sizes.border,
+      backgroundColor: colors.text,
+      opacity: opacity.disabled,
+    },
     handle: {
-      position: 'absolute',
-      bottom: 0,
-      left: -sizes.positionHandle / 2,
       width: sizes.positionHandle,
       height: sizes.positionHandle,
       backgroundColor: colors.text,
