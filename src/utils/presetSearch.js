@@ -1,3 +1,5 @@
+import {DESIGNER_TAG} from '../constants/presets';
+
 const SORT_DIGIT_COUNT = 10;
 const UPPER_CASE_TAGS = ['fx', 'lfo', 'mpe'];
 
@@ -41,12 +43,13 @@ export function searchPresets(records, {query = '', tag = null} = {}) {
     .map(({preset}) => preset);
 }
 
-/** Returns up to `maxCount` tags; those that presets name first come first. */
+/** Returns up to `maxCount` tags by frequency, categories before the others. */
 export function listCommonTags(presets, maxCount) {
   const scores = new Map();
   presets.forEach(({tags}) =>
     tags.forEach((tag, index) => {
-      const weight = index === 0 ? presets.length : 1;
+      const isCategory = index === 0 || tag === DESIGNER_TAG;
+      const weight = isCategory ? presets.length : 1;
       scores.set(tag, (scores.get(tag) ?? 0) + weight);
     }),
   );

@@ -15,7 +15,7 @@ export function EmptyState({icon, title, detail, children}) {
           <Icon glyph={icon} size="iconLarge" tone="textActive" />
         </View>
       )}
-      <Typography variant="heading" style={styles.text}>
+      <Typography variant="heading" style={[styles.text, styles.title]}>
         {title}
       </Typography>
       {detail && (

@@ -19,6 +19,8 @@ export const useStyles = createStylesHook(
       borderRadius: radii.pill,
     },
     text: {maxWidth: sizes.messageWidth, textAlign: 'center'},
+    // Narrower, so that a two-line title breaks near its middle.
+    title: {maxWidth: sizes.messageWidth - 2 * spacing.xxl},
     actions: {
       flexDirection: 'row',
       flexWrap: 'wrap',

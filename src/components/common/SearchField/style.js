@@ -32,9 +32,6 @@ export const useStyles = createStylesHook(
         fontFamily: text.body.fontFamily,
         fontSize: text.body.fontSize,
         color: colors.text,
-        // The pill's border shows the focus.
-        outlineStyle: 'solid',
-        outlineWidth: 0,
       },
     };
   },

@@ -45,7 +45,8 @@ export function PresetList({width, height}) {
       top + rowStride < scrollOffset.current + gap ||
       top > scrollOffset.current + height - gap;
     if (chosenIndex >= 0 && isHidden) {
-      scrollTo(Math.max(0, top - (height - rowStride) / 2));
+      const rowCountAbove = Math.floor((height - rowStride) / 2 / rowStride);
+      scrollTo(Math.max(0, top - rowCountAbove * rowStride));
     }
   });
   useEffect(() => scrollTo(0), [filter, columnCount]);
