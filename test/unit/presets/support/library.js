@@ -9,8 +9,9 @@ import {startStore} from '../../support/startStore';
 import {createSampleBytes} from './documents';
 
 /** Wraps a started store with the steps that the preset tests share. */
-export function createLibraryDriver({store, services}) {
+export function createLibraryDriver({store}) {
   const {dispatch, getState} = store;
+  const services = dispatch((_dispatch, _getState, extra) => extra);
   const getPresets = () => selectUserPresets(getState());
   const findPreset = name => getPresets().find(preset => preset.name === name);
   return {

@@ -45,6 +45,9 @@ export function PresetToolbar() {
   const {layout} = useTheme();
   const {bank, query, tag} = useSelector(selectFilter);
   const tags = useSelector(selectTags);
+  // A tablet has the wordmark where the title would be.
+  const hasTitle = !layout.isShort && !layout.isTablet;
+  const isSearchWide = hasTitle || (layout.isTablet && layout.isLandscape);
   const changeFilter = changes => dispatch(filterChanged(changes));
 
   const bankControl = (
@@ -58,7 +61,7 @@ export function PresetToolbar() {
   const searchField = (
     <SearchField
       label="Search presets"
-      placeholder={layout.isShort ? 'Search' : 'Search by name or tag'}
+      placeholder={isSearchWide ? 'Search by name or tag' : 'Search'}
       value={query}
       onChange={value => changeFilter({query: value})}
       style={styles.search}
@@ -78,30 +81,21 @@ export function PresetToolbar() {
     </View>
   );
 
-  if (layout.isShort && !layout.isTablet) {
-    return (
-      <View>
-        <View style={styles.row}>
-          {bankControl}
-          {searchField}
-          {layout.hasTabRail && tagChips}
-          <LibraryButtons />
-        </View>
-        {!layout.isCompact && <View style={styles.row}>{tagChips}</View>}
-      </View>
-    );
-  }
   return (
     <View>
-      <ScreenHeader title="Presets">
-        {!layout.isTablet && bankControl}
-        <LibraryButtons />
-      </ScreenHeader>
+      {hasTitle && (
+        <ScreenHeader title="Presets">
+          {bankControl}
+          <LibraryButtons />
+        </ScreenHeader>
+      )}
       <View style={styles.row}>
-        {layout.isTablet && bankControl}
+        {!hasTitle && bankControl}
         {searchField}
+        {layout.hasTabRail && tagChips}
+        {!hasTitle && <LibraryButtons />}
       </View>
-      <View style={styles.row}>{tagChips}</View>
+      {!layout.isCompact && <View style={styles.row}>{tagChips}</View>}
     </View>
   );
 }
