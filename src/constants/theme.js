@@ -158,6 +158,7 @@ const SIZES = {
   routeNameWidth: 112,
   sliderTrack: 4,
   sliderThumb: 20,
+  maxEdgeWidth: 6,
   slotRowHeight: 96,
   minColumnWidth: 330,
   meterHeight: 8,

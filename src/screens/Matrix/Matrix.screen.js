@@ -7,8 +7,13 @@ import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {Typography} from '../../components/common/Typography';
 import {EmptyMatrix} from '../../components/feature/matrix/EmptyMatrix';
 import {JumpOffer} from '../../components/feature/matrix/JumpOffer';
+import {
+  RoutingMap,
+  canDrawRoutingMap,
+} from '../../components/feature/matrix/RoutingMap';
 import {SlotList} from '../../components/feature/matrix/SlotList';
 import {LIMITS} from '../../constants/limits';
+import {useTheme} from '../../hooks/useTheme';
 import {selectIsMatrixFull, selectModSlots} from '../../stores/selectors';
 import {modSlotAdded} from '../../stores/slices/patch';
 import {createBlankSlot, createRoutedSlot} from '../../utils/modSlots';
@@ -20,6 +25,7 @@ import {useStyles} from './Matrix.style';
  */
 export function MatrixScreen({navigation, route}) {
   const styles = useStyles();
+  const {layout} = useTheme();
   const dispatch = useDispatch();
   const slots = useSelector(selectModSlots);
   const isFull = useSelector(selectIsMatrixFull);
@@ -27,6 +33,8 @@ export function MatrixScreen({navigation, route}) {
   const isHighlighted = slot =>
     slot.destination === destination || slot.id === slotId;
   const hasOffer = destination !== undefined && !slots.some(isHighlighted);
+  const hasMap =
+    layout.isTablet && slots.length > 0 && canDrawRoutingMap(slots);
 
   const addSlot = slot => {
     dispatch(modSlotAdded({slot}));
@@ -62,20 +70,23 @@ export function MatrixScreen({navigation, route}) {
           onDismiss={() => navigation.replaceParams({requestId})}
         />
       )}
-      <MeasuredView testID="slot list">
-        {size =>
-          slots.length === 0 ? (
-            <EmptyMatrix onAdd={addRoute} />
-          ) : (
-            <SlotList
-              key={requestId}
-              slots={slots}
-              size={size}
-              isHighlighted={isHighlighted}
-            />
-          )
-        }
-      </MeasuredView>
+      <View style={styles.body}>
+        {hasMap && <RoutingMap slots={slots} isHighlighted={isHighlighted} />}
+        <MeasuredView testID="slot list" style={styles.list}>
+          {size =>
+            slots.length === 0 ? (
+              <EmptyMatrix onAdd={addRoute} />
+            ) : (
+              <SlotList
+                key={requestId}
+                slots={slots}
+                size={size}
+                isHighlighted={isHighlighted}
+              />
+            )
+          }
+        </MeasuredView>
+      </View>
     </View>
   );
 }

@@ -27,13 +27,13 @@ const CARDS = {
 const COLUMN_LAYOUTS = {
   1: [Object.keys(CARDS)],
   2: [
-    ['tuning', 'clock', 'display', 'cpu'],
-    ['expression', 'midiInputs', 'recordings', 'about'],
+    ['tuning', 'clock', 'display', 'cpu', 'recordings'],
+    ['expression', 'midiInputs', 'about'],
   ],
   3: [
     ['tuning', 'clock', 'cpu'],
-    ['expression', 'midiInputs'],
-    ['display', 'recordings', 'about'],
+    ['expression', 'midiInputs', 'recordings'],
+    ['display', 'about'],
   ],
 };
 

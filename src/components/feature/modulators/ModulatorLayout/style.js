@@ -1,4 +1,5 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
+import {getDisplayStyle} from '../../../common/displayStyle';
 
 export const useStyles = createStylesHook(
   ({colors, layout, radii, sizes, spacing}) => ({
@@ -14,11 +15,7 @@ export const useStyles = createStylesHook(
     display: {
       flex: 1,
       minHeight: sizes.graphMinHeight,
-      overflow: 'hidden',
-      backgroundColor: colors.display,
-      borderColor: colors.border,
-      borderWidth: sizes.border,
-      borderRadius: radii.card,
+      ...getDisplayStyle({colors, radii, sizes}),
     },
     displayHeader: {
       flexDirection: 'row',

@@ -42,7 +42,7 @@ export const RouteStrip = memo(function RouteStrip({source, emptyText}) {
           </Typography>
         )}
       </ScrollView>
-      <AddRouteButton source={source} />
+      <AddRouteButton source={source} isIconOnly={slots.length > 1} />
     </View>
   );
 });

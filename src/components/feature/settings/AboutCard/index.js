@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import packageInfo from '../../../../../package.json';
+import {useTheme} from '../../../../hooks/useTheme';
 import {Button} from '../../../common/Button';
 import {Card} from '../../../common/Card';
 import {Sheet} from '../../../common/Sheet';
@@ -37,33 +38,42 @@ const CREDITS = [
   },
 ];
 
-function CreditsSheet({onClose}) {
-  return (
-    <Sheet title="Credits" onClose={onClose}>
-      {CREDITS.map(({name, detail}) => (
-        <View key={name} accessible>
-          <Typography variant="control">{name}</Typography>
-          <Typography variant="detail" tone="textSecondary">
-            {detail}
-          </Typography>
-        </View>
-      ))}
-    </Sheet>
-  );
+function Credits() {
+  return CREDITS.map(({name, detail}) => (
+    <View key={name} accessible>
+      <Typography variant="control">{name}</Typography>
+      <Typography variant="label" tone="textSecondary">
+        {detail}
+      </Typography>
+    </View>
+  ));
 }
 
+/** A tablet has room for the credits; elsewhere they open in a sheet. */
 export function AboutCard() {
   const styles = useStyles();
+  const {isTablet} = useTheme().layout;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Card
       title="About"
-      accessory={<Button title="Credits" onPress={() => setIsOpen(true)} />}>
-      <Typography>Sirocco {packageInfo.version}</Typography>
-      <Typography variant="label" tone="textSecondary" style={styles.summary}>
-        A six-voice granular synthesizer. It works offline and collects no data.
-      </Typography>
-      {isOpen && <CreditsSheet onClose={() => setIsOpen(false)} />}
+      accessory={
+        !isTablet && <Button title="Credits" onPress={() => setIsOpen(true)} />
+      }>
+      <View style={styles.content}>
+        <View accessible>
+          <Typography>Sirocco {packageInfo.version}</Typography>
+          <Typography variant="label" tone="textSecondary">
+            A six-voice granular synthesizer that works offline
+          </Typography>
+        </View>
+        {isTablet && <Credits />}
+      </View>
+      {isOpen && (
+        <Sheet title="Credits" onClose={() => setIsOpen(false)}>
+          <Credits />
+        </Sheet>
+      )}
     </Card>
   );
 }
