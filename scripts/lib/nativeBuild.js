@@ -8,10 +8,10 @@ const JOB_COUNT =
   Number(process.env.CMAKE_BUILD_PARALLEL_LEVEL) || os.availableParallelism();
 
 /** Runs a command in the project directory, and exits the process if it fails. */
-function runCommand(command, args) {
+function runCommand(command, args, stdout = 'inherit') {
   const {error, status} = spawnSync(command, args, {
     cwd: PROJECT_DIRECTORY,
-    stdio: 'inherit',
+    stdio: ['inherit', stdout, 'inherit'],
   });
   if (error) {
     console.error(`Cannot run ${command}: ${error.message}`);
@@ -21,10 +21,13 @@ function runCommand(command, args) {
   }
 }
 
+/** Logs to standard error, which leaves standard output to the caller's results. */
+const runCmake = args => runCommand('cmake', args, process.stderr);
+
 /** Configures native/ into build/native/<name> and returns that directory. */
 function configureNative(name, cmakeOptions) {
   const directory = path.join(BUILD_DIRECTORY, 'native', name);
-  runCommand('cmake', [
+  runCmake([
     ...['-S', 'native', '-B', directory],
     '--log-level=WARNING',
     ...cmakeOptions,
@@ -35,7 +38,7 @@ function configureNative(name, cmakeOptions) {
 /** Configures and builds one target, and returns the build directory. */
 function buildNative(name, cmakeOptions, target) {
   const directory = configureNative(name, cmakeOptions);
-  runCommand('cmake', [
+  runCmake([
     ...['--build', directory],
     ...['--target', target],
     ...['--parallel', String(JOB_COUNT)],
