@@ -22,7 +22,7 @@ struct GrainMarker {
 /// The grains of one voice. It owns no heap memory, so a copy continues the same sound.
 class GrainCloud {
  public:
-  /// Control thread, while no render runs. `sampleRate` is 8 kHz to 768 kHz.
+  /// Control thread, while no render runs. `sampleRate` is 1 kHz to 768 kHz.
   void prepare(double sampleRate);
 
   /// Drops all grains and starts a note. `sample` may be null; otherwise it must outlive every

@@ -7,8 +7,8 @@
 namespace sirocco {
 namespace {
 
-// Four one-pole lowpass filters split white noise into five bands, each kNoiseBandRatio above the
-// one before.
+// Four bilinear one-pole lowpass filters split white noise into five bands, each kNoiseBandRatio
+// above the one before.
 constexpr double kLowestNoiseCornerHz = 80;
 constexpr float kNoiseBandRatio = 4.5F;
 constexpr double kNoiseReferenceRate = 48000;
@@ -19,8 +19,8 @@ Float4 computeNoiseCoefficients(double sampleRate) {
   Float4 coefficients{};
   for (int band = 0; band < 4; ++band) {
     const double cornerHz = kLowestNoiseCornerHz * std::pow(kNoiseBandRatio, band);
-    coefficients[band] =
-        static_cast<float>(1 - std::exp(-2 * std::numbers::pi * cornerHz / sampleRate));
+    const double warped = std::tan(std::numbers::pi * std::min(cornerHz / sampleRate, 0.45));
+    coefficients[band] = static_cast<float>(2 * warped / (1 + warped));
   }
   return coefficients;
 }
@@ -36,7 +36,7 @@ void Noise::prepare(double sampleRate) {
 
 void Noise::start(uint64_t seed) {
   random_ = Random(seed);
-  lowpass_ = Float4{};
+  state_ = Float4{};
   hasRendered_ = false;
 }
 
@@ -48,12 +48,13 @@ Noise::Weights Noise::computeWeights(float color) const {
   const Float4 lowpass = bandGains * (1 - ratio);
   const float white = bandGains[3] * ratio;
 
-  // One-pole filters a and b on the same unit noise have the covariance ab / (a + b - ab).
+  // On unit noise, filters with the coefficients a and b have the covariance
+  // ab (4 - a - b) / 4 (a + b - ab), and one has the covariance a / 2 with the noise itself.
   const Float4 a = referenceCoefficients_;
-  float variance = white * (white + 2 * sumLanes(lowpass * a));
+  float variance = white * (white + sumLanes(lowpass * a));
   for (int band = 0; band < 4; ++band) {
     const float b = a[band];
-    variance += lowpass[band] * sumLanes(lowpass * a * b / (a + b - a * b));
+    variance += lowpass[band] * sumLanes(lowpass * a * b * (4 - a - b) / (4 * (a + b - a * b)));
   }
   // Uniform noise in [-1, 1) has the variance 1/3.
   const float gain = kRms * densityGain_ / std::sqrt(variance / 3);
@@ -67,15 +68,17 @@ void Noise::render(float color, float* output, int frameCount) {
   const Weights step{(target.lowpass - weights.lowpass) * rampScale,
                      (target.white - weights.white) * rampScale};
   const Float4 feedback = 1 - coefficients_;
-  Float4 lowpass = lowpass_;
+  Float4 state = state_;
   for (int frame = 0; frame < frameCount; ++frame) {
     const float white = random_.nextBipolar();
-    lowpass = feedback * lowpass + coefficients_ * white;
+    const Float4 nextState = feedback * state + coefficients_ * white;
+    const Float4 lowpass = 0.5F * (state + nextState);
+    state = nextState;
     output[frame] = sumLanes(weights.lowpass * lowpass) + weights.white * white;
     weights.lowpass += step.lowpass;
     weights.white += step.white;
   }
-  lowpass_ = lowpass;
+  state_ = state;
   weights_ = target;
   color_ = color;
   hasRendered_ = true;

@@ -35,7 +35,7 @@ class Noise {
   Float4 coefficients_{};
   // The weights are normalized at 48 kHz, so that the audible band is the same at every rate.
   Float4 referenceCoefficients_{};
-  Float4 lowpass_{};
+  Float4 state_{};
   Weights weights_{};
   float densityGain_ = 1;
   float color_ = 0;
