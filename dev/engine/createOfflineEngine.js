@@ -16,7 +16,7 @@ function scheduleEvents(events, sampleRate) {
 
 /**
  * Returns the app's `audioEngine` service with no audio device, plus a host's
- * calls: time passes only in `render`. `fileSystem` needs `openBytes(path)`.
+ * calls: time passes only in `render`.
  */
 export function createOfflineEngine({
   wasmModule,
@@ -32,7 +32,6 @@ export function createOfflineEngine({
       runEngineCommand,
       runFileCommand,
       fileSystem,
-      readFile: fileSystem.openBytes,
     });
   let sampleRate;
 

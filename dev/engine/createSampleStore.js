@@ -10,10 +10,12 @@ export function createSampleStore({runEngineCommand, runFileCommand}) {
   let nextHandle = 1;
   let currentSample = null;
 
-  async function decodeBytes(file) {
+  /** `readFile()` gives the whole of `source`, which a saved state embeds. */
+  async function decode(source, readFile) {
     const {numbers, strings, bytes} = await runFileCommand('decode', {
-      bytes: file,
+      bytes: source,
     });
+    const file = await readFile();
     const frameCount = numbers.pop();
     const pcm = nextHandle++;
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
@@ -23,10 +25,7 @@ export function createSampleStore({runEngineCommand, runFileCommand}) {
       });
     }
     const description = {numbers, strings};
-    samplesByHandle.set(pcm, {
-      description,
-      file: file.subarray(0, file.length),
-    });
+    samplesByHandle.set(pcm, {description, file});
     return {pcm, description};
   }
 
@@ -48,7 +47,7 @@ export function createSampleStore({runEngineCommand, runFileCommand}) {
   }
 
   return {
-    decodeBytes,
+    decode,
     setSample,
     releaseSample,
     /** Returns `{description, file}`, where `file` is the encoded bytes, or null. */

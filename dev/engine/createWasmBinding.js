@@ -9,26 +9,29 @@ import {encodeHostParameter, encodeRenderEvent} from './renderEvents';
 /**
  * The part of the native module that the browser and the offline renderer
  * share. `runEngineCommand` and `runFileCommand` reach two WebAssembly
- * instances, directly or through a message port. `readFile(path)` resolves
- * with the `bytes` argument of a file command.
+ * instances, directly or through a message port. `fileSystem.openBytes(path)`
+ * resolves with the `bytes` argument of a file command.
  */
-export function createWasmBinding(options) {
-  const {runEngineCommand, runFileCommand, fileSystem} = options;
+export function createWasmBinding({
+  runEngineCommand,
+  runFileCommand,
+  fileSystem,
+}) {
   let listener = null;
   const emitEvent = event => listener?.(event);
-  const samples = createSampleStore(options);
+  const samples = createSampleStore({runEngineCommand, runFileCommand});
   const recorder = createRecorder({runFileCommand, fileSystem, emitEvent});
 
   // On a phone the codec opens the file, so a missing one has its error too.
-  const readFile = path =>
-    options.readFile(path).catch(() => {
+  const openFile = path =>
+    fileSystem.openBytes(path).catch(() => {
       throw Object.assign(new Error("Can't read this file"), {
         code: 'unreadable',
         detail: "The file couldn't be opened.",
       });
     });
   const processFile = async (name, path, numbers) =>
-    runFileCommand(name, {numbers, bytes: await readFile(path)});
+    runFileCommand(name, {numbers, bytes: await openFile(path)});
 
   async function exportSample({description, file}) {
     const directory = `${fileSystem.cacheDirectory}/instance-samples`;
@@ -39,7 +42,8 @@ export function createWasmBinding(options) {
   }
 
   const nativeModule = {
-    decode: async path => samples.decodeBytes(await readFile(path)),
+    decode: async path =>
+      samples.decode(await openFile(path), () => fileSystem.readBytes(path)),
     setSample: samples.setSample,
     releaseSample: samples.releaseSample,
     async convertToWav(path, wavPath) {
@@ -91,7 +95,9 @@ export function createWasmBinding(options) {
     async restoreState(blob) {
       const {bytes} = await runFileCommand('extractStateSample', {bytes: blob});
       const pcm =
-        bytes.length > 0 ? (await samples.decodeBytes(bytes)).pcm : null;
+        bytes.length > 0
+          ? (await samples.decode(bytes, () => bytes)).pcm
+          : null;
       await runEngineCommand('restoreState', {bytes: blob});
       samples.setSample(pcm);
       samples.releaseSample(pcm);

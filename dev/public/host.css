@@ -84,9 +84,12 @@
 .bar input[type='number'] {
   width: 76px;
 }
+.bar select {
+  width: 132px;
+}
 .bar input[type='range'] {
   flex: 1;
-  min-width: 80px;
+  min-width: 64px;
   accent-color: var(--accent);
 }
 .bar output {

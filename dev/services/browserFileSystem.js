@@ -2,8 +2,7 @@ import {createStore, del, entries, get, set} from 'idb-keyval';
 import {createFileSystem} from './createFileSystem';
 
 // A stored Blob is read lazily, so listing a directory loads no contents.
-function createIndexedDbStorage() {
-  const store = createStore('sirocco', 'files');
+function createIndexedDbStorage(store) {
   const describeRecord = (path, {blob, modifiedAt}) => ({
     path,
     size: blob.size,
@@ -40,5 +39,10 @@ async function fetchBundledBytes(name) {
 }
 
 export function createBrowserFileSystem() {
-  return createFileSystem(createIndexedDbStorage(), fetchBundledBytes);
+  const store = createStore('sirocco', 'files');
+  return {
+    ...createFileSystem(createIndexedDbStorage(store), fetchBundledBytes),
+    /** Resolves with a Blob, of which the decoder reads only what it needs. */
+    openBytes: async path => (await get(path, store)).blob,
+  };
 }

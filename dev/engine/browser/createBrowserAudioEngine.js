@@ -34,7 +34,6 @@ export async function createBrowserAudioEngine({runtime, fileSystem}) {
     runEngineCommand,
     runFileCommand,
     fileSystem,
-    readFile: fileSystem.readBytes,
   });
 
   // Replies by command name: getStatus and getGrains must answer at once.
