@@ -19,7 +19,7 @@ class MidiDispatcher {
     const std::uint32_t panicCount = link_.panicCount;
     std::uint64_t nextFrameTime = kNever;
     for (int port = 0; port < kMidiPortCount; ++port) {
-      nextFrameTime = std::min(nextFrameTime, drainPort(port, frameTime));
+      nextFrameTime = std::min(nextFrameTime, drainPort(port, frameTime, panicCount));
     }
     applyPanicsUpTo(panicCount);
     return nextFrameTime;
@@ -37,7 +37,7 @@ class MidiDispatcher {
   static constexpr int kHostPort = kMidiPortCount;
   static constexpr std::uint64_t kNever = std::numeric_limits<std::uint64_t>::max();
 
-  std::uint64_t drainPort(int portIndex, std::uint64_t frameTime) {
+  std::uint64_t drainPort(int portIndex, std::uint64_t frameTime, std::uint32_t panicCount) {
     MidiPort& port = link_.midiPorts[portIndex];
     const bool hasOverflowed = port.hasOverflowed;
     // Bounded, so that a producer that keeps sending cannot hold up the block.
@@ -46,11 +46,13 @@ class MidiDispatcher {
       if (queued == nullptr) {
         break;
       }
-      if (queued->frameTime > frameTime && !hasOverflowed) {
+      // A stale message applies at once, whatever its time, and starts no note.
+      const bool isStale = hasOverflowed || queued->panicCount < panicCount;
+      if (queued->frameTime > frameTime && !isStale) {
         return queued->frameTime;
       }
       applyPanicsUpTo(queued->panicCount);
-      if (!hasOverflowed || queued->message.type != MidiMessage::kNoteOn) {
+      if (!isStale || queued->message.type != MidiMessage::kNoteOn) {
         applyMessage(portIndex, queued->message);
       }
       port.queue.pop();
