@@ -17,6 +17,8 @@ target_link_libraries(sirocco_tests PRIVATE sirocco_core sirocco_test_main)
 add_test(NAME sirocco_tests COMMAND sirocco_tests)
 add_dependencies(sirocco_checks sirocco_tests)
 
+add_subdirectory(realtime)
+
 # Debian's JavaScriptCore is neither cross-compiled nor instrumented for ThreadSanitizer.
 if(SIROCCO_SANITIZERS MATCHES "address")
   add_subdirectory(react)
