@@ -1,6 +1,6 @@
 import {basename, parse} from 'node:path';
 import {LIMITS} from '../../src/constants/limits';
-import {ENGINE_SETTINGS} from '../../src/constants/parameters';
+import {DEFAULT_ENGINE_SETTINGS} from '../../src/constants/parameters';
 import {encodeParam} from '../../src/services/audioEngine/patchMessages';
 import {readTuningTable} from '../../src/services/readTuningTable';
 import {describeSample} from '../../src/services/sampleLibrary';
@@ -58,9 +58,7 @@ async function readTuningCents({fileSystem}, {tuningPaths}) {
 
 /** Writes each assignment to `params` or to the returned settings. */
 function applyAssignments(assignments, params) {
-  const settings = Object.fromEntries(
-    Object.values(ENGINE_SETTINGS).map(entry => [entry.path, entry.default]),
-  );
+  const settings = {...DEFAULT_ENGINE_SETTINGS};
   for (const {path, value} of assignments) {
     if (Object.hasOwn(settings, path)) {
       settings[path] = value;

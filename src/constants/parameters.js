@@ -40,6 +40,9 @@ export const ENVELOPE_STEP_FIELDS = indexByPath(
   definitions.envelopeStepFields.map(resolveOptions),
 );
 export const ENGINE_SETTINGS = indexByPath(definitions.settings);
+export const DEFAULT_ENGINE_SETTINGS = Object.fromEntries(
+  definitions.settings.map(entry => [entry.path, entry.default]),
+);
 
 const ENVELOPE_STEP_PATH = /^envelopes\.\d\.steps\.\d+\.(\w+)$/;
 const PARAMETERS_BY_PATH = new Map(

@@ -1,5 +1,5 @@
 import {LIMITS} from '../../src/constants/limits';
-import {ENGINE_SETTINGS} from '../../src/constants/parameters';
+import {DEFAULT_ENGINE_SETTINGS} from '../../src/constants/parameters';
 import {createDefaultParams} from '../../src/utils/defaultPatch';
 import {createFakeAudioFiles} from './audioFiles';
 
@@ -19,10 +19,6 @@ const RECORDED_ONLY_CALLS = [
 ];
 
 function createInitialState() {
-  const settings = Object.values(ENGINE_SETTINGS).map(entry => [
-    entry.path,
-    entry.default,
-  ]);
   return {
     status: {
       load: FIXED_LOAD,
@@ -42,7 +38,7 @@ function createInitialState() {
     instanceState: {
       params: {...createDefaultParams(), oscToGrain: 1},
       modSlots: [],
-      settings: Object.fromEntries(settings),
+      settings: {...DEFAULT_ENGINE_SETTINGS},
       tuningCents: null,
       viewState: '',
       sample: null,

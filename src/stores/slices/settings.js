@@ -1,15 +1,11 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {ENGINE_SETTINGS} from '../../constants/parameters';
+import {DEFAULT_ENGINE_SETTINGS} from '../../constants/parameters';
 import {hostStateLoaded} from '../hostActions';
-
-const engineDefaults = Object.fromEntries(
-  Object.values(ENGINE_SETTINGS).map(entry => [entry.path, entry.default]),
-);
 
 const settingsSlice = createSlice({
   name: 'settings',
   initialState: {
-    ...engineDefaults,
+    ...DEFAULT_ENGINE_SETTINGS,
     /** `{id, name, centsPerNote, sourceText}` */
     tuningTable: null,
     disabledMidiInputIds: [],

@@ -1,6 +1,6 @@
 // An engine that plays one plain sine per note, so that each note's pitch and
 // level can be read from the output.
-import {ENGINE_SETTINGS} from '../../../src/constants/parameters';
+import {DEFAULT_ENGINE_SETTINGS} from '../../../src/constants/parameters';
 import {
   computeSpectrum,
   createOfflineEngine,
@@ -24,11 +24,7 @@ export const TONE_PARAMS = {
 };
 
 export function createSettings(overrides) {
-  const defaults = Object.values(ENGINE_SETTINGS).map(setting => [
-    setting.path,
-    setting.default,
-  ]);
-  return {...Object.fromEntries(defaults), ...overrides};
+  return {...DEFAULT_ENGINE_SETTINGS, ...overrides};
 }
 
 /** Each step is `[level, durationMs or division, curve]`. */
