@@ -68,9 +68,11 @@ class GrainWindow {
   /// takes one segment per run, and a short one no more in total, which bounds the cost per voice.
   template <typename Visit>
   void forEachSegment(Visit visit) const {
-    const bool isSlow =
-        std::min(attackFrames_, decayFrames_) >= kSegmentsPerSlope * kGrainRunFrames;
-    if (isSlow && hasBegun() && getRemainingFrames() > kGrainRunFrames) {
+    const bool isAttack = ageFrames_ < attackFrames_;
+    const double slopeFrames = isAttack ? attackFrames_ : decayFrames_;
+    const double slopeEnd = isAttack ? attackFrames_ : getLengthFrames();
+    if (hasBegun() && ageFrames_ + kGrainRunFrames < slopeEnd &&
+        slopeFrames >= kSegmentsPerSlope * kGrainRunFrames) {
       visit(WindowSegment{0, kGrainRunFrames, runStartValue_, runEndValue_});
     } else {
       forEachShortSegment(visit);
