@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useSingleCall} from '../../../hooks/useSingleCall';
 import {Sheet} from '../Sheet';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
@@ -37,10 +38,10 @@ export function OptionSheet({
   children,
 }) {
   const styles = useStyles();
-  const selectOption = option => {
+  const selectOption = useSingleCall(option => {
     onChange(option.value);
     onClose();
-  };
+  });
   return (
     <Sheet title={title} onClose={onClose}>
       {children}

@@ -17,7 +17,7 @@ export function EmptyMatrix({onAdd}) {
       <EmptyState
         icon={Waypoints}
         title="No modulation yet"
-        detail="Add a slot, long-press any knob, or start with one of these.">
+        detail="Add a slot, long-press a knob, or try an idea.">
         {SUGGESTIONS.map(({title, source, destination}) => (
           <Button
             key={title}

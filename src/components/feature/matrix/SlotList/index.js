@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {FlatList, View} from 'react-native';
 import {useTheme} from '../../../../hooks/useTheme';
 import {getColumns} from '../../../../utils/columns';
@@ -8,30 +9,21 @@ import {useStyles} from './style';
 // In viewport heights; each row holds a native slider.
 const WINDOW_SIZE = 5;
 
-/**
- * Opens with the first slot that `isHighlighted` in view. To scroll there
- * again, mount it with a new key: that needs no measured rows.
- */
-export function SlotList({slots, size, isHighlighted}) {
+function Rows({slots, columns, height, isHighlighted}) {
   const styles = useStyles();
-  const theme = useTheme();
-  const columns = getColumns(size.width, theme);
-  const rowPitch = theme.sizes.slotRowHeight + theme.spacing.sm;
-  const rowCount = Math.ceil(slots.length / columns.count);
-  const visibleRowCount = Math.max(1, Math.floor(size.height / rowPitch));
-  const highlightedRow = Math.floor(
-    slots.findIndex(isHighlighted) / columns.count,
-  );
-  // A row above the highlighted one shows that the list has scrolled.
-  const leadingRowCount = visibleRowCount > 2 ? 1 : 0;
-  const firstRow = clamp(
-    highlightedRow - leadingRowCount,
-    0,
-    Math.max(0, rowCount - visibleRowCount),
-  );
+  const {sizes, spacing} = useTheme();
+  const rowPitch = sizes.slotRowHeight + spacing.sm;
+  const visibleRowCount = Math.max(1, Math.floor(height / rowPitch));
+  const [firstRow] = useState(() => {
+    const rowCount = Math.ceil(slots.length / columns.count);
+    const row = Math.floor(slots.findIndex(isHighlighted) / columns.count);
+    // A row above the highlighted one shows that the list has scrolled.
+    const leadingRowCount = visibleRowCount > 2 ? 1 : 0;
+    const maxFirstRow = Math.max(0, rowCount - visibleRowCount);
+    return clamp(row - leadingRowCount, 0, maxFirstRow);
+  });
   return (
     <FlatList
-      key={columns.count}
       role="list"
       aria-label="Modulation slots"
       data={slots}
@@ -55,6 +47,23 @@ export function SlotList({slots, size, isHighlighted}) {
           />
         </View>
       )}
+    />
+  );
+}
+
+/**
+ * Opens with the first slot that `isHighlighted` in view. To scroll there
+ * again, mount it with a new key: that needs no measured rows.
+ */
+export function SlotList({size, ...props}) {
+  const columns = getColumns(size.width, useTheme());
+  // A FlatList cannot change its column count.
+  return (
+    <Rows
+      key={columns.count}
+      columns={columns}
+      height={size.height}
+      {...props}
     />
   );
 }

@@ -6,6 +6,7 @@ import {
 } from '../../../../constants/parameters';
 import {useEngineStatusListener} from '../../../../hooks/useEngineStatus';
 import {useServices} from '../../../../hooks/useServices';
+import {useSingleCall} from '../../../../hooks/useSingleCall';
 import {useTheme} from '../../../../hooks/useTheme';
 import {OptionSheet} from '../../../common/OptionSheet';
 import {SegmentedControl} from '../../../common/SegmentedControl';
@@ -72,10 +73,10 @@ export function SourceSheet({title = 'Source', value, onChange, onClose}) {
       }),
     ),
   }));
-  const selectLearnedSource = source => {
+  const selectLearnedSource = useSingleCall(source => {
     onChange(source);
     onClose();
-  };
+  });
   return (
     <OptionSheet
       title={title}

@@ -33,8 +33,7 @@ const CREDITS = [
   },
   {
     name: 'Lucide',
-    detail:
-      '© Lucide Icons and Contributors, ISC License. Icons derived from Feather © Cole Bemis, MIT License.',
+    detail: '© Lucide Icons and Contributors (ISC); parts © Cole Bemis (MIT).',
   },
 ];
 
