@@ -137,6 +137,9 @@ void Instrument::postEvent(InstrumentEvent event) {
 
 void Instrument::runHousekeeping() {
   if (device_) {
+    if (hasReceivedMidi_.exchange(false)) {
+      device_->wake();
+    }
     // The nominal period: time for which the system suspended the process must not count.
     device_->update(std::chrono::duration<double>(kHousekeepingPeriod).count());
   }
@@ -177,11 +180,12 @@ void Instrument::renderForDevice(float* left, float* right, int frameCount) {
 }
 
 void Instrument::handleAudioState(AudioState state) {
-  isAudioRunning_ = state == AudioState::kRunning;
-  if (!isAudioRunning_) {
-    // The note-offs of held notes are about to be dropped.
+  const bool isRunning = state == AudioState::kRunning;
+  // Note-offs are dropped while audio is stopped, so no note may cross either end of that period.
+  if (!isRunning || !isAudioRunning_) {
     engine_.panic();
   }
+  isAudioRunning_ = isRunning;
   events_.emit(AudioStateEvent{state});
 }
 
@@ -195,9 +199,7 @@ void Instrument::sendMidiToPort(int port, std::span<const uint8_t> bytes, double
     return;
   }
   engine_.sendMidi(port, bytes, frameClock_.getFrameTime(readSteadyClockSeconds(), delaySeconds));
-  if (device_) {
-    controlThread_.post([this] { device_->wake(); });
-  }
+  hasReceivedMidi_ = true;
 }
 
 }  // namespace sirocco

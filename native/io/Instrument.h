@@ -1,5 +1,6 @@
 #pragma once
 
+#include <atomic>
 #include <functional>
 #include <memory>
 #include <mutex>
@@ -122,6 +123,7 @@ class Instrument final : private AudioDeviceClient, private MidiInputsClient {
   FrameClock frameClock_;
   MidiInputs midiInputs_{*this};
   std::atomic<bool> isAudioRunning_ = true;
+  std::atomic<bool> hasReceivedMidi_ = false;
   /** Null in a plug-in. Control thread only. */
   std::unique_ptr<AudioDevice> device_;
   // Last, so that the threads start after everything that they use.

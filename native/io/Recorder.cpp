@@ -12,8 +12,7 @@ FileResult<> Recorder::start(std::unique_ptr<ByteSink> sink, double sampleRate, 
   sink_ = std::move(sink);
   writer_.emplace(*sink_, static_cast<uint32_t>(std::lround(sampleRate)));
   if (!writer_->appendFrames({})) {
-    writer_.reset();
-    sink_.reset();
+    closeFile();
     return createWriteError();
   }
   ring_.resize(size_t{2} * kRingFrameCount);
@@ -57,9 +56,7 @@ std::optional<RecordingStopReason> Recorder::flush() {
   if (isRecording_) {
     stopReason_ = drainRing();
     if (stopReason_) {
-      isRecording_ = false;
-      writer_.reset();
-      sink_.reset();
+      closeFile();
     }
   }
   return std::exchange(stopReason_, std::nullopt);
@@ -99,9 +96,14 @@ std::optional<RecordingStopReason> Recorder::drainRing() {
 void Recorder::finish() {
   if (isRecording_.exchange(false)) {
     stopReason_ = drainRing();
-    writer_.reset();
-    sink_.reset();
+    closeFile();
   }
+}
+
+void Recorder::closeFile() {
+  isRecording_ = false;
+  writer_.reset();
+  sink_.reset();
 }
 
 }  // namespace sirocco

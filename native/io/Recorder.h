@@ -47,6 +47,7 @@ class Recorder {
 
   std::optional<RecordingStopReason> drainRing();
   void finish();
+  void closeFile();
 
   // Allocated by the first start and kept, since the audio thread may still be writing after stop.
   std::vector<float> ring_;

@@ -68,6 +68,7 @@ void AudioDevice::handleEvent(AudioSessionEvent event) {
 }
 
 void AudioDevice::wake() {
+  silentSeconds_ = 0;
   if (phase_ == Phase::kIdle) {
     reopen();
   }

@@ -43,7 +43,7 @@ class AudioDevice {
 
   void handleEvent(AudioSessionEvent event);
 
-  /** Restarts a stream that stopped for silence in the background. */
+  /** Restarts the background silence timeout, and a stream that it has stopped. */
   void wake();
 
   /** Advances the timeouts. */

@@ -10,7 +10,7 @@ namespace {
 
 using Bytes = std::vector<uint8_t>;
 
-constexpr int kMutationCount = 150;
+constexpr int kMutationCount = 300;
 
 /** Half of the edits fall in the first 128 bytes, where the headers are. */
 Bytes mutateFile(Bytes bytes, std::mt19937& random) {
@@ -35,7 +35,7 @@ Bytes mutateFile(Bytes bytes, std::mt19937& random) {
   return bytes;
 }
 
-/** Passes a decoder's result to `samples`; returns false for a rejection. */
+/** Returns false for a rejection. */
 bool tryDecode(const Bytes& file, std::vector<float>& samples) {
   StereoStream stream(StereoStream::LongFilePolicy::kTrim, [&](std::span<const float> chunk) {
     samples.insert(samples.end(), chunk.begin(), chunk.end());

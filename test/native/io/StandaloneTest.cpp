@@ -50,10 +50,12 @@ TEST_CASE_FIXTURE(StandaloneFixture, "unplugging a device releases its notes and
   CHECK(renderAndListHeldNotes() == std::vector{64});
 }
 
-TEST_CASE_FIXTURE(StandaloneFixture, "no note held before or played during a call survives it") {
+TEST_CASE_FIXTURE(StandaloneFixture,
+                  "no note that is held, queued or played in a call survives it") {
   EventLog log(*app);
   playNote("keys", 60);
   REQUIRE(renderAndListHeldNotes().size() == 1);
+  playNote("keys", 62);
 
   app->handleSessionEvent(AudioSessionEvent::kInterruptionBegan);
   REQUIRE(log.waitForEvent<AudioStateEvent>().state == AudioState::kInterrupted);
