@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useServices} from '../../../hooks/useServices';
@@ -12,6 +12,25 @@ import {ValueSheet} from '../ValueSheet';
 import {Dial} from './Dial';
 import {useStyles} from './style';
 import {useKnobGesture} from './useKnobGesture';
+
+// Memoized, so that a new value renders only the caption.
+const TouchableDial = memo(function DialWithGesture({
+  gesture,
+  renderOverlay,
+  ...dialProps
+}) {
+  const styles = useStyles();
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.touchArea}>
+        <View>
+          <Dial {...dialProps} />
+          {renderOverlay?.(dialProps)}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+});
 
 /**
  * Edits a numeric or enum `definition`. One drag calls
@@ -42,7 +61,6 @@ export function Knob({
   );
   const number = toNumber(value);
   const valueText = formatValue(definition, value);
-  const dialSize = size ?? sizes.knob;
 
   const openEditor = () => setIsEditing(true);
   const resetValue = () => {
@@ -73,20 +91,15 @@ export function Knob({
 
   return (
     <View {...accessibilityProps} style={[styles.knob, style]}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.touchArea}>
-          <View>
-            <Dial
-              size={dialSize}
-              position={position}
-              origin={range.min < 0 ? 0.5 : 0}
-              color={color}
-              isActive={isDragging}
-            />
-            {renderOverlay?.({position, size: dialSize})}
-          </View>
-        </View>
-      </GestureDetector>
+      <TouchableDial
+        gesture={gesture}
+        size={size ?? sizes.knob}
+        position={position}
+        origin={range.min < 0 ? 0.5 : 0}
+        color={color}
+        isActive={isDragging}
+        renderOverlay={renderOverlay}
+      />
       <ControlCaption
         name={name}
         valueText={valueText}

@@ -1,5 +1,4 @@
 import {useIsFocused} from '@react-navigation/native';
-import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAnimatedProps, useDerivedValue} from 'react-native-reanimated';
 import Svg from 'react-native-svg';
@@ -8,38 +7,23 @@ import {useTheme} from '../../../../hooks/useTheme';
 import {DIAL_VIEW_BOX, getArcPath} from '../../../../utils/dialGeometry';
 import {clamp} from '../../../../utils/parameterScale';
 import {AnimatedPath} from '../../../common/AnimatedPath';
+import {DialMark} from '../../../common/DialMark';
 
 // In units of DIAL_VIEW_BOX.
 const RADIUS = 45.5;
 const ARC_WIDTH = 3;
-const DOT_WIDTH = 9;
+const DOT = {outerRadius: RADIUS + 4.5, length: 9, thickness: 9};
 
 /** Marks the engine's modulated value, or the knob's own while it is silent. */
-function LiveDot({path, position, color}) {
+function LiveDot({path, position, ...props}) {
   const status = useEngineStatus();
   const livePosition = useDerivedValue(
     () => status.get().modulatedPositions[path] ?? position.get(),
   );
-  const dotProps = useAnimatedProps(() => ({
-    d: getArcPath(RADIUS, livePosition.get(), livePosition.get()),
-  }));
-  return (
-    <AnimatedPath
-      animatedProps={dotProps}
-      fill="none"
-      stroke={color}
-      strokeWidth={DOT_WIDTH}
-      strokeLinecap="round"
-    />
-  );
+  return <DialMark position={livePosition} shape={DOT} {...props} />;
 }
 
-export const ModulationRing = memo(function Ring({
-  path,
-  range,
-  position,
-  size,
-}) {
+export function ModulationRing({path, range, position, size}) {
   const color = useTheme().colors.modulation[range.group];
   const isFocused = useIsFocused();
   const arcProps = useAnimatedProps(() => ({
@@ -60,8 +44,10 @@ export const ModulationRing = memo(function Ring({
           strokeWidth={ARC_WIDTH}
           strokeLinecap="round"
         />
-        {isFocused && <LiveDot path={path} position={position} color={color} />}
       </Svg>
+      {isFocused && (
+        <LiveDot path={path} position={position} size={size} color={color} />
+      )}
     </View>
   );
-});
+}

@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {useMatrixJump} from '../../../../hooks/useMatrixJump';
 import {useParameter} from '../../../../hooks/useParameter';
@@ -13,6 +14,18 @@ export function ParameterKnob({path, ...props}) {
     state => selectModulationRanges(state)[path],
     shallowEqual,
   );
+  const renderRing = useCallback(
+    ({position, size}) =>
+      range && (
+        <ModulationRing
+          path={path}
+          range={range}
+          position={position}
+          size={size}
+        />
+      ),
+    [path, range],
+  );
   const matrixJump = {
     label: 'Show in Matrix',
     onAction: () => jumpToMatrix(path),
@@ -23,9 +36,7 @@ export function ParameterKnob({path, ...props}) {
       value={value}
       onChange={setValue}
       longPress={definition.isDestination ? matrixJump : undefined}
-      renderOverlay={dial =>
-        range && <ModulationRing path={path} range={range} {...dial} />
-      }
+      renderOverlay={renderRing}
       {...props}
     />
   );
