@@ -39,10 +39,11 @@ export function selectPeaks(state) {
     : null;
 }
 
-/** The hashes of the sample files that must outlive a restart. */
+/** The hashes of the sample files that the user can still get back to. */
 export function selectUsedSampleHashes(state) {
+  const {past, current, future} = state.history;
   const keptPatches = selectRecentEdits(state).map(({patch}) => patch);
-  return [selectPatch(state), ...keptPatches].flatMap(
+  return [...past, current, ...future, ...keptPatches].flatMap(
     patch => patch.sample?.sha256 ?? [],
   );
 }

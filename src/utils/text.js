@@ -12,8 +12,8 @@ export function truncateText(text, maxLength) {
     .join('');
 }
 
-/** Returns one trimmed line of printable characters. */
+/** Returns one trimmed line of printable characters, with composed accents. */
 export function normalizeText(text, maxLength = Infinity) {
   const line = text.replace(UNPRINTABLE_CHARACTERS, ' ').replace(/\s+/g, ' ');
-  return truncateText(line.trim(), maxLength).trim();
+  return truncateText(line.normalize('NFC').trim(), maxLength).trim();
 }

@@ -64,6 +64,18 @@ describe('the list', () => {
     expectText('No presets yet — save one from the Panel.');
   });
 
+  test('a bank that cannot be listed offers to try again', async () => {
+    const services = createFakeServices();
+    const listDirectory = failCall(services.fileSystem, 'listDirectory');
+    await openPresets({services});
+    await press('User', 'radio');
+    listDirectory.mockRestore();
+
+    await press('Try again');
+
+    expectText(/^No presets yet/);
+  });
+
   test('a search without results offers to show all', async () => {
     await openUserPresets('Dune');
     typeText('Search presets', 'zzz');

@@ -52,7 +52,7 @@ export function parseXml(text) {
   // Also drops a byte order mark.
   const xml = text.trim();
   if (!xml.startsWith('<')) {
-    throw new NotPresetError("It isn't XML.");
+    throw new NotPresetError(xml === '' ? 'It is empty.' : "It isn't XML.");
   }
   if (/<!DOCTYPE/i.test(xml)) {
     throw new NotPresetError("A preset can't have a DOCTYPE.");

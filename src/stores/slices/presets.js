@@ -7,6 +7,7 @@ const presetsSlice = createSlice({
     /** Null until the directory has been listed. */
     userPresets: null,
     unreadableFiles: [],
+    hasListingFailed: false,
     filter: {bank: 'factory', query: '', tag: null},
     /** The last preset chosen, while its file is read. */
     loadingPreset: null,
@@ -19,6 +20,10 @@ const presetsSlice = createSlice({
     userBankListed(presets, {payload}) {
       presets.userPresets = payload.presets;
       presets.unreadableFiles = payload.unreadableFiles;
+      presets.hasListingFailed = false;
+    },
+    listingFailed(presets) {
+      presets.hasListingFailed = true;
     },
     filterChanged({filter}, {payload}) {
       Object.assign(filter, payload);
@@ -47,6 +52,7 @@ const presetsSlice = createSlice({
 
 export const {
   userBankListed,
+  listingFailed,
   filterChanged,
   loadingPresetChanged,
   activityChanged,

@@ -5,6 +5,7 @@ import {
 } from '../../../src/stores/thunks/presets/exporting';
 import {pastePreset} from '../../../src/stores/thunks/presets/importing';
 import {deletePreset} from '../../../src/stores/thunks/presets/saving';
+import {waitUntil} from '../support/startStore';
 import {createDevice, getSound} from './support/documents';
 import {createXml, startLibrary} from './support/library';
 
@@ -129,6 +130,18 @@ describe('import', () => {
       importedCount: 1,
       problems: [{label: 'notes.txt'}],
     });
+  });
+
+  test('a second import during the first is refused with a notice', async () => {
+    jest
+      .spyOn(app.presetFiles, 'readFile')
+      .mockReturnValue(new Promise(() => {}));
+    app.importFiles({'a.xml': createXml('Dune')});
+    await waitUntil(() => app.getState().presets.activities.import);
+
+    await app.importFiles({'b.xml': createXml('Erg')});
+
+    expect(app.getNotice().message).toMatch('current import');
   });
 
   test("the picker's copies are removed", async () => {

@@ -106,6 +106,12 @@ describe('metadata and matrix', () => {
     expect(metadata.name).toBe('😀é &lt;');
   });
 
+  test('decomposed accents in a name are composed', () => {
+    const {metadata} = readPreset(wrapRest('<name>e\u0301</name>'));
+
+    expect(metadata.name).toBe('\u00e9');
+  });
+
   test('a long name is cut between characters', () => {
     const {metadata} = readPreset(wrapRest(`<name>${'😀'.repeat(70)}</name>`));
 

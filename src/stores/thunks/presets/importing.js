@@ -81,7 +81,11 @@ const importFiles =
 
 export const pickPresetFiles =
   () =>
-  async (dispatch, _, {filePicker, fileSystem}) => {
+  async (dispatch, getState, {filePicker, fileSystem}) => {
+    if (getState().presets.activities.import) {
+      dispatch(noticeShown({message: 'Wait for the current import to finish'}));
+      return;
+    }
     const files = await filePicker
       .pickFiles({kind: 'preset', allowMultiple: true})
       .catch(error => {
@@ -101,7 +105,7 @@ async function readClipboardDocument({clipboard, presetFiles}) {
   });
   return presetFiles.readText(text ?? '').catch(error => {
     throw error instanceof NotPresetError
-      ? new UserError(NO_PRESET_MESSAGE, text ? error.detail : undefined)
+      ? new UserError(NO_PRESET_MESSAGE, error.detail)
       : error;
   });
 }

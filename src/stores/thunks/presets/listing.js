@@ -4,17 +4,13 @@ import {
   activityEnded,
   dialogClosed,
   filterChanged,
+  listingFailed,
   userBankListed,
 } from '../../slices/presets';
 import {runActivity} from './activity';
 
 // Fewer files are read before a progress message could be seen.
 const MIN_FILE_COUNT_FOR_PROGRESS = 10;
-
-const LIST_FAILURE = {
-  message: "Can't list your presets",
-  detail: 'Restart Sirocco to try again.',
-};
 
 const reportListing =
   ({unreadableFiles, wasRebuilt}) =>
@@ -53,7 +49,8 @@ export const refreshUserBank =
         dispatch(filterChanged({tag: null}));
       }
     } catch (error) {
-      dispatch(errorShown(error, LIST_FAILURE));
+      dispatch(listingFailed());
+      dispatch(errorShown(error, {message: "Can't list your presets"}));
     } finally {
       dispatch(activityEnded('list'));
     }

@@ -1,11 +1,13 @@
 import Library from 'lucide-react-native/icons/library';
 import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useDispatch, useSelector} from 'react-redux';
 import {
   selectFilter,
   selectShownBankPresets,
 } from '../../../../stores/presetSelectors';
 import {filterChanged} from '../../../../stores/slices/presets';
+import {refreshUserBank} from '../../../../stores/thunks/presets/listing';
 import {Button} from '../../../common/Button';
 import {EmptyState} from '../../../common/EmptyState';
 import {useLibraryActions} from '../useLibraryActions';
@@ -34,6 +36,21 @@ function NoResults() {
   );
 }
 
+function NotListed() {
+  const dispatch = useDispatch();
+  const hasFailed = useSelector(state => state.presets.hasListingFailed);
+  return hasFailed ? (
+    <EmptyState
+      icon={TriangleAlert}
+      title="Your presets are out of reach"
+      detail="Nothing was deleted. This device may be full.">
+      <Button title="Try again" onPress={() => dispatch(refreshUserBank())} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon={Library} title="Reading your presets…" />
+  );
+}
+
 export function EmptyPresetList() {
   const {importFile, paste} = useLibraryActions();
   const isListed = useSelector(state => state.presets.userPresets !== null);
@@ -44,7 +61,7 @@ export function EmptyPresetList() {
     return <NoResults />;
   }
   if (!isListed) {
-    return <EmptyState icon={Library} title="Reading your presets…" />;
+    return <NotListed />;
   }
   return (
     <EmptyState

@@ -7,6 +7,7 @@ import {
   selectFilter,
   selectVisiblePresets,
 } from '../../../../stores/presetSelectors';
+import {clamp} from '../../../../utils/parameterScale';
 import {EmptyPresetList} from '../EmptyPresetList';
 import {getRowGap, getRowHeight} from '../presetLayout';
 import {PresetRow} from '../PresetRow';
@@ -34,6 +35,7 @@ export function PresetList({width, height}) {
   );
   const columnWidth = (width + gap) / columnCount - gap;
   const chosenIndex = presets.findIndex(preset => preset.id === chosenId);
+  const isChosenListed = chosenIndex >= 0;
 
   const scrollTo = offset => {
     scrollOffset.current = offset;
@@ -41,16 +43,19 @@ export function PresetList({width, height}) {
   };
   const revealChosenRow = useEffectEvent(() => {
     const top = Math.floor(chosenIndex / columnCount) * rowStride;
-    const isHidden =
-      top + rowStride < scrollOffset.current + gap ||
-      top > scrollOffset.current + height - gap;
-    if (chosenIndex >= 0 && isHidden) {
-      const rowCountAbove = Math.floor((height - rowStride) / 2 / rowStride);
-      scrollTo(Math.max(0, top - rowCountAbove * rowStride));
-    }
+    const offset = scrollOffset.current;
+    const nearestOffset = clamp(offset, top + rowStride - height, top);
+    const rowCountAbove = Math.floor((height - rowStride) / 2 / rowStride);
+    const centredOffset = top - rowCountAbove * rowStride;
+    const isNear = Math.abs(nearestOffset - offset) <= rowStride;
+    scrollTo(Math.max(0, isNear ? nearestOffset : centredOffset));
   });
   useEffect(() => scrollTo(0), [filter, columnCount]);
-  useEffect(() => revealChosenRow(), [chosenId, filter.bank, columnCount]);
+  useEffect(() => {
+    if (isChosenListed) {
+      revealChosenRow();
+    }
+  }, [chosenId, isChosenListed, filter.bank, columnCount]);
 
   return (
     <FlatList
