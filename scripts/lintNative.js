@@ -9,7 +9,7 @@ const {JOB_COUNT, configureNative, runCommand} = require('./lib/nativeBuild');
 const {PROJECT_DIRECTORY} = require('./lib/paths');
 
 const SOURCE_DIRECTORIES = ['dev', 'native', 'test'];
-const THIRD_PARTY_UNIT = /node_modules|Miniaudio\.cpp|sirocco_test_main/;
+const THIRD_PARTY_UNIT = /Miniaudio\.cpp|react_common|sirocco_test_main/;
 
 function listSourceFiles(directory) {
   return fs
@@ -37,6 +37,8 @@ async function lintNative(unitFilter = '') {
   const buildDirectory = configureNative('lint', [
     '-DCMAKE_EXPORT_COMPILE_COMMANDS=ON',
     '-DCMAKE_UNITY_BUILD=ON',
+    // Only this configuration has the TurboModule.
+    '-DSIROCCO_SANITIZERS=address',
   ]);
   const queue = listUnits(buildDirectory, unitFilter);
   console.log(`Running clang-tidy on ${queue.length} units`);

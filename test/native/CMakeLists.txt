@@ -23,3 +23,9 @@ add_subdirectory(realtime)
 if(SIROCCO_SANITIZERS MATCHES "address")
   add_subdirectory(react)
 endif()
+
+# Never built: it gives clang-tidy compile commands for the preview's WebAssembly binding.
+file(GLOB WASM_SOURCES CONFIGURE_DEPENDS "${SIROCCO_PROJECT_DIRECTORY}/dev/engine/wasm/*.cpp")
+add_library(sirocco_wasm_binding OBJECT EXCLUDE_FROM_ALL ${WASM_SOURCES})
+target_compile_options(sirocco_wasm_binding PRIVATE -Wno-attributes)
+target_link_libraries(sirocco_wasm_binding PRIVATE sirocco_core)
