@@ -55,7 +55,7 @@ const PANEL_CARDS = {
   },
   effects: {
     title: 'Effects',
-    span: 3.3,
+    span: 3.6,
     accessory: 'delaySync',
     rows: [
       ['delayMix', 'delayTimeMs', 'delayFeedback'],
@@ -79,7 +79,7 @@ export const PANEL_SECTIONS = [
 /** A view with no room for both shows the display as one more section. */
 export const DISPLAY_SECTION = {value: 'display', label: 'Display'};
 
-/** A tablet's two rows of cards. In landscape the display shares the first. */
+/** A tablet's rows of cards. In landscape the display shares the first. */
 export const TABLET_ROWS = {
   landscape: [
     [grain, voice],
@@ -88,5 +88,10 @@ export const TABLET_ROWS = {
   portrait: [
     [grain, random, voice],
     [oscillator, noise, filters, effects],
+  ],
+  tall: [
+    [grain, random],
+    [oscillator, noise, filters],
+    [voice, effects],
   ],
 };

@@ -28,7 +28,7 @@ export const COLORS = {
   knobRim: '#4A4A4A',
   whiteKeyTop: '#CFC6B6',
   whiteKey: '#FDF5E6',
-  whiteKeyLabel: '#5C4A36',
+  whiteKeyLabel: '#33240F',
   blackKeyTop: '#0E0E0E',
   blackKey: '#2B2B2B',
   // Preset artwork, by category: a dark corner, then the colours it may fade to.

@@ -2,6 +2,7 @@ import {clamp, denormalizeValue, normalizeValue} from './parameterScale';
 
 const COARSE_STEP_COUNT = 200;
 const ACCESSIBILITY_STEP_COUNT = 20;
+const MIN_STEPS_PER_TRAVEL = 5;
 const SIGNIFICANT_DIGITS = 4;
 // Sideways distances, as fractions of the vertical travel.
 const FINE_START_DISTANCE = 0.15;
@@ -43,6 +44,12 @@ function getNumberAt(range, position, isFine) {
     : Number(number.toPrecision(SIGNIFICANT_DIGITS + (isFine ? 1 : 0)));
 }
 
+/** A knob with few stops would otherwise need a long drag for each. */
+function getSpeed({type, min, max}) {
+  'worklet';
+  return type === 'int' ? Math.max(1, MIN_STEPS_PER_TRAVEL / (max - min)) : 1;
+}
+
 /**
  * Returns the `{position, number}` after one movement. `rise` is the upward
  * step and `sidewaysDistance` the offset from the touch's start, both as
@@ -52,7 +59,7 @@ export function advanceDrag(range, position, {rise, sidewaysDistance}) {
   'worklet';
   const excess = Math.max(0, sidewaysDistance - FINE_START_DISTANCE);
   const gain = 1 / (1 + excess / FINE_HALVING_DISTANCE);
-  const nextPosition = clamp(position + rise * gain, 0, 1);
+  const nextPosition = clamp(position + rise * gain * getSpeed(range), 0, 1);
   return {
     position: nextPosition,
     number: getNumberAt(range, nextPosition, excess > 0),

@@ -1,6 +1,8 @@
+import {TABLET_ROWS} from '../constants/panelSections';
 import {clamp} from './parameterScale';
 
 // In scaled points, of the whole view.
+const TALL_TABLET = {width: 740, height: 1300};
 const PORTRAIT_TABLET = {width: 740, height: 900};
 const LANDSCAPE_TABLET = {width: 980, height: 680};
 const SPLIT_MIN_WIDTH = 640;
@@ -16,6 +18,7 @@ const ARRANGEMENTS = {
   stacked: {columnCount: 5, widthShare: 1, heightShare: 0.52},
   paged: {columnCount: 6, widthShare: 1, heightShare: 1},
   split: {columnCount: 6, widthShare: SPLIT_CARDS_SHARE, heightShare: 1},
+  tall: {columnCount: 10, widthShare: 1, heightShare: 0.23},
   portrait: {columnCount: 13, widthShare: 1, heightShare: 0.32},
   landscape: {columnCount: 17, widthShare: 1, heightShare: 0.47},
 };
@@ -24,6 +27,9 @@ function chooseArrangement({layout, scale}) {
   const width = layout.width / scale;
   const height = layout.height / scale;
   const canHold = view => width >= view.width && height >= view.height;
+  if (canHold(TALL_TABLET) && height > width) {
+    return 'tall';
+  }
   if (canHold(PORTRAIT_TABLET)) {
     return 'portrait';
   }
@@ -44,7 +50,7 @@ export function getPanelLayout(theme, size) {
   const {scale, sizes, spacing, text} = theme;
   const arrangement = chooseArrangement(theme);
   const {columnCount, widthShare, heightShare} = ARRANGEMENTS[arrangement];
-  const hasSections = !['portrait', 'landscape'].includes(arrangement);
+  const hasSections = !(arrangement in TABLET_ROWS);
   const hasHeaders =
     !theme.layout.isCompact || size.height >= CARD_HEADER_MIN_HEIGHT * scale;
 

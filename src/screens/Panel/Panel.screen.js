@@ -32,7 +32,7 @@ function CardRow({cards, layout, style}) {
 
 function TabletPanel({layout}) {
   const styles = useStyles();
-  const [firstRow, secondRow] = TABLET_ROWS[layout.arrangement];
+  const [firstRow, ...otherRows] = TABLET_ROWS[layout.arrangement];
   const isLandscape = layout.arrangement === 'landscape';
   return (
     <View style={styles.tablet}>
@@ -44,7 +44,9 @@ function TabletPanel({layout}) {
           style={isLandscape && styles.cardsBesideDisplay}
         />
       </View>
-      <CardRow cards={secondRow} layout={layout} />
+      {otherRows.map(cards => (
+        <CardRow key={cards[0].title} cards={cards} layout={layout} />
+      ))}
     </View>
   );
 }

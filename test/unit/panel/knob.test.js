@@ -21,6 +21,13 @@ describe('a drag', () => {
     expect(dragFromCentre('grainRate', 3)).toEqual({position: 1, number: 200});
   });
 
+  test('switches a two-option knob within a fifth of the travel', () => {
+    const {range} = createKnobScale(findParameter('filterRouting'));
+    expect(
+      advanceDrag(range, 0, {rise: 0.15, sidewaysDistance: 0}).number,
+    ).toBe(1);
+  });
+
   test('moves pitch in whole semitones', () => {
     expect(dragFromCentre('grainPitch', 0.071).number).toBe(7);
   });

@@ -1,7 +1,11 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 
+// In scaled points. In a narrower view the meter's three parts stack.
+const INLINE_MIN_WIDTH = 640;
+
 export const useStyles = createStylesHook(
-  ({colors, layout, opacity, radii, sizes, spacing}) => {
+  ({colors, layout, opacity, radii, scale, sizes, spacing}) => {
+    const isInline = layout.width >= INLINE_MIN_WIDTH * scale;
     const track = {
       overflow: 'hidden',
       backgroundColor: colors.track,
@@ -9,7 +13,7 @@ export const useStyles = createStylesHook(
     };
     return {
       area: {flex: 1, alignItems: 'flex-end', marginRight: spacing.xs},
-      meter: layout.isWide
+      meter: isInline
         ? {flexDirection: 'row', alignItems: 'center', gap: spacing.sm}
         : {alignItems: 'center', gap: spacing.xxs},
       counter: {width: sizes.meterWidth, textAlign: 'center'},
@@ -18,7 +22,7 @@ export const useStyles = createStylesHook(
       activeDot: {backgroundColor: colors.accent},
       released: {opacity: opacity.pressed},
       levels: {width: 6 * sizes.dot + 5 * spacing.xs, gap: sizes.border},
-      levelTrack: {...track, height: layout.isWide ? spacing.xs : spacing.xxs},
+      levelTrack: {...track, height: isInline ? spacing.xs : spacing.xxs},
       levelBar: {
         flex: 1,
         backgroundColor: colors.textActive,

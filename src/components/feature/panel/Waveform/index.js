@@ -1,8 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useDispatch} from 'react-redux';
+import {useStableCallback} from '../../../../hooks/useStableCallback';
 import {useTheme} from '../../../../hooks/useTheme';
 import {paramChanged} from '../../../../stores/slices/patch';
 import {createId} from '../../../../utils/createId';
@@ -14,22 +15,27 @@ import {PositionOverlay} from './PositionOverlay';
 
 function useScrubGesture(width) {
   const dispatch = useDispatch();
-  return useMemo(() => {
-    let gestureId;
-    const scrubTo = ({x}) => {
-      const value = Number(clamp(x / width, 0, 1).toFixed(4));
-      dispatch(paramChanged({path: 'position', value, gestureId}));
-    };
-    return Gesture.Pan()
-      .withTestId('waveform scrub')
-      .runOnJS(true)
-      .minDistance(0)
-      .onBegin(event => {
-        gestureId = createId();
-        scrubTo(event);
-      })
-      .onUpdate(scrubTo);
-  }, [dispatch, width]);
+  const gestureId = useRef(null);
+  const scrubTo = useStableCallback(({x}) => {
+    const value = Number(clamp(x / width, 0, 1).toFixed(4));
+    dispatch(
+      paramChanged({path: 'position', value, gestureId: gestureId.current}),
+    );
+  });
+  const startScrub = useStableCallback(event => {
+    gestureId.current = createId();
+    scrubTo(event);
+  });
+  return useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('waveform scrub')
+        .runOnJS(true)
+        .minDistance(0)
+        .onBegin(startScrub)
+        .onUpdate(scrubTo),
+    [scrubTo, startScrub],
+  );
 }
 
 /** Screen readers set the position with its knob, so this is only a picture. */

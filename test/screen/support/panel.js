@@ -1,0 +1,73 @@
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {MeasuredView} from '../../../src/components/common/MeasuredView';
+import {patchLoaded} from '../../../src/stores/slices/patch';
+import {createDefaultPatch} from '../../../src/utils/defaultPatch';
+import {advanceTime, renderApp, setLayout} from './renderApp';
+
+// The Panel, its display and the display's picture, which nest in this order.
+const MEASURED_SIZES = [
+  {width: 366, height: 560},
+  {width: 366, height: 260},
+  {width: 364, height: 180},
+];
+
+/** Reports sizes for the Panel's views; call it again after a new one mounts. */
+export function layOutPanel() {
+  MEASURED_SIZES.forEach((size, depth) => {
+    const view = screen.UNSAFE_getAllByType(MeasuredView)[depth];
+    if (view) {
+      setLayout(view.children[0], size);
+    }
+  });
+}
+
+/** Renders the Synth tab with the default patch, which has no sample. */
+export async function renderPanel(options) {
+  const {store, services} = await renderApp(options);
+  act(() => {
+    store.dispatch(
+      patchLoaded({...createDefaultPatch(), preset: null, isInitial: true}),
+    );
+  });
+  layOutPanel();
+  return {store, services, audioEngine: services.audioEngine};
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await advanceTime();
+}
+
+export function openSection(name) {
+  const chips = within(screen.getByLabelText('Section'));
+  fireEvent.press(chips.getByRole('radio', {name}));
+}
+
+export function performAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}});
+}
+
+/** The Jest preset's AppState only records its listeners. */
+export function setAppState(state) {
+  AppState.currentState = state;
+  act(() =>
+    AppState.addEventListener.mock.calls
+      .filter(([type]) => type === 'change')
+      .forEach(([, listener]) => listener(state)),
+  );
+}
+
+/**
+ * Returns the host elements that React rendered during `runAction`. A render
+ * gives an element a new props object, even when the values are the same.
+ */
+export async function listRenderedElements(runAction) {
+  const listElements = () =>
+    screen.UNSAFE_root.findAll(({type}) => typeof type === 'string');
+  // Lets the navigator's own start-up timers finish.
+  await advanceTime(100);
+  const previousProps = new Set(listElements().map(({props}) => props));
+  await runAction();
+  return listElements().filter(({props}) => !previousProps.has(props));
+}
