@@ -1,6 +1,6 @@
 #pragma once
 
-#include "dsp/ControlRate.h"
+#include "dsp/FilterStage.h"
 
 namespace sirocco {
 
@@ -17,55 +17,22 @@ struct FilterParams {
   bool operator==(const FilterParams&) const = default;
 };
 
-// How much of the input, the bandpass and the lowpass make up a stage's output.
-struct FilterMix {
-  float input = 1;
-  float bandpass = 0;
-  float lowpass = 0;
-
-  bool operator==(const FilterMix&) const = default;
-};
-
-// A stereo 2-pole trapezoidal state-variable filter in state-space form, with both integrators
-// of both channels in one vector. Its state matrix never lengthens the state, and neither does a
-// blend of two such matrices, so it is stable under any modulation. Audio thread.
-class FilterStage {
- public:
-  // Sets what the next tick ramps to. `gain` is tan(pi * cutoff / rate); `damping` is 1 / Q.
-  void setTarget(float gain, float damping, const FilterMix& mix);
-  // Clears the state and skips the ramp.
-  void start();
-  void process(TickBuffer& frames);
-
- private:
-  struct Coefficients {
-    Float4 state;
-    Float4 swappedState;
-    Float4 input;
-    Float4 stateOutput;
-    Float4 inputOutput;
-  };
-
-  template <bool kIsRamping>
-  void processFrames(TickBuffer& frames);
-
-  Float4 state_{};  // {bandpass left, bandpass right, lowpass left, lowpass right}
-  Coefficients current_{};
-  Coefficients target_{};
-  bool isRamping_ = false;
-  bool isBypassed_ = true;
-};
-
 // A 2- or 4-pole multimode filter, Butterworth at zero resonance. Changes of type, pole count
 // and isEnabled crossfade. Audio thread.
 class Filter {
  public:
   // `switchStep` is the fraction of a crossfade that one tick covers.
   void start(const FilterParams& params, double sampleRate, float switchStep);
-  void process(const FilterParams& params, TickBuffer& frames);
+  // Call once per tick; then call process, or process the two stages in a longer cascade.
+  void update(const FilterParams& params);
+  void process(TickBuffer& frames) {
+    FilterStage::processCascade({getStage(0), getStage(1)}, frames);
+  }
+  FilterStage* getStage(int index) { return &stages_[index]; }
 
  private:
-  void updateStages(const FilterParams& params, float maxStep);
+  void moveSwitches(float maxStep);
+  void setStageTargets();
 
   FilterParams params_;
   float radiansPerHz_ = 0;

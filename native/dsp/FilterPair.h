@@ -20,13 +20,16 @@ class FilterPair {
   }
 
   void process(const FilterPairParams& params, TickBuffer& frames) {
+    filters_[0].update(params.filters[0]);
+    filters_[1].update(params.filters[1]);
     const float previousAmount = parallelAmount_.getTarget();
     parallelAmount_.rampTo(moveToward(previousAmount, getParallelTarget(params), switchStep_));
     if (previousAmount == 0 && parallelAmount_.getTarget() == 0) {
-      filters_[0].process(params.filters[0], frames);
-      filters_[1].process(params.filters[1], frames);
+      FilterStage::processCascade({filters_[0].getStage(0), filters_[0].getStage(1),
+                                   filters_[1].getStage(0), filters_[1].getStage(1)},
+                                  frames);
     } else {
-      processBlend(params, frames);
+      processBlend(frames);
     }
   }
 
@@ -39,14 +42,14 @@ class FilterPair {
   }
 
   // Any routing from serial (0) to parallel (1), so that a change crossfades.
-  void processBlend(const FilterPairParams& params, TickBuffer& frames) {
+  void processBlend(TickBuffer& frames) {
     TickBuffer firstOutput = frames;
-    filters_[0].process(params.filters[0], firstOutput);
+    filters_[0].process(firstOutput);
     TickRamp inputAmount = parallelAmount_;
     for (int index = 0; index < kTickFrames; ++index) {
       frames[index] = interpolate(firstOutput[index], frames[index], inputAmount.advance());
     }
-    filters_[1].process(params.filters[1], frames);
+    filters_[1].process(frames);
     TickRamp outputAmount = parallelAmount_;
     for (int index = 0; index < kTickFrames; ++index) {
       frames[index] = interpolate(frames[index], firstOutput[index], 0.5f * outputAmount.advance());
