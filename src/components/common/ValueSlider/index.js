@@ -6,6 +6,7 @@ import {createId} from '../../../utils/createId';
 import {clamp} from '../../../utils/parameterScale';
 import {getAdjustableProps} from '../adjustableProps';
 import {useStyles} from './style';
+import {useScrollGuard} from './useScrollGuard';
 
 const formatPercent = fraction => `${100 * fraction}%`;
 
@@ -30,10 +31,13 @@ export function ValueSlider({
   const styles = useStyles();
   const {colors, sizes} = useTheme();
   const gestureId = useRef(null);
+  const scrollGuard = useScrollGuard();
   const getFraction = number => (number - min) / (max - min);
   // The native sliders report single-precision values.
   const snapValue = number =>
     clamp(Number((Math.round(number / step) * step).toFixed(4)), min, max);
+  const readInput = number =>
+    scrollGuard.isScrolling() ? value : snapValue(number);
   const fillStyle = {
     left: formatPercent(getFraction(Math.min(origin, value))),
     right: formatPercent(1 - getFraction(Math.max(origin, value))),
@@ -49,6 +53,7 @@ export function ValueSlider({
   return (
     <View
       style={styles.slider}
+      {...scrollGuard.touchHandlers}
       {...getAdjustableProps({label, valueText, onAdjust: adjustValue})}>
       <View style={styles.travel}>
         <View style={styles.track} />
@@ -83,9 +88,10 @@ export function ValueSlider({
         style={styles.input}
         onSlidingStart={() => {
           gestureId.current = createId();
+          scrollGuard.reset();
         }}
-        onValueChange={number => onChange(snapValue(number), gestureId.current)}
-        onSlidingComplete={number => onComplete?.(snapValue(number))}
+        onValueChange={number => onChange(readInput(number), gestureId.current)}
+        onSlidingComplete={number => onComplete?.(readInput(number))}
       />
     </View>
   );
