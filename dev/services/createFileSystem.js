@@ -4,6 +4,8 @@ const DOCUMENT_DIRECTORY = '/documents';
 const CACHE_DIRECTORY = '/cache';
 
 const getParentPath = path => path.slice(0, path.lastIndexOf('/'));
+// Buffer's browser build takes seconds to encode a sample's base64.
+const encodeText = text => new TextEncoder().encode(text);
 const toBuffer = bytes =>
   Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
@@ -71,7 +73,10 @@ export function createFileSystem(storage, readBundledBytes) {
 
   async function appendText(path, text) {
     const head = (await exists(path)) ? [toBuffer(await readBytes(path))] : [];
-    await writeBytes(path, Buffer.concat([...head, Buffer.from(text)]));
+    await writeBytes(
+      path,
+      Buffer.concat([...head, toBuffer(encodeText(text))]),
+    );
   }
 
   return {

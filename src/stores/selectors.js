@@ -19,6 +19,8 @@ export const selectCanUndo = state => state.history.past.length > 0;
 export const selectCanRedo = state => state.history.future.length > 0;
 export const selectRecentEdits = state => state.recentEdits.entries;
 export const selectAudioState = state => state.audio.state;
+export const selectIsRecording = state =>
+  state.recordings.status === 'recording';
 export const selectFileImport = state => state.sample.fileImport;
 
 export function selectHasGrainSource(state) {

@@ -2,6 +2,8 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardDock} from '../../components/feature/keyboard/KeyboardDock';
 import {PresetBar} from '../../components/feature/presets/PresetBar';
+import {PresetDialogs} from '../../components/feature/presets/PresetDialogs';
+import {FinishedRecordingSheet} from '../../components/feature/recordings/FinishedRecordingSheet';
 import {useTheme} from '../../hooks/useTheme';
 import {TabBar} from '../TabBar';
 import {useStyles} from './style';
@@ -20,6 +22,8 @@ export function TabLayout({state, navigation, children}) {
         <KeyboardDock />
       </View>
       <TabBar selectedIndex={state.index} onSelect={navigation.navigate} />
+      <PresetDialogs />
+      <FinishedRecordingSheet />
     </View>
   );
 }

@@ -6,6 +6,6 @@ export const useStyles = createStylesHook(({sizes, spacing}) => ({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  text: {flex: 1},
+  text: {flex: 1, marginRight: spacing.xs},
   indentedText: {marginLeft: spacing.md},
 }));

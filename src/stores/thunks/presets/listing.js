@@ -21,7 +21,7 @@ const reportListing =
         noticeShown({
           kind: 'error',
           message: "A preset file can't be read",
-          detail: 'It is kept on this device. See Presets, under User.',
+          detail: 'It is kept under Presets, User.',
         }),
       );
     } else if (wasRebuilt) {

@@ -1,11 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Minus from 'lucide-react-native/icons/minus';
 import Piano from 'lucide-react-native/icons/piano';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useState} from 'react';
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {useTheme} from '../../../../hooks/useTheme';
+import {selectIsRecording} from '../../../../stores/selectors';
 import {formatNoteName} from '../../../../utils/noteName';
 import {IconButton} from '../../../common/IconButton';
 import {ToggleButton} from '../../../common/ToggleButton';
@@ -44,6 +47,21 @@ function OctaveStepper({lowestNote, onChange}) {
   );
 }
 
+/** Also shows a recording that the closed row would hide. */
+function ToolRowButton({isOpen, onChange}) {
+  const isRecordingHidden = useSelector(selectIsRecording) && !isOpen;
+  const closedTone = isRecordingHidden ? 'recording' : undefined;
+  return (
+    <IconButton
+      icon={isRecordingHidden ? CircleDot : SlidersHorizontal}
+      label="Wheels, Panic and Record"
+      aria-expanded={isOpen}
+      tone={isOpen ? 'accent' : closedTone}
+      onPress={() => onChange(!isOpen)}
+    />
+  );
+}
+
 /** With no `tools`, it shows the button that opens their row. */
 export function KeyboardStrip({
   lowestNote,
@@ -67,13 +85,7 @@ export function KeyboardStrip({
       <ToggleButton title="Hold" isOn={isHoldOn} onChange={changeHold} />
       <VoiceMeter />
       {tools || (
-        <IconButton
-          icon={SlidersHorizontal}
-          label="Wheels, Panic and Record"
-          aria-expanded={isToolRowOpen}
-          tone={isToolRowOpen ? 'accent' : undefined}
-          onPress={() => onToolRowChange(!isToolRowOpen)}
-        />
+        <ToolRowButton isOpen={isToolRowOpen} onChange={onToolRowChange} />
       )}
       <IconButton
         icon={hasKeys ? ChevronDown : Piano}

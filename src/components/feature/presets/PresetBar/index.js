@@ -13,7 +13,6 @@ import {savePreset} from '../../../../stores/thunks/presets/saving';
 import {Button} from '../../../common/Button';
 import {IconButton} from '../../../common/IconButton';
 import {Typography} from '../../../common/Typography';
-import {PresetDialogs} from '../PresetDialogs';
 import {PresetSelector} from '../PresetSelector';
 import {useStyles} from './style';
 
@@ -71,7 +70,6 @@ export function PresetBar() {
         />
         <SaveButton />
       </View>
-      <PresetDialogs />
     </View>
   );
 }

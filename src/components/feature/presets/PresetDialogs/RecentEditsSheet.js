@@ -28,7 +28,7 @@ function RecentEdit({entry: {id, keptAt, patch}, onRestore}) {
     <ListItem
       leading={<PresetArtwork preset={artworkSource} />}
       title={name}
-      detail={time}>
+      detail={patch.sample ? `${time} · ${patch.sample.fileName}` : time}>
       <Button
         title="Restore"
         label={`Restore ${name}, ${time}`}

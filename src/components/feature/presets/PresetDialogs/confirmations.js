@@ -41,7 +41,7 @@ export function CopyFailureSheet({preset, onClose}) {
   return (
     <ConfirmSheet
       title="This preset wasn't copied"
-      message="The clipboard didn't keep it, most likely because its sample makes it too large. A file can be any size."
+      message="The clipboard didn't keep it, most likely because its sample makes it too large. Share it as a file instead."
       confirmTitle="Share file"
       onConfirm={shareFile}
       onClose={onClose}

@@ -64,8 +64,8 @@ function RecordingList({style}) {
     <Card title="Recordings" style={style}>
       {recordings.length === 0 && (
         <Typography variant="detail" tone="textSecondary" style={styles.hint}>
-          No recordings yet. Tap the red Record button above the keyboard to
-          capture what you play as a WAV file.
+          No recordings yet. Record, in the tools above the keyboard, captures
+          what you play as a WAV file.
         </Typography>
       )}
       {recordings.map(recording => (
