@@ -3,6 +3,7 @@
 #include <algorithm>
 #include <cmath>
 
+#include "dsp/Simd.h"
 #include "dsp/Wavetables.h"
 
 namespace sirocco {
@@ -27,6 +28,21 @@ uint32_t toFixedPhase(double cycles) {
   return static_cast<uint32_t>(static_cast<int64_t>((cycles - std::floor(cycles)) * 0x1p32));
 }
 
+/// Interpolates `table` linearly at `phase` and at the three phases that follow by `step`.
+Float4 readWavetable(const Wavetables::Table& table, uint32_t phase, uint32_t step) {
+  constexpr int kFractionBits = 32 - Wavetables::kIndexBits;
+  const auto getPair = [&](uint32_t lane) {
+    return &table[(phase + lane * step) >> kFractionBits];
+  };
+  const Float4 low = loadFloatPairs(getPair(0), getPair(1));
+  const Float4 high = loadFloatPairs(getPair(2), getPair(3));
+  const Float4 before = __builtin_shufflevector(low, high, 0, 2, 4, 6);
+  const Float4 after = __builtin_shufflevector(low, high, 1, 3, 5, 7);
+  const Uint4 fractions = (phase + Uint4{0, 1, 2, 3} * step) % (1U << kFractionBits);
+  return before + (after - before) * convertToFloat4(reinterpret_cast<Int4>(fractions)) /
+                      (1 << kFractionBits);
+}
+
 }  // namespace
 
 void addWaveform(const Waveform& from, const Waveform& to, double phase, double cyclesPerFrame,
@@ -39,17 +55,15 @@ void addWaveform(const Waveform& from, const Waveform& to, double phase, double 
     if (gain == 0 && endGain == 0) {
       return;
     }
-    constexpr int kFractionBits = 32 - Wavetables::kIndexBits;
     const float gainStep = (endGain - gain) / static_cast<float>(frameCount);
     const uint32_t step = toFixedPhase(cyclesPerFrame - double{endDelay - delay} / frameCount);
     uint32_t position = toFixedPhase(phase - delay);
-    for (int frame = 0; frame < frameCount; ++frame) {
-      const float* pair = &table[position >> kFractionBits];
-      const float fraction =
-          static_cast<float>(position % (1U << kFractionBits)) / (1 << kFractionBits);
-      output[frame] += gain * (pair[0] + fraction * (pair[1] - pair[0]));
-      position += step;
-      gain += gainStep;
+    Float4 gains = gain + gainStep * Float4{0, 1, 2, 3};
+    for (int frame = 0; frame < frameCount; frame += 4) {
+      const Float4 values = gains * readWavetable(table, position, step);
+      storeFloat4(output + frame, loadFloat4(output + frame) + values);
+      position += 4 * step;
+      gains += 4 * gainStep;
     }
   };
 

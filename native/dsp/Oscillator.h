@@ -11,9 +11,9 @@ struct Waveform {
   float pulseWidth = 0.5F;
 };
 
-/// Adds `frameCount` frames of a band-limited waveform to `output`, morphing from `from` to `to`.
-/// `phase` is in cycles. At or above the Nyquist frequency it adds nothing. Audio thread, once any
-/// Oscillator has been prepared.
+/// Adds `frameCount` frames, a multiple of 4, of a band-limited waveform to `output`, morphing from
+/// `from` to `to`. `phase` is in cycles. At or above the Nyquist frequency it adds nothing. Audio
+/// thread, once any Oscillator has been prepared.
 void addWaveform(const Waveform& from, const Waveform& to, double phase, double cyclesPerFrame,
                  float* output, int frameCount);
 
@@ -26,8 +26,8 @@ class Oscillator {
   /// Restarts at phase 0, a rising zero crossing. Audio thread.
   void start();
 
-  /// Overwrites `output`. The waveform ramps from the previous call's across this call, so call it
-  /// on a fixed grid. Audio thread.
+  /// Overwrites `output`; `frameCount` is a multiple of 4. The waveform ramps from the previous
+  /// call's across this call, so call it on a fixed grid. Audio thread.
   void render(double frequencyHz, const Waveform& waveform, float* output, int frameCount);
 
  private:

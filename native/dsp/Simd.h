@@ -19,12 +19,23 @@ namespace sirocco {
 
 using Float4 = float __attribute__((vector_size(16)));
 using Int4 = int32_t __attribute__((vector_size(16)));
+using Uint4 = uint32_t __attribute__((vector_size(16)));
 
 /// Loads four floats; `source` needs no alignment.
 inline Float4 loadFloat4(const float* source) {
   Float4 vector;
   std::memcpy(&vector, source, sizeof vector);
   return vector;
+}
+
+/// Returns {first[0], first[1], second[0], second[1]}.
+inline Float4 loadFloatPairs(const float* first, const float* second) {
+  using Pairs = uint64_t __attribute__((vector_size(16)));
+  uint64_t low = 0;
+  uint64_t high = 0;
+  std::memcpy(&low, first, sizeof low);
+  std::memcpy(&high, second, sizeof high);
+  return reinterpret_cast<Float4>(Pairs{low, high});
 }
 
 /// Stores four floats; `target` needs no alignment.

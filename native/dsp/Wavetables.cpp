@@ -18,9 +18,11 @@ Wavetables::Wavetables() {
   }
   // Each band is the one before it plus further terms of the Fourier series.
   Band sum{};
-  for (Band& band : bands_) {
-    const int harmonicCount = std::max(sum.harmonicCount + 1, sum.harmonicCount * 4 / 3);
-    for (int harmonic = sum.harmonicCount + 1; harmonic <= harmonicCount; ++harmonic) {
+  int harmonic = 0;
+  for (int bandIndex = 0; bandIndex < kBandCount; ++bandIndex) {
+    harmonicCounts_[bandIndex] = std::max(harmonic + 1, harmonic * 4 / 3);
+    while (harmonic < harmonicCounts_[bandIndex]) {
+      ++harmonic;
       const double triangleSign = harmonic % 2 == 0 ? 0 : 2 - harmonic % 4;
       const auto triangleGain = static_cast<float>(triangleSign * 8 / std::pow(pi * harmonic, 2));
       const auto sawGain = static_cast<float>(2 / (pi * harmonic));
@@ -30,16 +32,16 @@ Wavetables::Wavetables() {
         sum.saw[index] += sawGain * partial;
       }
     }
-    sum.harmonicCount = harmonicCount;
-    band = sum;
+    bands_[bandIndex] = sum;
   }
 }
 
 const Wavetables::Band& Wavetables::getBand(double cyclesPerFrame) const {
-  const auto isBelowNyquist = [&](const Band& band) {
-    return band.harmonicCount * cyclesPerFrame < 0.5;
+  const auto isBelowNyquist = [&](int harmonicCount) {
+    return harmonicCount * cyclesPerFrame < 0.5;
   };
-  return *(std::partition_point(bands_.begin() + 1, bands_.end(), isBelowNyquist) - 1);
+  const auto bandCount = std::ranges::count_if(harmonicCounts_, isBelowNyquist);
+  return bands_[bandCount - 1];
 }
 
 }  // namespace sirocco

@@ -14,7 +14,6 @@ class Wavetables {
 
   /// Every wave starts at a rising zero crossing of its fundamental.
   struct Band {
-    int harmonicCount;
     Table triangle;
     Table saw;
   };
@@ -34,6 +33,7 @@ class Wavetables {
   Wavetables();
 
   Table sine_{};
+  std::array<int, kBandCount> harmonicCounts_{};
   std::array<Band, kBandCount> bands_{};
 };
 
