@@ -41,8 +41,8 @@ void Noise::start(uint64_t seed) {
 }
 
 Noise::Weights Noise::computeWeights(float color) const {
-  // Band n has the gain ratio^n, which is 6 dB per octave at either extreme of color. A lowpass
-  // contributes the difference between the bands on either side of its corner.
+  // Band n has the gain ratio^n. The bands overlap, so the extremes of color slope by 4 to 5 dB per
+  // octave. A lowpass contributes the difference between the bands on either side of its corner.
   const float ratio = std::pow(kNoiseBandRatio, color);
   const Float4 bandGains{1, ratio, ratio * ratio, ratio * ratio * ratio};
   const Float4 lowpass = bandGains * (1 - ratio);
