@@ -4,6 +4,9 @@
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
 
+    <!-- Never requested. From Android 13, it lets the user turn the service's notification on. -->
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+
     <!-- react-native-fs asks for write access, which implies read access. The picker needs neither. -->
     <uses-permission
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
