@@ -4,12 +4,12 @@ const path = require('node:path');
 const connect = require('connect');
 const Metro = require('metro');
 const serveStatic = require('serve-static');
-const metroConfig = require('../../dev/metro.config');
 const {stageAssets} = require('../stageAssets');
 const {buildEngineAssets} = require('./buildEngineAssets');
 const {BUILD_DIRECTORY, PROJECT_DIRECTORY} = require('./paths');
 
 const HOST = '127.0.0.1';
+const METRO_CONFIG_PATH = path.join(PROJECT_DIRECTORY, 'dev/metro.config.js');
 const PUBLIC_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/public');
 const ASSET_DIRECTORY = path.join(BUILD_DIRECTORY, 'preview');
 const BUNDLE_PATH = '/dev/index.bundle?platform=web&dev=false&minify=false';
@@ -25,6 +25,7 @@ async function buildBundle(url) {
 /** Resolves to `{url, close}` once the page is built. Port 0 picks a free one. */
 async function startPreviewServer({port, watch}) {
   stageAssets(ASSET_DIRECTORY);
+  const metroConfig = await Metro.loadConfig({config: METRO_CONFIG_PATH});
   const config = {...metroConfig, reporter: {update() {}}};
   const metro = await Metro.createConnectMiddleware(config, {watch});
   const app = connect()
