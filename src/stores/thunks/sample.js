@@ -1,3 +1,4 @@
+import {PICKER_FAILURE, STORAGE_ADVICE} from '../../constants/messages';
 import {describeSample} from '../../services/sampleLibrary';
 import {getSampleParams} from '../../utils/sampleParams';
 import {UserError} from '../../utils/UserError';
@@ -7,12 +8,7 @@ import {fileImportChanged} from '../slices/sample';
 
 const STORAGE_FAILURE = {
   message: "Can't store this sample",
-  detail: 'Free some space on this device, then try again.',
-};
-
-const PICKER_FAILURE = {
-  message: "Can't read this file",
-  detail: 'It may not be downloaded yet, or this device may be full.',
+  detail: STORAGE_ADVICE,
 };
 
 function describeFailure(error) {

@@ -1,8 +1,6 @@
 import {errorShown} from '../../slices/notice';
 import {activityChanged, activityEnded} from '../../slices/presets';
 
-export const STORAGE_ADVICE = 'Free some space on this device, then try again.';
-
 /**
  * Runs `operation(reportProgress)` as the activity `name` and returns its
  * result. A repeated tap while it runs does nothing, and an error is shown as

@@ -1,10 +1,11 @@
+import {STORAGE_ADVICE} from '../../../constants/messages';
 import {PRESET_MIME_TYPE} from '../../../constants/presets';
 import {createFileStem} from '../../../utils/fileName';
 import {UNTITLED_NAME} from '../../../utils/presetMetadata';
 import {selectPatch} from '../../selectors';
 import {errorShown, noticeShown} from '../../slices/notice';
 import {dialogOpened} from '../../slices/presets';
-import {STORAGE_ADVICE, runActivity} from './activity';
+import {runActivity} from './activity';
 import {readDocument} from './loading';
 
 const COPY_FAILURE = {

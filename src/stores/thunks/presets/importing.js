@@ -1,19 +1,16 @@
+import {PICKER_FAILURE, STORAGE_ADVICE} from '../../../constants/messages';
 import {NotPresetError} from '../../../formats/preset';
 import {removeExtension} from '../../../utils/fileName';
 import {UserError} from '../../../utils/UserError';
 import {errorShown, noticeShown} from '../../slices/notice';
 import {dialogOpened} from '../../slices/presets';
-import {STORAGE_ADVICE, runActivity} from './activity';
+import {runActivity} from './activity';
 import {refreshUserBank, showUserBank} from './listing';
 import {loadPreset} from './loading';
 
 const IMPORT_FAILURE = {
   message: "Can't store this preset",
   detail: STORAGE_ADVICE,
-};
-const PICKER_FAILURE = {
-  message: "Can't read this file",
-  detail: 'It may not be downloaded yet, or this device may be full.',
 };
 const NO_PRESET_MESSAGE = "Clipboard doesn't contain a preset.";
 

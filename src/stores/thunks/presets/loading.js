@@ -1,3 +1,4 @@
+import {STORAGE_ADVICE} from '../../../constants/messages';
 import {
   FIRST_LAUNCH_PRESET_ID,
   INIT_PRESET_ID,
@@ -8,7 +9,6 @@ import {errorShown} from '../../slices/notice';
 import {patchLoaded} from '../../slices/patch';
 import {loadingPresetChanged} from '../../slices/presets';
 import {editKept} from '../../slices/recentEdits';
-import {STORAGE_ADVICE} from './activity';
 import {refreshUserBank} from './listing';
 
 /** Returns `{metadata, patch}` for an entry of either bank. */

@@ -1,9 +1,10 @@
+import {STORAGE_ADVICE} from '../../../constants/messages';
 import {RevisionConflictError} from '../../../services/presets/userBank';
 import {selectPatch, selectPreset} from '../../selectors';
 import {presetReplaced, presetSaved} from '../../slices/history';
 import {noticeShown} from '../../slices/notice';
 import {dialogClosed, dialogOpened} from '../../slices/presets';
-import {STORAGE_ADVICE, runActivity} from './activity';
+import {runActivity} from './activity';
 import {refreshUserBank, showUserBank} from './listing';
 
 const SAVE_FAILURE = {
