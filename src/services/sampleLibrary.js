@@ -1,8 +1,8 @@
 import {LIMITS} from '../constants/limits';
 import {createId} from '../utils/createId';
 
-// A plug-in instance shares the directory and may still refer to a new file.
-const MIN_UNUSED_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+// A newer file may belong to a load that is in progress.
+const MIN_UNUSED_AGE_MS = 60 * 60 * 1000;
 
 /** Returns the fields of a decode result that a patch stores. */
 export function describeSample(decoded, fileName) {
@@ -11,8 +11,13 @@ export function describeSample(decoded, fileName) {
 }
 
 /** Encoded sample files, named by their SHA-256. */
-export function createSampleLibrary({audioEngine, fileSystem}) {
-  const directory = `${fileSystem.documentDirectory}/samples`;
+export function createSampleLibrary({audioEngine, fileSystem, instance}) {
+  // A plug-in's lasting copy is in the host's project. Its working files stay
+  // out of the directory that the app prunes.
+  const parentDirectory = instance?.isPlugin
+    ? fileSystem.cacheDirectory
+    : fileSystem.documentDirectory;
+  const directory = `${parentDirectory}/samples`;
   const getPath = sha256 => `${directory}/${sha256}`;
   const hasSample = sha256 => fileSystem.exists(getPath(sha256));
 

@@ -1,7 +1,8 @@
 import {PLUGIN_VIEW} from '../../../src/constants/theme';
-import {selectParam} from '../../../src/stores/selectors';
+import {selectParam, selectSample} from '../../../src/stores/selectors';
 import {paramChanged} from '../../../src/stores/slices/patch';
 import {settingsChanged} from '../../../src/stores/slices/settings';
+import {pickSample} from '../../../src/stores/thunks/sample';
 import {createFakeServices} from '../../fakes/services';
 import {startStore, waitUntil} from '../support/startStore';
 
@@ -80,4 +81,20 @@ test('the UI scale sets the preferred view size', async () => {
     PLUGIN_VIEW.width * 2,
     PLUGIN_VIEW.height * 2,
   );
+});
+
+test("launching the app does not remove an open view's sample", async () => {
+  const {
+    store,
+    services: {sampleLibrary, fileSystem},
+  } = await startStore(services);
+  services.filePicker.queueFiles({'tone.wav': 'tone'});
+  await store.dispatch(pickSample());
+  fileSystem.files.forEach(file => {
+    file.modifiedAt = 0;
+  });
+  await startStore(createFakeServices({fileSystem}));
+  expect(
+    await sampleLibrary.hasSample(selectSample(store.getState()).sha256),
+  ).toBe(true);
 });
