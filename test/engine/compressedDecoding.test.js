@@ -125,6 +125,7 @@ test.each([
   ],
   ['5.1 Vorbis', readAudioFixture('tones-5.1.ogg'), '5.1'],
   ['GSM in WAV', createWavFile({formatTag: 0x31, data: '0000'}), 'compression'],
+  ['garbage after a FLAC signature', `fLaC${'x'.repeat(4092)}`, 'damaged'],
   ['a cut header', flac.subarray(0, 30), 'damaged'],
   ['FLAC with a damaged block', eraseBlock(flac, 4000), 'damaged'],
   ['MP3 with a damaged block', eraseBlock(mp3, 2000), 'damaged'],

@@ -52,9 +52,6 @@ bool StereoStream::begin(const StreamFormat& format) {
     for (size_t channel = 0; channel < format.channelCount; ++channel) {
       channelGains_.push_back(getChannelGains(format, channel));
     }
-    if (policy_ == LongFilePolicy::kReject && format.knownFrameCount > getMaxFrameCount()) {
-      stopAtLimit();
-    }
   } else if (format.sampleRate != format_.sampleRate ||
              format.channelCount != format_.channelCount) {
     error_ = createUnreadableError("The sample rate or channel count changes within the file.");
@@ -63,6 +60,11 @@ bool StereoStream::begin(const StreamFormat& format) {
 }
 
 bool StereoStream::write(std::span<const float> samples) {
+  // Not checked in begin: until some audio decodes, the length may come from a corrupt header.
+  if (policy_ == LongFilePolicy::kReject && format_.knownFrameCount > getMaxFrameCount()) {
+    stopAtLimit();
+    return false;
+  }
   const size_t offeredCount = samples.size() / format_.channelCount;
   const auto frameCount =
       static_cast<size_t>(std::min<uint64_t>(offeredCount, getMaxFrameCount() - frameCount_));

@@ -54,14 +54,14 @@ constexpr uint64_t kBytesPerSecond = uint64_t{48000} * 8;
 
 }  // namespace
 
-TEST_CASE("an hour-long WAV file is rejected from its header") {
+TEST_CASE("an hour-long WAV file is rejected within its first second") {
   const SyntheticSource source(createSineWav(0), 3600 * kBytesPerSecond);
 
   const auto result = decodeSample(source);
 
   REQUIRE_FALSE(result.isOk());
   CHECK(result.getError().code == FileErrorCode::kTooLong);
-  CHECK(source.readByteCount < 1000);
+  CHECK(source.readByteCount < kBytesPerSecond);
 }
 
 TEST_CASE("a file over 2 GB is rejected unread, with the limit named") {
