@@ -1,4 +1,10 @@
-import {controlChange, CONTROLLERS, noteOn, pitchBend} from './midi';
+import {
+  BEND_CENTER,
+  controlChange,
+  CONTROLLERS,
+  noteOn,
+  pitchBend,
+} from './midi';
 import {
   createToneEngine,
   findLevel,
