@@ -39,3 +39,8 @@ body,
 input {
   outline: none;
 }
+
+/* Chromium throttles touch moves once it takes a sideways drag for a scroll. */
+[role='slider'] {
+  touch-action: pan-y;
+}

@@ -161,6 +161,7 @@ const SIZES = {
   maxEdgeWidth: 6,
   slotRowHeight: 96,
   minColumnWidth: 330,
+  settingsSingleColumnHeight: 1600,
   meterHeight: 8,
   meterNameWidth: 68,
   tuningGraphHeight: 56,

@@ -40,7 +40,12 @@ const COLUMN_LAYOUTS = {
 export function SettingsScreen() {
   const styles = useStyles();
   const theme = useTheme();
-  const columnCount = getColumns(theme.layout.width, theme).count;
+  const {width, height} = theme.layout;
+  // A view that holds every card in one column would be left half empty.
+  const columnCount =
+    height >= theme.sizes.settingsSingleColumnHeight && height > width
+      ? 1
+      : getColumns(width, theme).count;
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <ScreenHeader title="Settings" />
