@@ -29,3 +29,8 @@ export function getArcPath(radius, position, otherPosition) {
   const to = formatPoint(radius, end);
   return `M${from}A${radius} ${radius} 0 ${largeArcFlag} 1 ${to}`;
 }
+
+export function getRadialPath(innerRadius, outerRadius, position) {
+  'worklet';
+  return `M${formatPoint(innerRadius, position)}L${formatPoint(outerRadius, position)}`;
+}

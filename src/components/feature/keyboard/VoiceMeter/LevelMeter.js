@@ -14,7 +14,10 @@ function ChannelLevel({channel}) {
   const styles = useStyles();
   const status = useEngineStatus();
   const level = useDerivedValue(() => {
-    const decibels = 20 * Math.log10(status.get().outputPeak[channel]);
+    // Whole decibels, so that a steady level updates nothing.
+    const decibels = Math.round(
+      20 * Math.log10(status.get().outputPeak[channel]),
+    );
     return clamp(1 + decibels / RANGE_DB, 0, 1);
   });
   const barStyle = useAnimatedStyle(() => ({

@@ -71,7 +71,7 @@ export function PositionOverlay({barsPath, size}) {
   useEffect(() => handleX.set(position * width), [handleX, position, width]);
   const playX = useDerivedValue(() => {
     const {playPosition} = status.get();
-    return playPosition < 0 ? handleX.get() : playPosition * width;
+    return playPosition < 0 ? handleX.get() : Math.round(playPosition * width);
   });
   const lineStyle = useTranslation(playX);
   const handleStyle = useTranslation(handleX);

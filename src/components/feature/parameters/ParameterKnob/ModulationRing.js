@@ -1,26 +1,53 @@
 import {useIsFocused} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {useAnimatedProps, useDerivedValue} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import {useEngineStatus} from '../../../../hooks/useEngineStatus';
 import {useTheme} from '../../../../hooks/useTheme';
-import {DIAL_VIEW_BOX, getArcPath} from '../../../../utils/dialGeometry';
+import {
+  DIAL_UNITS,
+  DIAL_VIEW_BOX,
+  getArcPath,
+  getDialAngle,
+} from '../../../../utils/dialGeometry';
 import {clamp} from '../../../../utils/parameterScale';
 import {AnimatedPath} from '../../../common/AnimatedPath';
-import {DialMark} from '../../../common/DialMark';
+import {styles} from './style';
 
 // In units of DIAL_VIEW_BOX.
 const RADIUS = 45.5;
 const ARC_WIDTH = 3;
-const DOT = {outerRadius: RADIUS + 4.5, length: 9, thickness: 9};
+const DOT_DIAMETER = 9;
 
-/** Marks the engine's modulated value, or the knob's own while it is silent. */
-function LiveDot({path, position, ...props}) {
+/**
+ * Marks the engine's modulated value, or the knob's own while it is silent. It
+ * moves by a transform, so a poll redraws no SVG.
+ */
+function LiveDot({path, position, size, color}) {
   const status = useEngineStatus();
-  const livePosition = useDerivedValue(
-    () => status.get().modulatedPositions[path] ?? position.get(),
+  const unit = size / DIAL_UNITS;
+  const diameter = DOT_DIAMETER * unit;
+  // Rounded, so that an invisible movement updates nothing.
+  const angle = useDerivedValue(() =>
+    getDialAngle(
+      status.get().modulatedPositions[path] ?? position.get(),
+    ).toFixed(2),
   );
-  return <DialMark position={livePosition} shape={DOT} {...props} />;
+  const orbitStyle = useAnimatedStyle(() => ({
+    transform: [{rotate: `${angle.get()}rad`}, {translateY: -RADIUS * unit}],
+  }));
+  const dotStyle = {
+    width: diameter,
+    height: diameter,
+    margin: (size - diameter) / 2,
+    borderRadius: diameter / 2,
+    backgroundColor: color,
+  };
+  return <Animated.View style={[styles.dot, dotStyle, orbitStyle]} />;
 }
 
 export function ModulationRing({path, range, position, size}) {
