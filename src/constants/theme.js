@@ -154,6 +154,7 @@ const SIZES = {
   modulatorKnobMinViewHeight: 440,
   modulatorKnob: 68,
   modulatorControlsWidth: 360,
+  narrowModulatorControlsWidth: 296,
   routeCardHeight: 190,
   routeNameWidth: 112,
   sliderTrack: 4,

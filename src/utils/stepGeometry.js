@@ -28,7 +28,7 @@ export function createStepGeometry({size, sizes, stepCount, scrollX}) {
     maxScrollX,
     left,
     top,
-    height: size.height - top - sizes.stepFooterHeight,
+    height: Math.max(1, size.height - top - sizes.stepFooterHeight),
     touchRadius: sizes.touchTarget / 2,
     firstIndex: Math.max(0, Math.floor(-left / stepWidth)),
     lastIndex: Math.min(

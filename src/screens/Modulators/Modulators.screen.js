@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {ModulatorPicker} from '../../components/feature/modulators/ModulatorPicker';
 import {MODULATORS} from '../../components/feature/modulators/modulators';
+import {MultiTouchContext} from '../../context/MultiTouchContext';
 import {useStyles} from './Modulators.style';
 
 export function ModulatorsScreen() {
@@ -10,7 +11,9 @@ export function ModulatorsScreen() {
   const {Editor, index} = MODULATORS.find(entry => entry.source === source);
   return (
     <View style={styles.screen}>
-      <ModulatorPicker value={source} onChange={setSource} />
+      <MultiTouchContext value>
+        <ModulatorPicker value={source} onChange={setSource} />
+      </MultiTouchContext>
       <Editor key={source} source={source} index={index} />
     </View>
   );

@@ -23,34 +23,44 @@ const CARDS = {
   about: AboutCard,
 };
 
-// Keyed by column count, and arranged so that the columns end about level.
-const COLUMN_LAYOUTS = {
-  1: [Object.keys(CARDS)],
-  2: [
-    ['tuning', 'clock', 'display', 'cpu', 'recordings'],
-    ['expression', 'midiInputs', 'about'],
-  ],
-  3: [
-    ['tuning', 'clock', 'cpu'],
-    ['expression', 'midiInputs', 'recordings'],
-    ['display', 'about'],
-  ],
-};
+// Arranged so that the columns end about level. About is taller on a tablet.
+const TWO_COLUMNS = [
+  ['tuning', 'clock', 'display', 'recordings'],
+  ['expression', 'midiInputs', 'cpu', 'about'],
+];
+const TWO_TABLET_COLUMNS = [
+  ['tuning', 'clock', 'display', 'cpu', 'recordings'],
+  ['expression', 'midiInputs', 'about'],
+];
+const THREE_COLUMNS = [
+  ['tuning', 'clock', 'cpu'],
+  ['expression', 'midiInputs', 'recordings'],
+  ['display', 'about'],
+];
+
+function arrangeCards(theme) {
+  const {width, height, isLandscape, isTablet} = theme.layout;
+  const {count} = getColumns(width, theme);
+  // Columns would leave half of a very tall view empty.
+  const isVeryTall =
+    !isLandscape && height >= theme.sizes.settingsSingleColumnHeight;
+  if (count === 1 || isVeryTall) {
+    return [Object.keys(CARDS)];
+  }
+  if (count === 2) {
+    return isTablet ? TWO_TABLET_COLUMNS : TWO_COLUMNS;
+  }
+  return THREE_COLUMNS;
+}
 
 export function SettingsScreen() {
   const styles = useStyles();
-  const theme = useTheme();
-  const {width, height} = theme.layout;
-  // A view that holds every card in one column would be left half empty.
-  const columnCount =
-    height >= theme.sizes.settingsSingleColumnHeight && height > width
-      ? 1
-      : getColumns(width, theme).count;
+  const columns = arrangeCards(useTheme());
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <ScreenHeader title="Settings" />
       <View style={styles.columns}>
-        {COLUMN_LAYOUTS[columnCount].map((names, index) => (
+        {columns.map((names, index) => (
           <View key={index} style={styles.column}>
             {names.map(name => {
               const SettingsCard = CARDS[name];

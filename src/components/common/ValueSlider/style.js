@@ -9,7 +9,8 @@ export const useStyles = createStylesHook(({colors, radii, sizes, spacing}) => {
   };
   return {
     slider: {flexGrow: 1, height: sizes.touchTarget},
-    input: {height: sizes.touchTarget},
+    // Absolute, or its last measured width would keep the row from shrinking.
+    input: {position: 'absolute', right: 0, left: 0, height: sizes.touchTarget},
     travel: {
       position: 'absolute',
       top: 0,

@@ -11,8 +11,8 @@ function describeEnvelope(index, envelope) {
     return {title: `Envelope ${index + 1}`, detail: 'Drag a bar or a ring'};
   }
   return hasSustain(envelope)
-    ? {title: 'Amplitude', detail: 'Shapes the loudness of each note'}
-    : {title: 'Amplitude', warning: 'No sustain: held notes fade out'};
+    ? {title: 'Amplitude', detail: "Each note's volume"}
+    : {title: 'Amplitude', warning: 'No sustain: notes fade out'};
 }
 
 export function EnvelopeEditor({source, index}) {

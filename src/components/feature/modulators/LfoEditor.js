@@ -1,6 +1,7 @@
 import {useParameter} from '../../../hooks/useParameter';
 import {useTheme} from '../../../hooks/useTheme';
 import {ParameterToggle} from '../parameters/ParameterToggle';
+import {hasNarrowControls} from './controlsWidth';
 import {LfoGraph} from './LfoGraph';
 import {LfoShapeButtons} from './LfoShapeButtons';
 import {ModulatorKnobs} from './ModulatorKnobs';
@@ -9,7 +10,7 @@ import {ModulatorLayout} from './ModulatorLayout';
 const SHAPING_FIELDS = ['phase', 'shape', 'skew', 'warp'];
 
 export function LfoEditor({source, index}) {
-  const {layout} = useTheme();
+  const isNarrow = hasNarrowControls(useTheme());
   const getPath = field => `lfos.${index}.${field}`;
   const isSynced = useParameter(getPath('sync')).value;
   const isRetriggered = useParameter(getPath('retrigger')).value;
@@ -20,7 +21,7 @@ export function LfoEditor({source, index}) {
       <LfoShapeButtons index={index} />
       <ParameterToggle
         path={getPath('retrigger')}
-        title={layout.isNarrow ? 'Retrig' : 'Retrigger'}
+        title={isNarrow ? 'Retrig' : 'Retrigger'}
       />
       <ParameterToggle path={getPath('sync')} />
     </>

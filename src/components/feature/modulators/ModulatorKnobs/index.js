@@ -2,16 +2,18 @@ import {View} from 'react-native';
 import {useTheme} from '../../../../hooks/useTheme';
 import {getSourceColor} from '../../../../utils/modulation';
 import {ParameterKnob} from '../../parameters/ParameterKnob';
+import {hasNarrowControls} from '../controlsWidth';
 import {useStyles} from './style';
 
-function getKnobSize({layout, sizes}) {
+function getKnobSize(theme) {
+  const {layout, sizes} = theme;
   if (layout.isTablet) {
     return sizes.modulatorKnob;
   }
   const hasRoom = layout.isWide
     ? layout.height >= sizes.modulatorKnobMinViewHeight
     : !layout.isShort;
-  return hasRoom ? sizes.knob : sizes.knobMin;
+  return hasRoom && !hasNarrowControls(theme) ? sizes.knob : sizes.knobMin;
 }
 
 /** A row of knobs in the colour of `source`, below an optional `toolbar`. */

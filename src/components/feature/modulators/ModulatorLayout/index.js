@@ -1,7 +1,9 @@
 import {ScrollView, View} from 'react-native';
+import {MultiTouchContext} from '../../../../context/MultiTouchContext';
 import {useTheme} from '../../../../hooks/useTheme';
 import {Card} from '../../../common/Card';
 import {Typography} from '../../../common/Typography';
+import {isSideBySide} from '../controlsWidth';
 import {RouteCard} from '../RouteCard';
 import {RouteStrip} from '../RouteStrip';
 import {useStyles} from './style';
@@ -25,7 +27,7 @@ function Display({source, title, detail, warning, children}) {
           <Typography
             variant="label"
             tone={warning ? 'textActive' : 'textSecondary'}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.detail}>
             {warning ?? detail}
           </Typography>
@@ -39,16 +41,20 @@ function Display({source, title, detail, warning, children}) {
 /** Arranges one modulator's graph (`children`), controls and destinations. */
 export function ModulatorLayout({source, controls, ...displayProps}) {
   const styles = useStyles();
-  const {layout} = useTheme();
+  const theme = useTheme();
   const display = <Display source={source} {...displayProps} />;
-  const controlCard = <Card style={styles.controls}>{controls}</Card>;
+  const controlCard = (
+    <Card style={styles.controls}>
+      <MultiTouchContext value>{controls}</MultiTouchContext>
+    </Card>
+  );
   const routeProps = {
     source,
     emptyText:
       source === AMPLITUDE_SOURCE ? 'Moves only the volume' : 'Not routed yet',
   };
 
-  if (layout.isTablet) {
+  if (theme.layout.isTablet) {
     return (
       <View style={styles.tablet}>
         {display}
@@ -59,13 +65,26 @@ export function ModulatorLayout({source, controls, ...displayProps}) {
       </View>
     );
   }
-  const isSideBySide = layout.isWide && layout.isLandscape;
+  if (isSideBySide(theme)) {
+    return (
+      <View style={styles.sideBySide}>
+        {display}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.sidebar}
+          contentContainerStyle={styles.sidebarContent}>
+          {controlCard}
+          <RouteStrip {...routeProps} />
+        </ScrollView>
+      </View>
+    );
+  }
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.page, isSideBySide && styles.sideBySide]}>
+      contentContainerStyle={styles.page}>
       {display}
-      <View style={isSideBySide && styles.sidebar}>
+      <View>
         {controlCard}
         <RouteStrip {...routeProps} />
       </View>

@@ -1,11 +1,20 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 import {getDisplayStyle} from '../../../common/displayStyle';
+import {hasNarrowControls, isSideBySide} from '../controlsWidth';
 
-export const useStyles = createStylesHook(
-  ({colors, layout, radii, sizes, spacing}) => ({
+export const useStyles = createStylesHook(theme => {
+  const {layout, sizes, spacing} = theme;
+  const isPageScrolled = layout.isCompact && !isSideBySide(theme);
+  return {
     page: {flexGrow: 1, gap: layout.isShort ? spacing.xs : spacing.sm},
-    sideBySide: {flexDirection: 'row', gap: spacing.sm},
-    sidebar: {width: sizes.modulatorControlsWidth},
+    sideBySide: {flex: 1, flexDirection: 'row', gap: spacing.sm},
+    sidebar: {
+      flexGrow: 0,
+      width: hasNarrowControls(theme)
+        ? sizes.narrowModulatorControlsWidth
+        : sizes.modulatorControlsWidth,
+    },
+    sidebarContent: {flexGrow: 1},
     tablet: {flex: 1, gap: spacing.sm},
     tabletControls: {
       flexDirection: layout.isLandscape ? 'row' : 'column',
@@ -14,8 +23,10 @@ export const useStyles = createStylesHook(
     },
     display: {
       flex: 1,
-      minHeight: sizes.graphMinHeight,
-      ...getDisplayStyle({colors, radii, sizes}),
+      minHeight: isSideBySide(theme) ? 0 : sizes.graphMinHeight,
+      // A drag on the graph edits it, so a page that scrolls needs a gutter.
+      marginRight: isPageScrolled ? spacing.xxl : 0,
+      ...getDisplayStyle(theme),
     },
     displayHeader: {
       flexDirection: 'row',
@@ -25,11 +36,11 @@ export const useStyles = createStylesHook(
       paddingHorizontal: spacing.md,
       paddingVertical: layout.isShort ? spacing.xs : spacing.sm,
     },
-    detail: {flexShrink: 1},
+    detail: {flex: 1, textAlign: 'right'},
     controls: {
       paddingHorizontal: layout.isShort ? spacing.sm : spacing.md,
-      ...(layout.isWide && layout.isLandscape && {flexGrow: 1}),
+      ...(isSideBySide(theme) && {flexGrow: 1}),
       ...(layout.isTablet && layout.isLandscape && {flexBasis: 0}),
     },
-  }),
-);
+  };
+});

@@ -16,10 +16,11 @@ import {Button} from '../../../common/Button';
 import {IconButton} from '../../../common/IconButton';
 import {Typography} from '../../../common/Typography';
 import {ParameterToggle} from '../../parameters/ParameterToggle';
+import {hasNarrowControls} from '../controlsWidth';
 import {LoopSheet} from './LoopSheet';
 import {useStyles} from './style';
 
-function getLoopButtonContent(envelope, {isNarrow}) {
+function getLoopButtonContent(envelope, isNarrow) {
   if (!isNarrow || envelope.loopStart === null) {
     return {title: describeLoop(envelope)};
   }
@@ -29,7 +30,7 @@ function getLoopButtonContent(envelope, {isNarrow}) {
 
 export function StepToolbar({editor}) {
   const styles = useStyles();
-  const {layout} = useTheme();
+  const isNarrow = hasNarrowControls(useTheme());
   const [isLoopSheetOpen, setIsLoopSheetOpen] = useState(false);
   const {envelope, envelopeIndex, selectedIndex} = editor;
   const stepText = `${selectedIndex + 1} of ${envelope.steps.length}`;
@@ -64,7 +65,7 @@ export function StepToolbar({editor}) {
         />
       </View>
       <Button
-        {...getLoopButtonContent(envelope, layout)}
+        {...getLoopButtonContent(envelope, isNarrow)}
         label={`Loop: ${describeLoop(envelope)}`}
         style={styles.loopButton}
         onPress={() => setIsLoopSheetOpen(true)}

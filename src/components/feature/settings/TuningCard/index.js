@@ -3,6 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
+import {PICKER_FAILURE} from '../../../../constants/messages';
 import {ENGINE_SETTINGS} from '../../../../constants/parameters';
 import {useSetting} from '../../../../hooks/useSetting';
 import {pickTuningTable} from '../../../../stores/thunks/tuning';
@@ -17,11 +18,6 @@ import {TuningGraph} from '../TuningGraph';
 import {useStyles} from './style';
 
 const NO_TABLE_NAME = 'Equal temperament';
-
-const READ_FAILURE = {
-  message: "Can't read this file",
-  detail: 'It may not be downloaded yet.',
-};
 
 const COMMON_REFERENCES = [415, 432, 440, 442, 444].map(value => ({
   value,
@@ -59,7 +55,7 @@ export function TuningCard() {
   const loadTable = () => {
     setFailure(null);
     dispatch(pickTuningTable()).catch(error =>
-      setFailure(error instanceof UserError ? error : READ_FAILURE),
+      setFailure(error instanceof UserError ? error : PICKER_FAILURE),
     );
   };
   const clearTable = () => {

@@ -1,0 +1,9 @@
+export const isSideBySide = ({layout}) => layout.isWide && layout.isLandscape;
+
+/** Whether a modulator's controls get no more width than a small phone has. */
+export function hasNarrowControls(theme) {
+  const {layout, sizes} = theme;
+  return isSideBySide(theme)
+    ? layout.width < 2 * sizes.modulatorControlsWidth
+    : layout.isNarrow;
+}
