@@ -15,7 +15,7 @@ export function ClockCard() {
         <SettingNote
           icon={Link}
           title="Tempo follows the host"
-          detail="Change it there for everything that has Sync on."
+          detail="Set the tempo for Sync there."
         />
       ) : (
         <SettingSlider
