@@ -7,6 +7,7 @@ import {PANEL_SECTIONS} from '../../src/constants/panelSections';
 import {PARAMETERS} from '../../src/constants/parameters';
 import {selectParam} from '../../src/stores/selectors';
 import {modSlotAdded} from '../../src/stores/slices/patch';
+import {getSlider} from './support/editors';
 import {
   listRenderedElements,
   openSection,
@@ -21,8 +22,6 @@ const MODULATOR_PATH = /^(envelopes|lfos|sh)\./;
 const PANEL_LABELS = PARAMETERS.filter(
   ({path}) => !MODULATOR_PATH.test(path) && path !== 'delayDivision',
 ).map(({label}) => label);
-
-const getKnob = name => screen.getByRole('adjustable', {name});
 
 function listShownLabels() {
   return screen
@@ -49,7 +48,7 @@ async function fireGesture(testId) {
 }
 
 async function typeValue(knobLabel, fieldLabel, text) {
-  performAction(getKnob(knobLabel), 'activate');
+  performAction(getSlider(knobLabel), 'activate');
   fireEvent.changeText(screen.getByLabelText(fieldLabel), text);
   await pressControl('button', 'Set');
 }
@@ -95,7 +94,7 @@ describe('a knob', () => {
     const renderedElements = await listRenderedElements(() =>
       dragKnob('Grain shape', [20, 40]),
     );
-    const knobElements = getKnob('Grain shape').findAll(() => true);
+    const knobElements = getSlider('Grain shape').findAll(() => true);
     expect(renderedElements.length).toBeGreaterThan(0);
     expect(
       renderedElements.filter(element => !knobElements.includes(element)),
@@ -118,8 +117,8 @@ describe('a knob', () => {
 
   test("follows a screen reader's increment", async () => {
     await renderPanel();
-    performAction(getKnob('Grain pitch'), 'increment');
-    expect(getKnob('Grain pitch')).toHaveAccessibilityValue({text: '+1 st'});
+    performAction(getSlider('Grain pitch'), 'increment');
+    expect(getSlider('Grain pitch')).toHaveAccessibilityValue({text: '+1 st'});
   });
 
   test('takes a typed value', async () => {
@@ -160,7 +159,7 @@ test('a synced delay turns through divisions', async () => {
   const {store} = await renderPanel();
   openSection('FX');
   await pressControl('switch', 'Delay sync');
-  performAction(getKnob('Delay division'), 'increment');
+  performAction(getSlider('Delay division'), 'increment');
   expect(selectParam(store.getState(), 'delayDivision')).toBe('1/4');
 });
 

@@ -5,6 +5,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import {selectParam} from '../../src/stores/selectors';
 import {createFakeServices} from '../fakes/services';
+import {reportStatus} from './support/editors';
 import {
   layOutPanel,
   listRenderedElements,
@@ -27,11 +28,6 @@ async function renderWithSample() {
   await screen.findByText('glass.wav');
   layOutPanel();
   return app;
-}
-
-async function reportStatus({audioEngine: {state}}, changes) {
-  state.status = {...state.status, ...changes};
-  await advanceTime(40);
 }
 
 async function countGrainPolls({audioEngine}) {

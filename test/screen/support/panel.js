@@ -1,8 +1,7 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {MeasuredView} from '../../../src/components/common/MeasuredView';
-import {patchLoaded} from '../../../src/stores/slices/patch';
-import {createDefaultPatch} from '../../../src/utils/defaultPatch';
+import {loadPatch} from './editors';
 import {advanceTime, renderApp, setLayout} from './renderApp';
 
 // The Panel, its display and the display's picture, which nest in this order.
@@ -25,11 +24,7 @@ export function layOutPanel() {
 /** Renders the Synth tab with the default patch, which has no sample. */
 export async function renderPanel(options) {
   const {store, services} = await renderApp(options);
-  act(() => {
-    store.dispatch(
-      patchLoaded({...createDefaultPatch(), preset: null, isInitial: true}),
-    );
-  });
+  loadPatch(store, {});
   layOutPanel();
   return {store, services, audioEngine: services.audioEngine};
 }

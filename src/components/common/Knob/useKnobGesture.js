@@ -84,7 +84,8 @@ export function useKnobGesture({
       .enabled(hasLongPress)
       .runOnJS(true)
       .onStart(handleLongPress);
-    return Gesture.Race(pan, doubleTap, longPress);
+    // The pan is last, so that its render follows the others' hit tests.
+    return Gesture.Race(doubleTap, longPress, pan);
   }, [
     changeNumber,
     drag,
