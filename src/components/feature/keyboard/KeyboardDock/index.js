@@ -41,7 +41,7 @@ export const KeyboardDock = memo(function Dock() {
   };
   const tools = (
     <>
-      <Button title="Panic" onPress={stopAllNotes} />
+      <Button title="Panic" style={styles.panic} onPress={stopAllNotes} />
       <RecordButton />
     </>
   );

@@ -4,6 +4,7 @@ const KEYS_HEIGHT_SHARE = 0.122;
 
 export const useStyles = createStylesHook(({layout, sizes, spacing}) => ({
   toolRow: {flexDirection: 'row', marginBottom: spacing.xxs},
+  panic: {marginRight: spacing.xs},
   keyRow: {
     height: Math.round(
       Math.min(
