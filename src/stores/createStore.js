@@ -1,9 +1,10 @@
-import {combineReducers, configureStore} from '@reduxjs/toolkit';
-import {persistReducer, persistStore} from 'redux-persist';
+import {configureStore} from '@reduxjs/toolkit';
+import {persistStore} from 'redux-persist';
 import {createPresetServices} from '../services/presets';
 import {createRecordingLibrary} from '../services/recordingLibrary';
 import {createSampleLibrary} from '../services/sampleLibrary';
 import {createEngineMiddleware} from './engine/engineMiddleware';
+import {persistReducers} from './persistence/persistReducers';
 import audio from './slices/audio';
 import history from './slices/history';
 import notice, {noticeShown} from './slices/notice';
@@ -13,47 +14,22 @@ import recordings from './slices/recordings';
 import sample from './slices/sample';
 import settings from './slices/settings';
 
-const STORED_STATE_VERSION = 1;
-const PERSIST_THROTTLE_MS = 200;
+const REDUCERS = {
+  audio,
+  history,
+  notice,
+  presets,
+  recentEdits,
+  recordings,
+  sample,
+  settings,
+};
 
 const WRITE_FAILURE = {
   kind: 'error',
   message: "Can't keep your changes",
   detail: 'Free some space on this device, or they will be lost on restart.',
 };
-
-function createReducer({instance, keyValueStorage}, onWriteFailure) {
-  // A plug-in's state belongs to its host's project.
-  const persistInApp = (key, reducer, options) =>
-    instance.isPlugin
-      ? reducer
-      : persistReducer(
-          {
-            key: `${instance.id}.${key}`,
-            version: STORED_STATE_VERSION,
-            storage: keyValueStorage,
-            // A timeout would replace slowly read state with the defaults.
-            timeout: 0,
-            writeFailHandler: onWriteFailure,
-            ...options,
-          },
-          reducer,
-        );
-  return combineReducers({
-    // Written before the patch that replaces the kept edits.
-    recentEdits: persistInApp('recentEdits', recentEdits),
-    history: persistInApp('patch', history, {
-      whitelist: ['current'],
-      throttle: PERSIST_THROTTLE_MS,
-    }),
-    settings: persistInApp('settings', settings),
-    audio,
-    notice,
-    presets,
-    recordings,
-    sample,
-  });
-}
 
 /** Returns one instance's `store`, and a promise of its persisted state's load. */
 export function createStore(deviceServices) {
@@ -64,10 +40,13 @@ export function createStore(deviceServices) {
     recordingLibrary: createRecordingLibrary(deviceServices),
     sampleLibrary,
   };
+  // A plug-in's state belongs to its host's project.
+  const isPersisted = !services.instance.isPlugin;
+  const reportWriteFailure = () => store.dispatch(noticeShown(WRITE_FAILURE));
   const store = configureStore({
-    reducer: createReducer(services, () =>
-      store.dispatch(noticeShown(WRITE_FAILURE)),
-    ),
+    reducer: isPersisted
+      ? persistReducers(REDUCERS, services, reportWriteFailure)
+      : REDUCERS,
     // The development checks walk the undo history on every knob movement.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -76,8 +55,8 @@ export function createStore(deviceServices) {
         serializableCheck: false,
       }).concat(createEngineMiddleware(services)),
   });
-  const rehydration = services.instance.isPlugin
-    ? Promise.resolve()
-    : new Promise(resolve => persistStore(store, null, resolve));
+  const rehydration = isPersisted
+    ? new Promise(resolve => persistStore(store, null, resolve))
+    : Promise.resolve();
   return {store, services, rehydration};
 }

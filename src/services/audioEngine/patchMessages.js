@@ -10,7 +10,7 @@ import {
 } from '../../constants/parameters';
 import {getAtPath, setAtPath} from '../../utils/objectPath';
 import {createMessageReader} from './messageReader';
-import {decodeValue, encodeInteger, encodeValue} from './values';
+import {decodeValue, encodeInteger, encodeValue, isValidValue} from './values';
 
 const NO_LOOP = -1;
 const NO_BEND_OVERRIDE = 0;
@@ -54,6 +54,14 @@ export function encodeEnvelopeShape(envelope) {
       ),
     ),
   ];
+}
+
+export function isValidModSlot({source, destination, amount}) {
+  return (
+    isValidValue(MOD_SOURCE, source) &&
+    isValidValue(MOD_AMOUNT, amount) &&
+    Boolean(findParameter(destination)?.isDestination)
+  );
 }
 
 function encodeModSlot({source, destination, amount}, index) {

@@ -1,14 +1,36 @@
 const FLOAT32_MAX_DIGITS = 9;
 
-function isNumberValid({type, min, max}, value) {
+const optionIndexesByList = new WeakMap();
+
+/** A matrix edit looks up 128 sources among 135, too many to search in turn. */
+function getOptionIndexes(options) {
+  if (!optionIndexesByList.has(options)) {
+    const entries = options.map(({value}, index) => [value, index]);
+    optionIndexesByList.set(options, new Map(entries));
+  }
+  return optionIndexesByList.get(options);
+}
+
+/** `definition` has the form of an entry in parameters.json. */
+export function isValidValue({type, min, max, options}, value) {
+  if (type === 'bool') {
+    return typeof value === 'boolean';
+  }
+  if (type === 'enum') {
+    return getOptionIndexes(options).has(value);
+  }
   const isTypeCorrect =
     type === 'int' ? Number.isInteger(value) : Number.isFinite(value);
   return isTypeCorrect && value >= min && value <= max;
 }
 
-function createValueError(name, expected, value) {
-  const actual = typeof value === 'string' ? `"${value}"` : String(value);
-  return new RangeError(`${name} must be ${expected}; got ${actual}`);
+function describeValidValues({type, min, max}) {
+  return {
+    bool: 'true or false',
+    enum: 'one of its options',
+    int: `an integer from ${min} to ${max}`,
+    float: `a number from ${min} to ${max}`,
+  }[type];
 }
 
 /**
@@ -16,25 +38,15 @@ function createValueError(name, expected, value) {
  * engine's number for it: 0 or 1 for a bool, the option index for an enum.
  */
 export function encodeValue(definition, value, name = definition.path) {
-  const {type, min, max, options} = definition;
-  if (type === 'bool') {
-    if (typeof value !== 'boolean') {
-      throw createValueError(name, 'true or false', value);
-    }
-    return Number(value);
+  if (!isValidValue(definition, value)) {
+    const actual = typeof value === 'string' ? `"${value}"` : String(value);
+    throw new RangeError(
+      `${name} must be ${describeValidValues(definition)}; got ${actual}`,
+    );
   }
-  if (type === 'enum') {
-    const index = options.findIndex(option => option.value === value);
-    if (index === -1) {
-      throw createValueError(name, 'one of its options', value);
-    }
-    return index;
-  }
-  if (!isNumberValid(definition, value)) {
-    const kind = type === 'int' ? 'an integer' : 'a number';
-    throw createValueError(name, `${kind} from ${min} to ${max}`, value);
-  }
-  return value;
+  return definition.type === 'enum'
+    ? getOptionIndexes(definition.options).get(value)
+    : Number(value);
 }
 
 export function encodeInteger(name, value, min, max) {

@@ -28,12 +28,21 @@ export function selectViewState(state) {
   };
 }
 
+/** The sound does not depend on the view state, so a damaged one is ignored. */
+function parseViewState(json) {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return {};
+  }
+}
+
 /** Converts `audioEngine.getInstanceState()` to hostStateLoaded's payload. */
 export function readInstanceState(instanceState) {
   const {params, modSlots, sample, settings, tuningCents} = instanceState;
   const view = {
     ...DEFAULT_VIEW_STATE,
-    ...JSON.parse(instanceState.viewState || '{}'),
+    ...parseViewState(instanceState.viewState),
   };
   return {
     patch: {

@@ -1,10 +1,13 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {REHYDRATE} from 'redux-persist';
 
 const audioSlice = createSlice({
   name: 'audio',
   initialState: {
     /** False until the store holds the stored patch or the host's state. */
     isRestored: false,
+    /** True when a stored entry was unreadable, so the store lacks its state. */
+    hasRestoreFailed: false,
     /** 'starting', 'running', 'interrupted' or 'failed' */
     state: 'starting',
   },
@@ -16,6 +19,10 @@ const audioSlice = createSlice({
       audio.state = payload;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(REHYDRATE, (audio, {err: error}) => {
+      audio.hasRestoreFailed ||= Boolean(error);
+    }),
 });
 
 export const {instanceRestored, audioStateChanged} = audioSlice.actions;

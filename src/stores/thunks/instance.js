@@ -1,12 +1,19 @@
-import {readInstanceState} from '../engine/viewState';
-import {hostParametersChanged, hostStateLoaded} from '../hostActions';
+import {hostParametersChanged} from '../hostActions';
 import {selectUsedSampleHashes} from '../selectors';
 import {audioStateChanged, instanceRestored} from '../slices/audio';
-import {errorShown, noticeShown} from '../slices/notice';
+import {noticeShown} from '../slices/notice';
 import {settingsChanged} from '../slices/settings';
+import {loadHostState} from './hostState';
 import {refreshUserBank} from './presets/listing';
 import {loadFirstLaunchPreset} from './presets/loading';
 import {reportRecordingStop} from './recordings';
+
+const RESTORE_FAILURE = {
+  kind: 'error',
+  message: "Can't restore your last session",
+  detail:
+    'Your presets are safe. Restart Sirocco to try again. Until then, save what you want to keep.',
+};
 
 export const startAudio =
   () =>
@@ -19,28 +26,6 @@ export const startAudio =
     dispatch(audioStateChanged(state));
   };
 
-const loadHostState =
-  () =>
-  async (dispatch, _, {audioEngine, sampleLibrary}) => {
-    const instanceState = await audioEngine.getInstanceState();
-    dispatch(hostStateLoaded(readInstanceState(instanceState)));
-    const {sample} = instanceState;
-    // Undo and Save read the sample from the library.
-    if (sample && !(await sampleLibrary.hasSample(sample.sha256))) {
-      await sampleLibrary.addCopy(sample.path);
-    }
-  };
-
-const reloadHostState = () => dispatch =>
-  dispatch(loadHostState()).catch(error =>
-    dispatch(
-      errorShown(error, {
-        message: "Can't store this project's sample",
-        detail: 'Free some space, then reopen the project.',
-      }),
-    ),
-  );
-
 const applyMpeConfiguration = isEnabled => (dispatch, getState) => {
   if (getState().settings.mpe !== isEnabled) {
     dispatch(settingsChanged({mpe: isEnabled}));
@@ -52,7 +37,7 @@ const applyMpeConfiguration = isEnabled => (dispatch, getState) => {
 const ENGINE_EVENT_ACTIONS = {
   audioState: ({state}) => audioStateChanged(state),
   hostParameters: ({values}) => hostParametersChanged(values),
-  stateRestored: reloadHostState,
+  stateRestored: loadHostState,
   recordingStopped: ({reason}) => reportRecordingStop(reason),
   mpeConfigured: ({isEnabled}) => applyMpeConfiguration(isEnabled),
 };
@@ -68,19 +53,27 @@ export const subscribeToEngine =
       }
     });
 
-/** Runs once, after the persisted state is read. */
-export const startInstance =
+/** Runs before the screens show, so no load can choose a sample that it removes. */
+const restoreAppState =
   () =>
-  async (dispatch, getState, {instance, sampleLibrary}) => {
-    await dispatch(
-      instance.isPlugin ? reloadHostState() : loadFirstLaunchPreset(),
-    );
-    dispatch(instanceRestored());
-    await Promise.all([dispatch(startAudio()), dispatch(refreshUserBank())]);
-    if (!instance.isPlugin) {
+  async (dispatch, getState, {sampleLibrary}) => {
+    if (getState().audio.hasRestoreFailed) {
+      // The unread entry may use any of the samples.
+      dispatch(noticeShown(RESTORE_FAILURE));
+    } else {
       // A file that cannot be removed now is tried again at the next launch.
       await sampleLibrary
         .removeUnusedSamples(selectUsedSampleHashes(getState()))
         .catch(() => {});
     }
+    await dispatch(loadFirstLaunchPreset());
+  };
+
+/** Runs once, after the persisted state is read. */
+export const startInstance =
+  () =>
+  async (dispatch, _, {instance}) => {
+    await dispatch(instance.isPlugin ? loadHostState() : restoreAppState());
+    dispatch(instanceRestored());
+    await Promise.all([dispatch(startAudio()), dispatch(refreshUserBank())]);
   };

@@ -98,3 +98,15 @@ test("launching the app does not remove an open view's sample", async () => {
     await sampleLibrary.hasSample(selectSample(store.getState()).sha256),
   ).toBe(true);
 });
+
+test("a damaged view state does not hide the host's patch", async () => {
+  audioEngine.state.instanceState.viewState = '{"uiSc';
+  const {store} = await startStore(services);
+  expect(selectParam(store.getState(), 'oscToGrain')).toBe(1);
+});
+
+test("a view that cannot read the host's state does not overwrite it", async () => {
+  audioEngine.getInstanceState = () => Promise.reject(new Error('ENOSPC'));
+  await startStore(services);
+  expect(listEngineWrites()).toEqual([]);
+});

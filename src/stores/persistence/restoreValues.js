@@ -1,0 +1,65 @@
+// Stored state may come from a release with other parameters. Each function
+// keeps the values that this release accepts, and gives the rest their defaults.
+import {
+  ENGINE_SETTINGS,
+  ENVELOPE_STEP_FIELDS,
+  PARAMETERS,
+} from '../../constants/parameters';
+import {
+  encodePatch,
+  isValidModSlot,
+} from '../../services/audioEngine/patchMessages';
+import {isValidValue} from '../../services/audioEngine/values';
+import {createDefaultParams} from '../../utils/defaultPatch';
+import {getAtPath, setAtPath} from '../../utils/objectPath';
+
+const getValidValue = (definition, value) =>
+  isValidValue(definition, value) ? value : definition.default;
+
+/** `definitions` is keyed by field name. */
+function restoreFields(definitions, stored) {
+  const fields = {};
+  Object.values(definitions).forEach(definition => {
+    const {path} = definition;
+    fields[path] = getValidValue(definition, stored[path]);
+  });
+  return fields;
+}
+
+function restoreEnvelopeShape({steps, loopStart, loopEnd}) {
+  return {
+    steps: steps.map(step => restoreFields(ENVELOPE_STEP_FIELDS, step)),
+    loopStart,
+    loopEnd,
+  };
+}
+
+function restoreParams(stored) {
+  const params = createDefaultParams();
+  PARAMETERS.forEach(definition => {
+    const {path} = definition;
+    setAtPath(params, path, getValidValue(definition, getAtPath(stored, path)));
+  });
+  params.envelopes = params.envelopes.map((envelope, index) => ({
+    ...envelope,
+    ...restoreEnvelopeShape(stored.envelopes[index] ?? envelope),
+  }));
+  return params;
+}
+
+/** Throws when `stored` does not have the structure of a patch. */
+export function restorePatch(stored) {
+  const patch = {
+    ...stored,
+    params: restoreParams(stored.params),
+    modSlots: stored.modSlots.filter(isValidModSlot),
+  };
+  // Throws here what the engine would throw at each launch.
+  encodePatch(patch);
+  return patch;
+}
+
+/** redux-persist itself fills in the view's missing settings. */
+export function restoreSettings(stored) {
+  return {...stored, ...restoreFields(ENGINE_SETTINGS, stored)};
+}
