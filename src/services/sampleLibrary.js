@@ -19,11 +19,31 @@ export function createSampleLibrary({audioEngine, fileSystem, instance}) {
     : fileSystem.documentDirectory;
   const directory = `${parentDirectory}/samples`;
   const getPath = sha256 => `${directory}/${sha256}`;
-  const hasSample = sha256 => fileSystem.exists(getPath(sha256));
+
+  /** False for a damaged file too, such as one that a power failure cut short. */
+  async function hasSample(sha256) {
+    const path = getPath(sha256);
+    return (
+      (await fileSystem.exists(path)) &&
+      (await audioEngine.hashFile(path)) === sha256
+    );
+  }
 
   async function removeIfPresent(path) {
     if (await fileSystem.exists(path)) {
       await fileSystem.remove(path);
+    }
+  }
+
+  /** Leaves `path` in place when the library has the sample already. */
+  async function moveIntoLibrary(path, sha256) {
+    try {
+      await fileSystem.move(path, getPath(sha256));
+    } catch {
+      if (!(await hasSample(sha256))) {
+        await removeIfPresent(getPath(sha256));
+        await fileSystem.move(path, getPath(sha256));
+      }
     }
   }
 
@@ -37,13 +57,7 @@ export function createSampleLibrary({audioEngine, fileSystem, instance}) {
     try {
       await writeFile(temporaryPath);
       const sha256 = await audioEngine.hashFile(temporaryPath);
-      await fileSystem
-        .move(temporaryPath, getPath(sha256))
-        .catch(async error => {
-          if (!(await hasSample(sha256))) {
-            throw error;
-          }
-        });
+      await moveIntoLibrary(temporaryPath, sha256);
       return sha256;
     } finally {
       await removeIfPresent(temporaryPath);

@@ -25,16 +25,25 @@ export function normalizeMetadata({name, author, tags}) {
 /** Names that differ only in case count as the same name. */
 export const getNameKey = name => normalizeText(name).toLowerCase();
 
-/** Returns `name`, with a numeric suffix if one of `presets` already has it. */
-export function getUniqueName(name, presets) {
+/**
+ * Returns `allocateName(name)`, which adds a numeric suffix to a name that one
+ * of `presets` has or that it returned before.
+ */
+export function createNameAllocator(presets) {
   const usedKeys = new Set(presets.map(preset => preset.name.toLowerCase()));
-  let candidate = name;
-  for (let number = 2; usedKeys.has(getNameKey(candidate)); number++) {
-    const suffix = ` ${number}`;
-    const stemLength = LIMITS.maxPresetNameLength - suffix.length;
-    candidate = truncateText(name, stemLength).trim() + suffix;
-  }
-  return candidate;
+  const lastNumbers = new Map();
+  return function allocateName(name) {
+    let candidate = name;
+    let number = lastNumbers.get(name) ?? 1;
+    while (usedKeys.has(getNameKey(candidate))) {
+      const suffix = ` ${++number}`;
+      const stemLength = LIMITS.maxPresetNameLength - suffix.length;
+      candidate = truncateText(name, stemLength).trim() + suffix;
+    }
+    lastNumbers.set(name, number);
+    usedKeys.add(getNameKey(candidate));
+    return candidate;
+  };
 }
 
 /** Returns what Save as suggests for a sound that came from `preset`, or from none. */
@@ -42,7 +51,7 @@ export function getSaveAsMetadata(preset, userPresets) {
   const isOwnPreset = preset?.bank === 'user';
   const tags = preset?.tags ?? [];
   return {
-    name: preset ? getUniqueName(preset.name, userPresets) : '',
+    name: preset ? createNameAllocator(userPresets)(preset.name) : '',
     // The factory's credit and collection do not describe the user's version.
     author: isOwnPreset ? preset.author : '',
     tags: isOwnPreset ? tags : tags.filter(tag => tag !== DESIGNER_TAG),

@@ -6,6 +6,7 @@ export {
   assertMarkupSize,
   assertPresetSize,
   findSampleData,
+  getBase64ByteCount,
   splitSampleData,
 } from './sampleData';
 export {SAMPLE_TAIL, writePreset} from './writePreset';

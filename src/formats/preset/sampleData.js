@@ -82,6 +82,15 @@ export function splitSampleData(text) {
   return parts;
 }
 
+/** Returns the size that `text` decodes to, if it is padded lines of base64. */
+export function getBase64ByteCount(text) {
+  const length = text
+    .split('\n')
+    .reduce((sum, line) => sum + line.trim().length, 0);
+  const [padding] = /[=]*$/.exec(text.trimEnd().slice(-2));
+  return (length / 4) * 3 - padding.length;
+}
+
 export function assertBase64(text) {
   if (/[^A-Za-z0-9+/=\s]/.test(text)) {
     throw new InvalidPresetError("Its sample is damaged: it isn't base64.");

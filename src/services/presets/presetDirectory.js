@@ -25,7 +25,7 @@ export function createPresetDirectory(fileSystem) {
   /** For files that the next listing would offer for removal again. */
   const discardFile = fileName => removeFile(fileName).catch(() => {});
 
-  /** Returns `{name, size, id, revision}` for each XML file, newest revision first. */
+  /** Returns `{name, size, modifiedAt, id, revision}` for each XML file, newest revision first. */
   async function listFiles() {
     await fileSystem.makeDirectory(directory);
     const files = await fileSystem.listDirectory(directory);

@@ -1,9 +1,6 @@
-import {LIMITS} from '../../constants/limits';
 import {
-  InvalidPresetError,
   SAMPLE_PLACEHOLDER,
   SAMPLE_TAIL,
-  assertBase64,
   readPreset,
   splitSampleData,
   writePreset,
@@ -11,107 +8,42 @@ import {
 import {UserError} from '../../utils/UserError';
 import {describeSample} from '../sampleLibrary';
 import {inspectFile, readMarkup} from './presetMarkup';
-
-const BUNDLED_NAME_PATTERN = /^\w+\.\w+$/;
-
-function rethrowSampleError(error) {
-  if (error.code === 'tooLong') {
-    throw new InvalidPresetError(
-      `Its sample is longer than ${LIMITS.maxSampleSeconds} s.`,
-    );
-  }
-  if (error.code === 'unreadable') {
-    throw new InvalidPresetError(
-      `Its sample can't be played. ${error.detail ?? ''}`.trim(),
-    );
-  }
-  throw error;
-}
-
-function assertChecksum(sample, sha256) {
-  if (sample.sha256 && sample.sha256 !== sha256) {
-    throw new InvalidPresetError(
-      "Its sample is damaged: it doesn't match its sha256 checksum.",
-    );
-  }
-}
+import {assertChecksum, createPresetSamples} from './presetSamples';
 
 /**
  * Reads and writes presets with their samples. A document is `{metadata,
  * patch}`; reading one puts its sample in the sample library, and adds
  * `warnings`. A defect in the input rejects with a UserError.
  */
-export function createPresetFiles({audioEngine, fileSystem, sampleLibrary}) {
-  function addBundledSample(name) {
-    return sampleLibrary.addSample(path =>
-      fileSystem.copyBundledFile(`samples/${name}`, path),
-    );
-  }
+export function createPresetFiles(services) {
+  const {audioEngine, fileSystem, sampleLibrary} = services;
+  const {addBundledSample, addParsedSample, extractSample, verifySample} =
+    createPresetSamples(services);
 
-  function addBase64Sample(base64) {
-    return sampleLibrary.addSample(path =>
-      fileSystem.writeBase64(path, base64),
-    );
-  }
-
-  /** Stores the sample that the parsed XML holds or names; returns its hash. */
-  async function addParsedSample({base64, bundled}) {
-    if (base64) {
-      assertBase64(base64);
-      return addBase64Sample(base64);
-    }
-    const error = new InvalidPresetError("Its sample isn't part of this app.");
-    if (!BUNDLED_NAME_PATTERN.test(bundled)) {
-      throw error;
-    }
-    return addBundledSample(bundled).catch(() => Promise.reject(error));
-  }
-
-  async function verifySample(sample, sha256) {
-    assertChecksum(sample, sha256);
-    const decoded = await sampleLibrary
-      .decodeSample(sha256)
-      .catch(rethrowSampleError);
-    audioEngine.releaseSample(decoded.pcm);
-    return describeSample(decoded, sample.fileName);
-  }
-
-  /** `addRemovedData(sample)` stores the base64 that was cut out of `xml`, if any. */
+  /** `addRemovedData()` stores the base64 that was cut out of `xml`, if any. */
   async function readDocument(xml, addRemovedData) {
     const {metadata, params, modSlots, sample, warnings} = readPreset(xml);
     const patch = {params, modSlots, sample: null};
     if (sample) {
       const isRemoved = addRemovedData && sample.base64 === SAMPLE_PLACEHOLDER;
-      const addData = isRemoved ? addRemovedData : addParsedSample;
-      patch.sample = await verifySample(sample, await addData(sample));
+      const sha256 = await (isRemoved
+        ? addRemovedData()
+        : addParsedSample(sample));
+      patch.sample = await verifySample(sample, sha256);
     }
     return {metadata, patch, warnings};
   }
 
   async function readText(text) {
     const {xml, base64} = splitSampleData(text);
-    function addRemovedData({sha256}) {
-      // A checksum finds the same damage without a slow scan in JavaScript.
-      if (!sha256) {
-        assertBase64(base64);
-      }
-      return addBase64Sample(base64);
-    }
-    return readDocument(xml, base64 ? addRemovedData : null);
+    return readDocument(xml, base64 ? () => addParsedSample({base64}) : null);
   }
 
   async function readFile(path) {
     const file = await inspectFile(fileSystem, path);
-    let dataEndOffset;
-    const extractSample = async samplePath => {
-      dataEndOffset = await audioEngine
-        .extractBase64(path, file.dataOffset, samplePath)
-        .catch(rethrowSampleError);
-    };
-    const sha256 =
-      file.dataOffset < 0 ? null : await sampleLibrary.addSample(extractSample);
-    const xml = await readMarkup(fileSystem, file, dataEndOffset);
-    return readDocument(xml, file.dataOffset < 0 ? null : () => sha256);
+    const data = file.dataOffset < 0 ? null : await extractSample(file);
+    const xml = await readMarkup(fileSystem, file, data?.dataEndOffset);
+    return readDocument(xml, data && (() => data.sha256));
   }
 
   /**
@@ -128,6 +60,16 @@ export function createPresetFiles({audioEngine, fileSystem, sampleLibrary}) {
       sample &&
       describeSample({...sample, rate: sample.sampleRate}, sample.fileName);
     return {metadata, patch: {params, modSlots, sample: description}};
+  }
+
+  /** Stores the `sample` of readHeader's patch, which needs no decode to describe. */
+  async function restoreSample(path, sample) {
+    const file = await inspectFile(fileSystem, path);
+    if (file.dataOffset < 0) {
+      await readFile(path);
+    } else {
+      assertChecksum(sample, (await extractSample(file)).sha256);
+    }
   }
 
   async function getSamplePath({sha256, fileName}) {
@@ -166,6 +108,7 @@ export function createPresetFiles({audioEngine, fileSystem, sampleLibrary}) {
     readFile,
     readHeader,
     readText,
+    restoreSample,
     writeFile,
     writeText,
   };

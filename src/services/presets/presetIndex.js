@@ -29,6 +29,7 @@ function isValidEntry(entry) {
  * spares parsing those that have not changed.
  */
 export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
+  const writtenEntries = new Map();
   let cachedEntries = null;
   let lastReconciliation = Promise.resolve();
 
@@ -43,9 +44,18 @@ export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
     }
   }
 
+  /** Spares the next listing a file that was read back when it was written. */
+  function addWrittenEntry(entry) {
+    writtenEntries.set(getFileName(entry), entry);
+  }
+
   async function readEntry(file) {
-    const document = await presetFiles.readHeader(directory.getPath(file.name));
-    return {...createEntry(document, file), size: file.size};
+    const {name, size, modifiedAt} = file;
+    const entry =
+      writtenEntries.get(name) ??
+      createEntry(await presetFiles.readHeader(directory.getPath(name)), file);
+    writtenEntries.delete(name);
+    return {...entry, size, modifiedAt};
   }
 
   async function listEntries(previousEntries, onProgress) {
@@ -53,8 +63,11 @@ export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
     const cache = new Map(
       previousEntries.map(entry => [getFileName(entry), entry]),
     );
-    const isCached = file => cache.get(file.name)?.size === file.size;
-    const totalCount = files.filter(file => !isCached(file)).length;
+    const isCached = ({name, size, modifiedAt}) =>
+      cache.get(name)?.size === size &&
+      cache.get(name).modifiedAt === modifiedAt;
+    const needsRead = file => !isCached(file) && !writtenEntries.has(file.name);
+    const totalCount = files.filter(needsRead).length;
     let completedCount = 0;
     const entriesById = new Map();
     const unreadableFiles = [];
@@ -65,7 +78,9 @@ export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
       } else if (isCached(file)) {
         entriesById.set(file.id, cache.get(file.name));
       } else {
-        onProgress({completedCount: completedCount++, totalCount});
+        if (needsRead(file)) {
+          onProgress({completedCount: completedCount++, totalCount});
+        }
         const entry = file.id && (await readEntry(file).catch(() => null));
         if (entry) {
           entriesById.set(file.id, entry);
@@ -104,5 +119,5 @@ export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
     return result;
   }
 
-  return {reconcile};
+  return {addWrittenEntry, reconcile};
 }

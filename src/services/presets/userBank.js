@@ -1,7 +1,7 @@
 import {createId} from '../../utils/createId';
 import {
   UNTITLED_NAME,
-  getUniqueName,
+  createNameAllocator,
   normalizeMetadata,
 } from '../../utils/presetMetadata';
 import {UserError} from '../../utils/UserError';
@@ -31,7 +31,10 @@ const getTimestamp = () => new Date().toISOString();
 export function createUserBank(services) {
   const {fileSystem, presetFiles, sampleLibrary} = services;
   const directory = createPresetDirectory(fileSystem);
-  const {reconcile} = createPresetIndex({...services, directory});
+  const {reconcile, addWrittenEntry} = createPresetIndex({
+    ...services,
+    directory,
+  });
 
   async function listRevisions(id) {
     return (await directory.listFiles()).filter(file => file.id === id);
@@ -51,6 +54,7 @@ export function createUserBank(services) {
         throw new RevisionConflictError();
       }
     });
+    addWrittenEntry(entry);
     return entry;
   }
 
@@ -91,12 +95,12 @@ export function createUserBank(services) {
   async function loadPreset(preset) {
     const metadata = await findLatestEntry(preset);
     const path = directory.getPath(getFileName(metadata));
-    const header = await presetFiles.readHeader(path);
-    const {sample} = header.patch;
+    const {patch} = await presetFiles.readHeader(path);
+    const {sample} = patch;
     // With the sample at hand nothing is written, so a full disk does no harm.
-    const isComplete =
-      !sample || (await sampleLibrary.hasSample(sample.sha256));
-    const {patch} = isComplete ? header : await presetFiles.readFile(path);
+    if (sample && !(await sampleLibrary.hasSample(sample.sha256))) {
+      await presetFiles.restoreSample(path, sample);
+    }
     return {metadata, patch};
   }
 
@@ -127,7 +131,7 @@ export function createUserBank(services) {
    * under an id and a name that no preset has.
    */
   async function startImport() {
-    const presets = [...(await reconcile()).presets];
+    const allocateName = createNameAllocator((await reconcile()).presets);
     const usedIds = new Set((await directory.listFiles()).map(({id}) => id));
     return async function addDocument({metadata, patch}, fallbackName) {
       const {name} = normalizeMetadata({
@@ -138,12 +142,11 @@ export function createUserBank(services) {
       const uniqueMetadata = {
         ...metadata,
         id: isIdFree ? metadata.id : createId(),
-        name: getUniqueName(name || UNTITLED_NAME, presets),
+        name: allocateName(name || UNTITLED_NAME),
         createdAt: metadata.createdAt ?? getTimestamp(),
         updatedAt: metadata.updatedAt ?? getTimestamp(),
       };
       const entry = await writeRevision({metadata: uniqueMetadata, patch}, 1);
-      presets.push(entry);
       usedIds.add(entry.id);
       return entry;
     };

@@ -1,9 +1,16 @@
 import {hostStateLoaded, isHostAction} from '../hostActions';
 import {selectPatch} from '../selectors';
 import {noticeShown} from '../slices/notice';
-import {sampleLoaded} from '../slices/patch';
+import {patchLoaded, sampleLoaded} from '../slices/patch';
 import {waveformChanged} from '../slices/sample';
 import {sendPatchChanges} from './sendPatchChanges';
+
+const createMissingSampleNotice = fileName =>
+  noticeShown({
+    kind: 'error',
+    message: "Can't find the sample",
+    detail: `Load “${fileName}” again to hear this sound.`,
+  });
 
 const getSampleHash = patch => patch?.sample?.sha256;
 
@@ -15,6 +22,7 @@ const getSampleHash = patch => patch?.sample?.sha256;
 export function createPatchListener(store, {audioEngine, sampleLibrary}) {
   let enginePatch = null;
   let isDecoding = false;
+  let missingSampleHash = null;
 
   const getPatch = () => selectPatch(store.getState());
 
@@ -47,15 +55,9 @@ export function createPatchListener(store, {audioEngine, sampleLibrary}) {
     isDecoding = false;
     if (getSampleHash(getPatch()) === sha256) {
       sendPatchWithSample(decoded);
+      missingSampleHash = decoded ? null : sha256;
       if (!decoded) {
-        const detail = `Load “${fileName}” again to hear this sound.`;
-        store.dispatch(
-          noticeShown({
-            kind: 'error',
-            message: "Can't find the sample",
-            detail,
-          }),
-        );
+        store.dispatch(createMissingSampleNotice(fileName));
       }
     }
     releaseSample(decoded);
@@ -77,6 +79,13 @@ export function createPatchListener(store, {audioEngine, sampleLibrary}) {
   }
 
   return function handleAction(action, previousState) {
+    // Loading a preset puts its sample back in the library, so decode it again.
+    if (
+      patchLoaded.match(action) &&
+      getSampleHash(getPatch()) === missingSampleHash
+    ) {
+      enginePatch = {...enginePatch, sample: null};
+    }
     if (sampleLoaded.match(action)) {
       sendPatchWithSample(action.payload.decoded);
       releaseSample(action.payload.decoded);

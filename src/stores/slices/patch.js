@@ -1,11 +1,14 @@
-import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
 import {LIMITS} from '../../constants/limits';
 import {createDefaultPatch} from '../../utils/defaultPatch';
 import {setAtPath} from '../../utils/objectPath';
 import {hostParametersChanged, hostStateLoaded} from '../hostActions';
 
+/** Searches the original, since each slot read from a draft becomes a draft. */
 function findSlot(patch, id) {
-  return patch.modSlots.find(slot => slot.id === id);
+  return patch.modSlots[
+    original(patch).modSlots.findIndex(slot => slot.id === id)
+  ];
 }
 
 // Each of these is one undo step; payloads with one `gestureId` share a step.

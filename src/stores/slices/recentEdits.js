@@ -1,4 +1,4 @@
-import {createSlice, nanoid} from '@reduxjs/toolkit';
+import {createSlice, nanoid, original} from '@reduxjs/toolkit';
 import {LIMITS} from '../../constants/limits';
 import {applyPresetReplacement, presetReplaced} from './history';
 
@@ -14,7 +14,8 @@ const recentEditsSlice = createSlice({
       prepare: patch => ({payload: {id: nanoid(), keptAt: Date.now(), patch}}),
       reducer(state, {payload}) {
         const sound = serializeSound(payload.patch);
-        const otherEntries = state.entries.filter(
+        // Reading whole patches through their drafts is slow.
+        const otherEntries = original(state).entries.filter(
           ({patch}) => serializeSound(patch) !== sound,
         );
         state.entries = [payload, ...otherEntries].slice(

@@ -73,8 +73,11 @@ describe('saving', () => {
     const {sample} = app.getPatch();
     await app.fileSystem.remove(app.sampleLibrary.getPath(sample.sha256));
 
-    expect((await loadStoredPatch('Dune')).sample).toEqual(sample);
-    expect(await app.sampleLibrary.hasSample(sample.sha256)).toBe(true);
+    const plugin = await startPlugin(app);
+    await plugin.dispatch(loadPreset(preset));
+
+    expect(plugin.getPatch().sample).toEqual(sample);
+    expect(await plugin.sampleLibrary.hasSample(sample.sha256)).toBe(true);
   });
 
   test('renaming leaves unsaved edits out of the file', async () => {
@@ -169,6 +172,16 @@ describe('the index', () => {
       expect(restarted.getNotice().message).toMatch('rebuilt');
     },
   );
+
+  test('a file that another instance replaced with one of equal size is read', async () => {
+    const path = app.userBank.getFilePath(`${preset.id}.1.xml`);
+    const xml = await app.fileSystem.readText(path);
+    const bytes = Buffer.from(xml.replace('Dune', 'Wadi'));
+    app.fileSystem.files.set(path, {bytes, modifiedAt: 1});
+    await app.dispatch(refreshUserBank());
+
+    expect(app.getNames()).toEqual(['Wadi']);
+  });
 
   test('a truncated file is reported and left on disk', async () => {
     const [fileName] = await app.listFileNames();
