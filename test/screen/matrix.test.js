@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {selectModSlots} from '../../src/stores/selectors';
 import {
   fireSlider,
+  fireSliderTouch,
   getSlider,
   loadPatch,
   reportStatus,
@@ -85,11 +86,35 @@ describe('a row', () => {
 
   test('one drag of its slider is one undo step', async () => {
     const {getSlots} = await renderMatrix(createSlots(1));
-    fireSlider(AMOUNT, 'onSlidingStart', 10);
+    fireSliderTouch(AMOUNT, 'touchStart');
     fireSlider(AMOUNT, 'onValueChange', -20);
+    // iOS ends the thumb's own tracking when its pan recognizer begins.
+    fireSlider(AMOUNT, 'onSlidingComplete');
     fireSlider(AMOUNT, 'onValueChange', -64);
     expect(getSlots()[0].amount).toBe(-64);
     await pressControl('button', 'Undo');
+    expect(getSlots()[0].amount).toBe(10);
+  });
+
+  test('a second drag of its slider is another undo step', async () => {
+    const {getSlots} = await renderMatrix(createSlots(1));
+    [-20, -64].forEach(amount => {
+      fireSliderTouch(AMOUNT, 'touchStart');
+      fireSlider(AMOUNT, 'onValueChange', amount);
+      fireSliderTouch(AMOUNT, 'touchEnd');
+    });
+    await pressControl('button', 'Undo');
+    expect(getSlots()[0].amount).toBe(-20);
+  });
+
+  test('a vertical swipe on its slider leaves the amount', async () => {
+    const {getSlots} = await renderMatrix(createSlots(1));
+    fireSliderTouch(AMOUNT, 'touchStart');
+    fireSlider(AMOUNT, 'onValueChange', 14);
+    fireSliderTouch(AMOUNT, 'touchMove', {x: 2, y: 9});
+    fireSlider(AMOUNT, 'onSlidingComplete');
+    fireSlider(AMOUNT, 'onValueChange', 18);
+    fireSliderTouch(AMOUNT, 'touchEnd');
     expect(getSlots()[0].amount).toBe(10);
   });
 

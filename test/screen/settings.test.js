@@ -1,6 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../fakes/services';
-import {fireSlider, getSlider, reportStatus} from './support/editors';
+import {
+  fireSlider,
+  fireSliderTouch,
+  getSlider,
+  reportStatus,
+} from './support/editors';
 import {performAction, pressControl} from './support/panel';
 import {advanceTime, renderApp} from './support/renderApp';
 
@@ -107,15 +112,19 @@ describe('the tuning table', () => {
 describe('the UI scale', () => {
   test('applies only when the slider is released', async () => {
     const {store} = await renderSettings();
-    fireSlider('UI scale', 'onValueChange', 0.7);
+    fireSliderTouch('UI scale', 'touchStart');
+    fireSlider('UI scale', 'onValueChange', Math.fround(0.7));
+    // iOS ends the thumb's own tracking when its pan recognizer begins.
+    fireSlider('UI scale', 'onSlidingComplete');
     expect(store.getState().settings.uiScale).toBe(1);
-    fireSlider('UI scale', 'onSlidingComplete', Math.fround(0.7));
+    fireSliderTouch('UI scale', 'touchEnd');
     expect(store.getState().settings.uiScale).toBe(0.7);
   });
 
   test('says when the view limits it', async () => {
     await renderSettings();
-    fireSlider('UI scale', 'onSlidingComplete', 2);
+    fireSlider('UI scale', 'onValueChange', 2);
+    fireSlider('UI scale', 'onSlidingComplete');
     expect(getSlider('UI scale')).toHaveAccessibilityValue({text: '200%'});
     expect(screen.getByText('Shown at 122%')).toBeOnTheScreen();
   });

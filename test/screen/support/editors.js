@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {patchLoaded} from '../../../src/stores/slices/patch';
 import {createDefaultPatch} from '../../../src/utils/defaultPatch';
 import {advanceTime} from './renderApp';
@@ -18,6 +18,13 @@ export const getSlider = name => screen.getByRole('adjustable', {name});
 export function reportStatus({audioEngine}, changes) {
   audioEngine.state.status = {...audioEngine.state.status, ...changes};
   return advanceTime(500);
+}
+
+/** Sends one finger's `eventName`, such as 'touchMove', to a ValueSlider. */
+export function fireSliderTouch(label, eventName, {x = 0, y = 0} = {}) {
+  fireEvent(getSlider(label), eventName, {
+    nativeEvent: {changedTouches: [{pageX: x, pageY: y}]},
+  });
 }
 
 /** Calls a handler of the library's slider inside the ValueSlider `label`. */

@@ -1,14 +1,11 @@
 import Slider from '@react-native-community/slider';
-import {useRef} from 'react';
 import {View} from 'react-native';
 import {useTheme} from '../../../hooks/useTheme';
-import {createId} from '../../../utils/createId';
 import {clamp} from '../../../utils/parameterScale';
 import {getAdjustableProps} from '../adjustableProps';
 import {useStyles} from './style';
-import {useScrollGuard} from './useScrollGuard';
-
-const formatPercent = fraction => `${100 * fraction}%`;
+import {TouchMasks, Track} from './Track';
+import {useSliderDrag} from './useSliderDrag';
 
 /**
  * Fills from `origin` to `value`. Calls `onChange(value, gestureId)` while it
@@ -30,19 +27,11 @@ export function ValueSlider({
 }) {
   const styles = useStyles();
   const {colors, sizes} = useTheme();
-  const gestureId = useRef(null);
-  const scrollGuard = useScrollGuard();
+  const drag = useSliderDrag({value, onChange, onComplete});
   const getFraction = number => (number - min) / (max - min);
   // The native sliders report single-precision values.
   const snapValue = number =>
     clamp(Number((Math.round(number / step) * step).toFixed(4)), min, max);
-  const readInput = number =>
-    scrollGuard.isScrolling() ? value : snapValue(number);
-  const fillStyle = {
-    left: formatPercent(getFraction(Math.min(origin, value))),
-    right: formatPercent(1 - getFraction(Math.max(origin, value))),
-    backgroundColor: color ?? colors.accent,
-  };
   const adjustValue = direction => {
     const nextValue = snapValue(value + direction * adjustStep);
     onChange(nextValue);
@@ -53,46 +42,30 @@ export function ValueSlider({
   return (
     <View
       style={styles.slider}
-      {...scrollGuard.touchHandlers}
+      {...drag.touchHandlers}
       {...getAdjustableProps({label, valueText, onAdjust: adjustValue})}>
-      <View style={styles.travel}>
-        <View style={styles.track} />
-        {origin !== min && (
-          <View
-            style={[styles.origin, {left: formatPercent(getFraction(origin))}]}
-          />
-        )}
-        <View
-          style={[
-            styles.fill,
-            origin === min && styles.fillFromStart,
-            fillStyle,
-          ]}
-        />
-        <View
-          style={[styles.thumb, {left: formatPercent(getFraction(value))}]}
+      <Track
+        position={getFraction(value)}
+        origin={getFraction(origin)}
+        color={color ?? colors.accent}
+      />
+      <View aria-hidden style={styles.inputFrame}>
+        <Slider
+          testID={`${label} input`}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          thumbSize={sizes.sliderThumb}
+          thumbTintColor={colors.transparent}
+          minimumTrackTintColor={colors.transparent}
+          maximumTrackTintColor={colors.transparent}
+          style={styles.input}
+          onValueChange={number => drag.onValueChange(snapValue(number))}
+          onSlidingComplete={drag.onSlidingComplete}
         />
       </View>
-      <Slider
-        aria-hidden
-        testID={`${label} input`}
-        tapToSeek
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        thumbSize={sizes.sliderThumb}
-        thumbTintColor={colors.transparent}
-        minimumTrackTintColor={colors.transparent}
-        maximumTrackTintColor={colors.transparent}
-        style={styles.input}
-        onSlidingStart={() => {
-          gestureId.current = createId();
-          scrollGuard.reset();
-        }}
-        onValueChange={number => onChange(readInput(number), gestureId.current)}
-        onSlidingComplete={number => onComplete?.(readInput(number))}
-      />
+      <TouchMasks position={getFraction(value)} />
     </View>
   );
 }
