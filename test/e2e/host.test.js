@@ -51,7 +51,7 @@ async function measureA4(page, index) {
   return measureFrequency(samples, sampleRate);
 }
 
-test('acceptance check 12: each instance reopens with its own scale and tuning', async () => {
+test('Acceptance check 12: Per-instance settings', async () => {
   const {page, windows} = await openHost();
   const expectedValues = [
     {aRefHz: 432, scalePercent: 50, viewSize: '400 × 240'},
