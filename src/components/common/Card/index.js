@@ -1,10 +1,12 @@
 import {View} from 'react-native';
+import {Icon} from '../Icon';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
 
-/** `accessory` sits opposite the title. */
+/** `icon` precedes the title, and `accessory` sits opposite it. */
 export function Card({
   title,
+  icon,
   accessory,
   isHighlighted = false,
   style,
@@ -18,7 +20,16 @@ export function Card({
       {...props}>
       {title !== undefined && (
         <View style={styles.header}>
-          <Typography role="heading" variant="heading" numberOfLines={1}>
+          {icon && (
+            <View style={styles.badge}>
+              <Icon glyph={icon} size="iconSmall" tone="textActive" />
+            </View>
+          )}
+          <Typography
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            style={styles.title}>
             {title}
           </Typography>
           {accessory}

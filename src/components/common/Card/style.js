@@ -18,8 +18,16 @@ export const useStyles = createStylesHook(
       minHeight: sizes.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',
-      justifyContent: 'space-between',
       gap: spacing.sm,
     },
+    badge: {
+      width: sizes.cardBadge,
+      height: sizes.cardBadge,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.selected,
+      borderRadius: radii.small,
+    },
+    title: {flexGrow: 1, flexShrink: 1},
   }),
 );

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import {GradientFill} from '../GradientFill';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
+import {Switch} from './Switch';
 
 /** A labelled on/off setting; the whole row is its touch target. */
 export function SwitchRow({label, detail, isOn, onChange}) {
@@ -23,10 +23,7 @@ export function SwitchRow({label, detail, isOn, onChange}) {
           </Typography>
         )}
       </View>
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        {isOn && <GradientFill />}
-        <View style={styles.thumb} />
-      </View>
+      <Switch isOn={isOn} />
     </Touchable>
   );
 }

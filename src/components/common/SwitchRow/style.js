@@ -1,7 +1,16 @@
+import {StyleSheet} from 'react-native';
 import {createStylesHook} from '../../../hooks/useTheme';
 
-export const useStyles = createStylesHook(
-  ({colors, radii, sizes, spacing}) => ({
+export const useStyles = createStylesHook(({colors, radii, sizes, spacing}) => {
+  const getMarkStyle = (diameter, backgroundColor) => ({
+    width: diameter,
+    height: diameter,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor,
+    borderRadius: radii.pill,
+  });
+  return {
     row: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -12,18 +21,21 @@ export const useStyles = createStylesHook(
     track: {
       width: sizes.switchWidth,
       height: sizes.switchHeight,
-      justifyContent: 'center',
       overflow: 'hidden',
-      backgroundColor: colors.sliderTrack,
       borderRadius: radii.pill,
     },
-    trackOn: {alignItems: 'flex-end'},
-    thumb: {
-      width: sizes.sliderThumb,
-      height: sizes.sliderThumb,
-      marginHorizontal: (sizes.switchHeight - sizes.sliderThumb) / 2,
-      backgroundColor: colors.text,
+    outline: {
+      ...StyleSheet.absoluteFill,
+      backgroundColor: colors.background,
+      borderColor: colors.sliderTrack,
+      borderWidth: sizes.border,
       borderRadius: radii.pill,
     },
-  }),
-);
+    thumb: getMarkStyle(sizes.switchHeight, colors.transparent),
+    onMark: {
+      ...getMarkStyle(sizes.switchOnMark, colors.text),
+      boxShadow: `0 0 ${spacing.xxs}px ${colors.glow}`,
+    },
+    offMark: getMarkStyle(sizes.switchOffMark, colors.textSecondary),
+  };
+});

@@ -1,4 +1,5 @@
 import Link from 'lucide-react-native/icons/link';
+import Metronome from 'lucide-react-native/icons/metronome';
 import {ENGINE_SETTINGS} from '../../../constants/parameters';
 import {useServices} from '../../../hooks/useServices';
 import {useSetting} from '../../../hooks/useSetting';
@@ -10,7 +11,7 @@ export function ClockCard() {
   const {instance} = useServices();
   const [tempoBpm, setTempoBpm] = useSetting('tempoBpm');
   return (
-    <Card title="Clock">
+    <Card title="Clock" icon={Metronome}>
       {instance.isPlugin ? (
         <SettingNote
           icon={Link}

@@ -1,4 +1,5 @@
 import Scaling from 'lucide-react-native/icons/scaling';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import {useState} from 'react';
 import {LIMITS} from '../../../constants/limits';
 import {useSetting} from '../../../hooks/useSetting';
@@ -31,6 +32,7 @@ export function DisplayCard() {
   return (
     <Card
       title="Display"
+      icon={ZoomIn}
       accessory={
         uiScale !== UI_SCALE.default && (
           <Button

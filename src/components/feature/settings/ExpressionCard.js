@@ -1,3 +1,4 @@
+import Hand from 'lucide-react-native/icons/hand';
 import {ENGINE_SETTINGS} from '../../../constants/parameters';
 import {useSetting} from '../../../hooks/useSetting';
 import {Card} from '../../common/Card';
@@ -18,7 +19,7 @@ export function ExpressionCard() {
   const [bendRange, setBendRange] = useSetting('pbOverride');
   const initialBendRange = isMpeOn ? MPE_BEND_RANGE : STANDARD_BEND_RANGE;
   return (
-    <Card title="Expression">
+    <Card title="Expression" icon={Hand}>
       <SwitchRow
         label={ENGINE_SETTINGS.mpe.label}
         detail="Pressure, bend and timbre for each note"

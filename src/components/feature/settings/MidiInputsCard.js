@@ -1,4 +1,5 @@
 import Cable from 'lucide-react-native/icons/cable';
+import KeyboardMusic from 'lucide-react-native/icons/keyboard-music';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import Unplug from 'lucide-react-native/icons/unplug';
@@ -58,7 +59,7 @@ function InputList() {
 export function MidiInputsCard() {
   const {instance} = useServices();
   return (
-    <Card title="MIDI inputs">
+    <Card title="MIDI inputs" icon={KeyboardMusic}>
       {instance.isPlugin ? (
         <SettingNote
           icon={Link}

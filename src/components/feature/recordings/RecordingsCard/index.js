@@ -1,5 +1,6 @@
+import CassetteTape from 'lucide-react-native/icons/cassette-tape';
 import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../../../../hooks/useServices';
@@ -34,7 +35,7 @@ function RecordingItem({recording}) {
         onPress={() => dispatch(shareRecording(recording))}
       />
       <IconButton
-        icon={Trash}
+        icon={Trash2}
         label={`Delete recording ${recording.title}, ${detail}`}
         isPlain
         onPress={() => setIsConfirming(true)}
@@ -53,7 +54,7 @@ function RecordingItem({recording}) {
   );
 }
 
-function RecordingList({style}) {
+function RecordingList() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const recordings = useSelector(state => state.recordings.items);
@@ -61,7 +62,7 @@ function RecordingList({style}) {
     dispatch(refreshRecordings());
   }, [dispatch]);
   return (
-    <Card title="Recordings" style={style}>
+    <Card title="Recordings" icon={CassetteTape}>
       {recordings.length === 0 && (
         <Typography variant="detail" tone="textSecondary" style={styles.hint}>
           No recordings yet. Record, in the tools above the keyboard, captures
@@ -76,7 +77,7 @@ function RecordingList({style}) {
 }
 
 /** Renders nothing in a plug-in. */
-export function RecordingsCard({style}) {
+export function RecordingsCard() {
   const {instance} = useServices();
-  return instance.isPlugin ? null : <RecordingList style={style} />;
+  return instance.isPlugin ? null : <RecordingList />;
 }

@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import {useState} from 'react';
 import {View} from 'react-native';
 import packageInfo from '../../../../../package.json';
@@ -56,6 +57,7 @@ export function AboutCard() {
   return (
     <Card
       title="About"
+      icon={Info}
       accessory={
         !isTablet && <Button title="Credits" onPress={() => setIsOpen(true)} />
       }>

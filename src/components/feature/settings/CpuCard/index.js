@@ -1,3 +1,4 @@
+import Cpu from 'lucide-react-native/icons/cpu';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
@@ -60,7 +61,7 @@ export function CpuCard() {
     return () => clearInterval(timer);
   }, [audioEngine, isAppActive, isFocused]);
   return (
-    <Card title="CPU">
+    <Card title="CPU" icon={Cpu}>
       <Meter name="Average" load={status.load} />
       <Meter name="Peak" load={status.peakLoad} />
     </Card>

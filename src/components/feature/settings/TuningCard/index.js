@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Music from 'lucide-react-native/icons/music';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -66,6 +67,7 @@ export function TuningCard() {
   return (
     <Card
       title="Tuning"
+      icon={Music}
       accessory={
         <Button
           title="Load table"
