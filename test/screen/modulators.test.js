@@ -150,6 +150,13 @@ describe('sample and hold', () => {
     expect(selectParams(store.getState()).sh.source).toBe('modwheel');
   });
 
+  test('its display asks for a note while nothing sounds', async () => {
+    await renderModulators();
+    await pressControl('radio', 'S&H');
+    setLayout(screen.getByRole('img', {name: 'S&H output'}), GRAPH_SIZE);
+    expect(screen.getByText(/^Play a note/)).toBeOnTheScreen();
+  });
+
   test("its display draws the engine's value", async () => {
     const {services} = await renderModulators();
     await pressControl('radio', 'S&H');

@@ -16,7 +16,7 @@ export function ChipGroup({label, options, value, onChange, isDense = false}) {
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, isDense && styles.denseScroller]}
       contentContainerStyle={[styles.row, isDense && styles.denseRow]}>
       {options.map(option => {
         const isSelected = option.value === value;

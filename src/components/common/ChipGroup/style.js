@@ -12,9 +12,10 @@ export const useStyles = createStylesHook(theme => {
       paddingHorizontal: spacing.sm,
       borderColor: colors.border,
     },
+    denseScroller: {marginHorizontal: -spacing.xxs},
     denseRow: {gap: 0},
-    denseTarget: {minWidth: 0, paddingHorizontal: spacing.xxs},
-    denseChip: {paddingHorizontal: spacing.xxs},
+    denseTarget: {flexBasis: 0, paddingHorizontal: spacing.xxs},
+    denseChip: {paddingHorizontal: 0},
     selectedChip: {
       backgroundColor: colors.textActive,
       borderColor: colors.transparent,

@@ -10,7 +10,10 @@ import {ModulatorLayout} from './ModulatorLayout';
 const SHAPING_FIELDS = ['phase', 'shape', 'skew', 'warp'];
 
 export function LfoEditor({source, index}) {
-  const isNarrow = hasNarrowControls(useTheme());
+  const theme = useTheme();
+  const isNarrow =
+    hasNarrowControls(theme) ||
+    theme.layout.width < theme.sizes.lfoToolbarMinViewWidth;
   const getPath = field => `lfos.${index}.${field}`;
   const isSynced = useParameter(getPath('sync')).value;
   const isRetriggered = useParameter(getPath('retrigger')).value;
@@ -21,7 +24,7 @@ export function LfoEditor({source, index}) {
       <LfoShapeButtons index={index} />
       <ParameterToggle
         path={getPath('retrigger')}
-        title={isNarrow ? 'Retrig' : 'Retrigger'}
+        title={isNarrow ? 'Trig' : 'Retrigger'}
       />
       <ParameterToggle path={getPath('sync')} />
     </>

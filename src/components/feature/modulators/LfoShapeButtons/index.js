@@ -31,10 +31,35 @@ const SHAPES = [
   },
 ];
 
+function ShapeButton({shape, isSelected, onPress}) {
+  const styles = useStyles();
+  const {colors, sizes} = useTheme();
+  return (
+    <Touchable
+      role="radio"
+      label={shape.label}
+      aria-checked={isSelected}
+      style={styles.button}
+      onPress={onPress}>
+      <View style={[styles.face, isSelected && styles.selectedFace]}>
+        <Svg width={sizes.icon} height={sizes.icon} viewBox="0 0 24 24">
+          <Path
+            d={shape.icon}
+            fill="none"
+            stroke={isSelected ? colors.modulation.lfo : colors.textSecondary}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </View>
+    </Touchable>
+  );
+}
+
 /** Sets an LFO's shaping knobs to a standard waveform, as one undo step. */
 export function LfoShapeButtons({index}) {
   const styles = useStyles();
-  const {colors, sizes} = useTheme();
   const dispatch = useDispatch();
   const selectedShape = useSelector(state =>
     SHAPES.find(({values}) =>
@@ -52,34 +77,14 @@ export function LfoShapeButtons({index}) {
     );
   };
   return (
-    <View
-      role="radiogroup"
-      aria-label="Waveform"
-
-      style={styles.row}>
+    <View role="radiogroup" aria-label="Waveform" style={styles.row}>
       {SHAPES.map(shape => (
-        <Touchable
+        <ShapeButton
           key={shape.label}
-          role="radio"
-          label={shape.label}
-          aria-checked={shape === selectedShape}
-          style={styles.button}
-          onPress={() => applyShape(shape)}>
-          <Svg width={sizes.icon} height={sizes.icon} viewBox="0 0 24 24">
-            <Path
-              d={shape.icon}
-              fill="none"
-              stroke={
-                shape === selectedShape
-                  ? colors.modulation.lfo
-                  : colors.textSecondary
-              }
-              strokeWidth={2}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </Svg>
-        </Touchable>
+          shape={shape}
+          isSelected={shape === selectedShape}
+          onPress={() => applyShape(shape)}
+        />
       ))}
     </View>
   );

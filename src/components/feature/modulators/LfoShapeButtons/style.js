@@ -1,11 +1,16 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 
-export const useStyles = createStylesHook(({sizes, spacing}) => ({
-  row: {flex: 1, flexDirection: 'row', marginLeft: -spacing.xs},
-  button: {
-    flex: 1,
-    minWidth: 0,
-    maxWidth: sizes.touchTarget,
-    alignItems: 'center',
-  },
-}));
+export const useStyles = createStylesHook(
+  ({colors, radii, sizes, spacing}) => ({
+    row: {flexGrow: 1, flexDirection: 'row', marginHorizontal: -spacing.xs},
+    button: {alignItems: 'center'},
+    face: {
+      width: sizes.control,
+      height: sizes.control,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.pill,
+    },
+    selectedFace: {backgroundColor: colors.background},
+  }),
+);

@@ -1,19 +1,25 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {STATUS_INTERVAL_MS} from '../../../context/EngineStatusContext';
-import {useEngineStatusListener} from '../../../hooks/useEngineStatus';
-import {useTheme} from '../../../hooks/useTheme';
-import {CurvePlot} from '../../common/CurvePlot';
-import {MeasuredView} from '../../common/MeasuredView';
-import {GraphGrid} from './GraphGrid';
-import {Playhead} from './Playhead';
+import {View} from 'react-native';
+import {STATUS_INTERVAL_MS} from '../../../../context/EngineStatusContext';
+import {
+  useEngineStatusListener,
+  useEngineStatusValue,
+} from '../../../../hooks/useEngineStatus';
+import {useTheme} from '../../../../hooks/useTheme';
+import {CurvePlot} from '../../../common/CurvePlot';
+import {MeasuredView} from '../../../common/MeasuredView';
+import {Typography} from '../../../common/Typography';
+import {GraphGrid} from '../GraphGrid';
+import {Playhead} from '../Playhead';
+import {useStyles} from './style';
 
 export const HISTORY_SECONDS = 4;
 
 const HISTORY_LENGTH = Math.round(
   (HISTORY_SECONDS * 1000) / STATUS_INTERVAL_MS,
 );
-const THUMBNAIL_VALUES = [0.2, 0.8, -0.5, 0.4, -0.9, 0, 0.9, -0.3];
+const EXAMPLE_VALUES = [0.2, 0.8, -0.5, 0.4, -0.9, 0, 0.9, -0.3];
 
 /** Returns the corners of a staircase through `values` (-1 to 1). */
 function getStairPoints(values, {width, height}, inset) {
@@ -27,6 +33,36 @@ function getStairPoints(values, {width, height}, inset) {
   });
 }
 
+/** A fixed picture, since the output has no shape of its own. */
+function ExamplePlot({size, inset}) {
+  const {colors} = useTheme();
+  return (
+    <CurvePlot
+      size={size}
+      points={getStairPoints(EXAMPLE_VALUES, size, inset)}
+      color={colors.modulation.random}
+      baselineY={size.height / 2}
+    />
+  );
+}
+
+function IdlePlot({size}) {
+  const styles = useStyles();
+  const {sizes} = useTheme();
+  return (
+    <View style={styles.idle}>
+      <View style={styles.example}>
+        <ExamplePlot size={size} inset={sizes.graphInset} />
+      </View>
+      <View style={styles.hint}>
+        <Typography variant="control" tone="textActive">
+          Play a note to see it move
+        </Typography>
+      </View>
+    </View>
+  );
+}
+
 function HistoryPlot({size}) {
   const {colors, sizes} = useTheme();
   const [history, setHistory] = useState(() => Array(HISTORY_LENGTH).fill(0));
@@ -35,6 +71,11 @@ function HistoryPlot({size}) {
       setHistory(values => [...values.slice(1), sampleHoldValue]);
     }
   });
+  // Each voice has its own sample and hold, so silence has no output.
+  const hasVoice = useEngineStatusValue(({voices}) => voices.length > 0);
+  if (!hasVoice && history.every(value => value === 0)) {
+    return <IdlePlot size={size} />;
+  }
   const {width, height} = size;
   const inset = sizes.graphInset;
   const getPoint = ({sampleHoldValue}) => {
@@ -68,19 +109,11 @@ export function SampleHoldGraph() {
   );
 }
 
-/** A fixed picture, since the output has no shape of its own. */
 export function SampleHoldThumbnail() {
-  const {colors, sizes} = useTheme();
+  const {sizes} = useTheme();
   return (
     <MeasuredView>
-      {size => (
-        <CurvePlot
-          size={size}
-          points={getStairPoints(THUMBNAIL_VALUES, size, sizes.graphLine)}
-          color={colors.modulation.random}
-          baselineY={size.height / 2}
-        />
-      )}
+      {size => <ExamplePlot size={size} inset={sizes.graphLine} />}
     </MeasuredView>
   );
 }
