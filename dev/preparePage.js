@@ -24,11 +24,3 @@ document.addEventListener('contextmenu', event => {
     event.preventDefault();
   }
 });
-
-// After a long press opens another tab, lifting the finger would click
-// whatever is now under it. A phone sends a touch only to the view it began on.
-document.addEventListener('touchend', event => {
-  if (event.cancelable && !event.target.checkVisibility()) {
-    event.preventDefault();
-  }
-});

@@ -44,3 +44,8 @@ input {
 [role='slider'] {
   touch-action: pan-y;
 }
+
+/* Gesture Handler blocks scrolling from its views; a phone scrolls from a button. */
+[tabindex='0'] {
+  touch-action: pan-x pan-y !important;
+}

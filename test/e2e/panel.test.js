@@ -160,16 +160,22 @@ test('six held keys and two knob drags work at once', async () => {
   );
 });
 
-test('a section opens while a key is held', async () => {
+test('sections, Undo, tabs and presets respond while a key is held', async () => {
   const app = await openWithSample();
   const {page, touchscreen} = app;
+  const tapControl = async (role, name) => {
+    await touchscreen.press(0, await getPoint(page.getByRole(role, {name})));
+    await touchscreen.release(0);
+  };
   await holdKeys(app, ['C3']);
-  await touchscreen.press(
-    0,
-    await getPoint(page.getByRole('radio', {name: 'Filter'})),
-  );
-  await touchscreen.release(0);
+  await tapControl('radio', 'Filter');
   await getKnob(page, 'Cutoff 1').waitFor();
+  await tapControl('button', 'Undo');
+  await page.getByRole('img', {name: 'Waveform'}).waitFor({state: 'detached'});
+  await tapControl('tab', 'Matrix');
+  await page.getByRole('tab', {name: 'Matrix', selected: true}).waitFor();
+  await tapControl('button', 'Next preset');
+  await page.getByText('Init', {exact: true}).waitFor({state: 'detached'});
   const {voices} = await page.evaluate(() =>
     window.services.audioEngine.getStatus(),
   );

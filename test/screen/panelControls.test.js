@@ -26,7 +26,7 @@ const PANEL_LABELS = PARAMETERS.filter(
 function listShownLabels() {
   return screen
     .getAllByLabelText(/./)
-    .map(({props}) => props['aria-label'] ?? props.accessibilityLabel)
+    .map(({props}) => props['aria-label'])
     .map(label => label.split(':')[0]);
 }
 

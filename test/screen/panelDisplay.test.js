@@ -25,8 +25,9 @@ async function pickFile({services}, name, contents) {
 async function renderWithSample() {
   const app = await renderPanel();
   await pickFile(app, 'glass.wav', 'RIFF');
-  await screen.findByText('glass.wav');
+  await screen.findByText('0.10 s · 48 kHz · stereo');
   layOutPanel();
+  await advanceTime();
   return app;
 }
 

@@ -43,7 +43,7 @@ async function chooseRowAction(name, action) {
 const typeText = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 const listRowLabels = () =>
-  screen.queryAllByLabelText(/^Load /).map(row => row.props.accessibilityLabel);
+  screen.queryAllByLabelText(/^Load /).map(row => row.props['aria-label']);
 const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 const failCall = (service, name) =>
   jest.spyOn(service, name).mockRejectedValue(new Error('Disk full'));

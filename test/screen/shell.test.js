@@ -10,7 +10,7 @@ test.each(Object.keys(VIEW_SIZES))(
     await renderApp({size: VIEW_SIZES[name]});
     const labels = screen
       .getAllByRole('tab')
-      .map(tab => tab.props.accessibilityLabel);
+      .map(tab => tab.props['aria-label']);
     expect(labels).toEqual([
       'Synth',
       'Modulators',

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {ModulatorPicker} from '../../components/feature/modulators/ModulatorPicker';
 import {MODULATORS} from '../../components/feature/modulators/modulators';
-import {MultiTouchContext} from '../../context/MultiTouchContext';
 import {useStyles} from './Modulators.style';
 
 export function ModulatorsScreen() {
@@ -11,9 +10,7 @@ export function ModulatorsScreen() {
   const {Editor, index} = MODULATORS.find(entry => entry.source === source);
   return (
     <View style={styles.screen}>
-      <MultiTouchContext value>
-        <ModulatorPicker value={source} onChange={setSource} />
-      </MultiTouchContext>
+      <ModulatorPicker value={source} onChange={setSource} />
       <Editor key={source} source={source} index={index} />
     </View>
   );

@@ -9,7 +9,6 @@ import {
   PANEL_SECTIONS,
   TABLET_ROWS,
 } from '../../constants/panelSections';
-import {MultiTouchContext} from '../../context/MultiTouchContext';
 import {useTheme} from '../../hooks/useTheme';
 import {getPanelLayout} from '../../utils/panelLayout';
 import {useStyles} from './Panel.style';
@@ -96,21 +95,19 @@ export function PanelScreen() {
   const theme = useTheme();
   const [sectionName, setSectionName] = useState(null);
   return (
-    <MultiTouchContext value>
-      <MeasuredView>
-        {size => {
-          const layout = getPanelLayout(theme, size);
-          return layout.hasSections ? (
-            <SectionedPanel
-              layout={layout}
-              sectionName={sectionName}
-              onSectionChange={setSectionName}
-            />
-          ) : (
-            <TabletPanel layout={layout} />
-          );
-        }}
-      </MeasuredView>
-    </MultiTouchContext>
+    <MeasuredView>
+      {size => {
+        const layout = getPanelLayout(theme, size);
+        return layout.hasSections ? (
+          <SectionedPanel
+            layout={layout}
+            sectionName={sectionName}
+            onSectionChange={setSectionName}
+          />
+        ) : (
+          <TabletPanel layout={layout} />
+        );
+      }}
+    </MeasuredView>
   );
 }

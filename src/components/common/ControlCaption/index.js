@@ -1,5 +1,4 @@
-import {Pressable} from 'react-native';
-import {useTheme} from '../../../hooks/useTheme';
+import {PressArea} from '../PressArea';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
 
@@ -9,14 +8,8 @@ import {useStyles} from './style';
  */
 export function ControlCaption({name, valueText, isActive, isDense, onPress}) {
   const styles = useStyles();
-  const {spacing} = useTheme();
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      hitSlop={{top: spacing.xs + spacing.xxs, bottom: spacing.sm}}
-      onPress={onPress}
-      style={({pressed}) => [styles.caption, pressed && styles.pressed]}>
+    <PressArea onPress={onPress} style={styles.caption}>
       <Typography
         variant={isDense ? 'caption' : 'label'}
         tone="textSecondary"
@@ -29,6 +22,6 @@ export function ControlCaption({name, valueText, isActive, isDense, onPress}) {
         numberOfLines={1}>
         {valueText}
       </Typography>
-    </Pressable>
+    </PressArea>
   );
 }

@@ -1,7 +1,14 @@
 import {createStylesHook} from '../../../hooks/useTheme';
 
-export const useStyles = createStylesHook(({opacity, spacing}) => ({
-  // A long value may borrow from its neighbours' margins.
-  caption: {alignItems: 'center', marginHorizontal: -spacing.xs},
-  pressed: {opacity: opacity.pressed},
+export const useStyles = createStylesHook(({spacing}) => ({
+  caption: {
+    alignItems: 'center',
+    // A long value may borrow from its neighbours' margins.
+    marginHorizontal: -spacing.xs,
+    // Grows the touch target to full size without moving the text.
+    marginTop: -spacing.sm + spacing.xxs,
+    paddingTop: spacing.sm - spacing.xxs,
+    marginBottom: -spacing.sm,
+    paddingBottom: spacing.sm,
+  },
 }));

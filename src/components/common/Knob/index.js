@@ -90,7 +90,10 @@ export function Knob({
   const EditorSheet = definition.type === 'enum' ? EnumSheet : ValueSheet;
 
   return (
-    <View {...accessibilityProps} style={[styles.knob, style]}>
+    <View
+      {...accessibilityProps}
+      onAccessibilityTap={openEditor}
+      style={[styles.knob, style]}>
       <TouchableDial
         gesture={gesture}
         size={size ?? sizes.knob}

@@ -1,26 +1,17 @@
-import {useContext} from 'react';
-import {Pressable} from 'react-native';
-import {MultiTouchContext} from '../../../context/MultiTouchContext';
-import {MultiTouchPressable} from './MultiTouchPressable';
+import {getActivationProps} from '../activationProps';
+import {PressArea} from '../PressArea';
 import {useStyles} from './style';
 
-/** The base of every tappable control: a full touch target that shows a press. */
-export function Touchable({label, isDisabled = false, style, ...props}) {
+/** The base of every tappable control: a full, labelled touch target. */
+export function Touchable({label, isDisabled, onPress, style, ...props}) {
   const styles = useStyles();
-  const Component = useContext(MultiTouchContext)
-    ? MultiTouchPressable
-    : Pressable;
   return (
-    <Component
-      role="button"
-      aria-label={label}
-      disabled={isDisabled}
-      style={({pressed}) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
+    <PressArea
+      {...getActivationProps({label, isDisabled, onActivate: onPress})}
+      tabIndex={0}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.target, style]}
       {...props}
     />
   );

@@ -1,11 +1,9 @@
 import {createStylesHook} from '../../../hooks/useTheme';
 
-export const useStyles = createStylesHook(({sizes, opacity}) => ({
+export const useStyles = createStylesHook(({sizes}) => ({
   target: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
-  pressed: {opacity: opacity.pressed},
-  disabled: {opacity: opacity.disabled},
 }));

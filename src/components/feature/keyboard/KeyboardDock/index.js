@@ -2,7 +2,6 @@ import {memo, useState} from 'react';
 import {View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
-import {MultiTouchContext} from '../../../../context/MultiTouchContext';
 import {useServices} from '../../../../hooks/useServices';
 import {useTheme} from '../../../../hooks/useTheme';
 import {selectAudioState} from '../../../../stores/selectors';
@@ -46,36 +45,34 @@ export const KeyboardDock = memo(function Dock() {
     </>
   );
   return (
-    <MultiTouchContext value>
-      <View>
-        <KeyboardStrip
-          lowestNote={lowestNote}
-          onLowestNoteChange={setLowestNote}
-          onHoldChange={tracker.setHold}
-          hasKeys={hasKeys}
-          onHasKeysChange={setHasKeys}
-          isToolRowOpen={isToolRowOpen}
-          onToolRowChange={setIsToolRowOpen}
-          tools={layout.isWide && tools}
-        />
-        {!layout.isWide && isToolRowOpen && (
-          <View style={styles.toolRow}>
-            <Wheels isHorizontal modWheelPosition={modWheelPosition} />
-            {tools}
-          </View>
-        )}
-        {hasKeys && (
-          <View style={styles.keyRow}>
-            {layout.isWide && <Wheels modWheelPosition={modWheelPosition} />}
-            <Keys
-              lowestNote={lowestNote}
-              tracker={tracker}
-              touchedNotes={touchedNotes}
-              isEnabled={isEnabled}
-            />
-          </View>
-        )}
-      </View>
-    </MultiTouchContext>
+    <View>
+      <KeyboardStrip
+        lowestNote={lowestNote}
+        onLowestNoteChange={setLowestNote}
+        onHoldChange={tracker.setHold}
+        hasKeys={hasKeys}
+        onHasKeysChange={setHasKeys}
+        isToolRowOpen={isToolRowOpen}
+        onToolRowChange={setIsToolRowOpen}
+        tools={layout.isWide && tools}
+      />
+      {!layout.isWide && isToolRowOpen && (
+        <View style={styles.toolRow}>
+          <Wheels isHorizontal modWheelPosition={modWheelPosition} />
+          {tools}
+        </View>
+      )}
+      {hasKeys && (
+        <View style={styles.keyRow}>
+          {layout.isWide && <Wheels modWheelPosition={modWheelPosition} />}
+          <Keys
+            lowestNote={lowestNote}
+            tracker={tracker}
+            touchedNotes={touchedNotes}
+            isEnabled={isEnabled}
+          />
+        </View>
+      )}
+    </View>
   );
 });

@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 import {KEYS} from '../../../../utils/keyboardLayout';
 import {formatNoteName} from '../../../../utils/noteName';
+import {getActivationProps} from '../../../common/activationProps';
 import {Typography} from '../../../common/Typography';
 import {useStyles} from './style';
 
-const ACTIONS = [{name: 'activate'}];
 const ACTIVATION_VELOCITY = 100;
 const ACTIVATION_MS = 800;
 
@@ -31,12 +31,11 @@ export function KeyTargets({lowestNote, tracker, isEnabled}) {
     return (
       <View
         key={index}
-        accessible
-        role="button"
-        aria-label={name}
-        aria-disabled={!isEnabled}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={() => isEnabled && playNote(note)}
+        {...getActivationProps({
+          label: name,
+          isDisabled: !isEnabled,
+          onActivate: () => playNote(note),
+        })}
         style={[styles.target, isBlack && styles.blackTarget, frame]}>
         {note % 12 === 0 && (
           <Typography variant="caption" tone="whiteKeyLabel" numberOfLines={1}>

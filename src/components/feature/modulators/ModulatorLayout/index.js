@@ -1,5 +1,4 @@
 import {ScrollView, View} from 'react-native';
-import {MultiTouchContext} from '../../../../context/MultiTouchContext';
 import {useTheme} from '../../../../hooks/useTheme';
 import {Card} from '../../../common/Card';
 import {Typography} from '../../../common/Typography';
@@ -43,11 +42,7 @@ export function ModulatorLayout({source, controls, ...displayProps}) {
   const styles = useStyles();
   const theme = useTheme();
   const display = <Display source={source} {...displayProps} />;
-  const controlCard = (
-    <Card style={styles.controls}>
-      <MultiTouchContext value>{controls}</MultiTouchContext>
-    </Card>
-  );
+  const controlCard = <Card style={styles.controls}>{controls}</Card>;
   const routeProps = {
     source,
     emptyText:
