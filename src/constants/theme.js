@@ -159,6 +159,7 @@ const SIZES = {
   modulatorControlsWidth: 360,
   narrowModulatorControlsWidth: 304,
   lfoToolbarMinViewWidth: 372,
+  stackedModulatorControlsHeight: 400,
   routeCardHeight: 190,
   routeNameWidth: 112,
   sliderTrack: 4,

@@ -85,6 +85,16 @@ describe('an envelope', () => {
     expect(screen.getAllByLabelText(/^Step \d+$/)).toHaveLength(8);
   });
 
+  test('one touch on the overview reaches step 99', async () => {
+    await renderModulators({envelope: createSteps(99)});
+    act(() =>
+      fireGestureHandler(getByGestureTestId('overview drag'), [
+        {state: State.BEGAN, x: GRAPH_SIZE.width - 12},
+      ]),
+    );
+    expect(getSlider('Step 99')).toBeOnTheScreen();
+  });
+
   test('with Sync on, a step has a division in place of its time', async () => {
     await renderModulators();
     await pressControl('switch', 'Env 1 sync');
@@ -185,6 +195,14 @@ describe('routing', () => {
     await renderModulators({modSlots: [slot]});
     await pressControl('button', 'Show in Matrix: Grain pan +40');
     expect(screen.getByRole('tab', {name: 'Matrix'})).toBeSelected();
+  });
+
+  test('a tablet suggests a first destination', async () => {
+    const {store} = await renderModulators({size: VIEW_SIZES.tablet});
+    await pressControl('button', 'Grain position');
+    expect(selectModSlots(store.getState())).toMatchObject([
+      {source: 'env1', destination: 'position'},
+    ]);
   });
 
   test('a tablet edits the amount beside the modulator', async () => {

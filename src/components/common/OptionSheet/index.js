@@ -5,15 +5,21 @@ import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
 
-function Option({option, isSelected, onPress}) {
+function Option({option, isSelected, isInGrid, onPress}) {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
       label={option.label}
       aria-checked={isSelected}
+      style={isInGrid && styles.gridCell}
       onPress={onPress}>
-      <View style={[styles.option, isSelected && styles.selectedOption]}>
+      <View
+        style={[
+          styles.option,
+          isInGrid && styles.gridOption,
+          isSelected && styles.selectedOption,
+        ]}>
         {option.color && (
           <View style={[styles.dot, {backgroundColor: option.color}]} />
         )}
@@ -27,7 +33,8 @@ function Option({option, isSelected, onPress}) {
 
 /**
  * Picks one value from `groups` (`{title?, options: [{value, label, color?}]}`)
- * and closes. `children` go above the groups.
+ * and closes. A group of short labels may set `isGrid` for equal columns.
+ * `children` go above the groups.
  */
 export function OptionSheet({
   title,
@@ -55,12 +62,13 @@ export function OptionSheet({
               {group.title}
             </Typography>
           )}
-          <View style={styles.options}>
+          <View style={group.isGrid ? styles.grid : styles.options}>
             {group.options.map(option => (
               <Option
                 key={option.value}
                 option={option}
                 isSelected={option.value === value}
+                isInGrid={group.isGrid}
                 onPress={() => selectOption(option)}
               />
             ))}

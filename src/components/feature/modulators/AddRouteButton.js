@@ -1,22 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
 import {findModulationSource} from '../../../constants/parameters';
-import {selectIsMatrixFull} from '../../../stores/selectors';
-import {modSlotAdded} from '../../../stores/slices/patch';
-import {createRoutedSlot} from '../../../utils/modSlots';
+import {useAddRoute} from '../../../hooks/useAddRoute';
 import {Button} from '../../common/Button';
 import {IconButton} from '../../common/IconButton';
 import {DestinationSheet} from '../matrix/DestinationSheet';
 
 export function AddRouteButton({source, isIconOnly = false}) {
-  const dispatch = useDispatch();
-  const isFull = useSelector(selectIsMatrixFull);
+  const {isFull, addRoute} = useAddRoute(source);
   const [isPicking, setIsPicking] = useState(false);
   const title = `Route ${findModulationSource(source).label}`;
   const Trigger = isIconOnly ? IconButton : Button;
-  const addRoute = destination =>
-    dispatch(modSlotAdded({slot: createRoutedSlot(source, destination)}));
   return (
     <>
       <Trigger

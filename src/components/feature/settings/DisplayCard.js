@@ -54,7 +54,7 @@ export function DisplayCard() {
         <SettingNote
           icon={Scaling}
           title={`Shown at ${formatValue(UI_SCALE, appliedScale)}`}
-          detail="That is the most this view can hold. A larger one uses your setting."
+          detail="That is the most this view can hold. A larger view uses your setting."
         />
       )}
     </Card>

@@ -66,6 +66,7 @@ export function SourceSheet({title = 'Source', value, onChange, onClose}) {
   const page = PAGES.find(entry => entry.value === pageValue);
   const groups = page.groups.map(group => ({
     title: GROUP_TITLES[group],
+    isGrid: group === 'controller',
     options: MODULATION_SOURCES.filter(source => source.group === group).map(
       source => ({
         ...source,

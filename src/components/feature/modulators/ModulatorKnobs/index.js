@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {useTheme} from '../../../../hooks/useTheme';
 import {getSourceColor} from '../../../../utils/modulation';
 import {ParameterKnob} from '../../parameters/ParameterKnob';
-import {hasNarrowControls} from '../controlsWidth';
+import {hasNarrowControls} from '../layoutRules';
 import {useStyles} from './style';
 
 function getKnobSize(theme) {

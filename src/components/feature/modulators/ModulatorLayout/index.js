@@ -1,8 +1,10 @@
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import {ScrollView, View} from 'react-native';
 import {useTheme} from '../../../../hooks/useTheme';
 import {Card} from '../../../common/Card';
+import {Icon} from '../../../common/Icon';
 import {Typography} from '../../../common/Typography';
-import {isSideBySide} from '../controlsWidth';
+import {isPageScrolled, isSideBySide} from '../layoutRules';
 import {RouteCard} from '../RouteCard';
 import {RouteStrip} from '../RouteStrip';
 import {useStyles} from './style';
@@ -83,6 +85,11 @@ export function ModulatorLayout({source, controls, ...displayProps}) {
         {controlCard}
         <RouteStrip {...routeProps} />
       </View>
+      {isPageScrolled(theme) && (
+        <View style={styles.scrollHint}>
+          <Icon glyph={ChevronsDown} tone="textSecondary" />
+        </View>
+      )}
     </ScrollView>
   );
 }

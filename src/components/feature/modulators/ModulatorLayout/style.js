@@ -1,10 +1,9 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 import {getDisplayStyle} from '../../../common/displayStyle';
-import {hasNarrowControls, isSideBySide} from '../controlsWidth';
+import {hasNarrowControls, isPageScrolled, isSideBySide} from '../layoutRules';
 
 export const useStyles = createStylesHook(theme => {
   const {layout, sizes, spacing} = theme;
-  const isPageScrolled = layout.isCompact && !isSideBySide(theme);
   return {
     page: {flexGrow: 1, gap: layout.isShort ? spacing.xs : spacing.sm},
     sideBySide: {flex: 1, flexDirection: 'row', gap: spacing.sm},
@@ -19,14 +18,21 @@ export const useStyles = createStylesHook(theme => {
     tabletControls: {
       flexDirection: layout.isLandscape ? 'row' : 'column',
       gap: spacing.sm,
-      ...(layout.isLandscape ? {height: sizes.routeCardHeight} : {flex: 1}),
+      ...(layout.isLandscape
+        ? {height: sizes.routeCardHeight}
+        : {flex: 1, maxHeight: sizes.stackedModulatorControlsHeight}),
     },
     display: {
       flex: 1,
       minHeight: isSideBySide(theme) ? 0 : sizes.graphMinHeight,
       // A drag on the graph edits it, so a page that scrolls needs a gutter.
-      marginRight: isPageScrolled ? spacing.xxl : 0,
+      marginRight: isPageScrolled(theme) ? spacing.xxl : 0,
       ...getDisplayStyle(theme),
+    },
+    scrollHint: {
+      position: 'absolute',
+      top: sizes.graphMinHeight / 2,
+      right: spacing.xs,
     },
     displayHeader: {
       flexDirection: 'row',

@@ -1,13 +1,40 @@
 import {memo} from 'react';
 import {FlatList, View} from 'react-native';
 import {findParameter} from '../../../../constants/parameters';
+import {useAddRoute} from '../../../../hooks/useAddRoute';
 import {useSourceSlots} from '../../../../hooks/useSourceSlots';
+import {Button} from '../../../common/Button';
 import {Card} from '../../../common/Card';
 import {Typography} from '../../../common/Typography';
 import {AmountControl} from '../../matrix/AmountControl';
 import {DeleteSlotButton} from '../../matrix/DeleteSlotButton';
 import {AddRouteButton} from '../AddRouteButton';
 import {useStyles} from './style';
+
+const SUGGESTED_DESTINATIONS = ['position', 'grainRate', 'pan'];
+
+function NoRoutes({source, text}) {
+  const styles = useStyles();
+  const {isFull, addRoute} = useAddRoute(source);
+  return (
+    <View style={styles.empty}>
+      <Typography>{text}</Typography>
+      <Typography variant="detail" tone="textSecondary">
+        Tap Route to choose a knob, or try one of these.
+      </Typography>
+      <View style={styles.suggestions}>
+        {SUGGESTED_DESTINATIONS.map(destination => (
+          <Button
+            key={destination}
+            title={findParameter(destination).label}
+            isDisabled={isFull}
+            onPress={() => addRoute(destination)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
 
 const RouteRow = memo(function RouteRow({slot}) {
   const styles = useStyles();
@@ -32,12 +59,7 @@ export const RouteCard = memo(function RouteCard({source, emptyText}) {
       accessory={<AddRouteButton source={source} />}
       style={styles.card}>
       {slots.length === 0 ? (
-        <View style={styles.empty}>
-          <Typography tone="textSecondary">{emptyText}</Typography>
-          <Typography variant="detail" tone="textSecondary">
-            Tap Route to choose a knob for it to move.
-          </Typography>
-        </View>
+        <NoRoutes source={source} text={emptyText} />
       ) : (
         <FlatList
           data={slots}

@@ -9,6 +9,7 @@ export const useStyles = createStylesHook(({sizes, spacing}) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.sm,
   },
+  suggestions: {flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs},
 }));

@@ -16,7 +16,7 @@ import {Button} from '../../../common/Button';
 import {IconButton} from '../../../common/IconButton';
 import {Typography} from '../../../common/Typography';
 import {ParameterToggle} from '../../parameters/ParameterToggle';
-import {hasNarrowControls} from '../controlsWidth';
+import {hasNarrowControls} from '../layoutRules';
 import {LoopSheet} from './LoopSheet';
 import {useStyles} from './style';
 
