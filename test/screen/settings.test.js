@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createFakeServices} from '../fakes/services';
 import {
   fireSlider,
@@ -84,6 +85,14 @@ describe('the tuning table', () => {
     await loadFiles({'bad.tun': text});
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
     expect(getLastArgument('setTuning')[69]).toBeCloseTo(50);
+  });
+
+  test('a screen reader announces a rejection', async () => {
+    const {loadFiles} = await renderSettings();
+    await loadFiles({'bad.tun': '[Tuning]\nnote 1'});
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('line 2'),
+    );
   });
 
   test("a rejected file's copy is removed", async () => {
