@@ -1,8 +1,25 @@
 import {createStore, del, entries, get, set} from 'idb-keyval';
-import {createFileSystem} from './createFileSystem';
+import {CACHE_DIRECTORY, createFileSystem} from './createFileSystem';
+
+/**
+ * Holds `{blob, modifiedAt}` by path. The cache lasts as long as the page, which
+ * spares each picked file a slow write to IndexedDB.
+ */
+function createRecordStore() {
+  const store = createStore('sirocco', 'files');
+  const cache = new Map();
+  const isCached = path => path.startsWith(CACHE_DIRECTORY);
+  return {
+    get: async path => (isCached(path) ? cache.get(path) : get(path, store)),
+    set: (path, record) =>
+      isCached(path) ? cache.set(path, record) : set(path, record, store),
+    remove: path => (isCached(path) ? cache.delete(path) : del(path, store)),
+    list: async () => [...cache, ...(await entries(store))],
+  };
+}
 
 // A stored Blob is read lazily, so listing a directory loads no contents.
-function createIndexedDbStorage(store) {
+function createBlobStorage(records) {
   const describeRecord = (path, {blob, modifiedAt}) => ({
     path,
     size: blob.size,
@@ -10,23 +27,26 @@ function createIndexedDbStorage(store) {
   });
   return {
     async getEntry(path) {
-      const record = await get(path, store);
+      const record = await records.get(path);
       return record && describeRecord(path, record);
     },
     async listEntries() {
-      return (await entries(store)).map(entry => describeRecord(...entry));
+      return (await records.list()).map(entry => describeRecord(...entry));
     },
     async readBytes(path) {
-      const {blob} = await get(path, store);
+      const {blob} = await records.get(path);
       return new Uint8Array(await blob.arrayBuffer());
     },
     writeBytes: (path, bytes) =>
-      set(path, {blob: new Blob([bytes]), modifiedAt: Date.now()}, store),
+      records.set(path, {
+        blob: bytes instanceof Blob ? bytes : new Blob([bytes]),
+        modifiedAt: Date.now(),
+      }),
     async moveEntry(from, to) {
-      await set(to, await get(from, store), store);
-      await del(from, store);
+      await records.set(to, await records.get(from));
+      await records.remove(from);
     },
-    removeEntry: path => del(path, store),
+    removeEntry: records.remove,
   };
 }
 
@@ -39,10 +59,10 @@ async function fetchBundledBytes(name) {
 }
 
 export function createBrowserFileSystem() {
-  const store = createStore('sirocco', 'files');
+  const records = createRecordStore();
   return {
-    ...createFileSystem(createIndexedDbStorage(store), fetchBundledBytes),
+    ...createFileSystem(createBlobStorage(records), fetchBundledBytes),
     /** Resolves with a Blob, of which the decoder reads only what it needs. */
-    openBytes: async path => (await get(path, store)).blob,
+    openBytes: async path => (await records.get(path)).blob,
   };
 }

@@ -14,7 +14,7 @@ function chooseFiles(allowMultiple) {
 export function createBrowserFilePicker(fileSystem) {
   async function copyToCache(file) {
     const path = `${fileSystem.cacheDirectory}/${createId()}`;
-    // The storage wraps its input in a Blob, so the file is not read here.
+    // The storage keeps a Blob as it is, so the file is not read here.
     await fileSystem.writeBytes(path, file);
     return {path, name: file.name, size: file.size};
   }

@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
 
 const DOCUMENT_DIRECTORY = '/documents';
-const CACHE_DIRECTORY = '/cache';
+export const CACHE_DIRECTORY = '/cache';
 
 const getParentPath = path => path.slice(0, path.lastIndexOf('/'));
 // Buffer's browser build takes seconds to encode a sample's base64.
