@@ -8,6 +8,7 @@ import {parseFloatWav} from '../engine/harness/signals';
 import {openApp, openTab, pickFiles} from './support/app';
 
 const POLL_INTERVAL_MS = 50;
+const SCROLL_SETTLE_MS = 300;
 // No factory preset uses this recording.
 const SAMPLE_PATH = getBundledPath('samples/guit_e_slide.flac');
 const SAMPLE_HASH = createHash('sha256')
@@ -140,4 +141,20 @@ test('the unsaved patch returns with its sample after a reload', async () => {
   await getButton(page, /^Current sound: .*, edited$/).waitFor();
   await waitForEngineSample(page, SAMPLE_HASH);
   expect(await getEnginePatch(page)).toEqual(enginePatch);
+});
+
+test('the search field keeps its focus when typing scrolls the list', async () => {
+  const {page} = await openApp();
+  await openTab(page, 'Presets');
+  const list = page.getByTestId('preset list');
+  await list.evaluate(element => {
+    element.scrollTop = 300;
+  });
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
+  const searchField = page.getByLabel('Search presets');
+  await searchField.focus();
+
+  await page.keyboard.type('pad', {delay: SCROLL_SETTLE_MS});
+
+  expect(await searchField.inputValue()).toBe('pad');
 });

@@ -1,5 +1,5 @@
-import {useEffect, useEffectEvent, useRef} from 'react';
-import {FlatList} from 'react-native';
+import {useDeferredValue, useEffect, useEffectEvent, useRef} from 'react';
+import {FlatList, Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useTheme} from '../../../../hooks/useTheme';
 import {
@@ -13,7 +13,7 @@ import {getRowGap, getRowHeight} from '../presetLayout';
 import {PresetRow} from '../PresetRow';
 import {useStyles} from './style';
 
-const RENDERED_SCREEN_COUNT = 7;
+const RENDERED_SCREEN_COUNT = 5;
 
 const getPresetId = preset => preset.id;
 
@@ -21,8 +21,9 @@ const getPresetId = preset => preset.id;
 export function PresetList({width, height}) {
   const styles = useStyles();
   const theme = useTheme();
-  const presets = useSelector(selectVisiblePresets);
-  const filter = useSelector(selectFilter);
+  // New rows render in the background, so they never delay a keystroke.
+  const presets = useDeferredValue(useSelector(selectVisiblePresets));
+  const filter = useDeferredValue(useSelector(selectFilter));
   const chosenId = useSelector(state => selectChosenPreset(state)?.id);
   const list = useRef(null);
   const scrollOffset = useRef(0);
@@ -76,7 +77,8 @@ export function PresetList({width, height}) {
       initialNumToRender={Math.ceil(height / rowStride)}
       windowSize={RENDERED_SCREEN_COUNT}
       ListEmptyComponent={EmptyPresetList}
-      keyboardDismissMode="on-drag"
+      // Only a finger dismisses it, not the scroll that follows a keystroke.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
       onScroll={({nativeEvent}) => {
