@@ -2,38 +2,20 @@
 
 #include <array>
 
-#include "io/codec/ByteOrder.h"
+#include "io/codec/VorbisHeaders.h"
 #include "io/miniaudio/MiniaudioApi.h"
 
 namespace sirocco {
 namespace {
 
-/** Identification, comment and setup. */
-constexpr int kVorbisHeaderCount = 3;
 /** Leaves room for cover art in the comment header. */
 constexpr size_t kMaxPendingSize = size_t{32} * 1024 * 1024;
+/** Twice what 64 channels need for their tables. Pages that stay untouched cost no memory. */
+constexpr size_t kMinArenaSize = size_t{16} * 1024 * 1024;
 
 /** Indexed by channel count. Vorbis orders its channels differently from WAV. */
 constexpr std::array<const char*, 9> kVorbisChannelSides = {
     "", "", "LR", "LCR", "LRLR", "LCRLR", "LCRLRC", "LCRLRCC", "LCRLRLRC"};
-
-/** stb_vorbis trusts these lengths, and crashes when one exceeds the packet. */
-bool hasValidCommentLengths(std::span<const uint8_t> packet) {
-  uint64_t offset = 7;
-  const auto readLength = [&]() -> uint64_t {
-    offset += 4;
-    return offset <= packet.size() ? readLittleEndian<uint32_t>(&packet[offset - 4]) : 0;
-  };
-  const uint64_t vendorLength = readLength();
-  offset += vendorLength;
-  for (uint64_t commentCount = readLength(); commentCount > 0 && offset < packet.size();
-       --commentCount) {
-    const uint64_t commentLength = readLength();
-    offset += commentLength;
-  }
-  // A framing byte follows the comments.
-  return offset < packet.size();
-}
 
 }  // namespace
 
@@ -55,22 +37,30 @@ bool VorbisDecoder::addPage(const OggPage& page) {
 bool VorbisDecoder::addHeaderPage(const OggPage& page) {
   std::span<const uint8_t> body = page.getBody();
   for (const uint8_t segmentSize : page.getSegmentSizes()) {
-    if (headerPacketCount_ == 1) {
-      commentPacket_.insert(commentPacket_.end(), body.begin(), body.begin() + segmentSize);
+    if (headerPacketCount_ < headerPackets_.size()) {
+      std::vector<uint8_t>& packet = headerPackets_[headerPacketCount_];
+      packet.insert(packet.end(), body.begin(), body.begin() + segmentSize);
     }
     body = body.subspan(segmentSize);
     headerPacketCount_ += segmentSize < 255 ? 1 : 0;
   }
-  return headerPacketCount_ < kVorbisHeaderCount ||
-         (hasValidCommentLengths(commentPacket_) && open());
+  const auto& [identification, comment, setup] = headerPackets_;
+  return headerPacketCount_ < headerPackets_.size() ||
+         (hasValidCommentLengths(comment) && hasValidCodebookSizes(setup) && open());
 }
 
 bool VorbisDecoder::open() {
+  // Without an arena stb_vorbis allocates without bound, partly on the stack, and leaks on errors.
+  const size_t arenaSize = kMinArenaSize + 2 * pendingBytes_.size();
+  arena_.reset(new char[arenaSize]);
+  const stb_vorbis_alloc allocation{arena_.get(), static_cast<int>(arenaSize)};
   int usedSize = 0;
   int error = 0;
-  decoder_.reset(stb_vorbis_open_pushdata(
-      pendingBytes_.data(), static_cast<int>(pendingBytes_.size()), &usedSize, &error, nullptr));
-  if (!decoder_) {
+  decoder_.reset(stb_vorbis_open_pushdata(pendingBytes_.data(),
+                                          static_cast<int>(pendingBytes_.size()), &usedSize, &error,
+                                          &allocation));
+  // It underestimates its working memory, so half of the arena must stay free.
+  if (!decoder_ || stb_vorbis_get_info(decoder_.get()).setup_memory_required > arenaSize / 2) {
     return false;
   }
   pendingBytes_.erase(pendingBytes_.begin(), pendingBytes_.begin() + usedSize);

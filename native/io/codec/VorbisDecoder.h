@@ -1,5 +1,6 @@
 #pragma once
 
+#include <array>
 #include <memory>
 #include <vector>
 
@@ -30,11 +31,14 @@ class VorbisDecoder {
 
   uint32_t serialNumber_;
   StereoStream& stream_;
+  /** Holds all memory of decoder_. */
+  std::unique_ptr<char[]> arena_;
   std::unique_ptr<stb_vorbis, Closer> decoder_;
   /** Page bytes that stb_vorbis has not consumed. */
   std::vector<uint8_t> pendingBytes_;
-  std::vector<uint8_t> commentPacket_;
-  int headerPacketCount_ = 0;
+  /** Identification, comment and setup. */
+  std::array<std::vector<uint8_t>, 3> headerPackets_;
+  size_t headerPacketCount_ = 0;
   std::optional<uint32_t> nextSequenceNumber_;
   std::vector<float> samples_;
 };

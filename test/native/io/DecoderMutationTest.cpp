@@ -44,19 +44,48 @@ bool tryDecode(const Bytes& file, std::vector<float>& samples) {
   return decodeAudio(MemorySource(file), stream).isOk();
 }
 
-void repairOggPageCrc(Bytes& file, size_t pageOffset, size_t pageSize) {
-  std::fill_n(&file[pageOffset + 22], 4, 0);
+bool isRejectedOrFinite(const Bytes& file) {
+  std::vector<float> samples;
+  tryDecode(file, samples);
+  return std::ranges::all_of(samples, [](float sample) { return std::isfinite(sample); });
+}
+
+size_t findText(std::span<const uint8_t> file, std::string_view text, size_t offset) {
+  return std::string_view(reinterpret_cast<const char*>(file.data()), file.size())
+      .find(text, offset);
+}
+
+/** Lets `edit(packets)` change the page with the comment and setup headers, with a valid CRC. */
+template <typename Edit>
+Bytes editVorbisHeaders(Edit edit) {
+  Bytes file = readAudioFixture("tones.ogg");
+  const size_t pageOffset = findText(file, "OggS", 1);
+  const auto page =
+      std::span(file).first(findText(file, "OggS", pageOffset + 1)).subspan(pageOffset);
+  edit(page.subspan(findText(page, "\x03vorbis", 0)));
+
+  constexpr size_t kCrcOffset = 22;
+  std::fill_n(&page[kCrcOffset], 4, 0);
   Crc<uint32_t, 0x04C11DB7> crc;
-  for (const uint8_t byte : std::span(file).subspan(pageOffset, pageSize)) {
+  for (const uint8_t byte : page) {
     crc.update(byte);
   }
   const uint32_t value = crc.getValue();
-  std::memcpy(&file[pageOffset + 22], &value, sizeof(value));
+  std::memcpy(&page[kCrcOffset], &value, sizeof(value));
+  return file;
 }
 
-size_t findText(const Bytes& file, std::string_view text, size_t offset) {
-  return std::string_view(reinterpret_cast<const char*>(file.data()), file.size())
-      .find(text, offset);
+/** Each field is a value and its bit count; Vorbis packs the least significant bit first. */
+Bytes packBits(std::initializer_list<std::pair<uint32_t, int>> fields) {
+  Bytes bytes;
+  size_t position = 0;
+  for (const auto& [value, bitCount] : fields) {
+    for (int bit = 0; bit < bitCount; ++bit, ++position) {
+      bytes.resize(position / 8 + 1);
+      bytes.back() |= (value >> bit & 1) << position % 8;
+    }
+  }
+  return bytes;
 }
 
 }  // namespace
@@ -73,10 +102,7 @@ TEST_SUITE("mutation") {
 
     for (const Bytes& file : files) {
       for (int mutation = 0; mutation < kMutationCount; ++mutation) {
-        std::vector<float> samples;
-        tryDecode(mutateFile(file, random), samples);
-        REQUIRE(std::all_of(samples.begin(), samples.end(),
-                            [](float sample) { return std::isfinite(sample); }));
+        REQUIRE(isRejectedOrFinite(mutateFile(file, random)));
       }
     }
   }
@@ -101,17 +127,38 @@ TEST_SUITE("mutation") {
   }
 
   TEST_CASE("a Vorbis comment length beyond its packet is rejected, also with a valid CRC") {
-    Bytes file = readAudioFixture("tones.ogg");
-    const size_t pageOffset = findText(file, "OggS", 1);
-    const size_t pageSize = findText(file, "OggS", pageOffset + 1) - pageOffset;
-    const size_t vendorLengthOffset = findText(file, "\x03vorbis", 0) + 7;
-    const size_t commentCountOffset = vendorLengthOffset + 4 + file[vendorLengthOffset];
-    SUBCASE("vendor length") { file[vendorLengthOffset + 3] = 0xFF; }
-    SUBCASE("comment count") { file[commentCountOffset + 3] = 0x20; }
-    SUBCASE("comment length") { file[commentCountOffset + 7] = 0x7F; }
-    repairOggPageCrc(file, pageOffset, pageSize);
+    const Bytes file = editVorbisHeaders([](std::span<uint8_t> packets) {
+      constexpr size_t kVendorLengthOffset = 7;
+      const size_t commentCountOffset = kVendorLengthOffset + 4 + packets[kVendorLengthOffset];
+      SUBCASE("vendor length") { packets[kVendorLengthOffset + 3] = 0xFF; }
+      SUBCASE("comment count") { packets[commentCountOffset + 3] = 0x20; }
+      SUBCASE("comment length") { packets[commentCountOffset + 7] = 0x7F; }
+    });
 
     CHECK_FALSE(decodeSample(MemorySource(file)).isOk());
+  }
+
+  TEST_CASE("a Vorbis codebook whose size overflows is rejected, also with a valid CRC") {
+    // 2^15 entries of 15 bits, with 2^15 + 1 dimensions and a lookup table of type 1.
+    const Bytes codebook =
+        packBits({{0x564342, 24}, {32769, 16}, {32768, 24}, {1, 1}, {14, 5}, {32768, 16}, {1, 4}});
+    const Bytes file = editVorbisHeaders([&](std::span<uint8_t> packets) {
+      std::ranges::copy(codebook, &packets[findText(packets, "BCV", 0)]);
+    });
+
+    CHECK_FALSE(decodeSample(MemorySource(file)).isOk());
+  }
+
+  TEST_CASE("mutated Vorbis headers with a valid CRC are rejected or yield finite samples") {
+    std::mt19937 random(3);
+    for (int mutation = 0; mutation < kMutationCount; ++mutation) {
+      const Bytes file = editVorbisHeaders([&](std::span<uint8_t> packets) {
+        const size_t index = random() % packets.size();
+        packets[index] = static_cast<uint8_t>(random());
+      });
+
+      REQUIRE(isRejectedOrFinite(file));
+    }
   }
 
   TEST_CASE("a sample is built at either end of the range of rates") {
