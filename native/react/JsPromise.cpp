@@ -40,19 +40,28 @@ void JsPromise::resolve() const {
   resolve([](jsi::Runtime&) { return jsi::Value::undefined(); });
 }
 
-void JsPromise::resolve(ValueFactory createValue) const { resolve_.call(std::move(createValue)); }
+void JsPromise::resolve(ValueFactory createValue) const {
+  settle(resolve_, std::move(createValue));
+}
 
 void JsPromise::reject(const char* message) const {
-  reject_.call([message](jsi::Runtime& runtime) { return createJsError(runtime, message); });
+  settle(reject_, [message](jsi::Runtime& runtime) { return createJsError(runtime, message); });
 }
 
 void JsPromise::reject(const FileError& error) const {
-  reject_.call([error](jsi::Runtime& runtime) {
+  settle(reject_, [error](jsi::Runtime& runtime) {
     jsi::Object object = createJsError(runtime, error.getMessage());
     object.setProperty(runtime, "code", error.getCodeName());
     object.setProperty(runtime, "detail", jsi::String::createFromUtf8(runtime, error.detail));
     return object;
   });
+}
+
+// React Native orders tasks by timestamp alone, so a second outcome could overtake the first.
+void JsPromise::settle(const JsCallback& callback, ValueFactory createArgument) const {
+  if (!isSettled_.exchange(true)) {
+    callback.call(std::move(createArgument));
+  }
 }
 
 }  // namespace sirocco

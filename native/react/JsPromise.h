@@ -1,5 +1,6 @@
 #pragma once
 
+#include <atomic>
 #include <functional>
 #include <memory>
 
@@ -28,8 +29,11 @@ class JsPromise {
   void reject(const FileError& error) const;
 
  private:
+  void settle(const JsCallback& callback, ValueFactory createArgument) const;
+
   JsCallback resolve_;
   JsCallback reject_;
+  mutable std::atomic<bool> isSettled_ = false;
 };
 
 }  // namespace sirocco

@@ -152,6 +152,15 @@ TEST_CASE_FIXTURE(ModuleFixture, "a view that outlives its instrument keeps runn
   CHECK(run("engine.noteOn(60, 1, 100); return engine.getStatus().voices;") == "[]");
 }
 
+TEST_CASE_FIXTURE(ModuleFixture,
+                  "no rejection follows a resolution, so their order cannot matter") {
+  CHECK(run(R"(let errorCount = 0;
+               Error = function () { errorCount++; };
+               await engine.getMidiInputs();
+               await engine.getMidiInputs();
+               return errorCount;)") == "0");
+}
+
 TEST_CASE_FIXTURE(ModuleFixture, "a promise rejects when its instrument does not exist") {
   CHECK(run("await connect('unknown').startAudio();") ==
         "error: The instrument does not exist or has been destroyed");
