@@ -72,7 +72,7 @@ class AudioEngine {
   // `bytes` may hold several messages or part of one. They apply at `frameTime`, or at the next
   // rendered frame if that has passed. A full queue releases all notes.
   void sendMidi(int port, std::span<const std::uint8_t> bytes, std::uint64_t frameTime = 0);
-  // Releases the notes and the sustain pedal of an unplugged or disabled device.
+  // Releases the notes, pedal, bend and pressure of an unplugged or disabled device.
   void closeMidiPort(int port);
 
   // Control thread.

@@ -16,12 +16,13 @@ class MidiDispatcher {
   // Applies the queued messages that are due, and any panic. Returns the frame time of the next
   // queued message, which is later than `frameTime`.
   std::uint64_t applyQueuedMessages(std::uint64_t frameTime) {
-    const std::uint32_t panicCount = link_.panicCount;
+    if (const std::uint32_t panicCount = link_.panicCount; panicCount != appliedPanicCount_) {
+      applyPanic(panicCount);
+    }
     std::uint64_t nextFrameTime = kNever;
     for (int port = 0; port < kMidiPortCount; ++port) {
-      nextFrameTime = std::min(nextFrameTime, drainPort(port, frameTime, panicCount));
+      nextFrameTime = std::min(nextFrameTime, drainPort(port, frameTime));
     }
-    applyPanicsUpTo(panicCount);
     return nextFrameTime;
   }
 
@@ -37,7 +38,19 @@ class MidiDispatcher {
   static constexpr int kHostPort = kMidiPortCount;
   static constexpr std::uint64_t kNever = std::numeric_limits<std::uint64_t>::max();
 
-  std::uint64_t drainPort(int portIndex, std::uint64_t frameTime, std::uint32_t panicCount) {
+  // What every port had queued goes first, so that no pedal or bend outlives the panic.
+  void applyPanic(std::uint32_t panicCount) {
+    for (int port = 0; port < kMidiPortCount; ++port) {
+      auto& queue = link_.midiPorts[port].queue;
+      for (; queue.peek() != nullptr && queue.peek()->panicCount < panicCount; queue.pop()) {
+        applyStaleMessage(port, queue.peek()->message);
+      }
+    }
+    appliedPanicCount_ = panicCount;
+    receiver_.panic();
+  }
+
+  std::uint64_t drainPort(int portIndex, std::uint64_t frameTime) {
     MidiPort& port = link_.midiPorts[portIndex];
     const bool hasOverflowed = port.hasOverflowed;
     // Bounded, so that a producer that keeps sending cannot hold up the block.
@@ -46,28 +59,30 @@ class MidiDispatcher {
       if (queued == nullptr) {
         break;
       }
-      // A stale message applies at once, whatever its time, and starts no note.
-      const bool isStale = hasOverflowed || queued->panicCount < panicCount;
-      if (queued->frameTime > frameTime && !isStale) {
-        return queued->frameTime;
+      if (queued->panicCount > appliedPanicCount_) {
+        return kNever;  // It follows a panic that the next call applies.
       }
-      applyPanicsUpTo(queued->panicCount);
-      if (!isStale || queued->message.type != MidiMessage::kNoteOn) {
+      if (hasOverflowed || queued->panicCount < appliedPanicCount_) {
+        applyStaleMessage(portIndex, queued->message);
+      } else if (queued->frameTime <= frameTime) {
         applyMessage(portIndex, queued->message);
+      } else {
+        return queued->frameTime;
       }
       port.queue.pop();
     }
     if (hasOverflowed) {
+      applyMessage(portIndex, {MidiMessage::kPortClosed});
       receiver_.releaseAllNotes();
       port.hasOverflowed = false;
     }
     return kNever;
   }
 
-  void applyPanicsUpTo(std::uint32_t panicCount) {
-    if (panicCount > appliedPanicCount_) {
-      appliedPanicCount_ = panicCount;
-      receiver_.panic();
+  // A message from before a panic or an overflow applies whatever its time, and starts no note.
+  void applyStaleMessage(int port, const MidiMessage& message) {
+    if (message.type != MidiMessage::kNoteOn) {
+      applyMessage(port, message);
     }
   }
 

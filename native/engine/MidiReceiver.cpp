@@ -54,10 +54,12 @@ void MidiReceiver::applyMessage(int port, const MidiMessage& message) {
       break;
     case MidiMessage::kChannelPressure:
       state_.getControllers(channel).pressure = static_cast<float>(message.data1) / kMaxMidiValue;
+      state_.getControllers(channel).pressurePort = port;
       break;
     case MidiMessage::kPitchBend:
       state_.getControllers(channel).bend =
           normalizeBipolar(message.data1 + 128 * message.data2, kBendCenter);
+      state_.getControllers(channel).bendPort = port;
       break;
     case MidiMessage::kControlChange:
       applyControlChange(port, channel, message.data1, message.data2);
@@ -213,14 +215,22 @@ void MidiReceiver::resetControllers(int channel) {
   rpnSelections_[channel] = {};
 }
 
+// The device can no longer lift its pedal, its pressure or its bend.
 void MidiReceiver::closePort(int port) {
+  voices_.releaseKeys([port](const Note& note) { return note.port == port; });
   for (int channel = 0; channel < kMidiChannelCount; ++channel) {
-    std::optional<int>& sustainPort = state_.getControllers(channel).sustainPort;
-    if (sustainPort == port) {
-      sustainPort.reset();
+    ChannelControllers& controllers = state_.getControllers(channel);
+    if (controllers.sustainPort == port) {
+      controllers.sustainPort.reset();
+    }
+    if (controllers.bendPort == port) {
+      controllers.bend = 0;
+    }
+    if (controllers.pressurePort == port) {
+      controllers.pressure = 0;
     }
   }
-  voices_.releaseKeys([port](const Note& note) { return note.port == port; });
+  voices_.releaseUnsustained();
 }
 
 }  // namespace sirocco

@@ -19,7 +19,10 @@ struct ChannelControllers {
   float timbre = 0;    // CC74, -1 to 1.
   std::array<std::uint8_t, limits::kControllerSourceCount> values{};
   std::optional<float> bendRange;  // Semitones, once RPN 0 has set it.
-  std::optional<int> sustainPort;  // The port that holds the pedal down.
+  // The ports that hold the pedal down, and that last set `bend` and `pressure`.
+  std::optional<int> sustainPort;
+  std::optional<int> bendPort;
+  std::optional<int> pressurePort;
 };
 
 struct Note {

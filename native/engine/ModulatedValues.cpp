@@ -39,15 +39,16 @@ void ModulatedValues::resetTargets(const RenderContext& context, const ModMatrix
 void ModulatedValues::approachTargets(const RenderContext& context, const ModMatrix& matrix) {
   const float knobSmoothing = isStarting_ ? 1 : context.timing.knobSmoothing;
   const float modulatorSmoothing = isStarting_ ? 1 : context.timing.modulatorSmoothing;
-  const bool isMatrixEdited = programVersion_ != context.programVersion;
+  const bool isJump = isJumpExpected_ || programVersion_ != context.programVersion;
   programVersion_ = context.programVersion;
   isStarting_ = false;
+  isJumpExpected_ = false;
 
   for (int index = movingCount_ - 1; index >= 0; --index) {
     const int address = movingAddresses_[index];
     Smoother& smoother = smoothers_[address];
-    if (isMatrixEdited) {
-      // A new amount is a step like a knob's, so the slow smoother absorbs it.
+    if (isJump) {
+      // A new amount or voice is a step like a knob's, so the slow smoother absorbs it.
       smoother.knob -= smoother.modulatorTarget - smoother.modulator;
       smoother.modulator = smoother.modulatorTarget;
     }

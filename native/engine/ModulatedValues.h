@@ -15,6 +15,9 @@ class ModulatedValues {
   // Jumps to the unmodulated values. The first update after it is not smoothed.
   void start(const RenderContext& context, const ModMatrix& matrix);
 
+  // Smooths the next update like a knob's move, since its sources are about to jump.
+  void expectSourceJump() { isJumpExpected_ = true; }
+
   // Advances one tick. `readSource(int source)` is called once for each source in use.
   template <typename ReadSource>
   void update(const RenderContext& context, const ModMatrix& matrix, ReadSource readSource) {
@@ -59,6 +62,7 @@ class ModulatedValues {
   std::uint32_t baseVersion_ = 0;
   std::uint32_t programVersion_ = 0;
   bool isStarting_ = false;
+  bool isJumpExpected_ = false;
 };
 
 }  // namespace sirocco

@@ -1,5 +1,7 @@
 #include "engine/Renderer.h"
 
+#include <utility>
+
 #include "engine/DspParams.h"
 #include "engine/Snapshots.h"
 
@@ -131,9 +133,12 @@ void Renderer::advanceTick() {
 }
 
 void Renderer::updateGlobalValues() {
-  globalValues_.update(context_, context_.program->globalMatrix, [this](int source) {
-    return voices_.findNewestVoice().modulators.readSource(context_, source);
-  });
+  const Voice& voice = voices_.findNewestVoice();
+  if (std::exchange(followedStartOrder_, voice.startOrder) != voice.startOrder) {
+    globalValues_.expectSourceJump();
+  }
+  globalValues_.update(context_, context_.program->globalMatrix,
+                       [&](int source) { return voice.modulators.readSource(context_, source); });
 }
 
 void Renderer::updateFreeLfos() {

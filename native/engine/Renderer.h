@@ -33,7 +33,8 @@ class Renderer {
   MidiReceiver midiReceiver_;
   MidiDispatcher midiDispatcher_;
   EditReceiver editReceiver_;
-  ModulatedValues globalValues_;  // For the effects and the free LFOs.
+  ModulatedValues globalValues_;          // For the effects and the free LFOs.
+  std::uint64_t followedStartOrder_ = 0;  // Of the voice whose sources globalValues_ reads.
   LoadMeter loadMeter_;
 
   std::uint64_t frameTime_ = 0;

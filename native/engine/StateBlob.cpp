@@ -90,8 +90,12 @@ BlobBytes encodeModSlots(const std::vector<ModSlot>& modSlots) {
 
 void decodeModSlots(BlobReader& reader, std::vector<ModSlot>& modSlots) {
   while (!reader.isAtEnd()) {
-    modSlots.push_back({reader.readNumber<std::int32_t>(), reader.readNumber<std::int32_t>(),
-                        reader.readNumber<float>()});
+    const ModSlot slot{reader.readNumber<std::int32_t>(), reader.readNumber<std::int32_t>(),
+                       reader.readNumber<float>()};
+    // A later release may have more sources and destinations.
+    if (slot.source < kSourceCount && slot.destination < kParameterCount) {
+      modSlots.push_back(slot);
+    }
   }
 }
 

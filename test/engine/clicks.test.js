@@ -89,6 +89,16 @@ describe('no click under a held note when', () => {
       engine.setModSlots(createModSlots([['env2', 'volume', -100]])),
     ));
 
+  test('an effect starts to follow a newer voice', () =>
+    expectNoClick(
+      () =>
+        createToneEngine({
+          params: {delayMix: 1, delayTimeMs: 2000, velocityAmount: 1},
+          slots: [['velocity', 'delayMix', -100]],
+        }),
+      engine => engine.noteOn(NOTE - 12, 1, 1),
+    ));
+
   test('the delay time changes', () =>
     expectNoClick(
       () => createToneEngine({params: {delayMix: 1, delayTimeMs: 20}}),

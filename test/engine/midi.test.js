@@ -122,6 +122,16 @@ describe('ending notes', () => {
     expect(playNotes(engine)).toEqual([76]);
   });
 
+  test('panic lifts a pedal that another port had queued', () => {
+    const engine = createToneEngine();
+    engine.sendDeviceMidi(1, sustain(1, true));
+
+    engine.panic();
+    playNotes(engine, noteOn(1, 72));
+
+    expect(playNotes(engine, noteOff(1, 72))).toEqual([]);
+  });
+
   test('a queue overflow leaves no stuck note, and the port recovers', () => {
     const engine = createToneEngine();
     playNotes(engine, sustain(1, true), noteOn(1, 72));
@@ -152,6 +162,20 @@ describe('pitch bend', () => {
     const cents = controlChange(1, CONTROLLERS.dataEntryFine, 50);
 
     expect(measureBend({}, [...bendRange(1, 5), ...cents])).toBeCloseTo(5.5, 2);
+  });
+
+  test.each([
+    ['returns to the center when its device', 1, 0],
+    ['stays when another device', 2, 2],
+  ])('%s is unplugged', (_, closedPort, expectedSemitones) => {
+    const engine = createToneEngine();
+    engine.sendDeviceMidi(1, pitchBend(1, BEND_MAX));
+    engine.render(0.01);
+
+    engine.closeMidiPort(closedPort);
+
+    const pitch = findPitch(playSpectrum(engine, noteOn(1, 72)));
+    expect(pitch - 72).toBeCloseTo(expectedSemitones, 2);
   });
 
   test('the override beats RPN 0', () => {
@@ -191,6 +215,16 @@ describe('aftertouch', () => {
 
   test('channel pressure applies to all voices without MPE', () => {
     expect(measureLevels(channelPressure(1, 127))).toEqual([0.75, 0.75]);
+  });
+
+  test('unplugging a device lifts its pressure', () => {
+    const engine = createToneEngine(PRESSURE_TO_VOLUME);
+    engine.sendDeviceMidi(1, channelPressure(1, 127));
+
+    engine.closeMidiPort(1);
+
+    const spectrum = playSpectrum(engine, noteOn(1, 72));
+    expect(findLevel(spectrum, 72)).toBeCloseTo(0.25, 2);
   });
 
   test('poly pressure applies to one note', () => {

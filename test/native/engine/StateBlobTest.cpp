@@ -156,6 +156,39 @@ TEST_CASE("a chunk from a later release is skipped") {
   CHECK(engine.getState() == state);
 }
 
+TEST_CASE("a slot from a later release is skipped") {
+  AudioEngine engine;
+  const ModSlot knownSlot{source::kLfo1, param::kPan, 50};
+  EngineState state;
+  state.patch.modSlots = {
+      {kSourceCount, param::kPan, 50}, knownSlot, {source::kLfo1, kParameterCount, 50}};
+
+  requireOk(restoreBlob(engine, encodeState(state, {})));
+
+  CHECK(engine.getState().patch.modSlots == std::vector{knownSlot});
+}
+
+TEST_CASE("a state from a release with other parameters opens, with defaults for the rest") {
+  AudioEngine engine;
+  requireOk(engine.setState(EngineFuzzer(4).drawState()));
+  const Blob blob = editBlob(encodeState({}, {}), [](Blob& bytes) {
+    bytes.resize(2 * sizeof(std::uint32_t));
+    for (const int idAndSize : {1, 16}) {
+      appendNumber(bytes, idAndSize);
+    }
+    for (const int address : {int{param::kVolume}, kParameterCount}) {
+      appendNumber(bytes, address);
+      appendNumber(bytes, 0.25f);
+    }
+  });
+
+  requireOk(restoreBlob(engine, blob));
+
+  EngineState expected;
+  expected.patch.values[param::kVolume] = 0.25f;
+  CHECK(engine.getState() == expected);
+}
+
 TEST_CASE("a later format version is rejected by number") {
   AudioEngine engine;
   const Blob blob = editBlob(encodeState({}, {}), [](Blob& bytes) { bytes[4] = 2; });
