@@ -40,7 +40,6 @@ struct Status {
   float sampleHoldValue = 0;
   float playPosition = -1;  // 0 to 1, with scan and modulation; -1 when idle.
   ControllerStatus lastController;
-  double recordedSeconds = 0;  // The engine leaves this 0 for the recorder's owner to fill.
 };
 
 struct GrainSnapshot {

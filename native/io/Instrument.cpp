@@ -10,6 +10,8 @@ namespace {
 
 /** Short enough for automation to move a knob smoothly. */
 constexpr std::chrono::milliseconds kHousekeepingPeriod{25};
+/** Timeouts count nominal periods, so time for which the process was suspended does not count. */
+constexpr double kHousekeepingSeconds = std::chrono::duration<double>(kHousekeepingPeriod).count();
 
 /** Timing clock, transport and active sensing; not system reset. */
 bool isTimingByte(uint8_t byte) { return byte >= 0xF8 && byte != 0xFF; }
@@ -56,10 +58,11 @@ std::shared_ptr<Instrument> Instrument::find(const std::string& instanceId) {
 Instrument::Instrument(InstrumentOptions options)
     : samplesDirectory_(std::move(options.samplesDirectory)),
       engine_({.seed = options.seed}),
-      device_(options.audioSession ? std::make_unique<AudioDevice>(
-                                         static_cast<AudioDeviceClient&>(*this),
-                                         options.audioSession, std::move(options.audioOutput))
-                                   : nullptr),
+      device_(options.audioSession
+                  ? std::make_unique<AudioDevice>(
+                        static_cast<AudioDeviceClient&>(*this), options.audioSession,
+                        std::move(options.audioOutput), options.backgroundSilenceTimeoutSeconds)
+                  : nullptr),
       controlThread_([this] { runHousekeeping(); }, kHousekeepingPeriod) {
   if (!device_) {
     // A host need not restore any state, and the Init patch is silent without a sample.
@@ -84,13 +87,6 @@ void Instrument::setSample(std::shared_ptr<const LoadedSample> sample) {
 void Instrument::applySample(std::shared_ptr<const LoadedSample> sample) {
   engine_.setSample(sample ? sample->decoded.sample : nullptr);
   sample_ = std::move(sample);
-}
-
-Status Instrument::getStatus() {
-  const std::lock_guard lock(engineMutex_);
-  Status status = engine_.getStatus();
-  status.recordedSeconds = recorder_.getRecordedSeconds();
-  return status;
 }
 
 void Instrument::startAudio(std::function<void(bool)> onResult) {
@@ -140,8 +136,7 @@ void Instrument::runHousekeeping() {
     if (hasReceivedMidi_.exchange(false)) {
       device_->wake();
     }
-    // The nominal period: time for which the system suspended the process must not count.
-    device_->update(std::chrono::duration<double>(kHousekeepingPeriod).count());
+    device_->update(kHousekeepingSeconds);
   }
   if (const auto reason = recorder_.flush()) {
     events_.emit(RecordingStoppedEvent{*reason});
@@ -160,8 +155,11 @@ void Instrument::emitEngineChanges() {
   if (hostChanges.any()) {
     events_.emit(HostParametersEvent{listChanges(engine_, hostChanges)});
   }
-  if (viewChanges.any()) {
-    events_.emit(ViewParametersEvent{listChanges(engine_, viewChanges)});
+  const auto [touched, released] = gestureTracker_.update(viewChanges, kHousekeepingSeconds);
+  if (viewChanges.any() || released.any()) {
+    events_.emit(ViewParametersEvent{.touches = listChanges(engine_, touched),
+                                     .changes = listChanges(engine_, viewChanges),
+                                     .releases = listChanges(engine_, released)});
   }
   if (isMpeEnabled) {
     events_.emit(MpeConfiguredEvent{*isMpeEnabled});

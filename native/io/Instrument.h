@@ -13,6 +13,7 @@
 #include "io/Recorder.h"
 #include "io/WorkerThread.h"
 #include "io/device/AudioDevice.h"
+#include "io/host/GestureTracker.h"
 #include "io/midi/FrameClock.h"
 #include "io/midi/MidiInputs.h"
 
@@ -25,6 +26,8 @@ struct InstrumentOptions {
   /** Set by the standalone app. Without it the instrument is a plug-in, which the host renders. */
   std::shared_ptr<AudioSession> audioSession = nullptr;
   std::unique_ptr<AudioOutput> audioOutput = createMiniaudioOutput();
+  /** After this long in the background with no sound or MIDI, the app closes its stream. */
+  double backgroundSilenceTimeoutSeconds = 120;
   uint32_t seed = std::random_device()();
 };
 
@@ -65,8 +68,6 @@ class Instrument final : private AudioDeviceClient, private MidiInputsClient {
 
   /** Null removes the sample. */
   void setSample(std::shared_ptr<const LoadedSample> sample);
-  /** The engine's status, with recordedSeconds. */
-  Status getStatus();
 
   /** Runs a blocking file task on the loader thread. Destruction discards the waiting tasks. */
   void postTask(WorkerThread::Task task) { loaderThread_.post(std::move(task)); }
@@ -94,11 +95,14 @@ class Instrument final : private AudioDeviceClient, private MidiInputsClient {
   FileResult<> startRecording(const std::string& path);
   /** Returns the duration in seconds, also of a recording that has already ended by itself. */
   double stopRecording() { return recorder_.stop(); }
+  /** Returns 0 unless recording. */
+  double getRecordedSeconds() const { return recorder_.getRecordedSeconds(); }
 
  private:
   explicit Instrument(InstrumentOptions options);
 
   InstanceState captureState();
+  FileResult<std::shared_ptr<const LoadedSample>> loadStateSample(std::span<const uint8_t> file);
   void applySample(std::shared_ptr<const LoadedSample> sample);
   void postEvent(InstrumentEvent event);
   void runHousekeeping();
@@ -124,6 +128,8 @@ class Instrument final : private AudioDeviceClient, private MidiInputsClient {
   MidiInputs midiInputs_{*this};
   std::atomic<bool> isAudioRunning_ = true;
   std::atomic<bool> hasReceivedMidi_ = false;
+  /** Control thread only. */
+  GestureTracker gestureTracker_;
   /** Null in a plug-in. Control thread only. */
   std::unique_ptr<AudioDevice> device_;
   // Last, so that the threads start after everything that they use.

@@ -24,9 +24,11 @@ struct HostParametersEvent {
   std::vector<ParameterChange> changes;
 };
 
-/** Changes made by the view, for the host. */
+/** Changes made by the view, for the host, with the gestures that start and end around them. */
 struct ViewParametersEvent {
+  std::vector<ParameterChange> touches;
   std::vector<ParameterChange> changes;
+  std::vector<ParameterChange> releases;
 };
 
 struct StateRestoredEvent {};

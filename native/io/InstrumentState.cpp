@@ -1,4 +1,6 @@
 // The part of Instrument that saves and restores its state.
+#include <algorithm>
+
 #include "engine/StateBlob.h"
 #include "io/FileStream.h"
 #include "io/Instrument.h"
@@ -22,6 +24,20 @@ std::vector<uint8_t> Instrument::saveState() {
   return encodeState(state.engineState, sampleFile);
 }
 
+/** A host's undo restores whole states, which mostly hold the sample that is loaded already. */
+FileResult<std::shared_ptr<const LoadedSample>> Instrument::loadStateSample(
+    std::span<const uint8_t> file) {
+  if (file.empty()) {
+    return std::shared_ptr<const LoadedSample>();
+  }
+  const std::shared_ptr<const LoadedSample> current = captureState().sample;
+  if (current && current->source->getSize() == file.size() &&
+      std::ranges::equal(current->source->readRange(0, file.size()), file)) {
+    return current;
+  }
+  return loadSample(std::make_shared<MemorySource>(std::vector(file.begin(), file.end())));
+}
+
 Result Instrument::restoreState(std::span<const uint8_t> blob) {
   EngineState state;
   std::span<const uint8_t> sampleFile;
@@ -29,20 +45,15 @@ Result Instrument::restoreState(std::span<const uint8_t> blob) {
     return result;
   }
 
-  std::shared_ptr<const LoadedSample> sample;
-  if (!sampleFile.empty()) {
-    auto loaded = loadSample(
-        std::make_shared<MemorySource>(std::vector(sampleFile.begin(), sampleFile.end())));
-    if (!loaded.isOk()) {
-      return Result::failure("Cannot decode the state's sample: " + loaded.getError().detail);
-    }
-    sample = loaded.getValue();
+  auto sample = loadStateSample(sampleFile);
+  if (!sample.isOk()) {
+    return Result::failure("Cannot decode the state's sample: " + sample.getError().detail);
   }
 
   const std::lock_guard lock(engineMutex_);
   Result result = engine_.setState(state);
   if (result.isOk()) {
-    applySample(std::move(sample));
+    applySample(std::move(sample.getValue()));
     postEvent(StateRestoredEvent{});
   }
   return result;

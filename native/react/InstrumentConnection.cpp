@@ -220,7 +220,7 @@ jsi::Value InstrumentConnection::stopRecording(Arguments) {
 
 jsi::Value InstrumentConnection::getRecordedSeconds(Arguments) {
   const auto instrument = instrument_.lock();
-  return instrument ? instrument->getStatus().recordedSeconds : 0.0;
+  return instrument ? instrument->getRecordedSeconds() : 0.0;
 }
 
 jsi::Value InstrumentConnection::postTask(Task task) {

@@ -13,8 +13,12 @@ constexpr float kSilenceThreshold = 3e-5F;
 }  // namespace
 
 AudioDevice::AudioDevice(AudioDeviceClient& client, std::shared_ptr<AudioSession> session,
-                         std::unique_ptr<AudioOutput> output)
-    : client_(client), session_(std::move(session)), output_(std::move(output)) {}
+                         std::unique_ptr<AudioOutput> output,
+                         double backgroundSilenceTimeoutSeconds)
+    : client_(client),
+      session_(std::move(session)),
+      output_(std::move(output)),
+      backgroundSilenceTimeoutSeconds_(backgroundSilenceTimeoutSeconds) {}
 
 bool AudioDevice::start() {
   if (phase_ == Phase::kRunning || open()) {
@@ -131,7 +135,7 @@ void AudioDevice::monitorStream(double elapsedSeconds) {
   const bool isInUse = hasSounded_.exchange(false) || !isInBackground_ || client_.isRecording();
   silentSeconds_ = isInUse ? 0 : silentSeconds_ + elapsedSeconds;
   stalledSeconds_ = hasRendered_.exchange(false) ? 0 : stalledSeconds_ + elapsedSeconds;
-  if (silentSeconds_ >= kBackgroundSilenceTimeoutSeconds) {
+  if (silentSeconds_ >= backgroundSilenceTimeoutSeconds_) {
     release();
     phase_ = Phase::kIdle;
   } else if (stalledSeconds_ >= kStallTimeoutSeconds || output_->isRerouted()) {

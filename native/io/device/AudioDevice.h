@@ -27,13 +27,12 @@ class AudioDeviceClient {
 /** Decides when the standalone app's output stream opens and closes. One thread at a time. */
 class AudioDevice {
  public:
-  static constexpr double kBackgroundSilenceTimeoutSeconds = 120;
   static constexpr double kStallTimeoutSeconds = 2;
   static constexpr double kRetryIntervalSeconds = 0.25;
   static constexpr int kMaxOpenAttemptCount = 8;
 
   AudioDevice(AudioDeviceClient& client, std::shared_ptr<AudioSession> session,
-              std::unique_ptr<AudioOutput> output);
+              std::unique_ptr<AudioOutput> output, double backgroundSilenceTimeoutSeconds);
   ~AudioDevice() { release(); }
   AudioDevice(const AudioDevice&) = delete;
   AudioDevice& operator=(const AudioDevice&) = delete;
@@ -64,6 +63,7 @@ class AudioDevice {
   AudioDeviceClient& client_;
   std::shared_ptr<AudioSession> session_;
   std::unique_ptr<AudioOutput> output_;
+  const double backgroundSilenceTimeoutSeconds_;
 
   Phase phase_ = Phase::kNotStarted;
   std::optional<AudioState> reportedState_;

@@ -6,6 +6,8 @@
 #include <locale>
 #include <sstream>
 
+#include "engine/ParameterScale.h"
+
 namespace sirocco {
 namespace {
 
@@ -16,11 +18,7 @@ std::span<const char* const> getValueLabels(const ParameterInfo& parameter) {
 }
 
 float constrainValue(const ParameterInfo& parameter, float value) {
-  if (std::isnan(value)) {
-    return parameter.defaultValue;
-  }
-  const float clamped = std::clamp(value, parameter.minValue, parameter.maxValue);
-  return parameter.type == ParameterType::kFloat ? clamped : std::round(clamped);
+  return std::isnan(value) ? parameter.defaultValue : clampToRange(parameter, value);
 }
 
 }  // namespace

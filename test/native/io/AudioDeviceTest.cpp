@@ -11,7 +11,8 @@ namespace {
 using enum AudioSessionEvent;
 using AudioStates = std::vector<AudioState>;
 
-constexpr double kIdleSeconds = AudioDevice::kBackgroundSilenceTimeoutSeconds + 1;
+constexpr double kSilenceTimeoutSeconds = 120;
+constexpr double kIdleSeconds = kSilenceTimeoutSeconds + 1;
 constexpr double kAllRetriesSeconds =
     AudioDevice::kMaxOpenAttemptCount * AudioDevice::kRetryIntervalSeconds;
 
@@ -42,7 +43,7 @@ struct DeviceFixture : AudioDeviceClient {
   AudioStates states;
   std::shared_ptr<FakeAudioSession> session = std::make_shared<FakeAudioSession>();
   FakeAudioOutput* output = new FakeAudioOutput();
-  AudioDevice device{*this, session, std::unique_ptr<AudioOutput>(output)};
+  AudioDevice device{*this, session, std::unique_ptr<AudioOutput>(output), kSilenceTimeoutSeconds};
 };
 
 struct RunningDeviceFixture : DeviceFixture {

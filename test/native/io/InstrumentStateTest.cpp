@@ -101,6 +101,14 @@ TEST_CASE_FIXTURE(EditedPluginFixture, "a restored sample gets a file named by i
   CHECK(path == directory.getPath("samples/" + hashFile(path).getValue()));
 }
 
+TEST_CASE_FIXTURE(EditedPluginFixture, "restoring the loaded sample does not decode it again") {
+  const auto loadedSample = plugin->getInstanceState().getValue().sample;
+
+  REQUIRE(plugin->restoreState(plugin->saveState()).isOk());
+
+  CHECK(plugin->getInstanceState().getValue().sample == loadedSample);
+}
+
 TEST_CASE_FIXTURE(EditedPluginFixture, "restoring a state with no sample removes the sample") {
   REQUIRE(plugin->restoreState(createPlugin("empty")->saveState()).isOk());
 
@@ -136,7 +144,7 @@ TEST_CASE_FIXTURE(EditedPluginFixture, "state is saved and restored while two th
   std::thread hostThread([&] {
     while (!isDone) {
       plugin->getEngine().setHostParameter(param::kVolume, 0.5F);
-      plugin->getStatus();
+      getEngineStatus(*plugin);
       std::this_thread::yield();
     }
   });

@@ -47,6 +47,17 @@ TEST_CASE_FIXTURE(PluginFixture, "host and view each receive only the other's pa
   CHECK(viewChanges == std::vector<ParameterChange>{{param::kGrainRate, 50}});
 }
 
+TEST_CASE_FIXTURE(PluginFixture, "the host receives a touch and a release around a view's edit") {
+  EventLog log(*plugin);
+  const std::vector<ParameterChange> edit = {{param::kGrainRate, 50}};
+
+  setViewParameter(*plugin, "grainRate", 50);
+
+  REQUIRE(waitUntil([&] { return log.getEvents<ViewParametersEvent>().size() == 2; }));
+  CHECK(log.getEvents<ViewParametersEvent>()[0].touches == edit);
+  CHECK(log.getEvents<ViewParametersEvent>()[1].releases == edit);
+}
+
 TEST_CASE_FIXTURE(PluginFixture, "an MPE configuration message is announced") {
   EventLog log(*plugin);
   std::vector<float> output(64);
@@ -83,7 +94,7 @@ TEST_CASE_FIXTURE(PluginFixture, "host events outside the block are applied, not
   block.finish();
   plugin->render(output.data(), nullptr, 64);
 
-  CHECK(plugin->getStatus().voiceCount == 2);
+  CHECK(getEngineStatus(*plugin).voiceCount == 2);
 }
 
 TEST_CASE("every parameter's text survives a round trip") {

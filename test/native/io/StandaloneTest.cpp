@@ -17,7 +17,7 @@ struct StandaloneFixture {
 
   std::vector<int> renderAndListHeldNotes() const {
     output->pull(2048);
-    const Status status = app->getStatus();
+    const Status status = getEngineStatus(*app);
     std::vector<int> notes;
     for (const VoiceStatus& voice : std::span(status.voices).first(status.voiceCount)) {
       if (!voice.isReleased) {
@@ -30,11 +30,13 @@ struct StandaloneFixture {
   TemporaryDirectory directory;
   const std::string recordingPath = directory.getPath("recordings/take.wav");
   FakeAudioOutput* output = new FakeAudioOutput();
+  std::shared_ptr<FakeAudioSession> session = std::make_shared<FakeAudioSession>();
   std::shared_ptr<Instrument> app =
       Instrument::create({.instanceId = "app",
                           .samplesDirectory = directory.getPath("samples"),
-                          .audioSession = std::make_shared<FakeAudioSession>(),
-                          .audioOutput = std::unique_ptr<AudioOutput>(output)});
+                          .audioSession = session,
+                          .audioOutput = std::unique_ptr<AudioOutput>(output),
+                          .backgroundSilenceTimeoutSeconds = 0.05});
 };
 
 }  // namespace
@@ -72,6 +74,20 @@ TEST_CASE_FIXTURE(StandaloneFixture, "a held note continues on a new route with 
   app->handleSessionEvent(AudioSessionEvent::kRouteChanged);
   REQUIRE(startAudioAndWait(*app));
 
+  CHECK(renderAndListHeldNotes() == std::vector{60});
+}
+
+TEST_CASE_FIXTURE(StandaloneFixture, "a note restarts a stream stopped for silence, and sounds") {
+  app->handleSessionEvent(AudioSessionEvent::kEnteredBackground);
+  REQUIRE(waitUntil([&] { return !session->isActive; }));
+  const int activationCount = session->activationCount;
+
+  playNote("keys", 60);
+
+  REQUIRE(waitUntil([&] { return session->activationCount > activationCount; }));
+  // In the foreground the stream stays open while the test pulls from it.
+  app->handleSessionEvent(AudioSessionEvent::kEnteredForeground);
+  REQUIRE(startAudioAndWait(*app));
   CHECK(renderAndListHeldNotes() == std::vector{60});
 }
 

@@ -11,6 +11,7 @@ namespace sirocco {
 
 struct FakeAudioSession final : AudioSession {
   bool activate() override {
+    ++activationCount;
     isActive = isActive || canActivate;
     return canActivate;
   }
@@ -18,6 +19,7 @@ struct FakeAudioSession final : AudioSession {
 
   std::atomic<bool> canActivate = true;
   std::atomic<bool> isActive = false;
+  std::atomic<int> activationCount = 0;
 };
 
 /** A stream that renders only when the test pulls from it. */

@@ -92,6 +92,10 @@ inline std::vector<float> renderHeldNote(Instrument& instrument, uint8_t note,
   return left;
 }
 
+inline Status getEngineStatus(Instrument& instrument) {
+  return instrument.withEngine([](AudioEngine& engine) { return engine.getStatus(); });
+}
+
 inline void setViewParameter(Instrument& instrument, const char* path, double value) {
   REQUIRE(instrument.withEngine(
       [&](AudioEngine& engine) { return engine.setParam(path, value).isOk(); }));
