@@ -15,15 +15,11 @@ void Delay::prepare(double sampleRate) {
   crossfadeStep_ = static_cast<float>(1 / (kDelayCrossfadeSeconds * sampleRate));
   lowpassCoefficient_ =
       computeSmoothing(1 / sampleRate, 1 / (2 * std::numbers::pi * kDelayLowpassHz));
-  for (DelayLine& line : lines_) {
-    line.allocate(computeDelayFrames(kMaxSeconds));
-  }
+  line_.allocate(computeDelayFrames(kMaxSeconds));
 }
 
 void Delay::start(const Params& params) {
-  for (DelayLine& line : lines_) {
-    line.clear();
-  }
+  line_.clear();
   delayFrames_ = nextDelayFrames_ = computeDelayFrames(params.seconds);
   feedback_.jumpTo(params.feedback);
   lowpass_ = StereoVector{};
@@ -49,8 +45,7 @@ void Delay::process(std::span<StereoVector> frames) {
     }
     lowpass_ = interpolate(lowpass_, echo + kAntiDenormal, lowpassCoefficient_);
     const StereoVector feedback = lowpass_ * feedback_.advance();
-    lines_[0].write(frame[0] + feedback[1]);
-    lines_[1].write(frame[1] + feedback[0]);
+    line_.write(frame + createStereoVector(feedback[1], feedback[0]));
     frame = echo;
   }
 }
@@ -62,8 +57,6 @@ int Delay::computeDelayFrames(double seconds) const {
   return std::max(1, static_cast<int>(std::lround(seconds * sampleRate_)));
 }
 
-StereoVector Delay::readTap(int delayFrames) const {
-  return createStereoVector(lines_[0].read(delayFrames), lines_[1].read(delayFrames));
-}
+StereoVector Delay::readTap(int delayFrames) const { return line_.read(Int4{} + delayFrames); }
 
 }  // namespace sirocco

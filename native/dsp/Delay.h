@@ -39,7 +39,7 @@ class Delay {
   float crossfadeStep_ = 0;
   float lowpassCoefficient_ = 0;
 
-  std::array<DelayLine, 2> lines_;
+  DelayLine line_;
   int delayFrames_ = 1;
   int nextDelayFrames_ = 1;
   float crossfade_ = 0;

@@ -32,6 +32,11 @@ float computeDecayGain(float lineSeconds, float decaySeconds) {
   return std::pow(0.001f, lineSeconds / decaySeconds);
 }
 
+template <typename Function>
+Float4 mapLanes(Float4 vector, Function compute) {
+  return Float4{compute(vector[0]), compute(vector[1]), compute(vector[2]), compute(vector[3])};
+}
+
 }  // namespace
 
 void Reverb::prepare(double sampleRate) {
@@ -46,35 +51,46 @@ void Reverb::prepare(double sampleRate) {
     return (static_cast<float>(channel) + random.nextUnipolar()) / kChannelCount;
   };
   for (int channel = 0; channel < kChannelCount; ++channel) {
+    const int lane = channel % 4;
     for (int step = 0; step < kDiffusionStepCount; ++step) {
-      DiffusionLine& diffusion = diffusionSteps_[step][channel];
-      diffusion.delayFrames =
+      DiffusionGroup& diffusion = diffusionSteps_[step][channel / 4];
+      diffusion.delayFrames[lane] =
           1 + static_cast<int>(drawFraction(channel) * kDiffusionSeconds[step] * sampleRate_);
-      diffusion.polarity = random.nextBipolar() < 0 ? -1 : 1;
-      diffusion.line.allocate(diffusion.delayFrames);
+      diffusion.polarity[lane] = random.nextBipolar() < 0 ? -1 : 1;
     }
-    FeedbackLine& feedback = feedbackLines_[channel];
-    feedback.meanSeconds =
+    FeedbackGroup& feedback = feedbackGroups_[channel / 4];
+    feedback.meanSeconds[lane] =
         interpolateExponentially(kShortestLineSeconds, kLongestLineSeconds, drawFraction(channel));
-    feedback.driftPerTick =
+    feedback.driftPerTick[lane] =
         interpolate(kMinDriftHz, kMaxDriftHz, random.nextUnipolar()) * kTickFrames / sampleRate_;
-    feedback.line.allocate(1 +
-                           static_cast<int>((feedback.meanSeconds + kDriftSeconds) * sampleRate_));
+  }
+
+  // The lengths ascend, so a group's last lane is its longest.
+  for (auto& step : diffusionSteps_) {
+    for (DiffusionGroup& diffusion : step) {
+      diffusion.line.allocate(diffusion.delayFrames[3]);
+    }
+  }
+  for (FeedbackGroup& feedback : feedbackGroups_) {
+    const float maxSeconds = feedback.meanSeconds[3] + kDriftSeconds;
+    feedback.line.allocate(1 + static_cast<int>(maxSeconds * sampleRate_));
   }
 }
 
 void Reverb::start(const Params& params) {
   for (auto& step : diffusionSteps_) {
-    for (DiffusionLine& diffusion : step) {
+    for (DiffusionGroup& diffusion : step) {
       diffusion.line.clear();
     }
   }
-  for (int channel = 0; channel < kChannelCount; ++channel) {
-    FeedbackLine& feedback = feedbackLines_[channel];
+  Float4 channels{0, 1, 2, 3};
+  for (FeedbackGroup& feedback : feedbackGroups_) {
     feedback.line.clear();
-    feedback.lowpass = 0;
-    feedback.driftCycles = static_cast<float>(channel) / kChannelCount;
-    feedback.delayFrames.jumpTo(computeDelayFrames(feedback));
+    feedback.lowpass = Float4{};
+    feedback.driftCycles = channels / kChannelCount;
+    feedback.delayFrames = computeDelayFrames(feedback);
+    feedback.delayStep = Float4{};
+    channels += 4;
   }
   setDecay(params);
 }
@@ -83,10 +99,11 @@ void Reverb::update(const Params& params) {
   if (params != params_) {
     setDecay(params);
   }
-  for (FeedbackLine& feedback : feedbackLines_) {
-    feedback.driftCycles =
-        static_cast<float>(wrapCycles(feedback.driftCycles + feedback.driftPerTick));
-    feedback.delayFrames.rampTo(computeDelayFrames(feedback));
+  for (FeedbackGroup& feedback : feedbackGroups_) {
+    feedback.driftCycles = mapLanes(feedback.driftCycles + feedback.driftPerTick, [](float cycles) {
+      return static_cast<float>(wrapCycles(cycles));
+    });
+    feedback.delayStep = (computeDelayFrames(feedback) - feedback.delayFrames) / kTickFrames;
   }
 }
 
@@ -94,31 +111,27 @@ void Reverb::process(std::span<StereoVector> frames) {
   for (StereoVector& frame : frames) {
     const Channels diffused = diffuse(frame * inputGain_);
     Channels channels = readFeedback();
-    for (int channel = 0; channel < kChannelCount; ++channel) {
-      channels[channel] += diffused[channel];
-      feedbackLines_[channel].line.write(channels[channel]);
+    for (int group = 0; group < kGroupCount; ++group) {
+      channels[group] += diffused[group];
+      feedbackGroups_[group].line.write(channels[group]);
     }
     // Each channel is a different, orthogonal mix of all lines, so two make a wide stereo pair.
-    frame = createStereoVector(channels[5], channels[10]);
+    frame = createStereoVector(channels[1][1], channels[2][2]);
   }
 }
 
 // An orthogonal mix of every channel into every other. It transforms the 4 x 4 matrix of
 // channels along both axes and leaves it transposed, which also shuffles the channels.
-void Reverb::applyHadamard(Channels& channels) {
+inline Reverb::Channels Reverb::applyHadamard(const Channels& channels) {
   const auto mixRows = [](Float4 row0, Float4 row1, Float4 row2, Float4 row3) {
-    return std::array<Float4, 4>{(row0 + row1) + (row2 + row3), (row0 - row1) + (row2 - row3),
-                                 (row0 + row1) - (row2 + row3), (row0 - row1) - (row2 - row3)};
+    return Channels{(row0 + row1) + (row2 + row3), (row0 - row1) + (row2 - row3),
+                    (row0 + row1) - (row2 + row3), (row0 - row1) - (row2 - row3)};
   };
-  const auto rows = mixRows(loadFloat4(channels.data()), loadFloat4(&channels[4]),
-                            loadFloat4(&channels[8]), loadFloat4(&channels[12]));
+  const Channels rows = mixRows(channels[0], channels[1], channels[2], channels[3]);
   const auto getColumn = [&rows](int lane) {
-    return Float4{rows[0][lane], rows[1][lane], rows[2][lane], rows[3][lane]};
+    return 0.25f * Float4{rows[0][lane], rows[1][lane], rows[2][lane], rows[3][lane]};
   };
-  const auto columns = mixRows(getColumn(0), getColumn(1), getColumn(2), getColumn(3));
-  for (size_t index = 0; index < columns.size(); ++index) {
-    storeFloat4(&channels[4 * index], columns[index] * 0.25f);
-  }
+  return mixRows(getColumn(0), getColumn(1), getColumn(2), getColumn(3));
 }
 
 void Reverb::setDecay(const Params& params) {
@@ -127,48 +140,50 @@ void Reverb::setDecay(const Params& params) {
       interpolateExponentially(kMinDecaySeconds, kMaxDecaySeconds, params.size);
   const float trebleDecaySeconds =
       decaySeconds * interpolateExponentially(1, kMinTrebleDecayShare, params.damping);
-  for (FeedbackLine& feedback : feedbackLines_) {
-    feedback.bassGain = computeDecayGain(feedback.meanSeconds, decaySeconds);
-    feedback.trebleGain = computeDecayGain(feedback.meanSeconds, trebleDecaySeconds);
+  for (FeedbackGroup& feedback : feedbackGroups_) {
+    for (int lane = 0; lane < 4; ++lane) {
+      feedback.bassGain[lane] = computeDecayGain(feedback.meanSeconds[lane], decaySeconds);
+      feedback.trebleGain[lane] = computeDecayGain(feedback.meanSeconds[lane], trebleDecaySeconds);
+    }
   }
   // A sustained input then comes out at about its own level at any size.
   const float meanGain = computeDecayGain(kMeanLineSeconds, decaySeconds);
   inputGain_ = std::sqrt(1 - meanGain * meanGain);
 }
 
-float Reverb::computeDelayFrames(const FeedbackLine& line) const {
-  const float drift = std::sin(2 * std::numbers::pi_v<float> * line.driftCycles);
-  return (line.meanSeconds + kDriftSeconds * drift) * sampleRate_;
+Float4 Reverb::computeDelayFrames(const FeedbackGroup& group) const {
+  const Float4 drift = mapLanes(group.driftCycles, [](float cycles) {
+    return std::sin(2 * std::numbers::pi_v<float> * cycles);
+  });
+  return (group.meanSeconds + kDriftSeconds * drift) * sampleRate_;
 }
 
 Reverb::Channels Reverb::diffuse(StereoVector frame) {
   Channels channels;
-  for (int channel = 0; channel < kChannelCount; channel += 4) {
-    storeFloat4(&channels[channel], frame + kAntiDenormal);
-  }
+  channels.fill(frame + kAntiDenormal);
   for (auto& step : diffusionSteps_) {
-    for (int channel = 0; channel < kChannelCount; ++channel) {
-      DiffusionLine& diffusion = step[channel];
-      const float delayed = diffusion.line.read(diffusion.delayFrames);
-      diffusion.line.write(channels[channel]);
-      channels[channel] = delayed * diffusion.polarity;
+    for (int group = 0; group < kGroupCount; ++group) {
+      DiffusionGroup& diffusion = step[group];
+      const Float4 delayed = diffusion.line.read(diffusion.delayFrames);
+      diffusion.line.write(channels[group]);
+      channels[group] = delayed * diffusion.polarity;
     }
-    applyHadamard(channels);
+    channels = applyHadamard(channels);
   }
   return channels;
 }
 
 Reverb::Channels Reverb::readFeedback() {
   Channels channels;
-  for (int channel = 0; channel < kChannelCount; ++channel) {
-    FeedbackLine& feedback = feedbackLines_[channel];
-    const float delayed = feedback.line.readInterpolated(feedback.delayFrames.advance());
+  for (int group = 0; group < kGroupCount; ++group) {
+    FeedbackGroup& feedback = feedbackGroups_[group];
+    feedback.delayFrames += feedback.delayStep;
+    const Float4 delayed = feedback.line.readInterpolated(feedback.delayFrames);
     feedback.lowpass = interpolate(feedback.lowpass, delayed, crossoverCoefficient_);
-    channels[channel] =
+    channels[group] =
         feedback.lowpass * feedback.bassGain + (delayed - feedback.lowpass) * feedback.trebleGain;
   }
-  applyHadamard(channels);
-  return channels;
+  return applyHadamard(channels);
 }
 
 }  // namespace sirocco

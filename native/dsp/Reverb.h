@@ -33,29 +33,32 @@ class Reverb {
 
  private:
   static constexpr int kChannelCount = 16;
+  static constexpr int kGroupCount = kChannelCount / 4;
   static constexpr int kDiffusionStepCount = 3;
-  using Channels = std::array<float, kChannelCount>;
+  using Channels = std::array<Float4, kGroupCount>;
 
-  struct DiffusionLine {
+  // A group is four channels, one in each lane.
+  struct DiffusionGroup {
     DelayLine line;
-    int delayFrames = 1;
-    float polarity = 1;
+    Int4 delayFrames{};
+    Float4 polarity{};
   };
 
-  struct FeedbackLine {
+  struct FeedbackGroup {
     DelayLine line;
-    float meanSeconds = 0;
-    float driftPerTick = 0;  // Cycles.
-    float driftCycles = 0;
-    TickRamp delayFrames;
-    float bassGain = 0;
-    float trebleGain = 0;
-    float lowpass = 0;
+    Float4 meanSeconds{};
+    Float4 driftPerTick{};  // Cycles.
+    Float4 driftCycles{};
+    Float4 delayFrames{};
+    Float4 delayStep{};  // Per frame.
+    Float4 bassGain{};
+    Float4 trebleGain{};
+    Float4 lowpass{};
   };
 
-  static void applyHadamard(Channels& channels);
+  static Channels applyHadamard(const Channels& channels);
   void setDecay(const Params& params);
-  float computeDelayFrames(const FeedbackLine& line) const;
+  Float4 computeDelayFrames(const FeedbackGroup& group) const;
   Channels diffuse(StereoVector frame);
   Channels readFeedback();
 
@@ -64,8 +67,8 @@ class Reverb {
   int maxSilenceFrames_ = 0;
   Params params_;
   float inputGain_ = 0;
-  std::array<std::array<DiffusionLine, kChannelCount>, kDiffusionStepCount> diffusionSteps_;
-  std::array<FeedbackLine, kChannelCount> feedbackLines_;
+  std::array<std::array<DiffusionGroup, kGroupCount>, kDiffusionStepCount> diffusionSteps_;
+  std::array<FeedbackGroup, kGroupCount> feedbackGroups_;
 };
 
 }  // namespace sirocco

@@ -47,6 +47,11 @@ inline Float4 broadcastFloat4(float value) { return Float4{value, value, value, 
 
 inline Float4 convertToFloat4(Int4 vector) { return __builtin_convertvector(vector, Float4); }
 
+/// Zeroes the lanes where `mask`, the result of a vector comparison, is false.
+inline Float4 keepLanes(Float4 vector, Int4 mask) {
+  return reinterpret_cast<Float4>(reinterpret_cast<Int4>(vector) & mask);
+}
+
 inline float sumLanes(Float4 vector) { return (vector[0] + vector[2]) + (vector[1] + vector[3]); }
 
 /// Four filter coefficients, each stored twice, in the lane order of multiplyStereoTaps.

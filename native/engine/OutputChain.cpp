@@ -21,11 +21,6 @@ Reverb::Params createReverbParams(const ModulatedValues& values) {
   return {values[param::kReverbSize], values[param::kReverbDamping]};
 }
 
-// A vector comparison sets all bits of each lane where it holds.
-Float4 keepLanes(Float4 vector, Int4 mask) {
-  return std::bit_cast<Float4>(std::bit_cast<Int4>(vector) & mask);
-}
-
 Float4 getLaneMaximums(Float4 first, Float4 second) {
   return keepLanes(first, first > second) + keepLanes(second, first <= second);
 }
