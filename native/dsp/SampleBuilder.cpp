@@ -11,8 +11,6 @@ namespace sirocco {
 namespace {
 
 constexpr size_t kReservedValueCount = size_t{2} * 61 * kSampleBaseRate;
-// A float file may hold any finite value; this bound keeps the filters' sums finite.
-constexpr float kMaxSourceValue = 1e12F;
 // Normalization adds at most 60 dB, so that dither does not become full-scale noise.
 constexpr float kMinNormalizedPeak = 1e-3F;
 
@@ -24,12 +22,10 @@ SampleBuilder::SampleBuilder(int sourceRate) : resampler_(sourceRate, kSampleBas
 }
 
 void SampleBuilder::append(std::span<const float> frames) {
-  chunk_.assign(frames.begin(), frames.end());
-  for (float& value : chunk_) {
-    value = std::isfinite(value) ? std::clamp(value, -kMaxSourceValue, kMaxSourceValue) : 0;
+  for (const float value : frames) {
     sourcePeak_ = std::max(sourcePeak_, std::abs(value));
   }
-  resampler_.process(chunk_, baseFrames_);
+  resampler_.process(frames, baseFrames_);
 }
 
 std::unique_ptr<Sample> SampleBuilder::finish() {

@@ -16,7 +16,7 @@ class SampleBuilder {
   /// `sourceRate` is the rate of the appended frames, in Hz, at least 1.
   explicit SampleBuilder(int sourceRate);
 
-  /// Appends interleaved stereo frames. Non-finite values become 0.
+  /// Appends interleaved stereo frames, whose values StereoStream has made finite and bounded.
   void append(std::span<const float> frames);
 
   /// Returns the sample, or null if no frame was appended. Call it once.
@@ -25,7 +25,6 @@ class SampleBuilder {
  private:
   Resampler resampler_;
   float sourcePeak_ = 0;
-  std::vector<float> chunk_;
   // Interleaved stereo at kSampleBaseRate.
   std::vector<float> baseFrames_;
 };
