@@ -10,9 +10,9 @@ namespace {
 
 constexpr double kDensityAverageSeconds = 0.4;
 // Grains within 0.5 dB of the coherent level get a gain of exactly 1, and so no modulation.
-constexpr float kCoherentPowerShare = 0.89F;
+constexpr float kCoherentPowerShare = 0.89f;
 // Keeps the sums normal and their ratios defined during silence.
-constexpr float kDensityPowerFloor = 1e-15F;
+constexpr float kDensityPowerFloor = 1e-15f;
 
 }  // namespace
 
@@ -42,7 +42,7 @@ void DensityCompensator::process(StereoRun& run, float sourcePower) {
 
   // The two predictions bound the gain, so a lone grain or a silent source is never boosted.
   const float energy = std::max(measuredEnergy_, incoherentEnergy_);
-  const float target = std::sqrt(std::max(1.0F, kCoherentPowerShare * coherentEnergy_ / energy));
+  const float target = std::sqrt(std::max(1.0f, kCoherentPowerShare * coherentEnergy_ / energy));
   const float start = gain_ > 0 ? gain_ : target;
   const float step = (target - start) / kGrainRunFrames;
   Float4 gain = start + step * Float4{0, 1, 2, 3};

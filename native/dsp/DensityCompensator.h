@@ -13,21 +13,21 @@ struct StereoRun {
   RunBuffer right;
 };
 
-/// Keeps a sum of grains at the level of its source. Each grain is already divided by the window
-/// sum, which is right when grains add in phase; grains that do not are up to sqrt(overlap)
-/// quieter. How far they are in phase depends on the material, so this measures it. Audio thread.
+// Keeps a sum of grains at the level of its source. Each grain is already divided by the window
+// sum, which is right when grains add in phase; grains that do not are up to sqrt(overlap)
+// quieter. How far they are in phase depends on the material, so this measures it. Audio thread.
 class DensityCompensator {
  public:
   void start(double sampleRate);
 
-  /// Counts one grain's RMS amplitude in the current run.
+  // Counts one grain's RMS amplitude in the current run.
   void addGrain(float amplitude) {
     amplitudeSum_ += amplitude;
     powerSum_ += amplitude * amplitude;
   }
 
-  /// Scales `run`, the sum of the counted grains, and begins the next run. The counted amplitudes
-  /// are relative to a source with the mean square `sourcePower`.
+  // Scales `run`, the sum of the counted grains, and begins the next run. The counted amplitudes
+  // are relative to a source with the mean square `sourcePower`.
   void process(StereoRun& run, float sourcePower);
 
  private:
@@ -42,7 +42,7 @@ class DensityCompensator {
   float gain_ = 0;
 };
 
-/// Returns the mean square of `values`. Any thread.
+// Returns the mean square of `values`. Any thread.
 float measurePower(const RunBuffer& values);
 
 }  // namespace sirocco

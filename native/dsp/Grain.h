@@ -4,22 +4,22 @@
 
 namespace sirocco {
 
-/// One grain's state at the first frame of the current run.
+// One grain's state at the first frame of the current run.
 struct Grain {
   GrainWindow window;
-  /// The read position in the sample.
+  // The read position in the sample.
   double sourceSeconds = 0;
-  /// The random pitch offset, as a ratio.
+  // The random pitch offset, as a ratio.
   float pitchFactor = 1;
-  /// 1 forward, -1 in reverse.
+  // 1 forward, -1 in reverse.
   float direction = 1;
-  /// grainLevel with its random amount, and that divided by the mean window sum.
+  // grainLevel with its random amount, and that divided by the mean window sum.
   float level = 0;
   float gain = 0;
   float pan = 0;
   float leftGain = 0;
   float rightGain = 0;
-  /// The mip level of the previous run, or -1.
+  // The mip level of the previous run, or -1.
   int levelIndex = -1;
 };
 

@@ -19,28 +19,28 @@ struct GrainMarker {
   float level;     // 0..1, window included
 };
 
-/// The grains of one voice. It owns no heap memory, so a copy continues the same sound.
+// The grains of one voice. It owns no heap memory, so a copy continues the same sound.
 class GrainCloud {
  public:
-  /// Control thread, while no render runs. `sampleRate` is 1 kHz to 768 kHz.
+  // Control thread, while no render runs. `sampleRate` is 1 kHz to 768 kHz.
   void prepare(double sampleRate);
 
-  /// Drops all grains and starts a note. `sample` may be null; otherwise it must outlive every
-  /// later call up to the next start. The sound begins mid-window at full level, so the caller
-  /// fades it in. Audio thread.
+  // Drops all grains and starts a note. `sample` may be null; otherwise it must outlive every
+  // later call up to the next start. The sound begins mid-window at full level, so the caller
+  // fades it in. Audio thread.
   void start(const Sample* sample, uint64_t seed);
 
-  /// Overwrites `left` and `right` with the next `frameCount` frames (any count), with peaks near 1
-  /// at a grainLevel of 1. `params` is read once per kGrainRunFrames. Audio thread.
+  // Overwrites `left` and `right` with the next `frameCount` frames (any count), with peaks near 1
+  // at a grainLevel of 1. `params` is read once per kGrainRunFrames. Audio thread.
   void render(const GrainParams& params, float* left, float* right, int frameCount);
 
-  /// Audio thread.
+  // Audio thread.
   int getGrainCount() const { return grainCount_; }
 
-  /// Returns the position with scan, 0..1. Audio thread.
+  // Returns the position with scan, 0..1. Audio thread.
   float getPlayPosition() const { return playPosition_; }
 
-  /// Fills `markers` with an even selection of the grains and returns their count. Audio thread.
+  // Fills `markers` with an even selection of the grains and returns their count. Audio thread.
   int getMarkers(std::span<GrainMarker> markers) const;
 
  private:

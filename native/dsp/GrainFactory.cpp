@@ -24,7 +24,7 @@ double computePlaybackRatio(const GrainParams& params) {
                     kMaxPlaybackRatio);
 }
 
-/// Returns the mean of a uniform value within `deviation` of `center`, once it is limited to `max`.
+// Returns the mean of a uniform value within `deviation` of `center`, once it is limited to `max`.
 double getLimitedMean(double center, double deviation, double max) {
   if (center - deviation >= max) {
     return max;
@@ -91,7 +91,7 @@ Grain GrainFactory::createGrain(double onsetFrame, Random& random) const {
   grain.level = params_.grainLevel * (1 - params_.levelRandom * random.nextUnipolar());
   grain.gain = grain.level / static_cast<float>(std::max(1.0, kWindowMean * overlap));
   // Constant power, with unity gain at the center.
-  grain.pan = std::clamp(params_.pan + params_.panRandom * random.nextBipolar(), -1.0F, 1.0F);
+  grain.pan = std::clamp(params_.pan + params_.panRandom * random.nextBipolar(), -1.0f, 1.0f);
   grain.leftGain = grain.gain * std::sqrt(1 - grain.pan);
   grain.rightGain = grain.gain * std::sqrt(1 + grain.pan);
 
@@ -103,7 +103,7 @@ Grain GrainFactory::createGrain(double onsetFrame, Random& random) const {
   return grain;
 }
 
-/// Returns the fundamental under the window's peak, for a grain with no random offsets.
+// Returns the fundamental under the window's peak, for a grain with no random offsets.
 double GrainFactory::findAlignFrequency() const {
   const float direction = params_.direction == GrainDirection::kReverse ? -1 : 1;
   const double lengthSeconds = limitLength(params_.lengthMs / 1000.0, playbackRatio_);
@@ -115,7 +115,7 @@ double GrainFactory::findAlignFrequency() const {
       start + direction * playbackRatio_ * getAttackSeconds(lengthSeconds), span / 4);
 }
 
-/// A grain lasts no longer than the sample does, at its own speed or at `ratio`.
+// A grain lasts no longer than the sample does, at its own speed or at `ratio`.
 double GrainFactory::limitLength(double lengthSeconds, double ratio) const {
   const double length = std::clamp(lengthSeconds, kMinGrainSeconds, kMaxGrainSeconds);
   if (sample_ == nullptr) {
@@ -137,7 +137,7 @@ GrainFactory::StartRange GrainFactory::getStartRange(double spanSeconds, float d
   return {min, min + std::max(0.0, sample_->getDurationSeconds() - spanSeconds)};
 }
 
-/// Returns the position, in seconds, that `grain` reads at its onset.
+// Returns the position, in seconds, that `grain` reads at its onset.
 double GrainFactory::placeStart(const Grain& grain, double onsetSeconds, Random& random) const {
   const double duration = sample_->getDurationSeconds();
   const double ratio = playbackRatio_ * grain.pitchFactor;

@@ -15,7 +15,7 @@ constexpr double kInitialInjectionPhase = 100003;
 // Keeps the phase finite; even a grain two octaves down is then above the Nyquist frequency.
 constexpr double kMaxInjectionCyclesPerFrame = 2;
 
-/// Adds `grain`'s window, with its gain and pan, to `sum`; times `signal` unless that is null.
+// Adds `grain`'s window, with its gain and pan, to `sum`; times `signal` unless that is null.
 void addWindow(const Grain& grain, const RunBuffer* signal, StereoRun& sum) {
   grain.window.forEachSegment([&](const WindowSegment& segment) {
     const float slope = segment.getSlope();
@@ -37,7 +37,7 @@ void addWindow(const Grain& grain, const RunBuffer* signal, StereoRun& sum) {
   });
 }
 
-/// Adds `input` to `output` under a gain that ramps across the run.
+// Adds `input` to `output` under a gain that ramps across the run.
 void addRamped(const StereoRun& input, float startGain, float endGain, StereoRun& output) {
   const float step = (endGain - startGain) / kGrainRunFrames;
   for (int frame = 0; frame < kGrainRunFrames; ++frame) {

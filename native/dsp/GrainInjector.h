@@ -8,18 +8,18 @@
 
 namespace sirocco {
 
-/// Renders the oscillator and the noise through one voice's grains. A grain continues the voice's
-/// oscillator phase, so all grains with no pitch offset play the same signal, and that signal is
-/// computed once and multiplied by the sum of their windows. The noise is shared in the same way.
+// Renders the oscillator and the noise through one voice's grains. A grain continues the voice's
+// oscillator phase, so all grains with no pitch offset play the same signal, and that signal is
+// computed once and multiplied by the sum of their windows. The noise is shared in the same way.
 class GrainInjector {
  public:
-  /// Control thread, while no render runs.
+  // Control thread, while no render runs.
   void prepare(double sampleRate);
 
-  /// Audio thread.
+  // Audio thread.
   void start(const GrainParams& params, uint64_t seed);
 
-  /// Adds one run to `output`. Audio thread.
+  // Adds one run to `output`. Audio thread.
   void addRun(const GrainParams& params, std::span<const Grain> grains, StereoRun& output);
 
  private:

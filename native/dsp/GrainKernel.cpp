@@ -55,7 +55,7 @@ Float4 interpolateFrame(const int16_t* levelFrames, int64_t position) {
       multiplyStereoTaps(getFirstTap(levelFrames, position), kKernelTable[phase]));
 }
 
-/// Adds `job` to `runMix` while it prefetches the frames of `nextJob`.
+// Adds `job` to `runMix` while it prefetches the frames of `nextJob`.
 void renderJob(const KernelJob job, const KernelJob& nextJob, Float4* runMix) {
   constexpr int kFramesPerIteration = 16;
   // About one cache line of a level.

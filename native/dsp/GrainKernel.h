@@ -9,27 +9,27 @@
 // The 4-tap interpolator that reads a mip level.
 namespace sirocco {
 
-/// The kernel's gain at DC.
+// The kernel's gain at DC.
 inline constexpr float kKernelGain = 32768;
 
-/// Returns the kernel's relative gain at `frequency`, in cycles per frame of a level. Any thread.
+// Returns the kernel's relative gain at `frequency`, in cycles per frame of a level. Any thread.
 double getKernelResponse(double frequency);
 
-/// Consecutive output frames of one grain.
+// Consecutive output frames of one grain.
 struct KernelJob {
-  /// {left, right, left, right}, at the first frame and as its change per frame.
+  // {left, right, left, right}, at the first frame and as its change per frame.
   Float4 gain;
   Float4 gainStep;
   const int16_t* levelFrames;
-  /// In frames of the level, as 32.32 fixed point.
+  // In frames of the level, as 32.32 fixed point.
   int64_t position;
   int64_t step;
   int firstFrame;
   int frameCount;
 };
 
-/// Sums one run of grains. Jobs are rendered in batches, so that preparing them does not stall the
-/// inner loop and the next job's data can be fetched early. Audio thread.
+// Sums one run of grains. Jobs are rendered in batches, so that preparing them does not stall the
+// inner loop and the next job's data can be fetched early. Audio thread.
 class GrainKernel {
  public:
   void addJob(const KernelJob& job) {
@@ -39,7 +39,7 @@ class GrainKernel {
     jobs_[jobCount_++] = job;
   }
 
-  /// Writes kGrainRunFrames frames, the sum of all jobs.
+  // Writes kGrainRunFrames frames, the sum of all jobs.
   void finish(float* left, float* right);
 
  private:

@@ -7,7 +7,7 @@
 namespace sirocco {
 
 inline constexpr int kMaxGrainCount = 100;
-/// Grains are rendered in runs of this many frames, counted from GrainCloud::start.
+// Grains are rendered in runs of this many frames, counted from GrainCloud::start.
 inline constexpr int kGrainRunFrames = 128;
 
 // Both enums follow the option order of parameters.json.
@@ -22,9 +22,9 @@ enum class PitchScale : uint8_t {
   kChromatic
 };
 
-/// One voice's modulated grain controls, in the units and within the ranges of parameters.json.
+// One voice's modulated grain controls, in the units and within the ranges of parameters.json.
 struct GrainParams {
-  /// The note's frequency with tuning, bend and fineTuneCents, without grainPitch or oscPitch.
+  // The note's frequency with tuning, bend and fineTuneCents, without grainPitch or oscPitch.
   double noteFrequencyHz = 440;
   float rootNote = 60;
   float rootCents = 0;
@@ -32,11 +32,11 @@ struct GrainParams {
 
   float grainRate = 20;
   float lengthMs = 200;
-  float position = 0.25F;
+  float position = 0.25f;
   float scanSpeed = 0;
-  float shape = 0.5F;
+  float shape = 0.5f;
   float pan = 0;
-  float grainLevel = 0.8F;
+  float grainLevel = 0.8f;
   int grainCount = kMaxGrainCount;
   GrainDirection direction = GrainDirection::kForward;
   bool grainAlign = true;

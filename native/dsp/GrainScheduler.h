@@ -7,18 +7,18 @@
 
 namespace sirocco {
 
-/// Decides when grains start. Audio thread.
+// Decides when grains start. Audio thread.
 class GrainScheduler {
  public:
   struct Timing {
     double intervalFrames;
-    /// The share of onsets that fit under grainCount, above 0 and at most 1.
+    // The share of onsets that fit under grainCount, above 0 and at most 1.
     double keptShare;
     float rateRandom;
   };
 
-  /// Calls `tryStart(onsetFrame)` for each onset in the next run, the first at frame 0 of the first
-  /// run. `tryStart` returns false when the cap is reached; the next onset then takes its turn.
+  // Calls `tryStart(onsetFrame)` for each onset in the next run, the first at frame 0 of the first
+  // run. `tryStart` returns false when the cap is reached; the next onset then takes its turn.
   template <typename TryStart>
   void scheduleRun(const Timing& timing, Random& random, TryStart tryStart) {
     double onsetFrame = intervalsToOnset_ * timing.intervalFrames;
@@ -34,7 +34,7 @@ class GrainScheduler {
   }
 
  private:
-  static constexpr float kMaxIntervalDeviation = 0.95F;
+  static constexpr float kMaxIntervalDeviation = 0.95f;
   static constexpr double kCreditTolerance = 1e-6;
 
   // Counted in intervals, so that a change of rate acts on the pending onset.

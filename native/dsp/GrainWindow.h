@@ -6,7 +6,7 @@
 
 namespace sirocco {
 
-/// A stretch of a run over which a window is taken as linear.
+// A stretch of a run over which a window is taken as linear.
 struct WindowSegment {
   int firstFrame;
   int frameCount;
@@ -16,8 +16,8 @@ struct WindowSegment {
   float getSlope() const { return (endValue - startValue) / static_cast<float>(frameCount); }
 };
 
-/// A grain's envelope: a raised cosine up to its peak and another one down, so its mean is 0.5
-/// wherever the peak lies. Frames are counted from the start of the current run. Audio thread.
+// A grain's envelope: a raised cosine up to its peak and another one down, so its mean is 0.5
+// wherever the peak lies. Frames are counted from the start of the current run. Audio thread.
 class GrainWindow {
  public:
   GrainWindow() = default;
@@ -34,10 +34,10 @@ class GrainWindow {
   double getAttackFrames() const { return attackFrames_; }
   double getRemainingFrames() const { return getLengthFrames() - ageFrames_; }
 
-  /// Returns the approximate mean over this run.
+  // Returns the approximate mean over this run.
   float getRunMean() const { return (runStartValue_ + runEndValue_) / 2; }
 
-  /// Returns the value, 0..1, at `frame`.
+  // Returns the value, 0..1, at `frame`.
   float getValue(int frame) const {
     const double age = ageFrames_ + frame;
     const double height =
@@ -45,7 +45,7 @@ class GrainWindow {
     const auto x = static_cast<float>(std::max(height, 0.0));
     const float x2 = x * x;
     // sin(pi x / 2), within 1e-6.
-    const float sine = x * (1.5707910F + x2 * (-0.6458928F + x2 * (0.0794343F - x2 * 0.0043331F)));
+    const float sine = x * (1.5707910f + x2 * (-0.6458928f + x2 * (0.0794343f - x2 * 0.0043331f)));
     return sine * sine;
   }
 
@@ -55,7 +55,7 @@ class GrainWindow {
     runEndValue_ = getValue(kGrainRunFrames);
   }
 
-  /// Speeds the window up, from its current value, so that it closes in `remainingFrames`.
+  // Speeds the window up, from its current value, so that it closes in `remainingFrames`.
   void shorten(double remainingFrames) {
     const double scale = remainingFrames / getRemainingFrames();
     ageFrames_ *= scale;
@@ -64,8 +64,8 @@ class GrainWindow {
     runEndValue_ = getValue(kGrainRunFrames);
   }
 
-  /// Calls `visit(segment)` for the frames of this run in which the window is open. A long grain
-  /// takes one segment per run, and a short one no more in total, which bounds the cost per voice.
+  // Calls `visit(segment)` for the frames of this run in which the window is open. A long grain
+  // takes one segment per run, and a short one no more in total, which bounds the cost per voice.
   template <typename Visit>
   void forEachSegment(Visit visit) const {
     const bool isAttack = ageFrames_ < attackFrames_;
@@ -97,7 +97,7 @@ class GrainWindow {
     }
   }
 
-  /// Returns the first frame of the run, or its end, at which the window is at least `age` old.
+  // Returns the first frame of the run, or its end, at which the window is at least `age` old.
   int findFrame(double age) const {
     const double framesToRunEnd = ageFrames_ + kGrainRunFrames - age;
     return kGrainRunFrames -

@@ -13,8 +13,8 @@ namespace {
 
 constexpr int kMipChunkFrames = 2048;
 
-/// Returns the filter that produces `level`. It boosts what the grain kernel will attenuate, less
-/// the boost that a source level already has.
+// Returns the filter that produces `level`. It boosts what the grain kernel will attenuate, less
+// the boost that a source level already has.
 Resampler createLevelResampler(double inputRate, const MipLevel& level, const MipLevel* source) {
   const double rateRatio = level.rate / inputRate;
   const auto getGain = [&](double frequency) {
@@ -30,12 +30,12 @@ Resampler createLevelResampler(double inputRate, const MipLevel& level, const Mi
 int16_t quantizeToInt16(float value) {
   // The offset makes the value positive, so that truncation rounds to the nearest integer.
   constexpr int kOffset = 32768;
-  const float clamped = std::min(std::max(value, -32767.0F), 32767.0F);
-  return static_cast<int16_t>(static_cast<int>(clamped + (kOffset + 0.5F)) - kOffset);
+  const float clamped = std::min(std::max(value, -32767.0f), 32767.0f);
+  return static_cast<int16_t>(static_cast<int>(clamped + (kOffset + 0.5f)) - kOffset);
 }
 
-/// Streams `inputFrameCount` frames through `resampler` into `level`. `readValue(frame, channel)`
-/// returns the input.
+// Streams `inputFrameCount` frames through `resampler` into `level`. `readValue(frame, channel)`
+// returns the input.
 template <typename ReadValue>
 void resampleIntoLevel(Resampler resampler, int inputFrameCount, ReadValue readValue,
                        const MipLevel& level) {

@@ -10,7 +10,7 @@ namespace {
 // Four bilinear one-pole lowpass filters split white noise into five bands, each kNoiseBandRatio
 // above the one before.
 constexpr double kLowestNoiseCornerHz = 80;
-constexpr float kNoiseBandRatio = 4.5F;
+constexpr float kNoiseBandRatio = 4.5f;
 constexpr double kNoiseReferenceRate = 48000;
 // Above this rate the spectral density falls, so that the ultrasonic part cannot overload a voice.
 constexpr double kMaxConstantDensityRate = 192000;
@@ -72,7 +72,7 @@ void Noise::render(float color, float* output, int frameCount) {
   for (int frame = 0; frame < frameCount; ++frame) {
     const float white = random_.nextBipolar();
     const Float4 nextState = feedback * state + coefficients_ * white;
-    const Float4 lowpass = 0.5F * (state + nextState);
+    const Float4 lowpass = 0.5f * (state + nextState);
     state = nextState;
     output[frame] = sumLanes(weights.lowpass * lowpass) + weights.white * white;
     weights.lowpass += step.lowpass;

@@ -9,8 +9,8 @@
 namespace sirocco {
 namespace {
 
-/// A pulse is a saw minus a copy of it delayed by the pulse width, so every shape is a weighted sum
-/// of these waves, and of no more than two.
+// A pulse is a saw minus a copy of it delayed by the pulse width, so every shape is a weighted sum
+// of these waves, and of no more than two.
 struct WaveWeights {
   float sine;
   float triangle;
@@ -19,16 +19,18 @@ struct WaveWeights {
 };
 
 WaveWeights getWaveWeights(float shape) {
-  const auto getProgress = [&](float segment) { return std::clamp(3 * shape - segment, 0.F, 1.F); };
+  const auto getProgress = [&](float segment) {
+    return std::clamp(3 * shape - segment, 0.0f, 1.0f);
+  };
   return {1 - getProgress(0), getProgress(0) - getProgress(1), getProgress(1), -getProgress(2)};
 }
 
-/// Converts cycles to a phase that wraps at 2^32.
+// Converts cycles to a phase that wraps at 2^32.
 uint32_t toFixedPhase(double cycles) {
   return static_cast<uint32_t>(static_cast<int64_t>((cycles - std::floor(cycles)) * 0x1p32));
 }
 
-/// Interpolates `table` linearly at `phase` and at the three phases that follow by `step`.
+// Interpolates `table` linearly at `phase` and at the three phases that follow by `step`.
 Float4 readWavetable(const Wavetables::Table& table, uint32_t phase, uint32_t step) {
   constexpr int kFractionBits = 32 - Wavetables::kIndexBits;
   const auto getPair = [&](uint32_t lane) {
@@ -90,7 +92,7 @@ void Oscillator::start() {
 void Oscillator::render(double frequencyHz, const Waveform& waveform, float* output,
                         int frameCount) {
   const double cyclesPerFrame = std::min(frequencyHz * secondsPerFrame_, 0.5);
-  std::fill_n(output, frameCount, 0.0F);
+  std::fill_n(output, frameCount, 0.0f);
   addWaveform(hasRendered_ ? waveform_ : waveform, waveform, phase_, cyclesPerFrame, output,
               frameCount);
   phase_ += cyclesPerFrame * frameCount;

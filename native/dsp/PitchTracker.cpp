@@ -24,22 +24,22 @@ constexpr double kAperiodicityMargin = 0.13;
 // The search ends at a lag this periodic, since no longer one would be chosen.
 constexpr double kExactAperiodicity = 0.02;
 // A point is not pitched if the level holds less than this share of its amplitude.
-constexpr float kMinBandShare = 0.05F;
-constexpr float kMinPitchedAmplitude = 3e-4F;
+constexpr float kMinBandShare = 0.05f;
+constexpr float kMinPitchedAmplitude = 3e-4f;
 
 struct Dip {
   double lag;
   double depth;
 };
 
-/// Returns the vertex of the parabola through a local minimum at `lag` and its neighbors.
+// Returns the vertex of the parabola through a local minimum at `lag` and its neighbors.
 Dip interpolateDip(int lag, double before, double center, double after) {
   const double curvature = before - 2 * center + after;
   const double offset = curvature > 0 ? 0.5 * (before - after) / curvature : 0;
   return {lag + offset, center - 0.25 * (before - after) * offset};
 }
 
-/// One channel of a level around an analysis point. Its first third is the comparison window.
+// One channel of a level around an analysis point. Its first third is the comparison window.
 class Excerpt {
  public:
   Excerpt(const MipLevel& level, int channel, int centerFrame)
@@ -53,7 +53,7 @@ class Excerpt {
     }
   }
 
-  /// Returns the RMS without DC, relative to the sample's peak.
+  // Returns the RMS without DC, relative to the sample's peak.
   double measureAmplitude() const {
     double sum = 0;
     double energy = 0;
@@ -65,7 +65,7 @@ class Excerpt {
     return std::sqrt(std::max(0.0, energy / getFrameCount() - mean * mean)) / kMipFullScale;
   }
 
-  /// Returns the period in frames, or 0 if the excerpt is not periodic.
+  // Returns the period in frames, or 0 if the excerpt is not periodic.
   double findPeriod() const {
     const std::vector<Dip> dips = findDips();
     if (dips.empty()) {
@@ -76,8 +76,8 @@ class Excerpt {
     return lowest > kMaxAperiodicity ? 0 : std::ranges::find_if(dips, isPeriod)->lag;
   }
 
-  /// Lowpasses at the fundamental. Otherwise a weak, inharmonic high partial decides where the
-  /// difference has its minimum.
+  // Lowpasses at the fundamental. Otherwise a weak, inharmonic high partial decides where the
+  // difference has its minimum.
   void attenuateOvertones(double period) {
     const auto coefficient = static_cast<float>(1 - std::exp(-2 * std::numbers::pi / period));
     float state = 0;
@@ -91,8 +91,8 @@ class Excerpt {
     }
   }
 
-  /// Measures `period` again over more and more periods, up to `spanFrames`. The result is the
-  /// mean period over that span, which is what the phase has to advance by.
+  // Measures `period` again over more and more periods, up to `spanFrames`. The result is the
+  // mean period over that span, which is what the phase has to advance by.
   double refinePeriod(double period, int spanFrames) const {
     const int maxLag = getFrameCount() - windowFrames_ - 1;
     const double maxCount =
@@ -105,7 +105,7 @@ class Excerpt {
     return period;
   }
 
-  /// Returns the phase, in cycles, of the cosine with `period` at the analysis point.
+  // Returns the phase, in cycles, of the cosine with `period` at the analysis point.
   double measurePhase(double period) const {
     std::complex<double> sum;
     const auto frameCount = static_cast<int>(std::ceil(windowFrames_ / period) * period);
@@ -132,7 +132,7 @@ class Excerpt {
     return sumLanes(lowSum + highSum);
   }
 
-  /// Returns the local minima of the aperiodicity in ascending lag.
+  // Returns the local minima of the aperiodicity in ascending lag.
   std::vector<Dip> findDips() const {
     std::vector<Dip> dips;
     double before = 0;
@@ -154,7 +154,7 @@ class Excerpt {
     return dips;
   }
 
-  /// Returns the local minimum of the difference within `radius` of `startLag`, else `startLag`.
+  // Returns the local minimum of the difference within `radius` of `startLag`, else `startLag`.
   double descendToDip(double startLag, double radius, int maxLag) const {
     int lag = static_cast<int>(std::lround(startLag));
     while (std::abs(lag - startLag) <= radius + 1 && lag <= maxLag) {
@@ -174,7 +174,7 @@ class Excerpt {
   int centerIndex_ = 0;
 };
 
-/// The channels' sum could cancel, so the tracker reads one channel.
+// The channels' sum could cancel, so the tracker reads one channel.
 int findLouderChannel(const MipLevel& level) {
   int64_t balance = 0;
   for (ptrdiff_t frame = 0; frame < level.frameCount; ++frame) {

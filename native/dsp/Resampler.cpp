@@ -28,13 +28,13 @@ double computeBesselI0(double x) {
   return sum;
 }
 
-/// `x` runs from -1 to 1.
+// `x` runs from -1 to 1.
 double computeKaiserWindow(double x) {
   static const double kPeak = computeBesselI0(kKaiserBeta);
   return computeBesselI0(kKaiserBeta * std::sqrt(std::max(0.0, 1 - x * x))) / kPeak;
 }
 
-/// Returns the impulse response of equal bands from 0 to `cutoff`, each with its own gain.
+// Returns the impulse response of equal bands from 0 to `cutoff`, each with its own gain.
 double computeIdealImpulse(double time, double cutoff, const std::vector<double>& bandGains) {
   const double bandWidth = cutoff / static_cast<double>(bandGains.size());
   double impulse = 0;

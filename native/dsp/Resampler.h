@@ -7,31 +7,31 @@
 
 namespace sirocco {
 
-/// A streaming polyphase resampler for interleaved stereo, with 85 dB of stopband rejection and no
-/// delay: output frame n lies at input time n * inputRate / outputRate. It allocates, so it is not
-/// for the audio thread; use each instance on one thread.
+// A streaming polyphase resampler for interleaved stereo, with 85 dB of stopband rejection and no
+// delay: output frame n lies at input time n * inputRate / outputRate. It allocates, so it is not
+// for the audio thread; use each instance on one thread.
 class Resampler {
  public:
-  /// A lowpass specification. Frequencies are in cycles per input frame.
+  // A lowpass specification. Frequencies are in cycles per input frame.
   struct Response {
     double passbandEdge;
     double stopbandEdge;
-    /// The passband gain at a frequency; flat when empty.
+    // The passband gain at a frequency; flat when empty.
     std::function<double(double)> getGain;
   };
 
-  /// Converts between two positive rates, passing 90% of the lower Nyquist frequency. Equal rates
-  /// copy the input.
+  // Converts between two positive rates, passing 90% of the lower Nyquist frequency. Equal rates
+  // copy the input.
   Resampler(int inputRate, int outputRate);
 
-  /// Converts with a given response. Only the ratio of the rates matters.
+  // Converts with a given response. Only the ratio of the rates matters.
   Resampler(int inputRate, int outputRate, const Response& response);
 
-  /// Consumes `input` and appends every frame that it completes to `output`.
+  // Consumes `input` and appends every frame that it completes to `output`.
   void process(std::span<const float> input, std::vector<float>& output);
 
-  /// Ends the stream and appends the remaining frames, for a total of
-  /// ceil(inputFrameCount * outputRate / inputRate).
+  // Ends the stream and appends the remaining frames, for a total of
+  // ceil(inputFrameCount * outputRate / inputRate).
   void finish(std::vector<float>& output);
 
  private:

@@ -7,7 +7,7 @@
 namespace sirocco {
 namespace {
 
-/// 68/96 is within 3 cents of half an octave, and keeps the ratios between levels small rationals.
+// 68/96 is within 3 cents of half an octave, and keeps the ratios between levels small rationals.
 double getLevelRate(int levelIndex) {
   return std::ldexp(levelIndex % 2 == 0 ? 96000.0 : 68000.0, -(levelIndex / 2));
 }

@@ -8,56 +8,56 @@
 
 namespace sirocco {
 
-/// The rate that Sample::getFrameCount refers to, whatever the file's or the engine's rate.
+// The rate that Sample::getFrameCount refers to, whatever the file's or the engine's rate.
 inline constexpr int kSampleBaseRate = 48000;
 inline constexpr int kWaveformPeakCount = 512;
 inline constexpr int kMipLevelCount = 22;
-/// A level passes frequencies up to kMipPassband times its rate, and none above kMipStopband.
+// A level passes frequencies up to kMipPassband times its rate, and none above kMipStopband.
 inline constexpr double kMipPassband = 20.0 / 96;
 inline constexpr double kMipStopband = 22.0 / 96;
-/// Silent frames before and after each mip level, which the interpolation taps may read.
+// Silent frames before and after each mip level, which the interpolation taps may read.
 inline constexpr int kMipGuardFrames = 8;
-/// The int16 value of the sample's peak; the rest is headroom for filter overshoot.
+// The int16 value of the sample's peak; the rest is headroom for filter overshoot.
 inline constexpr float kMipFullScale = 16384;
-/// Analysis point i lies at i / kAnalysisRate seconds.
+// Analysis point i lies at i / kAnalysisRate seconds.
 inline constexpr int kAnalysisRate = 20;
 
-/// What the interface shows of a sample.
+// What the interface shows of a sample.
 struct SampleSummary {
-  /// The peak of each equal slice, 0..1, relative to the loudest.
+  // The peak of each equal slice, 0..1, relative to the loudest.
   std::array<float, kWaveformPeakCount> peaks{};
-  /// 0.25, or the nearest position that is not silence.
-  float audiblePosition = 0.25F;
-  /// False when the sample has no single pitch; rootNote is then 60 and rootCents 0.
+  // 0.25, or the nearest position that is not silence.
+  float audiblePosition = 0.25f;
+  // False when the sample has no single pitch; rootNote is then 60 and rootCents 0.
   bool hasRoot = false;
   int rootNote = 60;
   float rootCents = 0;
 };
 
-/// Describes the sample from one analysis point to the next.
+// Describes the sample from one analysis point to the next.
 struct AnalysisPoint {
-  /// The fundamental frequency, or 0 where the sample is not pitched.
+  // The fundamental frequency, or 0 where the sample is not pitched.
   double frequencyHz = 0;
-  /// The phase of the fundamental at the point, in cycles.
+  // The phase of the fundamental at the point, in cycles.
   float phase = 0;
-  /// The RMS amplitude around the point, relative to the sample's peak.
+  // The RMS amplitude around the point, relative to the sample's peak.
   float amplitude = 0;
 };
 
-/// One band-limited copy of the sample, oversampled twice, as interleaved stereo.
+// One band-limited copy of the sample, oversampled twice, as interleaved stereo.
 struct MipLevel {
   int16_t* frames = nullptr;
   int frameCount = 0;
   double rate = 0;
 };
 
-/// A sample ready to play at any engine rate: peak-normalized mipmaps half an octave apart, and its
-/// analysis. SampleBuilder creates it. Once filled it is immutable, and the const functions are
-/// safe on any thread.
+// A sample ready to play at any engine rate: peak-normalized mipmaps half an octave apart, and its
+// analysis. SampleBuilder creates it. Once filled it is immutable, and the const functions are
+// safe on any thread.
 class Sample {
  public:
-  /// Allocates unfilled storage for `frameCount` frames (at least 1) at kSampleBaseRate. Not for
-  /// the audio thread.
+  // Allocates unfilled storage for `frameCount` frames (at least 1) at kSampleBaseRate. Not for
+  // the audio thread.
   explicit Sample(int frameCount);
 
   int getFrameCount() const { return frameCount_; }
@@ -65,20 +65,20 @@ class Sample {
   const SampleSummary& getSummary() const { return *summary_; }
   const MipLevel& getLevel(int levelIndex) const { return levels_[levelIndex]; }
 
-  /// Returns the analysis point at or before `seconds`, which must lie within the sample.
+  // Returns the analysis point at or before `seconds`, which must lie within the sample.
   const AnalysisPoint& getAnalysis(double seconds) const {
     return analysis_[static_cast<int>(seconds * kAnalysisRate)];
   }
 
-  /// Returns the phase of the fundamental at `seconds`, in cycles.
+  // Returns the phase of the fundamental at `seconds`, in cycles.
   double getPhase(double seconds) const;
 
-  /// Returns the fundamental at `seconds`, or 0. The result is the median of the matching points
-  /// within `radiusSeconds`, which removes the tracker's jitter.
+  // Returns the fundamental at `seconds`, or 0. The result is the median of the matching points
+  // within `radiusSeconds`, which removes the tracker's jitter.
   double getSteadyFrequency(double seconds, double radiusSeconds) const;
 
-  /// The whole content, free of pointers. Copying it into a Sample of the same frame count clones
-  /// the sample, also into another WebAssembly instance.
+  // The whole content, free of pointers. Copying it into a Sample of the same frame count clones
+  // the sample, also into another WebAssembly instance.
   std::span<const std::byte> getStorage() const { return {storage_.get(), storageSize_}; }
   std::span<std::byte> getStorage() { return {storage_.get(), storageSize_}; }
 

@@ -8,7 +8,7 @@ namespace sirocco {
 namespace {
 
 // A slice 30 dB below the peak counts as silence.
-constexpr float kAudiblePeak = 0.03F;
+constexpr float kAudiblePeak = 0.03f;
 // A default grain reads this far past its position.
 constexpr double kDefaultGrainSeconds = 0.2;
 // Points within this many semitones of a pitch count as that pitch.
@@ -34,8 +34,8 @@ double sumWeightsNear(const std::vector<WeightedPitch>& pitches, double note) {
   return sum;
 }
 
-/// Returns the weighted median of the pitches near `note`. Real notes drift by a few cents, so the
-/// weights favor the part at `focusSeconds`, which is what plays after a load.
+// Returns the weighted median of the pitches near `note`. Real notes drift by a few cents, so the
+// weights favor the part at `focusSeconds`, which is what plays after a load.
 double refineNote(std::vector<WeightedPitch> pitches, double note, double focusSeconds) {
   std::erase_if(pitches, [&](const WeightedPitch& pitch) { return !isNear(pitch, note); });
   std::ranges::sort(pitches, {}, &WeightedPitch::note);
@@ -80,7 +80,7 @@ float findAudiblePosition(const WaveformPeaks& normalizedPeaks, double durationS
     return defaultPosition;
   }
   const auto getPosition = [](int slice) {
-    return (static_cast<float>(slice) + 0.5F) / kWaveformPeakCount;
+    return (static_cast<float>(slice) + 0.5f) / kWaveformPeakCount;
   };
   for (int distance = 1; distance < kWaveformPeakCount; ++distance) {
     if (isAudible(defaultSlice + distance)) {

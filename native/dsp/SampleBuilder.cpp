@@ -12,7 +12,7 @@ namespace {
 
 constexpr size_t kReservedValueCount = size_t{2} * 61 * kSampleBaseRate;
 // Normalization adds at most 60 dB, so that dither does not become full-scale noise.
-constexpr float kMinNormalizedPeak = 1e-3F;
+constexpr float kMinNormalizedPeak = 1e-3f;
 
 }  // namespace
 

@@ -9,17 +9,17 @@
 
 namespace sirocco {
 
-/// Builds a Sample from streamed stereo frames. It allocates and computes for up to a second, so
-/// use it on a loader thread. The caller enforces the duration limit.
+// Builds a Sample from streamed stereo frames. It allocates and computes for up to a second, so
+// use it on a loader thread. The caller enforces the duration limit.
 class SampleBuilder {
  public:
-  /// `sourceRate` is the rate of the appended frames, in Hz, at least 1.
+  // `sourceRate` is the rate of the appended frames, in Hz, at least 1.
   explicit SampleBuilder(int sourceRate);
 
-  /// Appends interleaved stereo frames, whose values StereoStream has made finite and bounded.
+  // Appends interleaved stereo frames, whose values StereoStream has made finite and bounded.
   void append(std::span<const float> frames);
 
-  /// Returns the sample, or null if no frame was appended. Call it once.
+  // Returns the sample, or null if no frame was appended. Call it once.
   std::unique_ptr<Sample> finish();
 
  private:

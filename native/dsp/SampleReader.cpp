@@ -12,7 +12,7 @@ constexpr double kAudibleBandHz = 20000;
 constexpr double kMaxOutputBandHz = 28000;
 constexpr double kFixedPointScale = 0x1p32;
 
-/// Returns the finest level that `grain` can read at `secondsPerFrame`.
+// Returns the finest level that `grain` can read at `secondsPerFrame`.
 int selectLevel(const Sample& sample, const Grain& grain, double secondsPerFrame, double maxStep) {
   const auto isAliasing = [&](int index) {
     return sample.getLevel(index).rate * secondsPerFrame > maxStep;
@@ -53,7 +53,7 @@ KernelJob createJob(const MipLevel& level, const Grain& grain, double velocity,
           .frameCount = segment.frameCount};
 }
 
-/// Returns `segment` under a fade that rises from 0 to 1 across the run, or falls from 1 to 0.
+// Returns `segment` under a fade that rises from 0 to 1 across the run, or falls from 1 to 0.
 WindowSegment applyFade(WindowSegment segment, bool isRising) {
   const auto getFade = [&](int frame) {
     return static_cast<float>(isRising ? frame : kGrainRunFrames - frame) / kGrainRunFrames;
@@ -63,7 +63,7 @@ WindowSegment applyFade(WindowSegment segment, bool isRising) {
   return segment;
 }
 
-/// Neighboring levels differ in their top band, so a switch without a crossfade would click.
+// Neighboring levels differ in their top band, so a switch without a crossfade would click.
 void addCrossfade(const MipLevel& from, const MipLevel& to, const Grain& grain, double velocity,
                   GrainKernel& kernel) {
   grain.window.forEachSegment([&](const WindowSegment& segment) {

@@ -8,13 +8,13 @@
 
 namespace sirocco {
 
-/// Renders what one voice's grains read from the sample. Audio thread.
+// Renders what one voice's grains read from the sample. Audio thread.
 class SampleReader {
  public:
   void start(double sampleRate);
 
-  /// Overwrites `output` with one run and advances the grains' read positions. A grain that bend
-  /// has sped up is shortened so that its window closes at the end of the sample.
+  // Overwrites `output` with one run and advances the grains' read positions. A grain that bend
+  // has sped up is shortened so that its window closes at the end of the sample.
   void renderRun(const Sample& sample, double playbackRatio, std::span<Grain> grains,
                  StereoRun& output);
 

@@ -21,14 +21,14 @@ using Float4 = float __attribute__((vector_size(16)));
 using Int4 = int32_t __attribute__((vector_size(16)));
 using Uint4 = uint32_t __attribute__((vector_size(16)));
 
-/// Loads four floats; `source` needs no alignment.
+// Loads four floats; `source` needs no alignment.
 inline Float4 loadFloat4(const float* source) {
   Float4 vector;
   std::memcpy(&vector, source, sizeof vector);
   return vector;
 }
 
-/// Returns {first[0], first[1], second[0], second[1]}.
+// Returns {first[0], first[1], second[0], second[1]}.
 inline Float4 loadFloatPairs(const float* first, const float* second) {
   using Pairs = uint64_t __attribute__((vector_size(16)));
   uint64_t low = 0;
@@ -38,7 +38,7 @@ inline Float4 loadFloatPairs(const float* first, const float* second) {
   return reinterpret_cast<Float4>(Pairs{low, high});
 }
 
-/// Stores four floats; `target` needs no alignment.
+// Stores four floats; `target` needs no alignment.
 inline void storeFloat4(float* target, Float4 vector) {
   std::memcpy(target, &vector, sizeof vector);
 }
@@ -47,14 +47,14 @@ inline Float4 broadcastFloat4(float value) { return Float4{value, value, value, 
 
 inline Float4 convertToFloat4(Int4 vector) { return __builtin_convertvector(vector, Float4); }
 
-/// Zeroes the lanes where `mask`, the result of a vector comparison, is false.
+// Zeroes the lanes where `mask`, the result of a vector comparison, is false.
 inline Float4 keepLanes(Float4 vector, Int4 mask) {
   return reinterpret_cast<Float4>(reinterpret_cast<Int4>(vector) & mask);
 }
 
 inline float sumLanes(Float4 vector) { return (vector[0] + vector[2]) + (vector[1] + vector[3]); }
 
-/// Four filter coefficients, each stored twice, in the lane order of multiplyStereoTaps.
+// Four filter coefficients, each stored twice, in the lane order of multiplyStereoTaps.
 struct alignas(16) StereoTaps {
   int16_t lanes[8];
 };
@@ -67,8 +67,8 @@ constexpr StereoTaps packStereoTaps(int16_t tap0, int16_t tap1, int16_t tap2, in
 #endif
 }
 
-/// Multiplies four interleaved stereo frames by `taps`. Returns the partial sums {left, right} of
-/// frames 0 and 2, then {left, right} of frames 1 and 3.
+// Multiplies four interleaved stereo frames by `taps`. Returns the partial sums {left, right} of
+// frames 0 and 2, then {left, right} of frames 1 and 3.
 inline Int4 multiplyStereoTaps(const int16_t* frames, const StereoTaps& taps) {
 #if defined(__SSE2__)
   const __m128i samples = _mm_loadu_si128(reinterpret_cast<const __m128i*>(frames));

@@ -8,15 +8,15 @@
 
 namespace sirocco {
 
-/** Any thread but the audio thread. */
+// Any thread but the audio thread.
 class EventEmitter {
  public:
   using Listener = std::function<void(const InstrumentEvent&)>;
 
-  /** Returns the id for removeListener. A listener must return promptly: dispatch, never wait. */
+  // Returns the id for removeListener. A listener must return promptly: dispatch, never wait.
   int addListener(Listener listener);
 
-  /** Once this returns, the listener is not running on another thread and never runs again. */
+  // Once this returns, the listener is not running on another thread and never runs again.
   void removeListener(int listenerId);
 
   void emit(const InstrumentEvent& event);

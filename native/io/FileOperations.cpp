@@ -12,7 +12,7 @@
 namespace sirocco {
 namespace {
 
-/** Calls `operation(source)` with the opened file. */
+// Calls `operation(source)` with the opened file.
 template <typename Operation>
 auto readFile(const std::string& path, Operation operation) -> decltype(operation(nullptr)) {
   const std::shared_ptr<const ByteSource> source = FileSource::open(path);
@@ -22,7 +22,7 @@ auto readFile(const std::string& path, Operation operation) -> decltype(operatio
   return operation(source);
 }
 
-/** Calls `operation(sink)` with a temporary file, which replaces `path` only on success. */
+// Calls `operation(sink)` with a temporary file, which replaces `path` only on success.
 template <typename Value, typename Operation>
 FileResult<Value> replaceFile(const std::string& path, Operation operation) {
   const std::string temporaryPath = path + "." + std::to_string(std::random_device()()) + ".tmp";

@@ -11,7 +11,7 @@ namespace sirocco {
 
 struct LoadedSample {
   DecodedSample decoded;
-  /** The encoded file. It stays readable after its path is moved or deleted. */
+  // The encoded file. It stays readable after its path is moved or deleted.
   std::shared_ptr<const ByteSource> source;
 };
 
@@ -24,7 +24,7 @@ FileResult<> appendFileAsBase64(const std::string& sourcePath, const std::string
 FileResult<uint64_t> extractBase64ToFile(const std::string& sourcePath, uint64_t offset,
                                          const std::string& targetPath);
 
-/** Copies `source` to `path`, creating its directory. */
+// Copies `source` to `path`, creating its directory.
 FileResult<> saveFile(const ByteSource& source, const std::string& path);
 
 }  // namespace sirocco

@@ -31,7 +31,7 @@ std::optional<OpenFile> openRegularFile(const std::string& path, int flags) {
   return OpenFile{descriptor, static_cast<uint64_t>(status.st_size)};
 }
 
-/** Repeats `transfer` (pread or pwrite) after a partial transfer. Returns the byte count. */
+// Repeats `transfer` (pread or pwrite) after a partial transfer. Returns the byte count.
 template <typename Transfer, typename Byte>
 size_t transferAll(Transfer transfer, int descriptor, uint64_t offset, std::span<Byte> bytes) {
   size_t total = 0;

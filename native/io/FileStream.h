@@ -8,7 +8,7 @@
 // Unbuffered POSIX files. The factories return null on failure. Not on the audio thread.
 namespace sirocco {
 
-/** Holds the file open, so it stays readable after its path is moved or deleted. */
+// Holds the file open, so it stays readable after its path is moved or deleted.
 class FileSource final : public ByteSource {
  public:
   static std::unique_ptr<FileSource> open(const std::string& path);
@@ -27,12 +27,12 @@ class FileSource final : public ByteSource {
   uint64_t size_;
 };
 
-/** Each write reaches the kernel before it returns, so it survives the death of the process. */
+// Each write reaches the kernel before it returns, so it survives the death of the process.
 class FileSink final : public ByteSink {
  public:
-  /** Fails when `path` exists. Creates its directory. */
+  // Fails when `path` exists. Creates its directory.
   static std::unique_ptr<FileSink> createNew(const std::string& path);
-  /** Creates the file if it is missing. */
+  // Creates the file if it is missing.
   static std::unique_ptr<FileSink> openForAppend(const std::string& path);
 
   ~FileSink() override;

@@ -8,12 +8,12 @@
 namespace sirocco {
 namespace {
 
-/** Short enough for automation to move a knob smoothly. */
+// Short enough for automation to move a knob smoothly.
 constexpr std::chrono::milliseconds kHousekeepingPeriod{25};
-/** Timeouts count nominal periods, so time for which the process was suspended does not count. */
+// Timeouts count nominal periods, so time for which the process was suspended does not count.
 constexpr double kHousekeepingSeconds = std::chrono::duration<double>(kHousekeepingPeriod).count();
 
-/** Timing clock, transport and active sensing; not system reset. */
+// Timing clock, transport and active sensing; not system reset.
 bool isTimingByte(uint8_t byte) { return byte >= 0xF8 && byte != 0xFF; }
 
 struct InstrumentRegistry {
@@ -166,7 +166,7 @@ void Instrument::emitEngineChanges() {
   }
 }
 
-/** At an unchanged rate, held notes continue across a route change. */
+// At an unchanged rate, held notes continue across a route change.
 bool Instrument::prepareForDevice(double sampleRate) {
   return sampleRate == engine_.getSampleRate() || prepare(sampleRate).isOk();
 }

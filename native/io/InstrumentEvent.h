@@ -19,12 +19,12 @@ struct AudioStateEvent {
   AudioState state = AudioState::kRunning;
 };
 
-/** Changes made by the host, for the view. */
+// Changes made by the host, for the view.
 struct HostParametersEvent {
   std::vector<ParameterChange> changes;
 };
 
-/** Changes made by the view, for the host, with the gestures that start and end around them. */
+// Changes made by the view, for the host, with the gestures that start and end around them.
 struct ViewParametersEvent {
   std::vector<ParameterChange> touches;
   std::vector<ParameterChange> changes;
@@ -39,7 +39,7 @@ struct MpeConfiguredEvent {
 
 struct MidiInputsChangedEvent {};
 
-/** A recording ended without a call to stopRecording. */
+// A recording ended without a call to stopRecording.
 struct RecordingStoppedEvent {
   RecordingStopReason reason = RecordingStopReason::kLimit;
 };

@@ -24,7 +24,7 @@ std::vector<uint8_t> Instrument::saveState() {
   return encodeState(state.engineState, sampleFile);
 }
 
-/** A host's undo restores whole states, which mostly hold the sample that is loaded already. */
+// A host's undo restores whole states, which mostly hold the sample that is loaded already.
 FileResult<std::shared_ptr<const LoadedSample>> Instrument::loadStateSample(
     std::span<const uint8_t> file) {
   if (file.empty()) {

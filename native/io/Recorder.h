@@ -14,35 +14,33 @@ namespace sirocco {
 
 enum class RecordingStopReason { kLimit, kWriteFailed, kRateChanged };
 
-/**
- * Records the output to WAV through a lock-free ring buffer. Except for `capture`, functions run
- * on any thread but the audio thread.
- */
+// Records the output to WAV through a lock-free ring buffer. Except for `capture`, functions run
+// on any thread but the audio thread.
 class Recorder {
  public:
-  /** Ends any recording in progress, then records to the empty `sink`. */
+  // Ends any recording in progress, then records to the empty `sink`.
   FileResult<> start(std::unique_ptr<ByteSink> sink, double sampleRate,
                      double maxSeconds = limits::kMaxRecordingSeconds);
 
-  /** Returns the duration in seconds of this recording, or of the last if it has ended. */
+  // Returns the duration in seconds of this recording, or of the last if it has ended.
   double stop();
 
-  /** Audio thread. A null `right` selects mono. */
+  // Audio thread. A null `right` selects mono.
   void capture(const float* left, const float* right, int frameCount);
 
-  /** Writes the captured frames. Returns the reason, once, if the recording ended by itself. */
+  // Writes the captured frames. Returns the reason, once, if the recording ended by itself.
   std::optional<RecordingStopReason> flush();
 
-  /** Ends a recording that has another rate: a WAV file has only one. */
+  // Ends a recording that has another rate: a WAV file has only one.
   void setSampleRate(double sampleRate);
 
   bool isRecording() const { return isRecording_; }
 
-  /** Returns 0 unless recording. Never waits for the disk. */
+  // Returns 0 unless recording. Never waits for the disk.
   double getRecordedSeconds() const { return isRecording_ ? durationSeconds_.load() : 0; }
 
  private:
-  /** 11 s at 48 kHz, which outlasts a stalled disk. */
+  // 11 s at 48 kHz, which outlasts a stalled disk.
   static constexpr uint32_t kRingFrameCount = 1 << 19;
 
   std::optional<RecordingStopReason> drainRing();

@@ -9,7 +9,7 @@ namespace sirocco {
 struct WorkerThread::Queue {
   using Clock = std::chrono::steady_clock;
 
-  /** Returns an empty task once stopped. */
+  // Returns an empty task once stopped.
   Task waitForTask() {
     std::unique_lock lock(mutex);
     const auto hasWork = [this] { return isStopped || !tasks.empty(); };

@@ -7,12 +7,12 @@
 
 namespace sirocco {
 
-/** Runs tasks one at a time, in the order posted. Any thread but the audio thread. */
+// Runs tasks one at a time, in the order posted. Any thread but the audio thread.
 class WorkerThread {
  public:
   using Task = std::function<void()>;
 
-  /** `periodicTask`, if given, runs between the posted tasks, every `period`. */
+  // `periodicTask`, if given, runs between the posted tasks, every `period`.
   explicit WorkerThread(Task periodicTask = {}, std::chrono::milliseconds period = {});
   ~WorkerThread() { stop(); }
   WorkerThread(const WorkerThread&) = delete;
@@ -20,7 +20,7 @@ class WorkerThread {
 
   void post(Task task);
 
-  /** Waits for the running task and discards the others. A task may stop its own thread. */
+  // Waits for the running task and discards the others. A task may stop its own thread.
   void stop();
 
  private:

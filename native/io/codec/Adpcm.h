@@ -15,7 +15,7 @@ FileResult<> decodeWavImaAdpcm(const ByteSource& source, const StreamFormat& for
 FileResult<> decodeMsAdpcm(const ByteSource& source, const StreamFormat& format, size_t blockSize,
                            StereoStream& stream);
 
-/** Replaces `samples` with a block's frames, or returns false. The last block may be short. */
+// Replaces `samples` with a block's frames, or returns false. The last block may be short.
 using BlockDecoder =
     std::function<bool(std::span<const uint8_t> block, std::vector<float>& samples)>;
 

@@ -14,7 +14,7 @@ namespace {
 
 struct AiffCompression {
   std::string_view tag;
-  /** A sampleSize of 0 takes the size from the COMM chunk. */
+  // A sampleSize of 0 takes the size from the COMM chunk.
   PcmEncoding encoding;
 };
 
@@ -44,7 +44,7 @@ struct AiffFormat {
   std::string compressionTag;
 };
 
-/** Reads an 80-bit IEEE float, rounded to 1 Hz. Returns 0 for a value out of range. */
+// Reads an 80-bit IEEE float, rounded to 1 Hz. Returns 0 for a value out of range.
 uint32_t readExtendedRate(const uint8_t* bytes) {
   const int exponent = readBigEndian<uint16_t>(bytes) - 16383;
   const auto mantissa = static_cast<double>(readBigEndian<uint64_t>(bytes + 2));

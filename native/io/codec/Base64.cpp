@@ -53,7 +53,7 @@ void encodeBase64(std::span<const uint8_t> bytes, std::vector<uint8_t>& text) {
 
 class Base64Decoder {
  public:
-  /** Replaces `bytes`, and returns the number of characters that belong to the base64 text. */
+  // Replaces `bytes`, and returns the number of characters that belong to the base64 text.
   size_t decode(std::span<const uint8_t> text, std::vector<uint8_t>& bytes) {
     bytes.resize(text.size());
     uint8_t* output = bytes.data();
@@ -84,7 +84,7 @@ class Base64Decoder {
     return index;
   }
 
-  /** A last group of one character encodes no byte, so the text was cut. */
+  // A last group of one character encodes no byte, so the text was cut.
   bool isComplete() const { return bitCount_ != 6; }
 
  private:

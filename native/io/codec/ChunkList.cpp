@@ -9,7 +9,7 @@ namespace sirocco {
 namespace {
 
 constexpr size_t kChunkHeaderSize = 8;
-/** Bounds the walk through a file of zeros. */
+// Bounds the walk through a file of zeros.
 constexpr size_t kMaxChunkCount = 4096;
 
 }  // namespace

@@ -5,7 +5,7 @@
 
 namespace sirocco {
 
-/** A CRC that starts at 0 and takes the most significant bit first, as in Ogg and FLAC. */
+// A CRC that starts at 0 and takes the most significant bit first, as in Ogg and FLAC.
 template <typename Word, Word kPolynomial>
 class Crc {
  public:

@@ -12,7 +12,7 @@ struct Container {
   size_t tagOffset;
   std::string_view tag;
   const char* name;
-  /** Null for a format that is recognized only to name it in the rejection. */
+  // Null for a format that is recognized only to name it in the rejection.
   FileResult<> (*decode)(const ByteSource&, StereoStream&) = nullptr;
 };
 

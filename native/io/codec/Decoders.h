@@ -8,17 +8,17 @@
 // file that is cut short yields the audio that it has. Not on the audio thread.
 namespace sirocco {
 
-/** Detects the format from the content. Also fails for an error of `stream`, or for no frames. */
+// Detects the format from the content. Also fails for an error of `stream`, or for no frames.
 FileResult<> decodeAudio(const ByteSource& source, StereoStream& stream);
 
 FileResult<> decodeWav(const ByteSource& source, StereoStream& stream);
 FileResult<> decodeAiff(const ByteSource& source, StereoStream& stream);
 FileResult<> decodeFlac(const ByteSource& source, StereoStream& stream);
 FileResult<> decodeOgg(const ByteSource& source, StereoStream& stream);
-/** Writes nothing when `source` has no MP3 frames. */
+// Writes nothing when `source` has no MP3 frames.
 FileResult<> decodeMp3(const ByteSource& source, StereoStream& stream);
 
-/** Returns the offset after any ID3v2 tags at `offset`. */
+// Returns the offset after any ID3v2 tags at `offset`.
 uint64_t skipId3Tags(const ByteSource& source, uint64_t offset);
 
 }  // namespace sirocco

@@ -10,22 +10,22 @@ enum class FileErrorCode { kUnreadable, kTooLong, kWriteFailed };
 
 struct FileError {
   FileErrorCode code = FileErrorCode::kUnreadable;
-  /** The cause, in the user's words. */
+  // The cause, in the user's words.
   std::string detail;
 
-  /** The `code` of the JavaScript error: "unreadable", "tooLong" or "writeFailed". */
+  // The `code` of the JavaScript error: "unreadable", "tooLong" or "writeFailed".
   const char* getCodeName() const;
-  /** The headline above `detail`, in the user's words. */
+  // The headline above `detail`, in the user's words.
   const char* getMessage() const;
 };
 
 FileError createUnreadableError(std::string detail);
 FileError createDamagedError();
-/** `kind` completes the sentence "… isn't supported", such as "Opus audio". */
+// `kind` completes the sentence "… isn't supported", such as "Opus audio".
 FileError createUnsupportedError(const std::string& kind);
 FileError createWriteError();
 
-/** A value, or the error that prevented it. */
+// A value, or the error that prevented it.
 template <typename Value = std::monostate>
 class [[nodiscard]] FileResult {
  public:

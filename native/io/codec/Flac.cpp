@@ -21,10 +21,8 @@ uint64_t findFirstFlacBlock(const ByteSource& source) {
   return offset;
 }
 
-/**
- * Counts the audio blocks before the first damaged one. Each block ends with its CRC, so the CRC of
- * any run of intact blocks is 0; a block boundary is a zero before a sync code, a tag or the end.
- */
+// Counts the audio blocks before the first damaged one. Each block ends with its CRC, so the CRC of
+// any run of intact blocks is 0; a block boundary is a zero before a sync code, a tag or the end.
 uint64_t countIntactFlacBlocks(const ByteSource& blocks) {
   Crc<uint16_t, 0x8005> crc;
   uint64_t boundaryCount = 0;

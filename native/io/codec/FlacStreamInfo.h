@@ -6,7 +6,7 @@
 
 namespace sirocco {
 
-/** The "fLaC" signature and the STREAMINFO block that follows it. */
+// The "fLaC" signature and the STREAMINFO block that follows it.
 inline constexpr size_t kFlacHeaderSize = 42;
 
 struct FlacStreamInfo {
@@ -14,7 +14,7 @@ struct FlacStreamInfo {
   uint64_t maxBlockFrameCount = 0;
 };
 
-/** Fails for a stream that miniaudio cannot decode. Any thread but the audio thread. */
+// Fails for a stream that miniaudio cannot decode. Any thread but the audio thread.
 FileResult<FlacStreamInfo> parseFlacHeader(std::span<const uint8_t> header);
 
 }  // namespace sirocco

@@ -8,13 +8,11 @@
 
 namespace sirocco {
 
-/** A multiple of both the base64 group (3 bytes) and the SHA-256 block (64 bytes). */
+// A multiple of both the base64 group (3 bytes) and the SHA-256 block (64 bytes).
 inline constexpr size_t kStreamChunkSize = size_t{192} * 1024;
 
-/**
- * Passes all of `source` to `consume(std::span<const uint8_t>)`, which returns false on a write
- * error. Every chunk but the last has kStreamChunkSize bytes.
- */
+// Passes all of `source` to `consume(std::span<const uint8_t>)`, which returns false on a write
+// error. Every chunk but the last has kStreamChunkSize bytes.
 template <typename Consumer>
 FileResult<> forEachChunk(const ByteSource& source, Consumer consume) {
   std::vector<uint8_t> chunk;

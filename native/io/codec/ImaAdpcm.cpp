@@ -22,7 +22,7 @@ constexpr int kMaxImaStepIndex = kImaSteps.size() - 1;
 struct ImaState {
   float getSample() const { return static_cast<float>(predictor) / 32768; }
 
-  /** Decodes code `index` of `codes`, whose bytes each hold two, the low half first. */
+  // Decodes code `index` of `codes`, whose bytes each hold two, the low half first.
   float decode(const uint8_t* codes, size_t index) {
     const int code = codes[index / 2] >> (index % 2 * 4) & 15;
     const int step = kImaSteps[stepIndex];

@@ -11,7 +11,7 @@
 namespace sirocco {
 namespace {
 
-/** The encoder's delay and padding, and the first frames of a cut stream, yield no audio. */
+// The encoder's delay and padding, and the first frames of a cut stream, yield no audio.
 constexpr uint64_t kMaxUndecodedFrameCount = uint64_t{8} * 1152;
 
 struct Mp3Header {
@@ -19,11 +19,11 @@ struct Mp3Header {
   uint32_t channelCount = 0;
   uint32_t frameCount = 0;
   uint32_t size = 0;
-  /** A Xing or Info frame, which describes the file that it starts. */
+  // A Xing or Info frame, which describes the file that it starts.
   bool isFileHeader = false;
 };
 
-/** Consecutive MPEG frames of one format. `frameCount` counts PCM frames. */
+// Consecutive MPEG frames of one format. `frameCount` counts PCM frames.
 struct Mp3Run {
   StreamFormat format;
   uint64_t offset = 0;
@@ -32,7 +32,7 @@ struct Mp3Run {
   size_t headerCount = 0;
 };
 
-/** Accepts layers II and III of MPEG 1, 2 and 2.5. */
+// Accepts layers II and III of MPEG 1, 2 and 2.5.
 std::optional<Mp3Header> parseMp3Header(std::span<const uint8_t> bytes) {
   using Bitrates = std::array<uint16_t, 16>;
   static constexpr Bitrates kMpeg1Layer2 = {0,   32,  48,  56,  64,  80,  96,  112,
@@ -69,7 +69,7 @@ std::optional<Mp3Header> parseMp3Header(std::span<const uint8_t> bytes) {
   return header;
 }
 
-/** The run is empty when no whole frame starts at `offset`. It ends just past the length limit. */
+// The run is empty when no whole frame starts at `offset`. It ends just past the length limit.
 Mp3Run measureMp3Run(const ByteSource& source, uint64_t offset) {
   Mp3Run run{.format = {}, .offset = offset};
   while (const auto header = parseMp3Header(source.readRange(offset + run.size, 40))) {
@@ -92,7 +92,7 @@ Mp3Run measureMp3Run(const ByteSource& source, uint64_t offset) {
   return run;
 }
 
-/** Returns the first run at or shortly after `offset` that is too long to be a coincidence. */
+// Returns the first run at or shortly after `offset` that is too long to be a coincidence.
 std::optional<Mp3Run> findMp3Run(const ByteSource& source, uint64_t offset) {
   constexpr size_t kSearchSize = size_t{256} * 1024;
   const std::vector<uint8_t> bytes = source.readRange(offset, kSearchSize);
@@ -107,7 +107,7 @@ std::optional<Mp3Run> findMp3Run(const ByteSource& source, uint64_t offset) {
   return std::nullopt;
 }
 
-/** Returns the offset after the ID3 tags between two joined files. */
+// Returns the offset after the ID3 tags between two joined files.
 uint64_t skipTagsBetweenFiles(const ByteSource& source, uint64_t offset) {
   constexpr uint64_t kId3v1Size = 128;
   return skipId3Tags(source,

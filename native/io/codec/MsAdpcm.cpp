@@ -7,14 +7,14 @@
 namespace sirocco {
 namespace {
 
-/** The seven standard predictors: the weights of the last two samples, in 256ths. */
+// The seven standard predictors: the weights of the last two samples, in 256ths.
 constexpr std::array<std::array<int, 2>, 7> kMsPredictors = {
     {{256, 0}, {512, -256}, {0, 0}, {192, 64}, {240, 0}, {460, -208}, {392, -232}}};
-/** The step's scale after each code, in 256ths. */
+// The step's scale after each code, in 256ths.
 constexpr std::array<int, 16> kMsStepScales = {230, 230, 230, 230, 307, 409, 512, 614,
                                                768, 614, 512, 409, 307, 230, 230, 230};
 
-/** The header has a predictor index, a step, the second sample and the first, each per channel. */
+// The header has a predictor index, a step, the second sample and the first, each per channel.
 bool decodeMsChannel(std::span<const uint8_t> block, size_t channel, size_t channelCount,
                      std::vector<float>& samples) {
   if (block[channel] >= kMsPredictors.size()) {

@@ -9,7 +9,7 @@
 namespace sirocco {
 namespace {
 
-/** Calls `handlePage(page)` until it returns false. Returns false at a damaged page. */
+// Calls `handlePage(page)` until it returns false. Returns false at a damaged page.
 template <typename Handler>
 bool forEachOggPage(const ByteSource& source, Handler handlePage) {
   OggPage page;
@@ -25,7 +25,7 @@ bool startsVorbisStream(const OggPage& page) {
   return page.isFirstOfStream() && hasTag(page.getBody(), 0, "\x01vorbis");
 }
 
-/** Chained files hold one stream after another. Of simultaneous streams, the first is decoded. */
+// Chained files hold one stream after another. Of simultaneous streams, the first is decoded.
 FileResult<> decodeOggVorbis(const ByteSource& source, StereoStream& stream) {
   std::optional<VorbisDecoder> decoder;
   bool canStartStream = true;

@@ -13,7 +13,7 @@ using PcmConverter = void (*)(const uint8_t* bytes, std::span<float> samples);
 template <size_t kSize, std::endian kOrder>
 float readSignedSample(const uint8_t* bytes) {
   const auto value = static_cast<int64_t>(readUnsigned(bytes, kSize, kOrder) << (64 - 8 * kSize));
-  return static_cast<float>(static_cast<int32_t>(value >> 32)) * 0x1p-31F;
+  return static_cast<float>(static_cast<int32_t>(value >> 32)) * 0x1p-31f;
 }
 
 float readUnsignedSample(const uint8_t* bytes) { return static_cast<float>(*bytes - 128) / 128; }
@@ -28,7 +28,7 @@ float readDoubleSample(const uint8_t* bytes) {
   return static_cast<float>(std::bit_cast<double>(readUnsigned(bytes, 8, kOrder)));
 }
 
-/** ITU-T G.711: a sign, a 3-bit exponent and a 4-bit mantissa, with the even bits inverted. */
+// ITU-T G.711: a sign, a 3-bit exponent and a 4-bit mantissa, with the even bits inverted.
 float readALawSample(const uint8_t* bytes) {
   const int code = *bytes ^ 0x55;
   const int exponent = code >> 4 & 7;
@@ -37,7 +37,7 @@ float readALawSample(const uint8_t* bytes) {
   return static_cast<float>((code & 128) != 0 ? magnitude : -magnitude) / 32768;
 }
 
-/** ITU-T G.711: the same fields with all bits inverted, and a bias of 132. */
+// ITU-T G.711: the same fields with all bits inverted, and a bias of 132.
 float readMuLawSample(const uint8_t* bytes) {
   const int code = *bytes ^ 0xFF;
   const int magnitude = ((((code & 15) << 3) + 132) << (code >> 4 & 7)) - 132;

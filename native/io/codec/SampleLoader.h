@@ -10,15 +10,15 @@
 
 namespace sirocco {
 
-/** Describes the source file, before resampling or gain. */
+// Describes the source file, before resampling or gain.
 struct SampleFileInfo {
-  /** "aiff", "wav", "bwf", "flac", "mp3" or "ogg". */
+  // "aiff", "wav", "bwf", "flac", "mp3" or "ogg".
   std::string format;
   std::string sha256;
   double sampleRate = 0;
   uint32_t channelCount = 0;
   uint64_t frameCount = 0;
-  /** Left and right of the stereo sum. */
+  // Left and right of the stereo sum.
   std::array<double, 2> rms{};
 };
 
@@ -27,10 +27,10 @@ struct DecodedSample {
   SampleFileInfo info;
 };
 
-/** Fails with kTooLong above 60 s, else with kUnreadable. Not on the audio thread. */
+// Fails with kTooLong above 60 s, else with kUnreadable. Not on the audio thread.
 FileResult<DecodedSample> decodeSample(const ByteSource& source);
 
-/** Writes the first 60 s as stereo 48 kHz float WAV to an empty sink. Not on the audio thread. */
+// Writes the first 60 s as stereo 48 kHz float WAV to an empty sink. Not on the audio thread.
 FileResult<> convertToWav(const ByteSource& source, ByteSink& sink);
 
 }  // namespace sirocco

@@ -60,7 +60,7 @@ void compressBlock(HashState& state, const uint8_t* block) {
   }
 }
 
-/** Returns the bytes after the last whole block. */
+// Returns the bytes after the last whole block.
 std::span<const uint8_t> compressBlocks(HashState& state, std::span<const uint8_t> bytes) {
   for (; bytes.size() >= kHashBlockSize; bytes = bytes.subspan(kHashBlockSize)) {
     compressBlock(state, bytes.data());

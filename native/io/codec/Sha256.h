@@ -7,7 +7,7 @@
 
 namespace sirocco {
 
-/** Returns the SHA-256 of `source` as 64 lowercase hexadecimal digits. Not on the audio thread. */
+// Returns the SHA-256 of `source` as 64 lowercase hexadecimal digits. Not on the audio thread.
 FileResult<std::string> computeSha256(const ByteSource& source);
 
 }  // namespace sirocco

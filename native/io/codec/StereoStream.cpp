@@ -12,10 +12,10 @@ namespace {
 
 constexpr uint32_t kMaxSourceRate = 3072000;
 
-/** Far above any real level, and low enough that no sum or square overflows. */
-constexpr float kMaxSourceValue = 1e12F;
+// Far above any real level, and low enough that no sum or square overflows.
+constexpr float kMaxSourceValue = 1e12f;
 
-/** Indexed by channel count. The low-frequency channel counts as a centre. */
+// Indexed by channel count. The low-frequency channel counts as a centre.
 constexpr std::array<std::string_view, 9> kDefaultChannelSides = {
     "", "", "LR", "LRC", "LRLR", "LRCLR", "LRCCLR", "LRCCCLR", "LRCCLRLR"};
 
@@ -32,7 +32,7 @@ std::array<float, 2> getChannelGains(const StreamFormat& format, size_t channel)
     constexpr float kEqualPowerGain = std::numbers::sqrt2_v<float> / 2;
     return {kEqualPowerGain, kEqualPowerGain};
   }
-  return {side == 'L' ? 1.0F : 0.0F, side == 'R' ? 1.0F : 0.0F};
+  return {side == 'L' ? 1.0f : 0.0f, side == 'R' ? 1.0f : 0.0f};
 }
 
 float sanitizeSourceValue(float value) {

@@ -8,12 +8,12 @@
 namespace sirocco {
 namespace {
 
-/** Leaves room for cover art in the comment header. */
+// Leaves room for cover art in the comment header.
 constexpr size_t kMaxPendingSize = size_t{32} * 1024 * 1024;
-/** Twice what 64 channels need for their tables. Pages that stay untouched cost no memory. */
+// Twice what 64 channels need for their tables. Pages that stay untouched cost no memory.
 constexpr size_t kMinArenaSize = size_t{16} * 1024 * 1024;
 
-/** Indexed by channel count. Vorbis orders its channels differently from WAV. */
+// Indexed by channel count. Vorbis orders its channels differently from WAV.
 constexpr std::array<const char*, 9> kVorbisChannelSides = {
     "", "", "LR", "LCR", "LRLR", "LCRLR", "LCRLRC", "LCRLRCC", "LCRLRLRC"};
 

@@ -8,12 +8,12 @@
 namespace sirocco {
 namespace {
 
-/** The packet type and "vorbis". */
+// The packet type and "vorbis".
 constexpr uint64_t kVorbisSignatureSize = 7;
-/** Entries times dimensions; far more than encoders use. */
+// Entries times dimensions; far more than encoders use.
 constexpr uint64_t kMaxCodebookValueCount = 1 << 20;
 
-/** Reads fields from the least significant bit on. Bits past the end read as 0. */
+// Reads fields from the least significant bit on. Bits past the end read as 0.
 class VorbisBitReader {
  public:
   explicit VorbisBitReader(std::span<const uint8_t> bytes) : bytes_(bytes) {}
@@ -53,13 +53,13 @@ void skipCodewordLengths(VorbisBitReader& reader, uint64_t entryCount) {
   }
 }
 
-/** Returns the largest integer whose power `dimensionCount` does not exceed `entryCount`. */
+// Returns the largest integer whose power `dimensionCount` does not exceed `entryCount`.
 uint64_t countLatticeValues(uint64_t entryCount, uint64_t dimensionCount) {
   // The half keeps an exact root from rounding down.
   return static_cast<uint64_t>(std::pow(entryCount + 0.5, 1.0 / dimensionCount));
 }
 
-/** Skips one codebook, as laid out in section 3.2.1 of the Vorbis I specification. */
+// Skips one codebook, as laid out in section 3.2.1 of the Vorbis I specification.
 bool skipCodebook(VorbisBitReader& reader) {
   reader.skipBits(24);  // Sync pattern
   const uint64_t dimensionCount = reader.readBits(16);

@@ -7,10 +7,10 @@
 // Any thread but the audio thread.
 namespace sirocco {
 
-/** Whether every length in the comment header lies within the packet. */
+// Whether every length in the comment header lies within the packet.
 bool hasValidCommentLengths(std::span<const uint8_t> commentPacket);
 
-/** Whether every codebook in the setup header is small enough that its size cannot overflow. */
+// Whether every codebook in the setup header is small enough that its size cannot overflow.
 bool hasValidCodebookSizes(std::span<const uint8_t> setupPacket);
 
 }  // namespace sirocco

@@ -7,8 +7,8 @@
 namespace sirocco {
 namespace {
 
-/** -90 dBFS. */
-constexpr float kSilenceThreshold = 3e-5F;
+// -90 dBFS.
+constexpr float kSilenceThreshold = 3e-5f;
 
 }  // namespace
 
@@ -114,7 +114,7 @@ void AudioDevice::release() {
   }
 }
 
-/** A route that has just changed often refuses the first attempts. */
+// A route that has just changed often refuses the first attempts.
 void AudioDevice::reopen() {
   phase_ = Phase::kReopening;
   openAttemptCount_ = 0;
@@ -130,7 +130,7 @@ void AudioDevice::attemptReopen() {
   }
 }
 
-/** A lost stream is detected by its missing callbacks, since not every loss is reported. */
+// A lost stream is detected by its missing callbacks, since not every loss is reported.
 void AudioDevice::monitorStream(double elapsedSeconds) {
   const bool isInUse = hasSounded_.exchange(false) || !isInBackground_ || client_.isRecording();
   silentSeconds_ = isInUse ? 0 : silentSeconds_ + elapsedSeconds;

@@ -9,22 +9,22 @@
 
 namespace sirocco {
 
-/** The state shown to the user. A stream that is reopening, or idle in the background, runs. */
+// The state shown to the user. A stream that is reopening, or idle in the background, runs.
 enum class AudioState { kRunning, kInterrupted, kFailed };
 
 class AudioDeviceClient {
  public:
   virtual ~AudioDeviceClient() = default;
 
-  /** Called while no render runs. Returns false for an unusable rate. */
+  // Called while no render runs. Returns false for an unusable rate.
   virtual bool prepareForDevice(double sampleRate) = 0;
-  /** Audio thread. */
+  // Audio thread.
   virtual void renderForDevice(float* left, float* right, int frameCount) = 0;
   virtual bool isRecording() const = 0;
   virtual void handleAudioState(AudioState state) = 0;
 };
 
-/** Decides when the standalone app's output stream opens and closes. One thread at a time. */
+// Decides when the standalone app's output stream opens and closes. One thread at a time.
 class AudioDevice {
  public:
   static constexpr double kStallTimeoutSeconds = 2;
@@ -37,15 +37,15 @@ class AudioDevice {
   AudioDevice(const AudioDevice&) = delete;
   AudioDevice& operator=(const AudioDevice&) = delete;
 
-  /** Opens the stream unless it runs. Also the user's retry after a failure or an interruption. */
+  // Opens the stream unless it runs. Also the user's retry after a failure or an interruption.
   bool start();
 
   void handleEvent(AudioSessionEvent event);
 
-  /** Restarts the background silence timeout, and a stream that it has stopped. */
+  // Restarts the background silence timeout, and a stream that it has stopped.
   void wake();
 
-  /** Advances the timeouts. */
+  // Advances the timeouts.
   void update(double elapsedSeconds);
 
  private:

@@ -2,26 +2,22 @@
 
 namespace sirocco {
 
-/**
- * The platform's claim on audio output: AVAudioSession on iOS, audio focus and the foreground
- * service on Android. The standalone shell implements it. Calls come one at a time, from threads
- * of the Instrument, never from the main or audio thread.
- */
+// The platform's claim on audio output: AVAudioSession on iOS, audio focus and the foreground
+// service on Android. The standalone shell implements it. Calls come one at a time, from threads
+// of the Instrument, never from the main or audio thread.
 class AudioSession {
  public:
   virtual ~AudioSession() = default;
 
-  /**
-   * Precedes every opening of the stream, so it must be idempotent and apply the whole
-   * configuration: a media-services reset discards it. Returns false when the platform refuses.
-   */
+  // Precedes every opening of the stream, so it must be idempotent and apply the whole
+  // configuration: a media-services reset discards it. Returns false when the platform refuses.
   virtual bool activate() = 0;
 
-  /** Follows the closing of a stream that will not reopen at once. */
+  // Follows the closing of a stream that will not reopen at once.
   virtual void deactivate() = 0;
 };
 
-/** The values are part of the JNI interface. */
+// The values are part of the JNI interface.
 enum class AudioSessionEvent {
   kInterruptionBegan = 0,
   kInterruptionEnded = 1,

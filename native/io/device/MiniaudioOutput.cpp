@@ -7,7 +7,7 @@
 namespace sirocco {
 namespace {
 
-/** Each stream has a new context, because an iOS media-services reset invalidates the old one. */
+// Each stream has a new context, because an iOS media-services reset invalidates the old one.
 class MiniaudioOutput final : public AudioOutput {
  public:
   ~MiniaudioOutput() override { close(); }
@@ -32,7 +32,7 @@ class MiniaudioOutput final : public AudioOutput {
   bool isRerouted() const override { return isRerouted_; }
 
  private:
-  /** The shell's AudioSession owns AVAudioSession. */
+  // The shell's AudioSession owns AVAudioSession.
   static ma_context_config createContextConfig() {
     ma_context_config config = ma_context_config_init();
     config.coreaudio.sessionCategory = ma_ios_session_category_none;

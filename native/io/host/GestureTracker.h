@@ -6,11 +6,9 @@
 
 namespace sirocco {
 
-/**
- * A host records automation in touch mode only between a touch and a release of a control. The
- * view sends plain values, so a gesture starts with an edit and ends after a time without one.
- * One thread at a time, never the audio thread.
- */
+// A host records automation in touch mode only between a touch and a release of a control. The
+// view sends plain values, so a gesture starts with an edit and ends after a time without one.
+// One thread at a time, never the audio thread.
 class GestureTracker {
  public:
   static constexpr double kReleaseTimeoutSeconds = 0.5;
@@ -20,7 +18,7 @@ class GestureTracker {
     ParameterSet released;
   };
 
-  /** `edited` holds the parameters that the view has changed during `elapsedSeconds`. */
+  // `edited` holds the parameters that the view has changed during `elapsedSeconds`.
   Transitions update(const ParameterSet& edited, double elapsedSeconds) {
     Transitions transitions;
     for (int address = 0; address < kParameterCount; ++address) {

@@ -71,7 +71,7 @@ bool MidiInputs::isEnabled(std::string_view id) const {
   return std::find(disabledIds_.begin(), disabledIds_.end(), id) == disabledIds_.end();
 }
 
-/** With more active inputs than ports, the least recently used port changes owner. */
+// With more active inputs than ports, the least recently used port changes owner.
 int MidiInputs::acquirePort(std::string_view id) {
   size_t index = 0;
   for (size_t candidate = 0; candidate < ports_.size(); ++candidate) {

@@ -12,7 +12,7 @@
 
 namespace sirocco {
 
-/** The values are part of the JNI interface. */
+// The values are part of the JNI interface.
 enum class MidiPermission { kGranted = 0, kDenied = 1, kUnsupported = 2 };
 
 struct MidiInput {
@@ -35,30 +35,26 @@ class MidiInputsClient {
   virtual void handleMidiInputsChange() = 0;
 };
 
-/**
- * The connected MIDI sources, and the engine port of each. The shell adds its virtual input like
- * any other. Any thread but the audio thread.
- */
+// The connected MIDI sources, and the engine port of each. The shell adds its virtual input like
+// any other. Any thread but the audio thread.
 class MidiInputs {
  public:
   explicit MidiInputs(MidiInputsClient& client) : client_(client) {}
 
-  /** kUnsupported until the shell sets it. */
+  // kUnsupported until the shell sets it.
   void setPermission(MidiPermission permission);
 
-  /** `id` must be the same after replugging. Adding a listed id renames it. */
+  // `id` must be the same after replugging. Adding a listed id renames it.
   void addInput(const std::string& id, const std::string& name);
 
-  /** Releases the input's notes. */
+  // Releases the input's notes.
   void removeInput(std::string_view id);
 
-  /**
-   * `bytes` is any part of the input's MIDI 1.0 stream. `delaySeconds` is its timestamp minus the
-   * present time. Bytes of an unlisted or disabled input are dropped.
-   */
+  // `bytes` is any part of the input's MIDI 1.0 stream. `delaySeconds` is its timestamp minus the
+  // present time. Bytes of an unlisted or disabled input are dropped.
   void receive(std::string_view id, std::span<const uint8_t> bytes, double delaySeconds = 0);
 
-  /** Replaces the disabled set, which may name unplugged inputs. Releases their notes. */
+  // Replaces the disabled set, which may name unplugged inputs. Releases their notes.
   void setDisabledInputs(std::vector<std::string> ids);
 
   MidiInputList getList() const;
@@ -68,7 +64,7 @@ class MidiInputs {
 
   struct Port {
     std::string inputId;
-    /** The value of receiveCount_ at the port's last bytes; 0 when the port is free. */
+    // The value of receiveCount_ at the port's last bytes; 0 when the port is free.
     uint64_t lastReceiveCount = 0;
   };
 

@@ -6,10 +6,8 @@
 
 namespace sirocco {
 
-/**
- * Calls `handleMessage(std::span<const uint8_t>)` with each MIDI 1.0 channel message in a run of
- * Universal MIDI Packets, and skips every other packet. Any thread; does not allocate.
- */
+// Calls `handleMessage(std::span<const uint8_t>)` with each MIDI 1.0 channel message in a run of
+// Universal MIDI Packets, and skips every other packet. Any thread; does not allocate.
 template <typename Handler>
 void forEachMidi1Message(std::span<const uint32_t> words, Handler handleMessage) {
   constexpr uint32_t kMidi1ChannelVoiceType = 2;

@@ -86,13 +86,13 @@ TEST_CASE_FIXTURE(DeviceFixture, "a start can succeed after a failed one") {
 
 TEST_CASE_FIXTURE(RunningDeviceFixture,
                   "a callback of any size is filled with interleaved frames") {
-  level = 0.5F;
+  level = 0.5f;
 
   const std::vector<float> samples = output->pull(2500);
 
-  CHECK(std::count(samples.begin(), samples.end(), 0.5F) == 2500);
-  CHECK(samples[4998] == 0.5F);
-  CHECK(samples[4999] == -0.5F);
+  CHECK(std::count(samples.begin(), samples.end(), 0.5f) == 2500);
+  CHECK(samples[4998] == 0.5f);
+  CHECK(samples[4999] == -0.5f);
 }
 
 TEST_CASE_FIXTURE(RunningDeviceFixture, "the stream stays closed during an interruption") {
@@ -174,7 +174,7 @@ TEST_CASE_FIXTURE(RunningDeviceFixture, "silence in the background stops the dev
 
 TEST_CASE_FIXTURE(RunningDeviceFixture, "a device in use never stops") {
   device.handleEvent(kEnteredBackground);
-  SUBCASE("sounding") { level = 0.001F; }
+  SUBCASE("sounding") { level = 0.001f; }
   SUBCASE("recording") { isRecorderActive = true; }
   SUBCASE("in the foreground") { device.handleEvent(kEnteredForeground); }
 

@@ -12,7 +12,7 @@ using Bytes = std::vector<uint8_t>;
 
 constexpr int kMutationCount = 300;
 
-/** Half of the edits fall in the first 128 bytes, where the headers are. */
+// Half of the edits fall in the first 128 bytes, where the headers are.
 Bytes mutateFile(Bytes bytes, std::mt19937& random) {
   for (uint32_t editCount = 1 + random() % 3; editCount > 0; --editCount) {
     const size_t index =
@@ -35,7 +35,7 @@ Bytes mutateFile(Bytes bytes, std::mt19937& random) {
   return bytes;
 }
 
-/** Returns false for a rejection. */
+// Returns false for a rejection.
 bool tryDecode(const Bytes& file, std::vector<float>& samples) {
   StereoStream stream(StereoStream::LongFilePolicy::kTrim, [&](std::span<const float> chunk) {
     samples.insert(samples.end(), chunk.begin(), chunk.end());
@@ -55,7 +55,7 @@ size_t findText(std::span<const uint8_t> file, std::string_view text, size_t off
       .find(text, offset);
 }
 
-/** Lets `edit(packets)` change the page with the comment and setup headers, with a valid CRC. */
+// Lets `edit(packets)` change the page with the comment and setup headers, with a valid CRC.
 template <typename Edit>
 Bytes editVorbisHeaders(Edit edit) {
   Bytes file = readAudioFixture("tones.ogg");
@@ -75,7 +75,7 @@ Bytes editVorbisHeaders(Edit edit) {
   return file;
 }
 
-/** Each field is a value and its bit count; Vorbis packs the least significant bit first. */
+// Each field is a value and its bit count; Vorbis packs the least significant bit first.
 Bytes packBits(std::initializer_list<std::pair<uint32_t, int>> fields) {
   Bytes bytes;
   size_t position = 0;
@@ -164,7 +164,7 @@ TEST_SUITE("mutation") {
   TEST_CASE("a sample is built at either end of the range of rates") {
     for (const uint32_t sampleRate : {1, 7, 3071999, 3072000}) {
       MemorySink file;
-      WavWriter(file, sampleRate).appendFrames(std::array{0.5F, -3e38F});
+      WavWriter(file, sampleRate).appendFrames(std::array{0.5f, -3e38f});
 
       auto result = decodeSample(MemorySource(file.getBytes()));
 

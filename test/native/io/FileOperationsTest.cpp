@@ -7,7 +7,7 @@
 namespace sirocco {
 namespace {
 
-/** Makes the kernel refuse to grow any file past `maxSize`, as a full disk would. */
+// Makes the kernel refuse to grow any file past `maxSize`, as a full disk would.
 class FileSizeLimit {
  public:
   explicit FileSizeLimit(rlim_t maxSize) : previousHandler_(std::signal(SIGXFSZ, SIG_IGN)) {
@@ -31,7 +31,7 @@ FileResult<> runOnFullDisk(Operation operation) {
   return operation();
 }
 
-/** `header`, then zeros up to any size. Counts the bytes read. */
+// `header`, then zeros up to any size. Counts the bytes read.
 struct SyntheticSource final : ByteSource {
   SyntheticSource(std::vector<uint8_t> headerBytes, uint64_t totalSize)
       : header(std::move(headerBytes)), size(totalSize) {}

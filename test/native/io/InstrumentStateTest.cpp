@@ -9,7 +9,7 @@ void setReferencePitch(Instrument& instrument, float aRefHz) {
       [&](AudioEngine& engine) { return engine.setSettings({.aRefHz = aRefHz}).isOk(); }));
 }
 
-/** A plug-in that plays only a sample, whose file is gone, with a tuning of its own. */
+// A plug-in that plays only a sample, whose file is gone, with a tuning of its own.
 struct EditedPluginFixture : PluginFixture {
   EditedPluginFixture() {
     const std::string path = directory.writeFile("sine.wav", sampleFile);
@@ -39,7 +39,7 @@ struct EditedPluginFixture : PluginFixture {
 }  // namespace
 
 TEST_CASE_FIXTURE(PluginFixture, "a plug-in with no restored state is audible") {
-  CHECK(getPeakLevel(renderHeldNote(*plugin, 60)) > 0.01F);
+  CHECK(getPeakLevel(renderHeldNote(*plugin, 60)) > 0.01f);
 }
 
 TEST_CASE_FIXTURE(EditedPluginFixture, "a restored plug-in renders the same audio with no file") {
@@ -49,7 +49,7 @@ TEST_CASE_FIXTURE(EditedPluginFixture, "a restored plug-in renders the same audi
 
   const std::vector<float> expected = renderHeldNote(*plugin, 60);
 
-  CHECK(getPeakLevel(expected) > 0.01F);
+  CHECK(getPeakLevel(expected) > 0.01f);
   CHECK(renderHeldNote(*restored, 60) == expected);
 }
 
@@ -143,7 +143,7 @@ TEST_CASE_FIXTURE(EditedPluginFixture, "state is saved and restored while two th
   });
   std::thread hostThread([&] {
     while (!isDone) {
-      plugin->getEngine().setHostParameter(param::kVolume, 0.5F);
+      plugin->getEngine().setHostParameter(param::kVolume, 0.5f);
       getEngineStatus(*plugin);
       std::this_thread::yield();
     }

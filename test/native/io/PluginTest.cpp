@@ -39,11 +39,11 @@ TEST_CASE_FIXTURE(PluginFixture, "host and view each receive only the other's pa
   EventLog log(*plugin);
 
   setViewParameter(*plugin, "grainRate", 50);
-  plugin->getEngine().setHostParameter(param::kVolume, 0.25F);
+  plugin->getEngine().setHostParameter(param::kVolume, 0.25f);
 
   const auto hostChanges = log.waitForEvent<HostParametersEvent>().changes;
   const auto viewChanges = log.waitForEvent<ViewParametersEvent>().changes;
-  CHECK(hostChanges == std::vector<ParameterChange>{{param::kVolume, 0.25F}});
+  CHECK(hostChanges == std::vector<ParameterChange>{{param::kVolume, 0.25f}});
   CHECK(viewChanges == std::vector<ParameterChange>{{param::kGrainRate, 50}});
 }
 
@@ -109,7 +109,7 @@ TEST_CASE("every parameter's text survives a round trip") {
 TEST_CASE("typed parameter text may have a unit or a decimal comma, but needs a number") {
   const ParameterInfo& grainRate = kParameters[param::kGrainRate];
 
-  CHECK(parseParameterValue(grainRate, "12,5 Hz") == 12.5F);
+  CHECK(parseParameterValue(grainRate, "12,5 Hz") == 12.5f);
   CHECK(parseParameterValue(grainRate, "9999") == grainRate.maxValue);
   CHECK_FALSE(parseParameterValue(grainRate, "fast").has_value());
 }

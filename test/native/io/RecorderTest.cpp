@@ -10,7 +10,7 @@ namespace {
 
 constexpr size_t kHeaderSize = 58;
 
-/** Accepts `capacity` bytes, like a disk that fills in the middle of a write. */
+// Accepts `capacity` bytes, like a disk that fills in the middle of a write.
 class LimitedSink final : public ByteSink {
  public:
   LimitedSink(MemorySink& disk, size_t capacity) : disk_(disk), capacity_(capacity) {}
@@ -31,7 +31,7 @@ struct RecorderFixture {
     return recorder.start(std::make_unique<LimitedSink>(disk, capacity), 48000, maxSeconds).isOk();
   }
 
-  /** Each frame holds its own index. */
+  // Each frame holds its own index.
   void capture(int frameCount) {
     std::vector<float> samples(frameCount);
     std::iota(samples.begin(), samples.end(), static_cast<float>(capturedFrameCount));
@@ -39,7 +39,7 @@ struct RecorderFixture {
     capturedFrameCount += frameCount;
   }
 
-  /** Checks the header, and that no frame is missing or out of order. */
+  // Checks the header, and that no frame is missing or out of order.
   void checkFileHasFrames(size_t frameCount) const {
     std::vector<float> expected;
     for (size_t frame = 0; frame < frameCount; ++frame) {

@@ -100,7 +100,7 @@ TEST_CASE_FIXTURE(StandaloneFixture, "a recording equals the output") {
   const double durationSeconds = app->stopRecording();
   output->pull(300);
 
-  CHECK(getPeakLevel(expected) > 0.01F);
+  CHECK(getPeakLevel(expected) > 0.01f);
   CHECK(decodeFrames(readFileBytes(recordingPath)) == expected);
   CHECK(durationSeconds == 0.1);
 }

@@ -101,19 +101,19 @@ TEST_CASE_FIXTURE(ModuleFixture, "a malformed command throws and changes nothing
   CHECK(run(R"(nativeModuleProxy.AudioEngine.connect('plugin')
                    .runCommand('setParam', {numbers: [], strings: ['volume']});)") ==
         "error: The arguments of setParam have the wrong length");
-  CHECK(plugin->getEngine().getParameter(param::kVolume) == 0.8F);
+  CHECK(plugin->getEngine().getParameter(param::kVolume) == 0.8f);
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "one runtime serves each instance separately") {
   const auto otherPlugin = createPlugin("other");
   run("engine.setParam('volume', 0.25); connect('other').setParam('volume', 0.5);");
-  CHECK(plugin->getEngine().getParameter(param::kVolume) == 0.25F);
-  CHECK(otherPlugin->getEngine().getParameter(param::kVolume) == 0.5F);
+  CHECK(plugin->getEngine().getParameter(param::kVolume) == 0.25f);
+  CHECK(otherPlugin->getEngine().getParameter(param::kVolume) == 0.5f);
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "host automation reaches the listener, and setParam does not") {
   run("nextEvent = waitForEvent(engine, 'hostParameters'); engine.setParam('pan', 1);");
-  plugin->getEngine().setHostParameter(param::kVolume, 0.3F);
+  plugin->getEngine().setHostParameter(param::kVolume, 0.3f);
   CHECK(run("return (await nextEvent).values;") == R"({"volume":0.3})");
 }
 
@@ -172,7 +172,7 @@ TEST_CASE_FIXTURE(ModuleFixture, "the runtime may shut down with a decode and a 
     run("engine.addListener(() => {}); engine.decode(directory + 'sine.wav');");
     host.reset();
   }
-  plugin->getEngine().setHostParameter(param::kVolume, 0.3F);
+  plugin->getEngine().setHostParameter(param::kVolume, 0.3f);
   host.emplace();
   CHECK(run("return (await connect('plugin').getInstanceState()).params.volume;") == "0.3");
 }

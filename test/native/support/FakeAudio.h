@@ -22,7 +22,7 @@ struct FakeAudioSession final : AudioSession {
   std::atomic<int> activationCount = 0;
 };
 
-/** A stream that renders only when the test pulls from it. */
+// A stream that renders only when the test pulls from it.
 struct FakeAudioOutput final : AudioOutput {
   std::optional<double> open(RenderCallback callback) override {
     ++openCount;
@@ -34,7 +34,7 @@ struct FakeAudioOutput final : AudioOutput {
   void close() override { isRunning = false; }
   bool isRerouted() const override { return isRouteChanged; }
 
-  /** Returns interleaved stereo, which is silent while stopped. */
+  // Returns interleaved stereo, which is silent while stopped.
   std::vector<float> pull(int frameCount) const {
     std::vector<float> samples(size_t{2} * frameCount);
     if (isRunning) {
@@ -43,7 +43,7 @@ struct FakeAudioOutput final : AudioOutput {
     return samples;
   }
 
-  /** Empty when the stream cannot open. */
+  // Empty when the stream cannot open.
   std::optional<double> routeSampleRate = 48000;
   bool canStart = true;
   bool isRouteChanged = false;

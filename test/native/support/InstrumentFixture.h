@@ -9,7 +9,7 @@
 
 namespace sirocco {
 
-/** Polls until the condition holds. The timeout only ends a test that has already failed. */
+// Polls until the condition holds. The timeout only ends a test that has already failed.
 template <typename Condition>
 bool waitUntil(Condition isMet) {
   const auto deadline = std::chrono::steady_clock::now() + std::chrono::seconds(30);
@@ -22,7 +22,7 @@ bool waitUntil(Condition isMet) {
   return true;
 }
 
-/** Also waits for the tasks already posted to the control thread. */
+// Also waits for the tasks already posted to the control thread.
 inline bool startAudioAndWait(Instrument& instrument) {
   const auto isRunning = std::make_shared<std::promise<bool>>();
   instrument.startAudio([isRunning](bool result) { isRunning->set_value(result); });
@@ -82,7 +82,7 @@ struct PluginFixture {
   std::shared_ptr<Instrument> plugin = createPlugin();
 };
 
-/** Starts `note` and returns the left channel. */
+// Starts `note` and returns the left channel.
 inline std::vector<float> renderHeldNote(Instrument& instrument, uint8_t note,
                                          int frameCount = 4800) {
   std::vector<float> left(frameCount);

@@ -46,7 +46,7 @@ inline std::vector<uint8_t> readAudioFixture(const std::string& name) {
   return readFileBytes(SIROCCO_PROJECT_DIRECTORY "/test/fixtures/audio/" + name);
 }
 
-/** A 440 Hz sine at 48 kHz. */
+// A 440 Hz sine at 48 kHz.
 inline std::vector<uint8_t> createSineWav(int frameCount = 9600) {
   std::vector<float> samples;
   for (int frame = 0; frame < frameCount; ++frame) {
@@ -58,7 +58,7 @@ inline std::vector<uint8_t> createSineWav(int frameCount = 9600) {
   return sink.getBytes();
 }
 
-/** Returns interleaved stereo at the file's own rate. */
+// Returns interleaved stereo at the file's own rate.
 inline std::vector<float> decodeFrames(const std::vector<uint8_t>& file) {
   std::vector<float> frames;
   StereoStream stream(StereoStream::LongFilePolicy::kReject, [&](std::span<const float> samples) {
