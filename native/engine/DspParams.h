@@ -7,6 +7,9 @@
 // Translates parameter values into what each DSP unit takes. Audio thread.
 namespace sirocco {
 
+static_assert(kParameters[param::kGrainCount].maxValue == kMaxGrainCount,
+              "A voice's pool must hold as many grains as the parameter allows");
+
 inline GrainParams createGrainParams(const ModulatedValues& values, double noteFrequencyHz) {
   GrainParams params;
   params.noteFrequencyHz = noteFrequencyHz;
