@@ -1,4 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import {selectModSlots} from '../../src/stores/selectors';
 import {
   fireSlider,
@@ -116,6 +122,27 @@ describe('a row', () => {
     fireSlider(AMOUNT, 'onValueChange', 18);
     fireSliderTouch(AMOUNT, 'touchEnd');
     expect(getSlots()[0].amount).toBe(10);
+  });
+
+  describe('on Android', () => {
+    let platform;
+    beforeEach(() => {
+      platform = jest.replaceProperty(Platform, 'OS', 'android');
+    });
+    afterEach(() => platform.restore());
+
+    test('a pan gesture drags its slider', async () => {
+      const {getSlots} = await renderMatrix(createSlots(1));
+      // The 20-point thumb travels 200 points, from x = 10.
+      setLayout(getSlider(AMOUNT), {width: 220, height: 44});
+      act(() =>
+        fireGestureHandler(getByGestureTestId(`${AMOUNT} pan`), [
+          {state: State.ACTIVE, x: 100},
+          {state: State.ACTIVE, x: 60},
+        ]),
+      );
+      expect(getSlots()[0].amount).toBe(-50);
+    });
   });
 
   test('a screen reader changes its amount', async () => {

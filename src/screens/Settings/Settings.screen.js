@@ -1,4 +1,5 @@
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {RecordingsCard} from '../../components/feature/recordings/RecordingsCard';
 import {AboutCard} from '../../components/feature/settings/AboutCard';

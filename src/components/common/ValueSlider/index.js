@@ -1,10 +1,13 @@
 import Slider from '@react-native-community/slider';
 import {View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {useTheme} from '../../../hooks/useTheme';
 import {clamp} from '../../../utils/parameterScale';
 import {getAdjustableProps} from '../adjustableProps';
 import {useStyles} from './style';
 import {TouchMasks, Track} from './Track';
+import {useAndroidPan} from './useAndroidPan';
 import {useSliderDrag} from './useSliderDrag';
 
 /**
@@ -28,6 +31,7 @@ export function ValueSlider({
   const styles = useStyles();
   const {colors, sizes} = useTheme();
   const drag = useSliderDrag({value, onChange, onComplete});
+  const [size, onLayout] = useLayoutSize();
   const getFraction = number => (number - min) / (max - min);
   // The native sliders report single-precision values.
   const snapValue = number =>
@@ -37,11 +41,18 @@ export function ValueSlider({
     onChange(nextValue);
     onComplete?.(nextValue);
   };
+  const dragTo = x => {
+    const {sliderThumb} = sizes;
+    const fraction = (x - sliderThumb / 2) / (size.width - sliderThumb);
+    drag.changeValue(snapValue(min + fraction * (max - min)));
+  };
+  const pan = useAndroidPan({label, onMove: dragTo, onEnd: drag.completeDrag});
 
   // The library fills only from one end, so it takes the touches unseen.
   return (
     <View
       style={styles.slider}
+      onLayout={onLayout}
       {...drag.touchHandlers}
       {...getAdjustableProps({label, valueText, onAdjust: adjustValue})}>
       <Track
@@ -49,22 +60,24 @@ export function ValueSlider({
         origin={getFraction(origin)}
         color={color ?? colors.accent}
       />
-      <View aria-hidden style={styles.inputFrame}>
-        <Slider
-          testID={`${label} input`}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
-          thumbSize={sizes.sliderThumb}
-          thumbTintColor={colors.transparent}
-          minimumTrackTintColor={colors.transparent}
-          maximumTrackTintColor={colors.transparent}
-          style={styles.input}
-          onValueChange={number => drag.onValueChange(snapValue(number))}
-          onSlidingComplete={drag.onSlidingComplete}
-        />
-      </View>
+      <GestureDetector gesture={pan}>
+        <View aria-hidden collapsable={false} style={styles.inputFrame}>
+          <Slider
+            testID={`${label} input`}
+            value={value}
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            thumbSize={sizes.sliderThumb}
+            thumbTintColor={colors.transparent}
+            minimumTrackTintColor={colors.transparent}
+            maximumTrackTintColor={colors.transparent}
+            style={styles.input}
+            onValueChange={number => drag.onValueChange(snapValue(number))}
+            onSlidingComplete={drag.onSlidingComplete}
+          />
+        </View>
+      </GestureDetector>
       <TouchMasks position={getFraction(value)} />
     </View>
   );

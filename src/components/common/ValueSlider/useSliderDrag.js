@@ -42,6 +42,8 @@ export function useSliderDrag({value, onChange, onComplete}) {
   };
 
   return {
+    changeValue,
+    completeDrag,
     onValueChange(nextValue) {
       if (!touch.current.isScroll) {
         changeValue(nextValue);

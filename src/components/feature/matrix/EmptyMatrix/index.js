@@ -1,5 +1,5 @@
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import {ScrollView} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
 import {Button} from '../../../common/Button';
 import {EmptyState} from '../../../common/EmptyState';
 import {styles} from './style';

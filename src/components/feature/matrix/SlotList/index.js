@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import {FlatList, View} from 'react-native';
+import {View} from 'react-native';
+import {FlatList} from 'react-native-gesture-handler';
 import {useTheme} from '../../../../hooks/useTheme';
 import {getColumns} from '../../../../utils/columns';
 import {clamp} from '../../../../utils/parameterScale';

@@ -1,5 +1,6 @@
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
 import {useTheme} from '../../../../hooks/useTheme';
 import {Card} from '../../../common/Card';
 import {Icon} from '../../../common/Icon';

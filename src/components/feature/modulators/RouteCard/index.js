@@ -1,5 +1,6 @@
 import {memo} from 'react';
-import {FlatList, View} from 'react-native';
+import {View} from 'react-native';
+import {FlatList} from 'react-native-gesture-handler';
 import {findParameter} from '../../../../constants/parameters';
 import {useAddRoute} from '../../../../hooks/useAddRoute';
 import {useSourceSlots} from '../../../../hooks/useSourceSlots';

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
 import {findParameter} from '../../../../constants/parameters';
 import {useSourceSlots} from '../../../../hooks/useSourceSlots';
 import {useTheme} from '../../../../hooks/useTheme';
