@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {PressArea} from '../PressArea';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
@@ -6,7 +7,13 @@ import {useStyles} from './style';
  * The name and value under a round control. Screen readers get both, and the
  * `onPress` action, from the control itself.
  */
-export function ControlCaption({name, valueText, isActive, isDense, onPress}) {
+export const ControlCaption = memo(function Caption({
+  name,
+  valueText,
+  isActive,
+  isDense,
+  onPress,
+}) {
   const styles = useStyles();
   return (
     <PressArea onPress={onPress} style={styles.caption}>
@@ -24,4 +31,4 @@ export function ControlCaption({name, valueText, isActive, isDense, onPress}) {
       </Typography>
     </PressArea>
   );
-}
+});

@@ -1,8 +1,9 @@
-import {memo, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useServices} from '../../../hooks/useServices';
 import {useTheme} from '../../../hooks/useTheme';
+import {useThrottledValue} from '../../../hooks/useThrottledValue';
 import {formatValue} from '../../../utils/formatValue';
 import {createKnobScale, stepNumber} from '../../../utils/knobScale';
 import {getAdjustableProps} from '../adjustableProps';
@@ -12,6 +13,9 @@ import {ValueSheet} from '../ValueSheet';
 import {Dial} from './Dial';
 import {useStyles} from './style';
 import {useKnobGesture} from './useKnobGesture';
+
+// Digits that change on every frame are unreadable, and each costs a layout.
+const CAPTION_INTERVAL_MS = 80;
 
 // Memoized, so that a new value renders only the caption.
 const TouchableDial = memo(function DialWithGesture({
@@ -60,13 +64,26 @@ export function Knob({
     [definition],
   );
   const number = toNumber(value);
-  const valueText = formatValue(definition, value);
 
-  const openEditor = () => setIsEditing(true);
+  const openEditor = useCallback(() => setIsEditing(true), []);
   const resetValue = () => {
     haptics.tick();
     onChange(defaultValue);
   };
+  const {gesture, position, isDragging} = useKnobGesture({
+    label,
+    range,
+    number,
+    onChange: (nextNumber, gestureId) =>
+      onChange(toValue(nextNumber), gestureId),
+    onReset: resetValue,
+    onLongPress: longPress?.onAction,
+  });
+  const shownValue = useThrottledValue(value, {
+    intervalMs: CAPTION_INTERVAL_MS,
+    isThrottled: isDragging,
+  });
+  const valueText = formatValue(definition, shownValue);
   const accessibilityProps = getAdjustableProps({
     label,
     valueText,
@@ -77,15 +94,6 @@ export function Knob({
       {name: 'reset', label: 'Reset', onAction: resetValue},
       ...(longPress ? [{name: 'longpress', ...longPress}] : []),
     ],
-  });
-  const {gesture, position, isDragging} = useKnobGesture({
-    label,
-    range,
-    number,
-    onChange: (nextNumber, gestureId) =>
-      onChange(toValue(nextNumber), gestureId),
-    onReset: resetValue,
-    onLongPress: longPress?.onAction,
   });
   const EditorSheet = definition.type === 'enum' ? EnumSheet : ValueSheet;
 
