@@ -85,6 +85,7 @@ const TEXT_STYLES = {
   label: {font: 'medium', size: 12, lineHeight: 15},
   value: {font: 'semiBold', size: 13, lineHeight: 16, isTabular: true},
   caption: {font: 'medium', size: 11, lineHeight: 14},
+  meter: {font: 'medium', size: 11, lineHeight: 14, isTabular: true},
   smallValue: {font: 'semiBold', size: 12, lineHeight: 15, isTabular: true},
 };
 
@@ -136,7 +137,9 @@ const SIZES = {
   keyRadius: 4,
   keyGap: 1.5,
   wheelThumb: 22,
-  meterWidth: 70,
+  meterWidth: 62,
+  levelBarWidth: 3,
+  levelBarHeight: 26,
   voiceListWidth: 196,
 
   // Modulators, Matrix and Settings

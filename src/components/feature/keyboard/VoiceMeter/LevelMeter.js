@@ -21,7 +21,7 @@ function ChannelLevel({channel}) {
     return clamp(1 + decibels / RANGE_DB, 0, 1);
   });
   const barStyle = useAnimatedStyle(() => ({
-    transform: [{scaleX: level.get()}],
+    transform: [{scaleY: level.get()}],
   }));
   return (
     <View style={styles.levelTrack}>

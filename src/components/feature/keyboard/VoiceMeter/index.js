@@ -33,14 +33,16 @@ export function VoiceMeter() {
         aria-expanded={isListOpen}
         onPress={() => setIsListOpen(!isListOpen)}
         style={styles.meter}>
-        <VoiceDots voices={voices} />
-        <Typography
-          variant="smallValue"
-          tone={audioState === 'failed' ? 'danger' : 'textSecondary'}
-          numberOfLines={1}
-          style={styles.counter}>
-          {text}
-        </Typography>
+        <View style={styles.readout}>
+          <VoiceDots voices={voices} />
+          <Typography
+            variant="meter"
+            tone={audioState === 'failed' ? 'danger' : 'textSecondary'}
+            numberOfLines={1}
+            style={styles.counter}>
+            {text}
+          </Typography>
+        </View>
         <LevelMeter />
       </Touchable>
       {isListOpen && <VoiceList voices={voices} />}

@@ -1,6 +1,6 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 
-// In scaled points. In a narrower view the meter's three parts stack.
+// In scaled points. In a narrower view the dots sit above the counter.
 const INLINE_MIN_WIDTH = 640;
 
 export const useStyles = createStylesHook(
@@ -12,21 +12,34 @@ export const useStyles = createStylesHook(
       borderRadius: radii.pill,
     };
     return {
-      area: {flex: 1, alignItems: 'flex-end', marginRight: spacing.xs},
-      meter: isInline
+      area: {
+        flex: 1,
+        alignItems: 'flex-end',
+        marginRight: layout.isNarrow ? spacing.xxs : spacing.sm,
+      },
+      meter: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: layout.isNarrow ? spacing.xs : spacing.sm,
+      },
+      readout: isInline
         ? {flexDirection: 'row', alignItems: 'center', gap: spacing.sm}
-        : {alignItems: 'center', gap: spacing.xxs},
-      counter: {width: sizes.meterWidth, textAlign: 'center'},
+        : {alignItems: 'flex-end', gap: spacing.xs, paddingTop: spacing.xs},
+      counter: {minWidth: sizes.meterWidth, textAlign: 'right'},
       dots: {flexDirection: 'row', gap: spacing.xs},
       dot: {...track, width: sizes.dot, height: sizes.dot},
       activeDot: {backgroundColor: colors.accent},
       released: {opacity: opacity.pressed},
-      levels: {width: 6 * sizes.dot + 5 * spacing.xs, gap: sizes.border},
-      levelTrack: {...track, height: isInline ? spacing.xs : spacing.xxs},
+      levels: {flexDirection: 'row', gap: spacing.xxs},
+      levelTrack: {
+        ...track,
+        width: sizes.levelBarWidth,
+        height: sizes.levelBarHeight,
+      },
       levelBar: {
         flex: 1,
         backgroundColor: colors.textActive,
-        transformOrigin: 'left',
+        transformOrigin: 'bottom',
       },
       list: {
         position: 'absolute',
