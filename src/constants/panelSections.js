@@ -6,6 +6,7 @@ const getFilterRow = index =>
 /**
  * `rows` and `accessory`, which sits in the header, hold parameter paths, or
  * 'attack' and 'release' for Envelope 1. `span` is the card's share of a row.
+ * `shortTitle` replaces a `title` that is too wide for one cell.
  */
 const PANEL_CARDS = {
   grain: {
@@ -27,6 +28,7 @@ const PANEL_CARDS = {
   },
   oscillator: {
     title: 'Oscillator',
+    shortTitle: 'Osc',
     span: 3,
     rows: [
       ['oscShape', 'pulseWidth', 'oscPitch'],

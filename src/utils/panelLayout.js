@@ -8,6 +8,7 @@ const LANDSCAPE_TABLET = {width: 980, height: 680};
 const SPLIT_MIN_WIDTH = 640;
 // In scaled points, of the Panel.
 const CARD_HEADER_MIN_HEIGHT = 262;
+const STACKED_CARD_HEADER_MIN_HEIGHT = 354;
 const DENSE_CELL_WIDTH = 64;
 
 /** The share of a split Panel's width that its cards take. */
@@ -51,8 +52,11 @@ export function getPanelLayout(theme, size) {
   const arrangement = chooseArrangement(theme);
   const {columnCount, widthShare, heightShare} = ARRANGEMENTS[arrangement];
   const hasSections = !(arrangement in TABLET_ROWS);
-  const hasHeaders =
-    !theme.layout.isCompact || size.height >= CARD_HEADER_MIN_HEIGHT * scale;
+  const headerMinHeight =
+    arrangement === 'stacked'
+      ? STACKED_CARD_HEADER_MIN_HEIGHT
+      : CARD_HEADER_MIN_HEIGHT;
+  const hasHeaders = size.height >= headerMinHeight * scale;
 
   const cardHeight =
     (size.height - (hasSections ? sizes.touchTarget : 0)) * heightShare;

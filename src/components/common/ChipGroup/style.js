@@ -14,8 +14,8 @@ export const useStyles = createStylesHook(theme => {
     },
     denseScroller: {marginHorizontal: -spacing.xxs},
     denseRow: {gap: 0},
-    denseTarget: {flexBasis: 0, paddingHorizontal: spacing.xxs},
-    denseChip: {paddingHorizontal: 0},
+    denseTarget: {paddingHorizontal: spacing.xxs},
+    denseChip: {paddingHorizontal: spacing.xxs},
     selectedChip: {
       backgroundColor: colors.textActive,
       borderColor: colors.transparent,

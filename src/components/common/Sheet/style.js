@@ -25,8 +25,10 @@ export const useStyles = createStylesHook(
     header: {
       flexDirection: 'row',
       alignItems: 'center',
+      gap: spacing.sm,
       marginBottom: -spacing.sm,
     },
-    title: {flex: 1},
+    // A title of two lines keeps the clearance that centring gives to one.
+    title: {flex: 1, paddingVertical: spacing.sm + spacing.xxs},
   }),
 );

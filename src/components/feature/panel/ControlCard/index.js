@@ -52,7 +52,7 @@ export const ControlCard = memo(function CardOfControls({
           tone="textActive"
           numberOfLines={1}
           style={styles.cellTitle}>
-          {card.title}
+          {card.shortTitle ?? card.title}
         </Typography>
       </View>
     ) : (

@@ -76,15 +76,12 @@ function LowCpuBanner({isWaveShown, onShowEnvelopes}) {
   );
 }
 
-function MostUrgentBanner() {
+function MostUrgentBanner({hasGrainSource, isWaveShown, onShowEnvelopes}) {
   const fileImport = useSelector(selectFileImport);
   const audioProblem = AUDIO_PROBLEMS[useSelector(selectAudioState)];
-  const hasGrainSource = useSelector(selectHasGrainSource);
-  const [mainDisplay, setMainDisplay] = useSetting('mainDisplay');
   const isOverloaded = useEngineStatusValue(({load}, wasHigh) =>
     isLoadHigh(load, wasHigh),
   );
-  const isWaveShown = mainDisplay === 'wave';
 
   if (['decoding', 'failed'].includes(fileImport.status)) {
     return <ImportBanner fileImport={fileImport} />;
@@ -96,7 +93,7 @@ function MostUrgentBanner() {
     return (
       <LowCpuBanner
         isWaveShown={isWaveShown}
-        onShowEnvelopes={() => setMainDisplay('env')}
+        onShowEnvelopes={onShowEnvelopes}
       />
     );
   }
@@ -107,12 +104,20 @@ function MostUrgentBanner() {
   );
 }
 
-/** One message at a time, over the bottom of the display. */
+/** One message at a time: over the bottom of a picture, or below the hint. */
 export function DisplayBanner() {
   const styles = useStyles();
+  const hasGrainSource = useSelector(selectHasGrainSource);
+  const [mainDisplay, setMainDisplay] = useSetting('mainDisplay');
+  const isWaveShown = mainDisplay === 'wave';
+  const isOverPicture = hasGrainSource || !isWaveShown;
   return (
-    <View style={styles.dock}>
-      <MostUrgentBanner />
+    <View style={[styles.dock, isOverPicture && styles.overlay]}>
+      <MostUrgentBanner
+        hasGrainSource={hasGrainSource}
+        isWaveShown={isWaveShown}
+        onShowEnvelopes={() => setMainDisplay('env')}
+      />
     </View>
   );
 }

@@ -3,13 +3,12 @@ import {createStylesHook} from '../../../../hooks/useTheme';
 export const useStyles = createStylesHook(
   ({colors, radii, sizes, spacing}) => ({
     dock: {
-      position: 'absolute',
-      right: spacing.xs,
-      bottom: spacing.xs,
-      left: spacing.xs,
       alignItems: 'center',
+      paddingBottom: spacing.xs,
+      paddingHorizontal: spacing.xs,
       pointerEvents: 'box-none',
     },
+    overlay: {position: 'absolute', right: 0, bottom: 0, left: 0},
     banner: {
       width: '100%',
       maxWidth: sizes.sheetWidth,

@@ -54,17 +54,15 @@ function SampleView({size}) {
 }
 
 /** The Wave view: what the grains read. */
-export function SourceView({isTall, isVeryTall}) {
+export function SourceView({hasFooter}) {
   const sample = useSelector(selectSample);
   const hasGrainSource = useSelector(selectHasGrainSource);
-  if (!hasGrainSource) {
-    return <NoSourceHint hasButton={isTall} hasIcon={isVeryTall} />;
-  }
-  const Picture = sample ? SampleView : InjectedSource;
+  const SourcePicture = sample ? SampleView : InjectedSource;
+  const Picture = hasGrainSource ? SourcePicture : NoSourceHint;
   return (
     <>
       <MeasuredView>{size => <Picture size={size} />}</MeasuredView>
-      {isTall && <Footer sample={sample} />}
+      {hasFooter && hasGrainSource && <Footer sample={sample} />}
     </>
   );
 }

@@ -18,8 +18,8 @@ const VIEWS = [
 
 // In scaled points.
 const BUTTON_TITLE_MIN_WIDTH = 336;
-const TALL_MIN_HEIGHT = 144;
-const VERY_TALL_MIN_HEIGHT = 196;
+const FOOTER_MIN_HEIGHT = 144;
+const TWO_ROWS_MIN_HEIGHT = 196;
 
 function DisplayContent({size}) {
   const styles = useStyles();
@@ -27,7 +27,6 @@ function DisplayContent({size}) {
   const [mainDisplay, setMainDisplay] = useSetting('mainDisplay');
   const width = size.width / scale;
   const height = size.height / scale;
-  const isVeryTall = height >= VERY_TALL_MIN_HEIGHT;
   return (
     <>
       <View style={styles.header}>
@@ -40,12 +39,12 @@ function DisplayContent({size}) {
         <SampleActions isNarrow={width < BUTTON_TITLE_MIN_WIDTH} />
       </View>
       {mainDisplay === 'wave' ? (
-        <SourceView
-          isTall={height >= TALL_MIN_HEIGHT}
-          isVeryTall={isVeryTall}
-        />
+        <SourceView hasFooter={height >= FOOTER_MIN_HEIGHT} />
       ) : (
-        <ModulatorOverview kind={mainDisplay} hasTwoRows={isVeryTall} />
+        <ModulatorOverview
+          kind={mainDisplay}
+          hasTwoRows={height >= TWO_ROWS_MIN_HEIGHT}
+        />
       )}
       <DisplayBanner />
     </>

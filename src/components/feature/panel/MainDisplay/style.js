@@ -1,14 +1,11 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
+import {getDisplayStyle} from '../../../common/displayStyle';
 
 export const useStyles = createStylesHook(
   ({colors, radii, sizes, spacing}) => ({
     display: {
+      ...getDisplayStyle({colors, radii, sizes}),
       minHeight: sizes.displayMinHeight,
-      overflow: 'hidden',
-      backgroundColor: colors.display,
-      borderColor: colors.border,
-      borderWidth: sizes.border,
-      borderRadius: radii.card,
     },
     header: {
       flexDirection: 'row',
