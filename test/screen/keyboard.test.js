@@ -1,8 +1,9 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import {Path} from 'react-native-svg';
 import {KEYS} from '../../src/utils/keyboardLayout';
 import {performAction, pressControl, setAppState} from './support/panel';
 import {advanceTime, openTab, renderApp, setLayout} from './support/renderApp';
@@ -45,12 +46,38 @@ async function dragWheel(label, distance) {
   await advanceTime();
 }
 
+/** Each lit key is one closed subpath of the white or the black layer. */
+function countLitKeys() {
+  const [white, black] = screen
+    .UNSAFE_getAllByType(Path)
+    .filter(({props}) => props.testID === 'lit keys')
+    .map(({props}) => props.jestAnimatedProps.value.d.split('Z').length - 1);
+  return {white, black};
+}
+
 afterEach(() => setAppState('active'));
 
 test('a touch plays its key with the velocity of its height', async () => {
   const {audioEngine} = await renderKeyboard();
   await pressKey(61);
   expect(audioEngine.getCalls('noteOn')).toEqual([[61, 1, 80]]);
+});
+
+test('a key is lit only while it is touched', async () => {
+  await renderKeyboard();
+  await pressKey(61);
+  await advanceTime(100);
+  expect(countLitKeys()).toEqual({white: 0, black: 1});
+  await releaseKey(61);
+  await advanceTime(100);
+  expect(countLitKeys()).toEqual({white: 0, black: 0});
+});
+
+test('MIDI notes light their keys, within the shown octaves', async () => {
+  const {audioEngine} = await renderKeyboard();
+  [36, 60, 64].forEach(note => audioEngine.noteOn(note, 2, 100));
+  await advanceTime(100);
+  expect(countLitKeys()).toEqual({white: 2, black: 0});
 });
 
 test('Octave up transposes the keys', async () => {
@@ -110,13 +137,19 @@ describe('a note under Hold', () => {
   });
 });
 
-test("a screen reader's activation plays a note that ends by itself", async () => {
-  const {getHeldNotes} = await renderKeyboard();
-  performAction(screen.getByRole('button', {name: 'A4'}), 'activate');
-  expect(getHeldNotes()).toEqual([69]);
-  await advanceTime(1000);
-  expect(getHeldNotes()).toEqual([]);
-});
+test.each([
+  ['TalkBack', key => performAction(key, 'activate')],
+  ['VoiceOver', key => fireEvent(key, 'accessibilityTap')],
+])(
+  "%s's double tap plays a note that ends by itself",
+  async (_, activateKey) => {
+    const {getHeldNotes} = await renderKeyboard();
+    activateKey(screen.getByRole('button', {name: 'A4'}));
+    expect(getHeldNotes()).toEqual([69]);
+    await advanceTime(1000);
+    expect(getHeldNotes()).toEqual([]);
+  },
+);
 
 test.each([
   ['Pitch wheel', 'springs back', [0xe0, 127, 127], [0xe0, 0, 64]],

@@ -3,11 +3,12 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import {getAnimatedStyle} from 'react-native-reanimated';
 import {PANEL_SECTIONS} from '../../src/constants/panelSections';
 import {PARAMETERS} from '../../src/constants/parameters';
 import {selectParam} from '../../src/stores/selectors';
 import {modSlotAdded} from '../../src/stores/slices/patch';
-import {getSlider} from './support/editors';
+import {getSlider, loadPatch, reportStatus} from './support/editors';
 import {
   listRenderedElements,
   openSection,
@@ -142,6 +143,27 @@ describe('a knob', () => {
     });
     const rings = screen.getAllByTestId(/ modulation$/);
     expect(rings.map(ring => ring.props.testID)).toEqual(['pan modulation']);
+  });
+
+  test("moves its ring's dot to the engine's modulated value", async () => {
+    const app = await renderPanel();
+    const slot = {id: 'slot', source: 'lfo1', destination: 'pan', amount: 50};
+    loadPatch(app.store, {modSlots: [slot]});
+    await reportStatus(app, {modulatedPositions: {pan: 1}});
+    const {transform} = getAnimatedStyle(screen.getByTestId('pan live value'));
+    // The dial ends 135 degrees from the top.
+    expect(transform[0]).toEqual({rotate: '2.36rad'});
+  });
+
+  test('shows its new value while the finger is still down', async () => {
+    await renderPanel();
+    const {handlers} = getByGestureTestId('Grain shape drag');
+    handlers.onStart();
+    await advanceTime();
+    handlers.onChange({changeY: -40, translationX: 0});
+    await advanceTime();
+    await advanceTime(100);
+    expect(getSlider('Grain shape')).toHaveAccessibilityValue({text: '70%'});
   });
 });
 

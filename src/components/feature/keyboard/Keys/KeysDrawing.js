@@ -38,7 +38,7 @@ function KeyLayer({outlines, litFlags, fill, litFill}) {
   return (
     <>
       <Path d={joinPaths(outlines)} fill={fill} />
-      <AnimatedPath animatedProps={litProps} fill={litFill} />
+      <AnimatedPath testID="lit keys" animatedProps={litProps} fill={litFill} />
     </>
   );
 }

@@ -47,7 +47,12 @@ function LiveDot({path, position, size, color}) {
     borderRadius: diameter / 2,
     backgroundColor: color,
   };
-  return <Animated.View style={[styles.dot, dotStyle, orbitStyle]} />;
+  return (
+    <Animated.View
+      testID={`${path} live value`}
+      style={[styles.dot, dotStyle, orbitStyle]}
+    />
+  );
 }
 
 export function ModulationRing({path, range, position, size}) {
