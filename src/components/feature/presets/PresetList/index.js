@@ -1,5 +1,6 @@
 import {useDeferredValue, useEffect, useEffectEvent, useRef} from 'react';
-import {FlatList, Keyboard} from 'react-native';
+import {Keyboard} from 'react-native';
+import {FlatList} from 'react-native-gesture-handler';
 import {useSelector} from 'react-redux';
 import {useTheme} from '../../../../hooks/useTheme';
 import {
