@@ -119,6 +119,17 @@ describe('amounts', () => {
     expect(measureLevel(0, new Array(128).fill(0.5))).toBeCloseTo(0.64, 2);
   });
 
+  test('50 from noteNumber makes a cutoff track the keys', () => {
+    const engine = createToneEngine({
+      params: {'filters.0.enabled': true, 'filters.0.cutoff': 261.63},
+      slots: [['noteNumber', 'filters.0.cutoff', 50]],
+    });
+
+    const level = findLevel(playSpectrum(engine, noteOn(1, 84)), 84);
+
+    expect(level).toBeCloseTo(Math.SQRT1_2, 2);
+  });
+
   test('a cutoff moves logarithmically', () => {
     const engine = createToneEngine({
       params: {'filters.0.enabled': true, 'filters.0.cutoff': 88},

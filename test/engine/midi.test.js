@@ -132,6 +132,15 @@ describe('ending notes', () => {
     expect(playNotes(engine, noteOff(1, 72))).toEqual([]);
   });
 
+  test('a rate change lifts the pedal', () => {
+    const engine = createToneEngine();
+    playNotes(engine, sustain(1, true));
+
+    engine.setSampleRate(44100);
+
+    expect(playNotes(engine, noteOn(1, 72), noteOff(1, 72))).toEqual([]);
+  });
+
   test('a queue overflow leaves no stuck note, and the port recovers', () => {
     const engine = createToneEngine();
     playNotes(engine, sustain(1, true), noteOn(1, 72));
@@ -176,6 +185,14 @@ describe('pitch bend', () => {
 
     const pitch = findPitch(playSpectrum(engine, noteOn(1, 72)));
     expect(pitch - 72).toBeCloseTo(expectedSemitones, 2);
+  });
+
+  test('returns to the center after a queue overflow', () => {
+    const engine = createToneEngine();
+    engine.sendMidi(new Array(2000).fill(pitchBend(1, BEND_MAX)).flat());
+    engine.render(0.01);
+
+    expect(findPitch(playSpectrum(engine, noteOn(1, 72)))).toBeCloseTo(72, 2);
   });
 
   test('the override beats RPN 0', () => {

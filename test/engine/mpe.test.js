@@ -105,6 +105,18 @@ describe('notes', () => {
     expect(playNotes(createMpeEngine(), ...messages)).toEqual([]);
   });
 
+  test("CC120 on one member keeps the other notes' echoes", () => {
+    const engine = createMpeEngine();
+    engine.setParams({delayMix: 1, delayTimeMs: 400});
+    playSpectrum(engine, noteOn(2, 72), noteOn(3, 79));
+
+    const allSoundOff = controlChange(2, CONTROLLERS.allSoundOff);
+
+    expect(findAudibleNotes(playSpectrum(engine, allSoundOff), [79])).toEqual([
+      79,
+    ]);
+  });
+
   test.each([CONTROLLERS.allSoundOff, CONTROLLERS.allNotesOff])(
     'CC%i ends one channel on a member, and the zone on the manager',
     controller => {

@@ -1,3 +1,4 @@
+import {createDefaultParams} from '../../src/utils/defaultPatch';
 import {findOnsetFrame, measureMaxDifference, measurePeak} from './harness';
 import {noteOff, noteOn} from './support/midi';
 import {
@@ -74,6 +75,18 @@ test('a burst of 100 notes leaves the last six', () => {
   expect(findAudibleNotes(spectrum, [48, 59, ...NOTES])).toEqual(
     NOTES.slice(1),
   );
+});
+
+test('a new preset does not restart a released note', () => {
+  const engine = createChordEngine();
+  playSpectrum(engine, noteOn(1, 72), noteOn(1, 76), noteOff(1, 72));
+
+  engine.setPatch({
+    params: {...createDefaultParams(), oscLevel: 1},
+    modSlots: [],
+  });
+
+  expect(findAudibleNotes(playSpectrum(engine), NOTES)).toEqual([76]);
 });
 
 test('a note of zero length is audible', () => {
