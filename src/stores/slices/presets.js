@@ -15,6 +15,8 @@ const presetsSlice = createSlice({
     activities: {},
     /** The open sheet: `{type, ...props}`, or null. */
     dialog: null,
+    /** The problems of the last import, until the user has seen them. */
+    importReport: null,
   },
   reducers: {
     userBankListed(presets, {payload}) {
@@ -40,6 +42,9 @@ const presetsSlice = createSlice({
     dialogOpened(presets, {payload}) {
       presets.dialog = payload;
     },
+    importReportChanged(presets, {payload}) {
+      presets.importReport = payload;
+    },
     dialogClosed(presets) {
       presets.dialog = null;
     },
@@ -59,5 +64,6 @@ export const {
   activityEnded,
   dialogOpened,
   dialogClosed,
+  importReportChanged,
 } = presetsSlice.actions;
 export default presetsSlice.reducer;

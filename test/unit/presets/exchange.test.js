@@ -126,7 +126,7 @@ describe('import', () => {
     await app.importFiles({'notes.txt': 'hello', 'a.xml': createXml('Dune')});
 
     expect(app.getNames()).toEqual(['Dune']);
-    expect(app.getDialog()).toMatchObject({
+    expect(app.getState().presets.importReport).toMatchObject({
       importedCount: 1,
       problems: [{label: 'notes.txt'}],
     });

@@ -98,7 +98,8 @@ async function prepareApp() {
 }
 
 const isFailureShown = app =>
-  app.getNotice().kind === 'error' || app.getDialog()?.importedCount === 0;
+  app.getNotice().kind === 'error' ||
+  app.getState().presets.importReport?.importedCount === 0;
 
 describe.each(Object.entries(FAILURES))('%s at each step', (_, shouldFail) => {
   test.each(OPERATIONS)(

@@ -3,7 +3,7 @@ import {NotPresetError} from '../../../formats/preset';
 import {removeExtension} from '../../../utils/fileName';
 import {UserError} from '../../../utils/UserError';
 import {errorShown, noticeShown} from '../../slices/notice';
-import {dialogOpened} from '../../slices/presets';
+import {importReportChanged} from '../../slices/presets';
 import {runActivity} from './activity';
 import {refreshUserBank, showUserBank} from './listing';
 import {loadPreset} from './loading';
@@ -25,8 +25,7 @@ const completeImport = results => async dispatch => {
   );
   if (problems.length > 0) {
     dispatch(
-      dialogOpened({
-        type: 'importReport',
+      importReportChanged({
         importedCount: presets.length,
         totalCount: results.length,
         problems,

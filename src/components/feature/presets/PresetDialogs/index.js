@@ -1,5 +1,8 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {dialogClosed} from '../../../../stores/slices/presets';
+import {
+  dialogClosed,
+  importReportChanged,
+} from '../../../../stores/slices/presets';
 import {
   CopyFailureSheet,
   DeleteFileSheet,
@@ -15,7 +18,6 @@ const DIALOGS = {
   copyFailure: CopyFailureSheet,
   deleteFile: DeleteFileSheet,
   deletePreset: DeletePresetSheet,
-  importReport: ImportReportSheet,
   libraryMenu: LibraryMenu,
   presetMenu: PresetMenu,
   recentEdits: RecentEditsSheet,
@@ -29,8 +31,17 @@ const DIALOGS = {
 export function PresetDialogs() {
   const dispatch = useDispatch();
   const dialog = useSelector(state => state.presets.dialog);
+  const importReport = useSelector(state => state.presets.importReport);
   if (dialog === null) {
-    return null;
+    // An import ends in the background, so its report waits for an open form.
+    return (
+      importReport && (
+        <ImportReportSheet
+          {...importReport}
+          onClose={() => dispatch(importReportChanged(null))}
+        />
+      )
+    );
   }
   const {type, ...props} = dialog;
   const Dialog = DIALOGS[type];
