@@ -1,4 +1,5 @@
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
