@@ -49,3 +49,11 @@ input {
 [tabindex='0'] {
   touch-action: pan-x pan-y !important;
 }
+
+/* On a phone, redrawing an SVG lays out nothing around it. Chromium lays out
+   every ancestor unless the SVG's parent is a block. */
+[role='slider'] div:has(> svg),
+div[data-testid='grain markers'],
+svg {
+  display: block;
+}

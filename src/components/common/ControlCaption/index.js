@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {PressArea} from '../PressArea';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
@@ -7,13 +6,7 @@ import {useStyles} from './style';
  * The name and value under a round control. Screen readers get both, and the
  * `onPress` action, from the control itself.
  */
-export const ControlCaption = memo(function Caption({
-  name,
-  valueText,
-  isActive,
-  isDense,
-  onPress,
-}) {
+export function ControlCaption({name, valueText, isActive, isDense, onPress}) {
   const styles = useStyles();
   return (
     <PressArea onPress={onPress} style={styles.caption}>
@@ -31,4 +24,4 @@ export const ControlCaption = memo(function Caption({
       </Typography>
     </PressArea>
   );
-});
+}

@@ -1,9 +1,8 @@
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useServices} from '../../../hooks/useServices';
 import {useTheme} from '../../../hooks/useTheme';
-import {useThrottledValue} from '../../../hooks/useThrottledValue';
 import {formatValue} from '../../../utils/formatValue';
 import {createKnobScale, stepNumber} from '../../../utils/knobScale';
 import {getAdjustableProps} from '../adjustableProps';
@@ -13,9 +12,6 @@ import {ValueSheet} from '../ValueSheet';
 import {Dial} from './Dial';
 import {useStyles} from './style';
 import {useKnobGesture} from './useKnobGesture';
-
-// Digits that change on every frame are unreadable, and each costs a layout.
-const CAPTION_INTERVAL_MS = 80;
 
 // Memoized, so that a new value renders only the caption.
 const TouchableDial = memo(function DialWithGesture({
@@ -38,13 +34,17 @@ const TouchableDial = memo(function DialWithGesture({
 
 /**
  * Edits a numeric or enum `definition`. One drag calls
- * `onChange(value, gestureId)` with one `gestureId`. `longPress` is an optional
- * `{label, onAction}`, and `renderOverlay({position, size})` draws over the dial.
+ * `onChange(value, gestureId)` with one `gestureId`. The caller keeps
+ * `isDragging`, so that it can render less often meanwhile. `longPress` is an
+ * optional `{label, onAction}`, and `renderOverlay({position, size})` draws
+ * over the dial.
  */
 export function Knob({
   definition,
   value,
   onChange,
+  isDragging,
+  onDraggingChange,
   label = definition.label,
   name = definition.shortLabel,
   defaultValue = definition.default,
@@ -64,26 +64,13 @@ export function Knob({
     [definition],
   );
   const number = toNumber(value);
+  const valueText = formatValue(definition, value);
 
-  const openEditor = useCallback(() => setIsEditing(true), []);
+  const openEditor = () => setIsEditing(true);
   const resetValue = () => {
     haptics.tick();
     onChange(defaultValue);
   };
-  const {gesture, position, isDragging} = useKnobGesture({
-    label,
-    range,
-    number,
-    onChange: (nextNumber, gestureId) =>
-      onChange(toValue(nextNumber), gestureId),
-    onReset: resetValue,
-    onLongPress: longPress?.onAction,
-  });
-  const shownValue = useThrottledValue(value, {
-    intervalMs: CAPTION_INTERVAL_MS,
-    isThrottled: isDragging,
-  });
-  const valueText = formatValue(definition, shownValue);
   const accessibilityProps = getAdjustableProps({
     label,
     valueText,
@@ -94,6 +81,17 @@ export function Knob({
       {name: 'reset', label: 'Reset', onAction: resetValue},
       ...(longPress ? [{name: 'longpress', ...longPress}] : []),
     ],
+  });
+  const {gesture, position} = useKnobGesture({
+    label,
+    range,
+    number,
+    onChange: (nextNumber, gestureId) =>
+      onChange(toValue(nextNumber), gestureId),
+    isDragging,
+    onDraggingChange,
+    onReset: resetValue,
+    onLongPress: longPress?.onAction,
   });
   const EditorSheet = definition.type === 'enum' ? EnumSheet : ValueSheet;
 

@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -21,6 +21,8 @@ export function useKnobGesture({
   range,
   number,
   onChange,
+  isDragging,
+  onDraggingChange,
   onReset,
   onLongPress,
 }) {
@@ -28,10 +30,10 @@ export function useKnobGesture({
   const restPosition = normalizeValue(range, number);
   const position = useSharedValue(restPosition);
   const drag = useSharedValue(null);
-  const [isDragging, setIsDragging] = useState(false);
   const hasLongPress = onLongPress !== undefined;
 
   const changeNumber = useStableCallback(onChange);
+  const setIsDragging = useStableCallback(onDraggingChange);
   const reset = useStableCallback(onReset);
   const handleLongPress = useStableCallback(onLongPress);
 
@@ -96,7 +98,8 @@ export function useKnobGesture({
     position,
     range,
     reset,
+    setIsDragging,
   ]);
 
-  return {gesture, position, isDragging};
+  return {gesture, position};
 }

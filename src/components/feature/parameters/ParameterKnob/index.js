@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {useMatrixJump} from '../../../../hooks/useMatrixJump';
 import {useParameter} from '../../../../hooks/useParameter';
@@ -6,10 +6,16 @@ import {selectModulationRanges} from '../../../../stores/selectors';
 import {Knob} from '../../../common/Knob';
 import {ModulationRing} from './ModulationRing';
 
+// The dial follows a drag without React, and faster digits are unreadable.
+const DRAG_REFRESH_INTERVAL_MS = 80;
+
 /** A Knob for a parameter or envelope step `path`; other props go to Knob. */
 export function ParameterKnob({path, ...props}) {
   const jumpToMatrix = useMatrixJump();
-  const {definition, value, setValue} = useParameter(path);
+  const [isDragging, setIsDragging] = useState(false);
+  const {definition, value, setValue} = useParameter(path, {
+    refreshIntervalMs: isDragging ? DRAG_REFRESH_INTERVAL_MS : undefined,
+  });
   const range = useSelector(
     state => selectModulationRanges(state)[path],
     shallowEqual,
@@ -35,6 +41,8 @@ export function ParameterKnob({path, ...props}) {
       definition={definition}
       value={value}
       onChange={setValue}
+      isDragging={isDragging}
+      onDraggingChange={setIsDragging}
       longPress={definition.isDestination ? matrixJump : undefined}
       renderOverlay={renderRing}
       {...props}
