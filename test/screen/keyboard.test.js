@@ -22,7 +22,7 @@ async function renderKeyboard() {
 }
 
 // fireGestureHandler cannot send touch events.
-async function sendTouch(handlerName, note) {
+async function sendTouch(handlerName, note, manager = TOUCH_MANAGER) {
   const {left, width, height} = KEYS[note - LOWEST_NOTE];
   const touch = {
     id: note,
@@ -31,7 +31,7 @@ async function sendTouch(handlerName, note) {
   };
   getByGestureTestId('keys').handlers[handlerName](
     {changedTouches: [touch], numberOfTouches: 1},
-    TOUCH_MANAGER,
+    manager,
   );
   await advanceTime();
 }
@@ -104,6 +104,13 @@ test.each([
   await pressKey(60);
   await endTouch(audioEngine);
   expect(audioEngine.getCalls('noteOff')).toEqual([[60, 1, 64]]);
+});
+
+test('no note sticks when another gesture refuses the touch', async () => {
+  const {getHeldNotes} = await renderKeyboard();
+  const {onFinalize} = getByGestureTestId('keys').handlers;
+  await sendTouch('onTouchesDown', 60, {activate: onFinalize});
+  expect(getHeldNotes()).toEqual([]);
 });
 
 describe('a note under Hold', () => {

@@ -34,8 +34,9 @@ function useKeysGesture({tracker, lowestNote, size, isEnabled}) {
       .withTestId('keys')
       .enabled(isReady)
       .onTouchesDown(({changedTouches}, manager) => {
-        manager.activate();
+        // In this order: a refused activation cancels the touches at once.
         scheduleOnRN(startTouches, changedTouches);
+        manager.activate();
       })
       .onTouchesMove(({changedTouches}) =>
         scheduleOnRN(moveTouches, changedTouches),
