@@ -115,17 +115,17 @@ test(
         await toucher.runStep();
       }
       await toucher.releaseFingers();
+      await tapWhilePresent(
+        app,
+        page.getByRole('switch', {name: 'Hold', checked: true}),
+      );
+      await waitUntil(
+        () => listHeldNotes(page),
+        notes => notes.length === 0,
+      );
     }
-    await tapWhilePresent(
-      app,
-      page.getByRole('switch', {name: 'Hold', checked: true}),
-    );
 
     expect(await page.evaluate(() => window.noteOnCount)).toBeGreaterThan(0);
-    await waitUntil(
-      () => listHeldNotes(page),
-      notes => notes.length === 0,
-    );
   },
   TIMEOUT_MS,
 );
