@@ -30,6 +30,8 @@ body,
   user-select: none;
   -webkit-user-select: none;
   -webkit-tap-highlight-color: transparent;
+  /* Two fingers on an app play it, and never zoom the page. */
+  touch-action: pan-x pan-y;
 }
 
 /* A phone draws neither scroll bars that take space nor focus rings on fields. */
