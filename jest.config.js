@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   '@dr.pogodin',
   '@gorhom',
@@ -26,6 +28,8 @@ function createProject(name, options) {
 }
 
 module.exports = {
+  // The default leaves a core idle, which halves the speed on two.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 60000,
   projects: [
     createProject('unit'),
