@@ -3,8 +3,8 @@ import {createFakeFileSystem} from './fileSystem';
 import {STORED_INIT_PATCH} from './storedInitPatch';
 
 function createFakeKeyValueStorage(isFirstLaunch) {
-  const {name, value} = STORED_INIT_PATCH;
-  const items = new Map(isFirstLaunch ? [] : [[name, value]]);
+  const initEntry = [STORED_INIT_PATCH.name, STORED_INIT_PATCH.value];
+  const items = new Map(isFirstLaunch ? [] : [initEntry]);
   return {
     items,
     getItem: async key => items.get(key) ?? null,
