@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
+import {getRadioProps} from '../radioProps';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
@@ -24,10 +25,7 @@ export function ChipGroup({label, options, value, onChange, isDense = false}) {
         return (
           <Touchable
             key={option.value}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            {...getRadioProps(option, value, onChange)}
             style={[styles.target, isDense && styles.denseTarget]}>
             <View
               style={[

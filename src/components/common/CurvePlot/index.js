@@ -1,7 +1,8 @@
 import {View} from 'react-native';
-import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
+import Svg, {Path, Stop} from 'react-native-svg';
 import {useSvgId} from '../../../hooks/useSvgId';
 import {useTheme} from '../../../hooks/useTheme';
+import {VerticalGradient} from '../VerticalGradient';
 import {styles} from './style';
 
 const formatPoint = ([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`;
@@ -16,24 +17,16 @@ function AreaFill({outline, size, baselineY, color}) {
   ];
   return (
     <>
-      <Defs>
-        <LinearGradient
-          id={id}
-          x1={0}
-          y1={0}
-          x2={0}
-          y2={size.height}
-          gradientUnits="userSpaceOnUse">
-          {stops.map(([offset, stopOpacity], index) => (
-            <Stop
-              key={index}
-              offset={offset}
-              stopColor={color}
-              stopOpacity={stopOpacity}
-            />
-          ))}
-        </LinearGradient>
-      </Defs>
+      <VerticalGradient id={id} height={size.height}>
+        {stops.map(([offset, stopOpacity], index) => (
+          <Stop
+            key={index}
+            offset={offset}
+            stopColor={color}
+            stopOpacity={stopOpacity}
+          />
+        ))}
+      </VerticalGradient>
       <Path d={outline} fill={`url(#${id})`} />
     </>
   );

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {getRadioProps} from '../radioProps';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
@@ -14,10 +15,7 @@ export function SegmentedControl({label, options, value, onChange, style}) {
         return (
           <Touchable
             key={option.value}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            {...getRadioProps(option, value, onChange)}
             style={styles.target}>
             <View
               style={[styles.segment, isSelected && styles.selectedSegment]}>
