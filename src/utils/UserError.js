@@ -6,3 +6,9 @@ export class UserError extends Error {
     this.detail = detail;
   }
 }
+
+/** Returns `{message, detail}`: a UserError's own, or else `fallback`'s. */
+export function describeError(error, fallback) {
+  const {message, detail} = error instanceof UserError ? error : fallback;
+  return {message, detail};
+}

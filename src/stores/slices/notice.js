@@ -1,5 +1,5 @@
 import {createSlice, nanoid} from '@reduxjs/toolkit';
-import {UserError} from '../../utils/UserError';
+import {describeError} from '../../utils/UserError';
 
 const noticeSlice = createSlice({
   name: 'notice',
@@ -19,8 +19,7 @@ export const {noticeShown, noticeHidden} = noticeSlice.actions;
 
 /** A UserError speaks for itself; any other error is shown as `fallback`. */
 export function errorShown(error, fallback) {
-  const {message, detail} = error instanceof UserError ? error : fallback;
-  return noticeShown({kind: 'error', message, detail});
+  return noticeShown({kind: 'error', ...describeError(error, fallback)});
 }
 
 export default noticeSlice.reducer;

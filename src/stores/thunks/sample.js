@@ -1,7 +1,7 @@
 import {PICKER_FAILURE, STORAGE_ADVICE} from '../../constants/messages';
 import {describeSample} from '../../services/sampleLibrary';
 import {getSampleParams} from '../../utils/sampleParams';
-import {UserError} from '../../utils/UserError';
+import {describeError} from '../../utils/UserError';
 import {selectFileImport} from '../selectors';
 import {sampleLoaded} from '../slices/patch';
 import {fileImportChanged} from '../slices/sample';
@@ -55,9 +55,8 @@ export const pickSample =
   () =>
   async (dispatch, _, {filePicker}) => {
     const [file] = await filePicker.pickFiles({kind: 'audio'}).catch(error => {
-      const {message, detail} =
-        error instanceof UserError ? error : PICKER_FAILURE;
-      dispatch(fileImportChanged({status: 'failed', message, detail}));
+      const failure = describeError(error, PICKER_FAILURE);
+      dispatch(fileImportChanged({status: 'failed', ...failure}));
       return [];
     });
     if (file) {

@@ -8,7 +8,7 @@ import {PICKER_FAILURE} from '../../../../constants/messages';
 import {ENGINE_SETTINGS} from '../../../../constants/parameters';
 import {useSetting} from '../../../../hooks/useSetting';
 import {pickTuningTable} from '../../../../stores/thunks/tuning';
-import {UserError} from '../../../../utils/UserError';
+import {describeError} from '../../../../utils/UserError';
 import {Button} from '../../../common/Button';
 import {Card} from '../../../common/Card';
 import {SegmentedControl} from '../../../common/SegmentedControl';
@@ -56,7 +56,7 @@ export function TuningCard() {
   const loadTable = () => {
     setFailure(null);
     dispatch(pickTuningTable()).catch(error =>
-      setFailure(error instanceof UserError ? error : PICKER_FAILURE),
+      setFailure(describeError(error, PICKER_FAILURE)),
     );
   };
   const clearTable = () => {
