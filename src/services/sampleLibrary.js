@@ -70,8 +70,8 @@ export function createSampleLibrary({audioEngine, fileSystem, instance}) {
   const decodeSample = sha256 => audioEngine.decode(getPath(sha256));
 
   /**
-   * Stores a user's audio file and decodes what was stored, so that the app
-   * plays exactly what a preset will embed. Rejects as `audioEngine.decode`.
+   * Stores a user's audio file, as a WAV if trimmed or large. The result is the
+   * audio that a preset will embed. Rejects as `audioEngine.decode`.
    */
   async function importFile(path, {shouldTrim = false} = {}) {
     if (!shouldTrim) {

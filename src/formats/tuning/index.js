@@ -10,7 +10,7 @@ const MAX_NAME_LENGTH = 80;
 const EXTENSION = /\.(tun|scl|kbm)(\.txt)?$/i;
 
 const getFormat = name => EXTENSION.exec(name)?.[1].toLowerCase() ?? 'tun';
-const removeExtension = name => name.replace(EXTENSION, '');
+const removeTuningExtension = name => name.replace(EXTENSION, '');
 
 function checkIsText({name, text}) {
   if (text.includes('\0')) {
@@ -61,7 +61,7 @@ export function parseTuningTable(files, currentTable = null) {
   const isTitleReadable = title && !title.includes('\uFFFD');
   const name = [isTitleReadable ? title : scale.name, mapping?.name]
     .filter(Boolean)
-    .map(removeExtension)
+    .map(removeTuningExtension)
     .join(' + ');
   return {
     name: name.slice(0, MAX_NAME_LENGTH),
