@@ -1,7 +1,7 @@
 /** Builds the release bundles, compiles them to bytecode and prints their sizes. */
-const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const {runCommand} = require('./lib/nativeBuild');
 const {BUILD_DIRECTORY, PROJECT_DIRECTORY} = require('./lib/paths');
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'bundles');
@@ -19,12 +19,8 @@ const HERMESC_PATHS = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-function runCommand(command, args) {
-  execFileSync(command, args, {
-    cwd: PROJECT_DIRECTORY,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-}
+// Standard output is left to the sizes.
+const runQuietly = (command, args) => runCommand(command, args, 'ignore');
 
 function assertOnlyAppSources(sourceMapPath) {
   const {sources} = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
@@ -38,7 +34,7 @@ function assertOnlyAppSources(sourceMapPath) {
 
 function buildBundle({name, platform, entryFile}) {
   const basePath = path.join(OUTPUT_DIRECTORY, name);
-  runCommand(process.execPath, [
+  runQuietly(process.execPath, [
     path.join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js'),
     'bundle',
     `--platform=${platform}`,
@@ -50,7 +46,7 @@ function buildBundle({name, platform, entryFile}) {
     `--sourcemap-output=${basePath}.map`,
   ]);
   assertOnlyAppSources(`${basePath}.map`);
-  runCommand(
+  runQuietly(
     path.join(
       PROJECT_DIRECTORY,
       'node_modules/hermes-compiler/hermesc',
