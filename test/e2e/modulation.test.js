@@ -1,10 +1,10 @@
+import {waitUntil} from '../support/waitUntil';
 import {getPoint, openTab} from './support/app';
 import {
   dragBy,
   getControl,
   getValueText,
   openAppWithPatch,
-  waitUntil,
 } from './support/editors';
 
 const STEP = {level: 0.5, curve: 0, durationMs: 100, division: '1/8'};

@@ -5,9 +5,9 @@ import {getBundledPath} from '../../scripts/lib/bundledFiles';
 import {PROJECT_DIRECTORY} from '../../scripts/lib/paths';
 import {measurePeak} from '../engine/harness/measurements';
 import {parseFloatWav} from '../engine/harness/signals';
+import {waitUntil} from '../support/waitUntil';
 import {openApp, openTab, pickFiles} from './support/app';
 
-const POLL_INTERVAL_MS = 50;
 const SCROLL_SETTLE_MS = 300;
 // No factory preset uses this recording.
 const SAMPLE_PATH = getBundledPath('samples/guit_e_slide.flac');
@@ -35,11 +35,11 @@ async function getEnginePatch(page) {
   return {params, modSlots};
 }
 
-async function waitForEngineSample(page, sha256) {
-  while (((await getEngineState(page)).sample?.sha256 ?? null) !== sha256) {
-    await page.waitForTimeout(POLL_INTERVAL_MS);
-  }
-}
+const waitForEngineSample = (page, sha256) =>
+  waitUntil(
+    () => getEngineState(page),
+    ({sample}) => (sample?.sha256 ?? null) === sha256,
+  );
 
 /** Opens the first-launch sound, with its modulation, and loads another sample. */
 async function openWithOwnSample() {

@@ -1,6 +1,6 @@
 import {createRandom} from '../engine/harness/signals';
+import {waitUntil} from '../support/waitUntil';
 import {openApp} from './support/app';
-import {waitUntil} from './support/editors';
 
 // TOUCH_STEPS is per tab. For example: TOUCH_SEED=7 TOUCH_STEPS=200 TOUCH_VIEW=1180x820
 const {TOUCH_SEED = 1, TOUCH_STEPS = 30, TOUCH_VIEW = '390x844'} = process.env;

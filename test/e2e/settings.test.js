@@ -1,4 +1,5 @@
 import {computeSpectrum} from '../engine/harness/spectrum';
+import {waitUntil} from '../support/waitUntil';
 import {getPoint, openTab, pickFiles} from './support/app';
 import {
   getControl,
@@ -8,7 +9,6 @@ import {
   openAppWithPatch,
   readOutput,
   sendMidi,
-  waitUntil,
 } from './support/editors';
 
 const QUARTER_TONE_TUN = '[Tuning]\nnote 69=6950\n';

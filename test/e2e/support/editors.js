@@ -2,6 +2,7 @@ import {createDefaultPatch} from '../../../src/utils/defaultPatch';
 import {measureRms} from '../../engine/harness/measurements';
 import {measureFrequency} from '../../engine/harness/spectrum';
 import {STORED_INIT_PATCH} from '../../fakes/storedInitPatch';
+import {waitUntil} from '../../support/waitUntil';
 import {getPoint, openApp} from './app';
 
 const MIN_TONE_RMS = 0.01;
@@ -33,20 +34,6 @@ export async function dragBy(touchscreen, start, {x = 0, y = 0}) {
   await touchscreen.press(1, start);
   await touchscreen.move(1, {x: start.x + x, y: start.y + y});
   await touchscreen.release(1);
-}
-
-/** Resolves with the first result of `readValue` that `isExpected`. */
-export async function waitUntil(readValue, isExpected, timeoutMs = 20000) {
-  const deadline = Date.now() + timeoutMs;
-  let value = await readValue();
-  while (!isExpected(value)) {
-    if (Date.now() > deadline) {
-      throw new Error(`Condition not met within timeoutMs=${timeoutMs}`);
-    }
-    await new Promise(resolve => setTimeout(resolve, 100));
-    value = await readValue();
-  }
-  return value;
 }
 
 export function sendMidi(page, bytes) {

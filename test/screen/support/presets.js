@@ -1,11 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createLibraryDriver} from '../../unit/presets/support/library';
+import {pressControl} from './panel';
 import {advanceTime, renderApp, setLayout} from './renderApp';
 
-export async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await advanceTime();
-}
+export const press = (name, role = 'button') => pressControl(role, name);
 
 export async function openPresets(options) {
   const app = createLibraryDriver(

@@ -4,9 +4,9 @@ import {
   subscribeToEngine,
 } from '../../../src/stores/thunks/instance';
 import {createFakeServices} from '../../fakes/services';
+import {waitUntil as pollUntil} from '../../support/waitUntil';
 
-const POLL_INTERVAL_MS = 2;
-const TIMEOUT_MS = 10000;
+const POLL_OPTIONS = {timeoutMs: 10000, intervalMs: 2};
 
 /** Starts a store as App does; returns `{store, services}`. */
 export async function startStore(deviceServices = createFakeServices()) {
@@ -17,12 +17,5 @@ export async function startStore(deviceServices = createFakeServices()) {
   return {store, services};
 }
 
-export async function waitUntil(isSatisfied) {
-  const deadline = Date.now() + TIMEOUT_MS;
-  while (!isSatisfied()) {
-    if (Date.now() > deadline) {
-      throw new Error(`Timeout after ${TIMEOUT_MS} ms: ${isSatisfied}`);
-    }
-    await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
-  }
-}
+export const waitUntil = isSatisfied =>
+  pollUntil(isSatisfied, Boolean, POLL_OPTIONS);
