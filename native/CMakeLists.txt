@@ -21,13 +21,14 @@ if(PROJECT_IS_TOP_LEVEL)
   endif()
 endif()
 
-# With CMAKE_UNITY_BUILD, compiles each directory of `target` as one unit. The checks use this,
-# because parsing the standard headers once per file takes most of their time.
+# With CMAKE_UNITY_BUILD, compiles each directory of `target` as one unit, dsp and engine with their
+# subdirectories. The checks use this: parsing the standard headers per file takes most of their time.
 function(group_sources_by_directory target)
   set_target_properties(${target} PROPERTIES UNITY_BUILD_MODE GROUP)
   get_target_property(sources ${target} SOURCES)
   foreach(source IN LISTS sources)
     cmake_path(GET source PARENT_PATH directory)
+    string(REGEX REPLACE "/native/(dsp|engine)/.*" "/\\1" directory "${directory}")
     cmake_path(GET directory FILENAME group)
     set_source_files_properties("${source}" PROPERTIES UNITY_GROUP "${group}")
   endforeach()

@@ -5,7 +5,7 @@ const {PROJECT_DIRECTORY} = require('./lib/paths');
 
 const HEADER_PATH = path.join(
   PROJECT_DIRECTORY,
-  'native/engine/ParameterTable.h',
+  'native/engine/state/ParameterTable.h',
 );
 
 const OPTION_SETS = {
@@ -118,7 +118,7 @@ function createParameterTable() {
   const sections = [
     '// Generated from src/constants/parameters.json by `npm run generate`. Do not edit.\n// clang-format off\n#pragma once',
     '#include <array>\n#include <cstdint>',
-    '#include "engine/ParameterInfo.h"',
+    '#include "engine/state/ParameterInfo.h"',
     'namespace sirocco {',
     formatLimits(),
     ...Object.entries(OPTION_SETS).map(formatOptionLabels),

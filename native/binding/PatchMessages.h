@@ -3,7 +3,7 @@
 #include <vector>
 
 #include "binding/Message.h"
-#include "engine/Patch.h"
+#include "engine/state/Patch.h"
 
 // The counterpart of src/services/audioEngine/patchMessages.js. The engine validates the values.
 // Any thread but the audio thread.

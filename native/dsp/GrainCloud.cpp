@@ -78,23 +78,23 @@ void GrainCloud::startGrains(const GrainParams& params, const GrainFactory& fact
     // envelope's.
     for (int index = static_cast<int>(std::ceil(overlap)) - 1; index > 0; --index) {
       const Grain grain =
-          factory.createGrain(-index * timing.intervalFrames / timing.keptShare, random_);
+          factory.createGrain(-index * timing.intervalFrames / timing.acceptedFraction, random_);
       if (grain.window.getRemainingFrames() > 0) {
         grains_[grainCount_++] = grain;
       }
     }
   }
   scheduler_.scheduleRun(timing, random_, [&](double onsetFrame) {
-    const bool hasRoom = hasRoomAt(onsetFrame, params.grainCount);
-    if (hasRoom) {
+    const bool isBelowCap = isBelowGrainCap(onsetFrame, params.grainCount);
+    if (isBelowCap) {
       grains_[grainCount_++] = factory.createGrain(onsetFrame, random_);
     }
-    return hasRoom;
+    return isBelowCap;
   });
 }
 
-bool GrainCloud::hasRoomAt(double frame, int maxGrainCount) const {
-  // A grain that ends on the onset, but for rounding, leaves room for it.
+bool GrainCloud::isBelowGrainCap(double frame, int maxGrainCount) const {
+  // A grain that ends on the onset, but for rounding, does not count toward the cap.
   constexpr double kToleranceFrames = 0.01;
   const double endFrame = std::min<double>(frame + kToleranceFrames, kGrainRunFrames);
   const auto isSounding = [&](const Grain& grain) {

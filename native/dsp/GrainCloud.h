@@ -49,7 +49,7 @@ class GrainCloud {
 
   void renderRun(const GrainParams& params);
   void startGrains(const GrainParams& params, const GrainFactory& factory);
-  bool hasRoomAt(double frame, int maxGrainCount) const;
+  bool isBelowGrainCap(double frame, int maxGrainCount) const;
   void advanceGrains();
   std::span<Grain> getGrains() { return std::span(grains_).first(grainCount_); }
 

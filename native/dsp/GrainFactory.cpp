@@ -98,7 +98,7 @@ Grain GrainFactory::createGrain(double onsetFrame, Random& random) const {
   if (sample_ != nullptr) {
     const double onsetSeconds = onsetFrame / sampleRate_;
     grain.sourceSeconds =
-        placeStart(grain, onsetSeconds, random) - grain.direction * ratio * onsetSeconds;
+        computeStartSeconds(grain, onsetSeconds, random) - grain.direction * ratio * onsetSeconds;
   }
   return grain;
 }
@@ -121,10 +121,10 @@ double GrainFactory::limitLength(double lengthSeconds, double ratio) const {
   if (sample_ == nullptr) {
     return length;
   }
-  // Alignment needs one period of room.
+  // Alignment needs a margin of one period.
   const double duration = sample_->getDurationSeconds();
-  const double room = alignFrequencyHz_ > 0 ? 1 / alignFrequencyHz_ : 0;
-  return std::min({length, duration, (duration - room) / ratio});
+  const double marginSeconds = alignFrequencyHz_ > 0 ? 1 / alignFrequencyHz_ : 0;
+  return std::min({length, duration, (duration - marginSeconds) / ratio});
 }
 
 double GrainFactory::getAttackSeconds(double lengthSeconds) const {
@@ -138,7 +138,8 @@ GrainFactory::StartRange GrainFactory::getStartRange(double spanSeconds, float d
 }
 
 // Returns the position, in seconds, that `grain` reads at its onset.
-double GrainFactory::placeStart(const Grain& grain, double onsetSeconds, Random& random) const {
+double GrainFactory::computeStartSeconds(const Grain& grain, double onsetSeconds,
+                                         Random& random) const {
   const double duration = sample_->getDurationSeconds();
   const double ratio = playbackRatio_ * grain.pitchFactor;
   const double lengthSeconds = grain.window.getLengthFrames() / sampleRate_;

@@ -48,7 +48,7 @@ class GrainFactory {
   double limitLength(double lengthSeconds, double ratio) const;
   double getAttackSeconds(double lengthSeconds) const;
   StartRange getStartRange(double spanSeconds, float direction) const;
-  double placeStart(const Grain& grain, double onsetSeconds, Random& random) const;
+  double computeStartSeconds(const Grain& grain, double onsetSeconds, Random& random) const;
 
   const GrainParams& params_;
   const Sample* sample_;

@@ -13,7 +13,7 @@ class GrainScheduler {
   struct Timing {
     double intervalFrames;
     // The share of onsets that fit under grainCount, above 0 and at most 1.
-    double keptShare;
+    double acceptedFraction;
     float rateRandom;
   };
 
@@ -26,7 +26,7 @@ class GrainScheduler {
       if (credit_ >= 1 - kCreditTolerance && tryStart(onsetFrame)) {
         credit_ -= 1;
       }
-      credit_ = std::min(credit_ + timing.keptShare, 1 + timing.keptShare);
+      credit_ = std::min(credit_ + timing.acceptedFraction, 1 + timing.acceptedFraction);
       const float deviation = kMaxIntervalDeviation * timing.rateRandom * random.nextBipolar();
       onsetFrame += timing.intervalFrames * (1 + deviation);
     }
@@ -39,7 +39,8 @@ class GrainScheduler {
 
   // Counted in intervals, so that a change of rate acts on the pending onset.
   double intervalsToOnset_ = 0;
-  // Each onset earns keptShare and each grain costs 1, which spreads the skipped onsets evenly.
+  // Each onset earns acceptedFraction and each grain costs 1, which spreads the skipped onsets
+  // evenly.
   double credit_ = 1;
 };
 

@@ -2,9 +2,9 @@
 
 #include <chrono>
 
-#include "engine/ParameterPath.h"
 #include "engine/Renderer.h"
-#include "engine/Validation.h"
+#include "engine/state/ParameterPath.h"
+#include "engine/state/Validation.h"
 
 namespace sirocco {
 namespace {
@@ -108,7 +108,7 @@ Result AudioEngine::setParam(std::string_view path, double value) {
                       validateValue(path, kStepFields[stepPath->field], value)});
   if (result.isOk()) {
     setStepField(steps[stepPath->stepIndex], stepPath->field, value);
-    publishProgram();
+    publishCompiledPatch();
   }
   return result;
 }
@@ -117,7 +117,7 @@ Result AudioEngine::setEnvelope(int index, const EnvelopeShape& envelope) {
   Result result = validateEnvelope(index, envelope);
   if (result.isOk()) {
     state_.patch.envelopes[index] = envelope;
-    publishProgram();
+    publishCompiledPatch();
   }
   return result;
 }
@@ -126,7 +126,7 @@ Result AudioEngine::setModSlots(std::span<const ModSlot> modSlots) {
   Result result = validateModSlots(modSlots);
   if (result.isOk()) {
     state_.patch.modSlots.assign(modSlots.begin(), modSlots.end());
-    publishProgram();
+    publishCompiledPatch();
   }
   return result;
 }
@@ -139,7 +139,7 @@ Result AudioEngine::setPatch(const Patch& patch) {
       link_->parameters.setValue(address, patch.values[address], ParameterStore::kView);
     }
     state_.patch = patch;
-    publishProgram();
+    publishCompiledPatch();
   }
   return result;
 }
@@ -156,7 +156,7 @@ Result AudioEngine::setTuning(std::span<const double> cents) {
   Result result = validateTuning(cents);
   if (result.isOk()) {
     state_.tuningCents.assign(cents.begin(), cents.end());
-    publishProgram();
+    publishCompiledPatch();
   }
   return result;
 }
@@ -190,7 +190,7 @@ Result AudioEngine::setState(const EngineState& state) {
     link_->parameters.setValues(state.patch.values);
     link_->settings.store(state.settings);
     state_ = state;
-    publishProgram();
+    publishCompiledPatch();
   }
   return result;
 }
@@ -203,7 +203,7 @@ Status AudioEngine::getStatus() {
 GrainSnapshot AudioEngine::getGrains() { return link_->grains.read(); }
 
 void AudioEngine::releaseRetiredObjects() {
-  link_->program.releaseRetired();
+  link_->compiledPatch.releaseRetired();
   link_->sample.releaseRetired();
 }
 
@@ -234,8 +234,8 @@ Result AudioEngine::sendNote(std::uint8_t status, int note, int channel, int vel
   return result;
 }
 
-void AudioEngine::publishProgram() {
-  link_->program.publish(compileProgram(state_, link_->patchSerial));
+void AudioEngine::publishCompiledPatch() {
+  link_->compiledPatch.publish(compilePatch(state_, link_->patchSerial));
   releaseRetiredObjects();
 }
 

@@ -8,10 +8,10 @@
 #include <string_view>
 #include <vector>
 
-#include "engine/Patch.h"
 #include "engine/RenderEvent.h"
 #include "engine/Result.h"
 #include "engine/Status.h"
+#include "engine/state/Patch.h"
 
 namespace sirocco {
 
@@ -114,7 +114,7 @@ class AudioEngine {
 
  private:
   Result sendNote(std::uint8_t status, int note, int channel, int velocity);
-  void publishProgram();
+  void publishCompiledPatch();
 
   // state_.patch.values and state_.settings are unused: link_ holds them as atomics.
   EngineState state_;

@@ -4,7 +4,7 @@ namespace sirocco {
 
 EditReceiver::EditReceiver(EngineLink& link, RenderContext& context, VoicePool& voices)
     : link_(link), context_(context), voices_(voices) {
-  context_.program = &link_.program.getCurrent();
+  context_.compiledPatch = &link_.compiledPatch.getCurrent();
   context_.baseValues.fill(NAN);  // Differs from every value, so each one is applied below.
   applyPatchEdits(true);
 }
@@ -64,8 +64,8 @@ void EditReceiver::applyBaseValue(int address, float value) {
 }
 
 bool EditReceiver::applyPatchEdits(bool canCrossfade) {
-  const Program& current = *context_.program;
-  const Program* incoming = link_.program.pollIncoming();
+  const CompiledPatch& current = *context_.compiledPatch;
+  const CompiledPatch* incoming = link_.compiledPatch.pollIncoming();
   const std::uint32_t version = link_.parameters.getVersion();
   if (incoming == nullptr && version == parameterVersion_) {
     return false;
@@ -73,7 +73,7 @@ bool EditReceiver::applyPatchEdits(bool canCrossfade) {
   const ParameterValues values = link_.parameters.getValues();
   const std::uint32_t serial = incoming != nullptr ? incoming->patchSerial : current.patchSerial;
   const bool isNewPatch = serial != current.patchSerial;
-  // Checked after the read: the values may be part of a patch whose program is still to come.
+  // Checked after the read: the values may be part of a patch that is not compiled yet.
   if (serial != link_.patchSerial || (isNewPatch && !canCrossfade)) {
     return false;
   }
@@ -83,15 +83,15 @@ bool EditReceiver::applyPatchEdits(bool canCrossfade) {
     applyBaseValue(address, values[address]);
   }
   if (incoming != nullptr) {
-    link_.program.adoptIncoming();
-    context_.program = incoming;
-    ++context_.programVersion;
+    link_.compiledPatch.adoptIncoming();
+    context_.compiledPatch = incoming;
+    ++context_.compiledPatchVersion;
     if (isNewPatch) {
       voices_.changePatch(current);
     } else {
-      voices_.changeProgram(current);
+      voices_.changeCompiledPatch(current);
     }
-    link_.program.retirePrevious();
+    link_.compiledPatch.retirePrevious();
   }
   return isNewPatch;
 }

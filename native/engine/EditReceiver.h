@@ -1,7 +1,7 @@
 #pragma once
 
 #include "engine/EngineLink.h"
-#include "engine/VoicePool.h"
+#include "engine/voice/VoicePool.h"
 
 namespace sirocco {
 

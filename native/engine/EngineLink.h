@@ -5,11 +5,11 @@
 #include <memory>
 
 #include "engine/AudioEngine.h"
-#include "engine/Handoff.h"
-#include "engine/MidiPort.h"
-#include "engine/ParameterStore.h"
-#include "engine/Program.h"
-#include "engine/TripleBuffer.h"
+#include "engine/lockfree/Handoff.h"
+#include "engine/lockfree/ParameterStore.h"
+#include "engine/lockfree/TripleBuffer.h"
+#include "engine/midi/MidiPort.h"
+#include "engine/modulation/CompiledPatch.h"
 
 namespace sirocco {
 
@@ -38,9 +38,9 @@ struct EngineLink {
   ParameterStore parameters;
   SettingsStore settings;
   // Increases before a patch's first value is written. The audio thread accepts values only
-  // while this equals its program's patchSerial, so it never plays half of a patch.
+  // while this equals its CompiledPatch's patchSerial, so it never plays half of a patch.
   std::atomic<std::uint32_t> patchSerial{0};
-  Handoff<Program> program{compileProgram({}, 0)};
+  Handoff<CompiledPatch> compiledPatch{compilePatch({}, 0)};
   Handoff<std::shared_ptr<const Sample>> sample{nullptr};
   std::array<MidiPort, kMidiPortCount> midiPorts;
   std::atomic<std::uint32_t> panicCount{0};

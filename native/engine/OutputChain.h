@@ -5,7 +5,7 @@
 #include "dsp/EffectSend.h"
 #include "dsp/Limiter.h"
 #include "dsp/Reverb.h"
-#include "engine/ModulatedValues.h"
+#include "engine/modulation/ModulatedValues.h"
 
 namespace sirocco {
 

@@ -2,9 +2,9 @@
 
 #include "dsp/ControlRate.h"
 #include "dsp/Lfo.h"
-#include "engine/MidiState.h"
-#include "engine/MusicalClock.h"
-#include "engine/Program.h"
+#include "engine/midi/MidiState.h"
+#include "engine/modulation/CompiledPatch.h"
+#include "engine/modulation/MusicalClock.h"
 
 namespace sirocco {
 
@@ -47,8 +47,8 @@ struct RenderContext {
   ParameterValues basePositions{};
   std::uint32_t baseVersion = 0;
 
-  const Program* program = nullptr;
-  std::uint32_t programVersion = 0;
+  const CompiledPatch* compiledPatch = nullptr;
+  std::uint32_t compiledPatchVersion = 0;
   const Sample* sample = nullptr;
 
   MidiState midi;

@@ -2,8 +2,8 @@
 
 #include <utility>
 
-#include "engine/DspParams.h"
 #include "engine/Snapshots.h"
+#include "engine/voice/DspParams.h"
 
 namespace sirocco {
 namespace {
@@ -39,7 +39,7 @@ void Renderer::prepare(double sampleRate) {
   // The pedal may be lifted while the device is stopped.
   midiReceiver_.releaseAllNotes();
   editReceiver_.restart();
-  globalValues_.start(context_, context_.program->globalMatrix);
+  globalValues_.start(context_, context_.compiledPatch->globalMatrix);
   loadMeter_ = {};
   framesUntilTick_ = 0;
   nextGrainSnapshotTime_ = 0;
@@ -118,7 +118,7 @@ void Renderer::renderChunk(float* left, float* right, int frameCount) {
 
 // Nothing was audible, so the effects jump to their values rather than glide.
 void Renderer::startOutput() {
-  globalValues_.start(context_, context_.program->globalMatrix);
+  globalValues_.start(context_, context_.compiledPatch->globalMatrix);
   updateGlobalValues();
   output_.start(globalValues_, context_.clock);
 }
@@ -137,7 +137,7 @@ void Renderer::updateGlobalValues() {
   if (std::exchange(followedStartOrder_, voice.startOrder) != voice.startOrder) {
     globalValues_.expectSourceJump();
   }
-  globalValues_.update(context_, context_.program->globalMatrix,
+  globalValues_.update(context_, context_.compiledPatch->globalMatrix,
                        [&](int source) { return voice.modulators.readSource(context_, source); });
 }
 

@@ -2,7 +2,7 @@
 
 #include "engine/EditReceiver.h"
 #include "engine/LoadMeter.h"
-#include "engine/MidiDispatcher.h"
+#include "engine/midi/MidiDispatcher.h"
 
 namespace sirocco {
 

@@ -2,7 +2,7 @@
 
 #include <algorithm>
 
-#include "engine/DspParams.h"
+#include "engine/voice/DspParams.h"
 
 namespace sirocco {
 namespace {
@@ -32,7 +32,7 @@ void describePositions(const ModMatrix& matrix, const ModulatedValues& values, S
 
 void describeNewestVoice(const RenderContext& context, const Voice& voice, Status& status) {
   const Modulators& modulators = voice.modulators;
-  describePositions(context.program->voiceMatrix, modulators.getValues(), status);
+  describePositions(context.compiledPatch->voiceMatrix, modulators.getValues(), status);
   for (int index = 0; index < limits::kEnvelopeCount; ++index) {
     status.envelopePositions[index] = modulators.getEnvelopePosition(index);
   }
@@ -50,7 +50,7 @@ void describeNewestVoice(const RenderContext& context, const Voice& voice, Statu
 Status createVoiceStatus(const RenderContext& context, const VoicePool& voices,
                          const ModulatedValues& globalValues) {
   Status status;
-  describePositions(context.program->globalMatrix, globalValues, status);
+  describePositions(context.compiledPatch->globalMatrix, globalValues, status);
   for (int index = 0; index < limits::kLfoCount; ++index) {
     if (isLfoFree(context, index)) {
       status.lfoPhases[index] = static_cast<float>(context.freeLfos[index].cycles);

@@ -1,7 +1,7 @@
 #pragma once
 
 #include "engine/Status.h"
-#include "engine/VoicePool.h"
+#include "engine/voice/VoicePool.h"
 
 // Describes the voices for the interface. Audio thread.
 namespace sirocco {

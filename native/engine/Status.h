@@ -4,7 +4,7 @@
 #include <bitset>
 #include <cstdint>
 
-#include "engine/Patch.h"
+#include "engine/state/Patch.h"
 
 namespace sirocco {
 

@@ -5,9 +5,9 @@
 #include <random>
 
 #include "io/FileStream.h"
-#include "io/codec/Base64.h"
-#include "io/codec/ForEachChunk.h"
-#include "io/codec/Sha256.h"
+#include "io/bytes/Base64.h"
+#include "io/bytes/ForEachChunk.h"
+#include "io/bytes/Sha256.h"
 
 namespace sirocco {
 namespace {

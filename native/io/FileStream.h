@@ -3,7 +3,7 @@
 #include <memory>
 #include <string>
 
-#include "io/codec/ByteStream.h"
+#include "io/bytes/ByteStream.h"
 
 // Unbuffered POSIX files. The factories return null on failure. Not on the audio thread.
 namespace sirocco {

@@ -1,7 +1,7 @@
 // The part of Instrument that saves and restores its state.
 #include <algorithm>
 
-#include "engine/StateBlob.h"
+#include "engine/state/StateBlob.h"
 #include "io/FileStream.h"
 #include "io/Instrument.h"
 

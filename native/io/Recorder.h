@@ -6,8 +6,8 @@
 #include <optional>
 #include <vector>
 
-#include "engine/ParameterTable.h"
-#include "io/codec/FileResult.h"
+#include "engine/state/ParameterTable.h"
+#include "io/bytes/FileResult.h"
 #include "io/codec/WavWriter.h"
 
 namespace sirocco {

@@ -4,7 +4,7 @@
 #include <functional>
 #include <memory>
 
-#include "io/codec/FileResult.h"
+#include "io/bytes/FileResult.h"
 #include "react/JsCallback.h"
 
 namespace sirocco {

@@ -27,7 +27,7 @@ const INCLUDE_DIRECTIVE = /^\s*#\s*include\s*["<](.+?)[">]/gm;
 // Clang takes seconds to start, so each unit is a unity build of whole directories.
 const SOURCE_DIRECTORIES_BY_UNIT = {
   miniaudio: ['native/io/miniaudio'],
-  codec: ['native/io/codec'],
+  codec: ['native/io/bytes', 'native/io/codec'],
   dsp: ['native/dsp'],
   engine: ['native/engine'],
   binding: ['native/binding', 'dev/engine/wasm'],
@@ -37,7 +37,7 @@ const resolvePath = filePath => path.join(PROJECT_DIRECTORY, filePath);
 
 function listSources(directory) {
   return fs
-    .readdirSync(resolvePath(directory))
+    .readdirSync(resolvePath(directory), {recursive: true})
     .filter(name => name.endsWith('.cpp'))
     .sort()
     .map(name => `${directory}/${name}`);

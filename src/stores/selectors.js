@@ -1,6 +1,6 @@
 import {LIMITS} from '../constants/limits';
 import {createSelector} from '@reduxjs/toolkit';
-import {getModulationRanges} from '../utils/modulationRange';
+import {getModulationRanges} from './modulationRange';
 import {getAtPath} from '../utils/objectPath';
 
 export const selectPatch = state => state.history.current;

@@ -14,7 +14,7 @@ const MAX_DRAG_DISTANCE = 120;
 const TIMEOUT_MS = 60000 + 2000 * TOUCH_STEPS;
 
 /** Returns `{runStep, releaseFingers}`; a step taps, or changes one finger. */
-function createRandomToucher(touchscreen, seed) {
+function createTouchFuzzer(touchscreen, seed) {
   const random = createRandom(seed);
   const points = new Map();
   const pickPoint = () => ({x: random() * WIDTH, y: random() * HEIGHT});
@@ -101,7 +101,7 @@ test(
     const viewport = {width: WIDTH, height: HEIGHT};
     const app = await openApp({isFirstLaunch: true, viewport});
     const {page, touchscreen} = app;
-    const toucher = createRandomToucher(touchscreen, Number(TOUCH_SEED));
+    const touchFuzzer = createTouchFuzzer(touchscreen, Number(TOUCH_SEED));
     // With a listener, a file picker stays unanswered and blocks nothing.
     page.on('filechooser', () => {});
     await countNoteOns(page);
@@ -112,9 +112,9 @@ test(
         page.getByRole('tab', {name, selected: false}),
       );
       for (let step = 0; step < TOUCH_STEPS; step += 1) {
-        await toucher.runStep();
+        await touchFuzzer.runStep();
       }
-      await toucher.releaseFingers();
+      await touchFuzzer.releaseFingers();
       await tapWhilePresent(
         app,
         page.getByRole('switch', {name: 'Hold', checked: true}),

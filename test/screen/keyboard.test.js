@@ -4,7 +4,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {Path} from 'react-native-svg';
-import {KEYS} from '../../src/utils/keyboardLayout';
+import {KEYS} from '../../src/components/feature/keyboard/Keys/keyboardLayout';
 import {performAction, pressControl, setAppState} from './support/panel';
 import {advanceTime, openTab, renderApp, setLayout} from './support/renderApp';
 

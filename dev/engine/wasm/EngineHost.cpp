@@ -6,7 +6,7 @@
 #include "binding/EngineCommands.h"
 #include "binding/StatusMessages.h"
 #include "dsp/Sample.h"
-#include "engine/StateBlob.h"
+#include "engine/state/StateBlob.h"
 
 namespace sirocco::wasm {
 

@@ -6,9 +6,9 @@
 #include "Imports.h"
 #include "binding/StatusMessages.h"
 #include "dsp/Sample.h"
-#include "engine/StateBlob.h"
-#include "io/codec/Base64.h"
-#include "io/codec/Sha256.h"
+#include "engine/state/StateBlob.h"
+#include "io/bytes/Base64.h"
+#include "io/bytes/Sha256.h"
 #include "io/codec/WavWriter.h"
 
 namespace sirocco::wasm {

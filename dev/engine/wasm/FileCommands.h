@@ -3,7 +3,7 @@
 #include <string_view>
 
 #include "binding/Message.h"
-#include "io/codec/FileResult.h"
+#include "io/bytes/FileResult.h"
 
 namespace sirocco::wasm {
 

@@ -5,7 +5,7 @@
 #include <cstdint>
 #include <span>
 
-#include "io/codec/ByteStream.h"
+#include "io/bytes/ByteStream.h"
 
 // What dev/engine/instantiateWasm.js provides. Offsets and sizes are doubles, which JavaScript
 // receives as plain numbers. WebAssembly instances here have one thread.

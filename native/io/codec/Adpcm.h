@@ -2,7 +2,7 @@
 
 #include <functional>
 
-#include "io/codec/ByteStream.h"
+#include "io/bytes/ByteStream.h"
 #include "io/codec/StereoStream.h"
 
 // The 4-bit ADPCM codecs. `source` holds only the audio blocks. See Decoders.h.

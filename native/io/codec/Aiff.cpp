@@ -3,8 +3,8 @@
 #include <array>
 #include <cmath>
 
+#include "io/bytes/ByteOrder.h"
 #include "io/codec/Adpcm.h"
-#include "io/codec/ByteOrder.h"
 #include "io/codec/ChunkList.h"
 #include "io/codec/Decoders.h"
 #include "io/codec/Pcm.h"

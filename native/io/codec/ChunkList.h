@@ -5,7 +5,7 @@
 #include <string_view>
 #include <vector>
 
-#include "io/codec/ByteStream.h"
+#include "io/bytes/ByteStream.h"
 
 namespace sirocco {
 

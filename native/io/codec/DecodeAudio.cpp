@@ -1,8 +1,8 @@
 #include <array>
 #include <string_view>
 
-#include "engine/ParameterTable.h"
-#include "io/codec/ByteOrder.h"
+#include "engine/state/ParameterTable.h"
+#include "io/bytes/ByteOrder.h"
 #include "io/codec/Decoders.h"
 
 namespace sirocco {

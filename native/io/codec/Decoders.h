@@ -1,7 +1,7 @@
 #pragma once
 
-#include "io/codec/ByteStream.h"
-#include "io/codec/FileResult.h"
+#include "io/bytes/ByteStream.h"
+#include "io/bytes/FileResult.h"
 #include "io/codec/StereoStream.h"
 
 // Each decoder writes to `stream` until the audio ends or the stream stops; both are success. A

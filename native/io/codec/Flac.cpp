@@ -1,10 +1,10 @@
 #include <array>
 
-#include "io/codec/ByteOrder.h"
-#include "io/codec/Crc.h"
+#include "io/bytes/ByteOrder.h"
+#include "io/bytes/Crc.h"
+#include "io/bytes/ForEachChunk.h"
 #include "io/codec/Decoders.h"
 #include "io/codec/FlacStreamInfo.h"
-#include "io/codec/ForEachChunk.h"
 #include "io/codec/MiniaudioDecoder.h"
 
 namespace sirocco {

@@ -2,8 +2,8 @@
 #include <array>
 #include <cstdlib>
 
+#include "io/bytes/ByteOrder.h"
 #include "io/codec/Adpcm.h"
-#include "io/codec/ByteOrder.h"
 
 namespace sirocco {
 namespace {

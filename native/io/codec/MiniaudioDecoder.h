@@ -1,6 +1,6 @@
 #pragma once
 
-#include "io/codec/ByteStream.h"
+#include "io/bytes/ByteStream.h"
 #include "io/codec/StereoStream.h"
 
 namespace sirocco {

@@ -3,8 +3,8 @@
 #include <array>
 #include <optional>
 
-#include "engine/ParameterTable.h"
-#include "io/codec/ByteOrder.h"
+#include "engine/state/ParameterTable.h"
+#include "io/bytes/ByteOrder.h"
 #include "io/codec/Decoders.h"
 #include "io/codec/MiniaudioDecoder.h"
 

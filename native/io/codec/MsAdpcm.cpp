@@ -1,8 +1,8 @@
 #include <algorithm>
 #include <array>
 
+#include "io/bytes/ByteOrder.h"
 #include "io/codec/Adpcm.h"
-#include "io/codec/ByteOrder.h"
 
 namespace sirocco {
 namespace {

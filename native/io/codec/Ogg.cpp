@@ -1,6 +1,6 @@
 #include <optional>
 
-#include "io/codec/ByteOrder.h"
+#include "io/bytes/ByteOrder.h"
 #include "io/codec/Decoders.h"
 #include "io/codec/FlacStreamInfo.h"
 #include "io/codec/MiniaudioDecoder.h"

@@ -3,8 +3,8 @@
 #include <algorithm>
 #include <numeric>
 
-#include "io/codec/ByteOrder.h"
-#include "io/codec/Crc.h"
+#include "io/bytes/ByteOrder.h"
+#include "io/bytes/Crc.h"
 
 namespace sirocco {
 namespace {

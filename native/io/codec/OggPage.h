@@ -3,7 +3,7 @@
 #include <span>
 #include <vector>
 
-#include "io/codec/ByteStream.h"
+#include "io/bytes/ByteStream.h"
 
 namespace sirocco {
 

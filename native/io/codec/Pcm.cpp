@@ -3,7 +3,7 @@
 #include <algorithm>
 #include <array>
 
-#include "io/codec/ByteOrder.h"
+#include "io/bytes/ByteOrder.h"
 
 namespace sirocco {
 namespace {

@@ -2,7 +2,7 @@
 
 #include <bit>
 
-#include "io/codec/ByteStream.h"
+#include "io/bytes/ByteStream.h"
 #include "io/codec/StereoStream.h"
 
 namespace sirocco {

@@ -4,8 +4,8 @@
 
 #include "dsp/Resampler.h"
 #include "dsp/SampleBuilder.h"
+#include "io/bytes/Sha256.h"
 #include "io/codec/Decoders.h"
-#include "io/codec/Sha256.h"
 #include "io/codec/WavWriter.h"
 
 namespace sirocco {

@@ -5,8 +5,8 @@
 #include <string>
 
 #include "dsp/Sample.h"
-#include "io/codec/ByteStream.h"
-#include "io/codec/FileResult.h"
+#include "io/bytes/ByteStream.h"
+#include "io/bytes/FileResult.h"
 
 namespace sirocco {
 

@@ -5,7 +5,7 @@
 #include <numbers>
 #include <string_view>
 
-#include "engine/ParameterTable.h"
+#include "engine/state/ParameterTable.h"
 
 namespace sirocco {
 namespace {

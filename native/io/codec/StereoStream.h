@@ -8,7 +8,7 @@
 #include <string>
 #include <vector>
 
-#include "io/codec/FileResult.h"
+#include "io/bytes/FileResult.h"
 
 namespace sirocco {
 

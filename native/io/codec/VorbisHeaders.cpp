@@ -3,7 +3,7 @@
 #include <bit>
 #include <cmath>
 
-#include "io/codec/ByteOrder.h"
+#include "io/bytes/ByteOrder.h"
 
 namespace sirocco {
 namespace {

@@ -2,8 +2,8 @@
 // streamed files, and reads ADPCM one byte at a time, so it is not used.
 #include <array>
 
+#include "io/bytes/ByteOrder.h"
 #include "io/codec/Adpcm.h"
-#include "io/codec/ByteOrder.h"
 #include "io/codec/ChunkList.h"
 #include "io/codec/Decoders.h"
 #include "io/codec/Pcm.h"

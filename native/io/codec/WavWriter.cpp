@@ -3,7 +3,7 @@
 #include <string_view>
 #include <vector>
 
-#include "io/codec/ByteOrder.h"
+#include "io/bytes/ByteOrder.h"
 
 namespace sirocco {
 namespace {

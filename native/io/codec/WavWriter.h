@@ -2,7 +2,7 @@
 
 #include <span>
 
-#include "io/codec/ByteStream.h"
+#include "io/bytes/ByteStream.h"
 
 namespace sirocco {
 

@@ -6,7 +6,7 @@
 #include <locale>
 #include <sstream>
 
-#include "engine/ParameterScale.h"
+#include "engine/state/ParameterScale.h"
 
 namespace sirocco {
 namespace {

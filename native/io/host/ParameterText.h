@@ -3,7 +3,7 @@
 #include <optional>
 #include <string>
 
-#include "engine/ParameterInfo.h"
+#include "engine/state/ParameterInfo.h"
 
 // Parameter text for hosts, independent of the locale. Any thread but the audio thread.
 namespace sirocco {

@@ -10,7 +10,7 @@ import {
   TABLET_ROWS,
 } from '../../constants/panelSections';
 import {useTheme} from '../../hooks/useTheme';
-import {getPanelLayout} from '../../utils/panelLayout';
+import {getPanelLayout} from './panelLayout';
 import {useStyles} from './Panel.style';
 
 function CardRow({cards, layout, style}) {

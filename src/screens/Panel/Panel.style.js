@@ -1,5 +1,5 @@
 import {createStylesHook} from '../../hooks/useTheme';
-import {SPLIT_CARDS_SHARE} from '../../utils/panelLayout';
+import {SPLIT_CARDS_SHARE} from './panelLayout';
 
 export const useStyles = createStylesHook(({spacing}) => ({
   fill: {flex: 1},

@@ -10,7 +10,7 @@ const recentEditsSlice = createSlice({
   name: 'recentEdits',
   initialState: {entries: []},
   reducers: {
-    editKept: {
+    recentEditAdded: {
       prepare: patch => ({payload: {id: nanoid(), keptAt: Date.now(), patch}}),
       reducer(state, {payload}) {
         const sound = serializeSound(payload.patch);
@@ -33,5 +33,5 @@ const recentEditsSlice = createSlice({
     }),
 });
 
-export const {editKept} = recentEditsSlice.actions;
+export const {recentEditAdded} = recentEditsSlice.actions;
 export default recentEditsSlice.reducer;

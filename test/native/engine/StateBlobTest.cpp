@@ -1,7 +1,7 @@
 #include <string_view>
 
-#include "engine/BlobEncoding.h"
-#include "engine/StateBlob.h"
+#include "engine/state/BlobEncoding.h"
+#include "engine/state/StateBlob.h"
 #include "support/EngineFixture.h"
 #include "support/EngineFuzzer.h"
 

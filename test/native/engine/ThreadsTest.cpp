@@ -3,7 +3,7 @@
 #include <functional>
 #include <thread>
 
-#include "engine/StateBlob.h"
+#include "engine/state/StateBlob.h"
 #include "support/EngineFixture.h"
 #include "support/EngineFuzzer.h"
 

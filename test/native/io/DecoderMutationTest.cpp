@@ -2,7 +2,7 @@
 #include <cstring>
 #include <random>
 
-#include "io/codec/Crc.h"
+#include "io/bytes/Crc.h"
 #include "support/TestFiles.h"
 
 namespace sirocco {

@@ -2,7 +2,7 @@
 #include <thread>
 
 #include "io/Recorder.h"
-#include "io/codec/ByteOrder.h"
+#include "io/bytes/ByteOrder.h"
 #include "support/TestFiles.h"
 
 namespace sirocco {

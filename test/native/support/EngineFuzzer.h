@@ -2,7 +2,7 @@
 
 #include "dsp/Random.h"
 #include "engine/AudioEngine.h"
-#include "engine/ParameterScale.h"
+#include "engine/state/ParameterScale.h"
 
 namespace sirocco::test {
 

@@ -7,7 +7,7 @@ import {
   getHandlePoints,
   getPositionX,
   getRevealingScrollX,
-} from '../../../src/utils/stepGeometry';
+} from '../../../src/components/feature/modulators/StepGraph/stepGeometry';
 
 const {sizes} = createTheme({width: 390, height: 844, uiScale: 1});
 const STEPS = [1, 1, 0].map(level => ({level, curve: 0}));

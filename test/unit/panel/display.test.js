@@ -1,4 +1,7 @@
-import {getBarsPath, getGrainPaths} from '../../../src/utils/waveformShape';
+import {
+  getBarsPath,
+  getGrainPaths,
+} from '../../../src/components/feature/panel/waveformShape';
 
 const SIZE = {width: 8, height: 100};
 

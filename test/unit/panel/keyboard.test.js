@@ -1,6 +1,9 @@
-import {createNoteTracker} from '../../../src/utils/createNoteTracker';
-import {findKeyAt, KEYS} from '../../../src/utils/keyboardLayout';
-import {createPitchBendMessage} from '../../../src/utils/midiMessages';
+import {createNoteTracker} from '../../../src/components/feature/keyboard/KeyboardDock/createNoteTracker';
+import {
+  findKeyAt,
+  KEYS,
+} from '../../../src/components/feature/keyboard/Keys/keyboardLayout';
+import {createPitchBendMessage} from '../../../src/components/feature/keyboard/midiMessages';
 
 function startTracker({isHoldOn = false} = {}) {
   const events = [];

@@ -4,7 +4,7 @@ import {
   createKnobScale,
   stepNumber,
 } from '../../../src/utils/knobScale';
-import {getModulationRanges} from '../../../src/utils/modulationRange';
+import {getModulationRanges} from '../../../src/stores/modulationRange';
 
 function dragFromCentre(path, rise, sidewaysDistance = 0) {
   return advanceDrag(findParameter(path), 0.5, {rise, sidewaysDistance});

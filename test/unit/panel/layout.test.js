@@ -1,5 +1,5 @@
 import {createTheme} from '../../../src/constants/theme';
-import {getPanelLayout} from '../../../src/utils/panelLayout';
+import {getPanelLayout} from '../../../src/screens/Panel/panelLayout';
 
 function getLayout(width, height, panelHeight) {
   const theme = createTheme({width, height, uiScale: 1});

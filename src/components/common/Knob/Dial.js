@@ -2,11 +2,7 @@ import {useAnimatedProps} from 'react-native-reanimated';
 import Svg, {Circle, Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import {useSvgId} from '../../../hooks/useSvgId';
 import {useTheme} from '../../../hooks/useTheme';
-import {
-  DIAL_VIEW_BOX,
-  getArcPath,
-  getRadialPath,
-} from '../../../utils/dialGeometry';
+import {DIAL_VIEW_BOX, getArcPath, getRadialPath} from './dialGeometry';
 import {AnimatedPath} from '../AnimatedPath';
 
 // In units of DIAL_VIEW_BOX.

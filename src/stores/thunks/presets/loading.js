@@ -8,7 +8,7 @@ import {selectPatch} from '../../selectors';
 import {errorShown} from '../../slices/notice';
 import {patchLoaded} from '../../slices/patch';
 import {loadingPresetChanged} from '../../slices/presets';
-import {editKept} from '../../slices/recentEdits';
+import {recentEditAdded} from '../../slices/recentEdits';
 import {refreshUserBank} from './listing';
 
 /** Returns `{metadata, patch}` for an entry of either bank. */
@@ -21,7 +21,7 @@ export const readDocument =
 export const replacePatch = patch => (dispatch, getState) => {
   const currentPatch = selectPatch(getState());
   if (currentPatch.isEdited) {
-    dispatch(editKept(currentPatch));
+    dispatch(recentEditAdded(currentPatch));
   }
   dispatch(patchLoaded(patch));
 };

@@ -1,11 +1,8 @@
 import {useEffect, useMemo} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import {useServices} from '../../../../hooks/useServices';
-import {createNoteTracker} from '../../../../utils/createNoteTracker';
-import {
-  KEYBOARD_CHANNEL,
-  RELEASE_VELOCITY,
-} from '../../../../utils/midiMessages';
+import {createNoteTracker} from './createNoteTracker';
+import {KEYBOARD_CHANNEL, RELEASE_VELOCITY} from '../midiMessages';
 
 /** Returns a `tracker` that plays the engine, and its shared `touchedNotes`. */
 export function useNoteTracker(isEnabled) {

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {KEYS} from '../../../../utils/keyboardLayout';
+import {KEYS} from './keyboardLayout';
 import {formatNoteName} from '../../../../utils/noteName';
 import {getActivationProps} from '../../../common/activationProps';
 import {Typography} from '../../../common/Typography';

@@ -5,11 +5,7 @@ import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import {useEngineStatus} from '../../../../hooks/useEngineStatus';
 import {useSvgId} from '../../../../hooks/useSvgId';
 import {useTheme} from '../../../../hooks/useTheme';
-import {
-  BLACK_KEYS,
-  getKeyFlags,
-  WHITE_KEYS,
-} from '../../../../utils/keyboardLayout';
+import {BLACK_KEYS, getKeyFlags, WHITE_KEYS} from './keyboardLayout';
 import {AnimatedPath} from '../../../common/AnimatedPath';
 
 /** Returns `[{index, path}]`: each key's outline, with a rounded front. */

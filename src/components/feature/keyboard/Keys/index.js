@@ -5,7 +5,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {useIsAppActive} from '../../../../hooks/useIsAppActive';
 import {useLayoutSize} from '../../../../hooks/useLayoutSize';
 import {useStableCallback} from '../../../../hooks/useStableCallback';
-import {findKeyAt} from '../../../../utils/keyboardLayout';
+import {findKeyAt} from './keyboardLayout';
 import {KeysDrawing} from './KeysDrawing';
 import {KeyTargets} from './KeyTargets';
 import {useStyles} from './style';

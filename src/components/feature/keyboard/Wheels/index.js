@@ -2,10 +2,7 @@ import {useCallback, useEffect} from 'react';
 import {View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {useServices} from '../../../../hooks/useServices';
-import {
-  createModWheelMessage,
-  createPitchBendMessage,
-} from '../../../../utils/midiMessages';
+import {createModWheelMessage, createPitchBendMessage} from '../midiMessages';
 import {useStyles} from './style';
 import {Wheel} from './Wheel';
 

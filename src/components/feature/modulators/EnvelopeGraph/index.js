@@ -7,7 +7,7 @@ import {
   getStepLevel,
   getStepPoints,
   splitPosition,
-} from '../../../../utils/envelopeShape';
+} from '../envelopeShape';
 import {CurvePlot} from '../../../common/CurvePlot';
 import {MeasuredView} from '../../../common/MeasuredView';
 import {GraphGrid} from '../GraphGrid';

@@ -1,7 +1,7 @@
 import {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useSvgId} from '../../../../hooks/useSvgId';
 import {useTheme} from '../../../../hooks/useTheme';
-import {getLevelY, getPositionX} from '../../../../utils/stepGeometry';
+import {getLevelY, getPositionX} from './stepGeometry';
 
 /** The SVG bars of the steps at `indexes`. */
 export function BarFills({geometry, steps, indexes, selectedIndex}) {

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../../../hooks/useTheme';
 import {moveLoopPoint} from '../../../../utils/envelopeEdits';
-import {getPositionX} from '../../../../utils/stepGeometry';
+import {getPositionX} from './stepGeometry';
 import {getAdjustableProps} from '../../../common/adjustableProps';
 import {useStyles} from './style';
 

@@ -1,11 +1,7 @@
 import {View} from 'react-native';
 import {useTheme} from '../../../../hooks/useTheme';
-import {
-  getStepLevel,
-  getStepPoints,
-  splitPosition,
-} from '../../../../utils/envelopeShape';
-import {getLevelY, getPositionX} from '../../../../utils/stepGeometry';
+import {getStepLevel, getStepPoints, splitPosition} from '../envelopeShape';
+import {getLevelY, getPositionX} from './stepGeometry';
 import {CurvePlot} from '../../../common/CurvePlot';
 import {GraphGrid} from '../GraphGrid';
 import {Playhead} from '../Playhead';

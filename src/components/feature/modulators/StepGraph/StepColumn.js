@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {ENVELOPE_STEP_FIELDS} from '../../../../constants/parameters';
 import {formatValue} from '../../../../utils/formatValue';
 import {stepNumber} from '../../../../utils/knobScale';
-import {getPositionX} from '../../../../utils/stepGeometry';
+import {getPositionX} from './stepGeometry';
 import {getAdjustableProps} from '../../../common/adjustableProps';
 import {Typography} from '../../../common/Typography';
 import {useStyles} from './style';

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {getHandlePoints, isFlatStep} from '../../../../utils/stepGeometry';
+import {getHandlePoints, isFlatStep} from './stepGeometry';
 import {useStyles} from './style';
 
 export function StepHandles({geometry, steps, index, isSelected}) {

@@ -2,10 +2,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useTheme} from '../../../../hooks/useTheme';
-import {
-  createStepGeometry,
-  getRevealingScrollX,
-} from '../../../../utils/stepGeometry';
+import {createStepGeometry, getRevealingScrollX} from './stepGeometry';
 import {StepOverview} from '../StepOverview';
 import {StepCanvas} from './StepCanvas';
 import {useStyles} from './style';

@@ -7,7 +7,7 @@ import {
   dragStepField,
   findLoopTarget,
   findStepTarget,
-} from '../../../../utils/stepGeometry';
+} from './stepGeometry';
 
 // Below a scroll view's own threshold, so the graph wins the touch.
 const DRAG_START_DISTANCE = 5;

@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import {useEngineStatusListener} from '../../../../hooks/useEngineStatus';
 import {useServices} from '../../../../hooks/useServices';
 import {useTheme} from '../../../../hooks/useTheme';
-import {getGrainPaths} from '../../../../utils/waveformShape';
+import {getGrainPaths} from '../waveformShape';
 import {AnimatedPath} from '../../../common/AnimatedPath';
 import {styles} from './style';
 

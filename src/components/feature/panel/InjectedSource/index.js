@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import {selectParams} from '../../../../stores/selectors';
-import {getInjectedLevels} from '../../../../utils/waveformShape';
+import {getInjectedLevels} from '../waveformShape';
 import {GradientStroke} from '../../../common/GradientStroke';
 import {GrainMarkers} from '../GrainMarkers';
 

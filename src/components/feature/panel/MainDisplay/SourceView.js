@@ -7,7 +7,7 @@ import {
   selectPeaks,
   selectSample,
 } from '../../../../stores/selectors';
-import {formatSampleDetails} from '../../../../utils/formatSample';
+import {formatSampleDetails} from './formatSample';
 import {MeasuredView} from '../../../common/MeasuredView';
 import {Typography} from '../../../common/Typography';
 import {InjectedSource} from '../InjectedSource';

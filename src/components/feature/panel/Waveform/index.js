@@ -8,7 +8,7 @@ import {useTheme} from '../../../../hooks/useTheme';
 import {paramChanged} from '../../../../stores/slices/patch';
 import {createId} from '../../../../utils/createId';
 import {clamp} from '../../../../utils/parameterScale';
-import {getBarsPath} from '../../../../utils/waveformShape';
+import {getBarsPath} from '../waveformShape';
 import {GradientStroke} from '../../../common/GradientStroke';
 import {GrainMarkers} from '../GrainMarkers';
 import {PositionOverlay} from './PositionOverlay';

@@ -13,7 +13,7 @@ import {
   DIAL_VIEW_BOX,
   getArcPath,
   getDialAngle,
-} from '../../../../utils/dialGeometry';
+} from '../../../common/Knob/dialGeometry';
 import {clamp} from '../../../../utils/parameterScale';
 import {AnimatedPath} from '../../../common/AnimatedPath';
 import {styles} from './style';

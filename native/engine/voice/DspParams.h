@@ -1,0 +1,76 @@
+#pragma once
+
+#include "dsp/FilterPair.h"
+#include "dsp/GrainParams.h"
+#include "engine/modulation/ModulatedValues.h"
+
+// Translates parameter values into what each DSP unit takes. Audio thread.
+namespace sirocco {
+
+static_assert(kParameters[param::kGrainCount].maxValue == kMaxGrainCount,
+              "A voice's pool must hold as many grains as the parameter allows");
+
+inline GrainParams createGrainParams(const ModulatedValues& values, double noteFrequencyHz) {
+  GrainParams params;
+  params.noteFrequencyHz = noteFrequencyHz;
+  params.rootNote = values[param::kRootNote];
+  params.rootCents = values[param::kRootCents];
+  params.grainPitch = values[param::kGrainPitch];
+  params.grainRate = values[param::kGrainRate];
+  params.lengthMs = values[param::kLength];
+  params.position = values[param::kPosition];
+  params.scanSpeed = values[param::kScanSpeed];
+  params.shape = values[param::kShape];
+  params.pan = values[param::kPan];
+  params.grainLevel = values[param::kGrainLevel];
+  params.grainCount = values.getInteger(param::kGrainCount);
+  params.direction = static_cast<GrainDirection>(values.getInteger(param::kDirection));
+  params.grainAlign = values.isOn(param::kGrainAlign);
+  params.positionRandom = values[param::kPositionRandom];
+  params.lengthRandom = values[param::kLengthRandom];
+  params.rateRandom = values[param::kRateRandom];
+  params.panRandom = values[param::kPanRandom];
+  params.levelRandom = values[param::kLevelRandom];
+  params.pitchRandom = values[param::kPitchRandom];
+  params.pitchQuantizeScale =
+      static_cast<PitchScale>(values.getInteger(param::kPitchQuantizeScale));
+  params.oscWaveform = {values[param::kOscShape], values[param::kPulseWidth]};
+  params.oscPitch = values[param::kOscPitch];
+  params.oscToGrain = values[param::kOscToGrain];
+  params.noiseColor = values[param::kNoiseColor];
+  params.noiseToGrain = values[param::kNoiseToGrain];
+  return params;
+}
+
+inline FilterParams createFilterParams(const ModulatedValues& values, int index) {
+  return {values.isOn(getFilterAddress(index, param::kFilters0Enabled)),
+          static_cast<FilterType>(values.getInteger(getFilterAddress(index, param::kFilters0Type))),
+          values.isOn(getFilterAddress(index, param::kFilters0Poles)),
+          values[getFilterAddress(index, param::kFilters0Cutoff)],
+          values[getFilterAddress(index, param::kFilters0Resonance)]};
+}
+
+inline FilterPairParams createFilterPairParams(const ModulatedValues& values) {
+  return {{createFilterParams(values, 0), createFilterParams(values, 1)},
+          values.isOn(param::kFilterRouting)};
+}
+
+inline LfoShape createLfoShape(const ModulatedValues& values, int index) {
+  return {values[getLfoAddress(index, param::kLfos0Phase)],
+          values[getLfoAddress(index, param::kLfos0Shape)],
+          values[getLfoAddress(index, param::kLfos0Skew)],
+          values[getLfoAddress(index, param::kLfos0Warp)]};
+}
+
+inline double getLfoRateHz(const ModulatedValues& values, int index, const MusicalClock& clock) {
+  if (values.isOn(getLfoAddress(index, param::kLfos0Sync))) {
+    return clock.getBeatsPerSecond() / values.getBeats(getLfoAddress(index, param::kLfos0Division));
+  }
+  return values[getLfoAddress(index, param::kLfos0RateHz)];
+}
+
+inline bool isLfoFree(const RenderContext& context, int index) {
+  return context.baseValues[getLfoAddress(index, param::kLfos0Retrigger)] == 0;
+}
+
+}  // namespace sirocco

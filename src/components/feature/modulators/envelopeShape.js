@@ -1,0 +1,70 @@
+import {DIVISIONS} from '../../../constants/parameters';
+import {clamp} from '../../../utils/parameterScale';
+
+// The engine's envelope uses the same constant.
+const CURVE_STEEPNESS = 8;
+const LINEAR_CURVE_THRESHOLD = 1e-3;
+
+/** Returns how far a step has moved, 0 to 1, after `time` (0 to 1) of it. */
+export function getCurveProgress(curve, time) {
+  'worklet';
+  if (Math.abs(curve) < LINEAR_CURVE_THRESHOLD) {
+    return time;
+  }
+  const steepness = CURVE_STEEPNESS * curve;
+  return Math.expm1(-steepness * time) / Math.expm1(-steepness);
+}
+
+/** Returns the curve whose progress is `progress` halfway through the step. */
+export function getCurveFromMidpoint(progress) {
+  const limited = clamp(progress, 0, 1);
+  const steepness = 2 * Math.log(limited / (1 - limited));
+  return clamp(steepness / CURVE_STEEPNESS, -1, 1);
+}
+
+export function getStartLevel(steps, index) {
+  'worklet';
+  return index === 0 ? 0 : steps[index - 1].level;
+}
+
+/** Returns the level at `time` (0 to 1) into the step at `index`. */
+export function getStepLevel(steps, index, time) {
+  'worklet';
+  const {level, curve} = steps[index];
+  const startLevel = getStartLevel(steps, index);
+  return startLevel + (level - startLevel) * getCurveProgress(curve, time);
+}
+
+/** Splits the engine's position (step index + fraction); null when idle. */
+export function splitPosition(position, stepCount) {
+  'worklet';
+  if (position < 0) {
+    return null;
+  }
+  const index = Math.min(Math.floor(position), stepCount - 1);
+  return {index, time: Math.min(position - index, 1)};
+}
+
+/**
+ * Returns the steps' boundaries from 0 to 1. Widths follow the square root of
+ * the duration, so that a 5 ms attack stays visible beside a 5 s release.
+ */
+export function getStepEdges({steps, sync}) {
+  const weights = steps.map(({durationMs, division}) =>
+    Math.sqrt(
+      sync ? DIVISIONS.find(({value}) => value === division).beats : durationMs,
+    ),
+  );
+  const edges = [0];
+  weights.forEach((weight, index) => edges.push(edges[index] + weight));
+  return edges.map(edge => edge / edges[steps.length]);
+}
+
+/** Returns points `[x, y]` along one step, mapped by `getX` and `getY`. */
+export function getStepPoints(steps, index, {getX, getY, segmentCount}) {
+  const count = steps[index].curve === 0 ? 1 : segmentCount;
+  return Array.from({length: count + 1}, (_, pointIndex) => {
+    const time = pointIndex / count;
+    return [getX(index, time), getY(getStepLevel(steps, index, time))];
+  });
+}
