@@ -58,6 +58,7 @@ const UNIT_FORMATTERS = {
   bpm: value => `${roundTo(value, 1)} BPM`,
   cents: value => `${formatNumber(roundTo(value, 0), true)} ct`,
   count: value => `${value}`,
+  decibels: value => `${formatNumber(roundTo(value, 1), true)} dB`,
   degrees: value => `${Math.round(value * 360)}°`,
   hertz: formatHertz,
   milliseconds: formatMilliseconds,

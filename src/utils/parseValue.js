@@ -10,6 +10,7 @@ const TYPED_UNITS = {
   bpm: {name: 'Beats per minute', suffixes: {bpm: 1}},
   cents: {name: 'Cents', suffixes: {ct: 1}},
   count: {name: 'Number'},
+  decibels: {name: 'Decibels', suffixes: {db: 1}},
   degrees: {name: 'Degrees', factor: 360, suffixes: {'°': 1}},
   hertz: {name: 'Hertz', suffixes: {hz: 1, k: 1000, khz: 1000}},
   milliseconds: {name: 'Milliseconds', suffixes: {ms: 1, s: 1000}},

@@ -38,6 +38,27 @@ inline constexpr std::array<const char*, 7> kPitchQuantizeScaleLabels = {{
     "Chromatic",
 }};
 
+inline constexpr std::array<const char*, 3> kScanModeLabels = {{
+    "Loop",
+    "Bounce",
+    "Once",
+}};
+
+inline constexpr std::array<const char*, 6> kSampleKindLabels = {{
+    "Auto",
+    "Note",
+    "Chord",
+    "Voice",
+    "Loop",
+    "Texture",
+}};
+
+inline constexpr std::array<const char*, 3> kVoiceModeLabels = {{
+    "Poly",
+    "Mono",
+    "Legato",
+}};
+
 inline constexpr std::array<const char*, 4> kFilterTypeLabels = {{
     "LP",
     "HP",
@@ -345,10 +366,28 @@ enum Index : int {
     kShRateHz,
     kShDivision,
     kShSync,
+    kRetune,
+    kScanSync,
+    kBeatCount,
+    kGrainRateSync,
+    kGrainRateDivision,
+    kRegionStart,
+    kRegionEnd,
+    kScanMode,
+    kSampleGainDb,
+    kSampleKind,
+    kVoiceMode,
+    kGlideMs,
+    kDrive,
+    kChorusMix,
+    kChorusRateHz,
+    kChorusDepth,
+    kReverbLowCutHz,
+    kReverbFreeze,
 };
 }  // namespace param
 
-inline constexpr std::array<ParameterInfo, 75> kParameters = {{
+inline constexpr std::array<ParameterInfo, 93> kParameters = {{
     {"grainRate", "Grain rate", "Grain", "hertz", ParameterType::kFloat, ParameterScale::kLog, 0.5f, 200.0f, 20.0f, false, true, {}},
     {"length", "Grain length", "Grain", "milliseconds", ParameterType::kFloat, ParameterScale::kLog, 1.0f, 1000.0f, 200.0f, false, true, {}},
     {"position", "Grain position", "Grain", "percent", ParameterType::kFloat, ParameterScale::kLinear, 0.0f, 1.0f, 0.25f, false, true, {}},
@@ -424,6 +463,24 @@ inline constexpr std::array<ParameterInfo, 75> kParameters = {{
     {"sh.rateHz", "S&H rate", "S&H", "hertz", ParameterType::kFloat, ParameterScale::kLog, 0.01f, 50.0f, 4.0f, false, true, {}},
     {"sh.division", "S&H division", "S&H", "", ParameterType::kEnum, ParameterScale::kLinear, 0.0f, 23.0f, 16.0f, false, false, kDivisionLabels},
     {"sh.sync", "S&H sync", "S&H", "", ParameterType::kBool, ParameterScale::kLinear, 0.0f, 1.0f, 0.0f, false, false, {}},
+    {"retune", "Retune", "Tune", "percent", ParameterType::kFloat, ParameterScale::kLinear, 0.0f, 1.0f, 0.0f, false, true, {}},
+    {"scanSync", "Scan sync", "Grain", "", ParameterType::kBool, ParameterScale::kLinear, 0.0f, 1.0f, 0.0f, false, false, {}},
+    {"beatCount", "Length in beats", "Sample", "count", ParameterType::kInt, ParameterScale::kLinear, 1.0f, 256.0f, 4.0f, false, false, {}},
+    {"grainRateSync", "Grain rate sync", "Grain", "", ParameterType::kBool, ParameterScale::kLinear, 0.0f, 1.0f, 0.0f, false, false, {}},
+    {"grainRateDivision", "Grain rate division", "Grain", "", ParameterType::kEnum, ParameterScale::kLinear, 0.0f, 23.0f, 16.0f, false, false, kDivisionLabels},
+    {"regionStart", "Region start", "Sample", "percent", ParameterType::kFloat, ParameterScale::kLinear, 0.0f, 1.0f, 0.0f, false, true, {}},
+    {"regionEnd", "Region end", "Sample", "percent", ParameterType::kFloat, ParameterScale::kLinear, 0.0f, 1.0f, 1.0f, false, true, {}},
+    {"scanMode", "Scan mode", "Sample", "", ParameterType::kEnum, ParameterScale::kLinear, 0.0f, 2.0f, 0.0f, false, false, kScanModeLabels},
+    {"sampleGainDb", "Sample gain", "Sample", "decibels", ParameterType::kFloat, ParameterScale::kLinear, -24.0f, 36.0f, 0.0f, false, true, {}},
+    {"sampleKind", "Sample kind", "Sample", "", ParameterType::kEnum, ParameterScale::kLinear, 0.0f, 5.0f, 0.0f, false, false, kSampleKindLabels},
+    {"voiceMode", "Voice mode", "Output", "", ParameterType::kEnum, ParameterScale::kLinear, 0.0f, 2.0f, 0.0f, false, false, kVoiceModeLabels},
+    {"glideMs", "Glide time", "Tune", "milliseconds", ParameterType::kFloat, ParameterScale::kCubic, 0.0f, 2000.0f, 0.0f, false, false, {}},
+    {"drive", "Drive", "Effects", "percent", ParameterType::kFloat, ParameterScale::kLinear, 0.0f, 1.0f, 0.0f, true, true, {}},
+    {"chorusMix", "Chorus mix", "Effects", "percent", ParameterType::kFloat, ParameterScale::kLinear, 0.0f, 1.0f, 0.0f, true, true, {}},
+    {"chorusRateHz", "Chorus rate", "Effects", "hertz", ParameterType::kFloat, ParameterScale::kLog, 0.05f, 8.0f, 0.6f, true, true, {}},
+    {"chorusDepth", "Chorus depth", "Effects", "percent", ParameterType::kFloat, ParameterScale::kLinear, 0.0f, 1.0f, 0.5f, true, true, {}},
+    {"reverbLowCutHz", "Reverb low cut", "Effects", "hertz", ParameterType::kFloat, ParameterScale::kLog, 20.0f, 1000.0f, 20.0f, true, true, {}},
+    {"reverbFreeze", "Reverb freeze", "Effects", "", ParameterType::kBool, ParameterScale::kLinear, 0.0f, 1.0f, 0.0f, true, false, {}},
 }};
 
 namespace stepField {
