@@ -12,7 +12,6 @@ const RECORDED_ONLY_CALLS = [
   'setPatch',
   'setSettings',
   'setTuning',
-  'setSample',
   'setViewState',
   'setDisabledMidiInputs',
   'sendMidi',
@@ -34,6 +33,7 @@ function createInitialState() {
       recordedSeconds: 0,
     },
     grains: [],
+    pcm: null,
     midiInputs: {permission: 'granted', inputs: []},
     instanceState: {
       params: {...createDefaultParams(), oscToGrain: 1},
@@ -68,6 +68,21 @@ export function createFakeAudioEngine({fileSystem}) {
     ...Object.fromEntries(RECORDED_ONLY_CALLS.map(name => [name, () => {}])),
     ...createFakeAudioFiles(fileSystem, openHandles),
     startAudio: async () => {},
+    setSound({params, modSlots, pcm = state.pcm, viewState}) {
+      if (pcm !== null && pcm !== state.pcm && !openHandles.has(pcm)) {
+        throw new Error('pcm is not a live sample handle');
+      }
+      state.pcm = pcm;
+      state.instanceState = {
+        ...state.instanceState,
+        params,
+        modSlots,
+        viewState: viewState ?? state.instanceState.viewState,
+      };
+    },
+    setSample(pcm) {
+      state.pcm = pcm;
+    },
     noteOn: (note, channel) =>
       setVoices([
         ...listOtherVoices(note, channel),

@@ -55,6 +55,11 @@ export function createFakeAudioFiles(fileSystem, openHandles) {
   return {
     hashFile,
     decode,
+    async flushFile(path) {
+      if (!(await fileSystem.exists(path))) {
+        throw createDecodeError('writeFailed', "Can't save this file");
+      }
+    },
     convertToWav: async (path, wavPath) =>
       fileSystem.writeText(wavPath, `RIFF ${await hashFile(path)}`),
     appendBase64: async (sourcePath, targetPath) =>

@@ -35,8 +35,22 @@ export function createAudioEngine(nativeModule) {
     [...listeners].forEach(listener => listener(event));
   }
 
+  const commands = createEngineCommands(nativeModule);
+
   return {
-    ...createEngineCommands(nativeModule),
+    ...commands,
+    setSound({params, modSlots, pcm, viewState}) {
+      commands.setPatch({params, modSlots});
+      if (pcm !== undefined) {
+        nativeModule.setSample(pcm);
+      }
+      if (viewState !== undefined) {
+        commands.setViewState(viewState);
+      }
+    },
+    async flushFile(path) {
+      await request('hashFile', path);
+    },
 
     startAudio: () => request('startAudio'),
 
