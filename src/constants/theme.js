@@ -31,6 +31,10 @@ export const COLORS = {
   whiteKeyLabel: '#33240F',
   blackKeyTop: '#0E0E0E',
   blackKey: '#2B2B2B',
+  secondaryCard: '#171717',
+  secondaryKnob: '#B9A48E',
+  // By a grain's pitch: above its note, at it, and below it.
+  grains: ['#FF8FD0', '#FDF5E6', '#54C5CB'],
   // Preset artwork, by category: a dark corner, then the colours it may fade to.
   artwork: {
     pad: ['#E24A00', '#FF7E85', '#FFB054', '#FF8FB8'],
@@ -54,6 +58,14 @@ export const COLORS = {
 export const OPACITY = {
   waveform: 0.42,
   waveGlow: 0.42,
+  wavePeaks: 0.5,
+  surfaceWaveform: 0.4,
+  outsideRegion: 0.72,
+  grains: 0.9,
+  tonicRow: 0.045,
+  soundingRow: 0.11,
+  fingerLine: 0.24,
+  ringFace: 0.62,
   pressed: 0.6,
   disabled: 0.38,
   scrim: 0.66,
@@ -141,6 +153,20 @@ const SIZES = {
   levelBarWidth: 3,
   levelBarHeight: 26,
   voiceListWidth: 196,
+  scaleMark: 5,
+  horizontalWheelsWidth: 200,
+  responseCurveHeight: 34,
+  // The Play view.
+  minPitchRow: 36,
+  ring: 52,
+  ringLine: 2.5,
+  ringGlow: 210,
+  grainHead: 2.2,
+  grainScatter: 26,
+  grainOctave: 54,
+  rubTravel: 500,
+  playKnob: 52,
+  playKnobColumn: 96,
 
   // Modulators, Matrix and Settings
   graphLine: 2,

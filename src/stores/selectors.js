@@ -23,6 +23,12 @@ export const selectIsRecording = state =>
   state.recordings.status === 'recording';
 export const selectFileImport = state => state.sample.fileImport;
 
+/** False when a note would be silent: no sample, oscillator or noise. */
+export function selectHasSoundSource(state) {
+  const {oscLevel, noiseLevel} = selectParams(state);
+  return selectHasGrainSource(state) || oscLevel > 0 || noiseLevel > 0;
+}
+
 export function selectHasGrainSource(state) {
   const {oscToGrain, noiseToGrain} = selectParams(state);
   return selectSample(state) !== null || oscToGrain > 0 || noiseToGrain > 0;

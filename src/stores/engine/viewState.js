@@ -1,5 +1,6 @@
 import {describeSample} from '../../services/sampleLibrary';
 import {createId} from '../../utils/createId';
+import {getViewSettings} from '../persistence/restoreValues';
 import {selectPatch} from '../selectors';
 
 const VIEW_STATE_VERSION = 1;
@@ -9,22 +10,18 @@ const DEFAULT_VIEW_STATE = {
   isEdited: false,
   sampleFileName: 'Sample',
   tuningName: 'Tuning table',
-  uiScale: 1,
-  mainDisplay: 'wave',
 };
 
 /** The part of a plug-in's saved state that only the view reads. */
 export function selectViewState(state) {
   const {preset, isEdited, sample} = selectPatch(state);
-  const {tuningTable, uiScale, mainDisplay} = state.settings;
   return {
     version: VIEW_STATE_VERSION,
     preset,
     isEdited,
     sampleFileName: sample?.fileName,
-    tuningName: tuningTable?.name,
-    uiScale,
-    mainDisplay,
+    tuningName: state.settings.tuningTable?.name,
+    ...getViewSettings(state.settings),
   };
 }
 
@@ -60,8 +57,7 @@ export function readInstanceState(instanceState) {
         name: view.tuningName,
         centsPerNote: tuningCents,
       },
-      uiScale: view.uiScale,
-      mainDisplay: view.mainDisplay,
+      ...getViewSettings(view),
     },
   };
 }

@@ -5,6 +5,7 @@ import {
   ENVELOPE_STEP_FIELDS,
   PARAMETERS,
 } from '../../constants/parameters';
+import {VIEW_SETTINGS} from '../../constants/viewSettings';
 import {
   encodePatch,
   isValidModSlot,
@@ -59,7 +60,15 @@ export function restorePatch(stored) {
   return patch;
 }
 
-/** redux-persist itself fills in the view's missing settings. */
+/** Returns the view's settings among `stored`, with defaults for invalid ones. */
+export function getViewSettings(stored) {
+  return restoreFields(VIEW_SETTINGS, stored);
+}
+
 export function restoreSettings(stored) {
-  return {...stored, ...restoreFields(ENGINE_SETTINGS, stored)};
+  return {
+    ...stored,
+    ...restoreFields(ENGINE_SETTINGS, stored),
+    ...getViewSettings(stored),
+  };
 }

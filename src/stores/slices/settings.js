@@ -1,16 +1,16 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {DEFAULT_ENGINE_SETTINGS} from '../../constants/parameters';
+import {DEFAULT_VIEW_SETTINGS} from '../../constants/viewSettings';
 import {hostStateLoaded} from '../hostActions';
 
 const settingsSlice = createSlice({
   name: 'settings',
   initialState: {
     ...DEFAULT_ENGINE_SETTINGS,
+    ...DEFAULT_VIEW_SETTINGS,
     /** `{id, name, centsPerNote, sourceText}` */
     tuningTable: null,
     disabledMidiInputIds: [],
-    uiScale: 1,
-    mainDisplay: 'wave',
   },
   reducers: {
     settingsChanged(settings, {payload}) {
