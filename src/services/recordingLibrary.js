@@ -2,30 +2,36 @@ import {createFileStem, removeExtension} from '../utils/fileName';
 
 const EXTENSION = '.wav';
 const BYTE_RATE_FIELD = {position: 28, length: 4, encoding: 'latin1'};
+// A file that lasts less than this holds only its header.
+const MIN_DURATION_SECONDS = 0.01;
 
-/** Returns local time as `2026-03-09 18.04.55`. */
-function formatTimestamp(date) {
-  const localTime = date.getTime() - date.getTimezoneOffset() * 60 * 1000;
-  const text = new Date(localTime).toISOString();
-  return `${text.slice(0, 10)} ${text.slice(11, 19).replace(/:/g, '.')}`;
-}
-
-/** The WAV files that the Record button makes. */
+/**
+ * The user's WAV files: recordings of the output and microphone takes. A
+ * recording is `{path, title, size, modifiedAt, durationSeconds}`, and its title
+ * is its file's name.
+ */
 export function createRecordingLibrary({fileSystem}) {
   const directory = `${fileSystem.documentDirectory}/recordings`;
+  const getPath = title => `${directory}/${title}${EXTENSION}`;
 
-  /** Returns a path that no recording has. */
-  async function createPath(title) {
+  async function listFiles() {
     await fileSystem.makeDirectory(directory);
-    const stem = `${directory}/${createFileStem(title)} ${formatTimestamp(new Date())}`;
-    let path = stem + EXTENSION;
-    for (let number = 2; await fileSystem.exists(path); number++) {
-      path = `${stem} (${number})${EXTENSION}`;
-    }
-    return path;
+    const files = await fileSystem.listDirectory(directory);
+    return files.filter(({name}) => name.endsWith(EXTENSION));
   }
 
-  async function describeRecording({name, size, modifiedAt}) {
+  /** Numbers `baseTitle` above every recording that has it: `Dune 3`. */
+  async function createPath(baseTitle) {
+    const prefix = `${createFileStem(baseTitle)} `;
+    const numbers = (await listFiles())
+      .map(({name}) => removeExtension(name))
+      .filter(title => title.startsWith(prefix))
+      .map(title => title.slice(prefix.length))
+      .filter(suffix => /^\d{1,9}$/.test(suffix));
+    return getPath(`${prefix}${Math.max(0, ...numbers) + 1}`);
+  }
+
+  async function readRecording({name, size, modifiedAt}) {
     const path = `${directory}/${name}`;
     const bytes = await fileSystem.readText(path, BYTE_RATE_FIELD);
     const byteRate = Array.from(bytes).reduceRight(
@@ -34,24 +40,44 @@ export function createRecordingLibrary({fileSystem}) {
     );
     return {
       path,
-      title: removeExtension(name).replace(/ \d{4}-\d\d-\d\d [\d.]{8}/, ''),
+      title: removeExtension(name),
       size,
       modifiedAt,
       durationSeconds: byteRate > 0 ? size / byteRate : 0,
     };
   }
 
-  /** Returns `{path, title, size, modifiedAt, durationSeconds}`, newest first. */
+  /** Newest first. */
   async function listRecordings() {
-    await fileSystem.makeDirectory(directory);
-    const files = await fileSystem.listDirectory(directory);
+    const files = await listFiles();
     return Promise.all(
       files
-        .filter(({name}) => name.endsWith(EXTENSION))
         .sort((file, other) => other.modifiedAt - file.modifiedAt)
-        .map(describeRecording),
+        .map(readRecording),
     );
   }
 
-  return {createPath, listRecordings};
+  /**
+   * Returns the recording that the engine has finished writing to `path`, or
+   * null if no audio reached storage. Removes a file without audio.
+   */
+  async function finishRecording(path) {
+    const files = await listFiles();
+    const file = files.find(({name}) => `${directory}/${name}` === path);
+    if (!file) {
+      return null;
+    }
+    const recording = await readRecording(file);
+    if (recording.durationSeconds < MIN_DURATION_SECONDS) {
+      await fileSystem.remove(path);
+      return null;
+    }
+    return recording;
+  }
+
+  /** Rejects when another recording has `title`. */
+  const renameRecording = ({path}, title) =>
+    fileSystem.move(path, getPath(createFileStem(title)));
+
+  return {createPath, listRecordings, finishRecording, renameRecording};
 }

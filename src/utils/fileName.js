@@ -1,7 +1,7 @@
 import {normalizeText} from './text';
 
 // At up to four bytes each, this leaves room for a suffix in a 255-byte name.
-const MAX_STEM_LENGTH = 48;
+export const MAX_STEM_LENGTH = 48;
 
 /** Returns `text` as the stem of a file name that every platform accepts. */
 export function createFileStem(text) {

@@ -1,6 +1,7 @@
 import {LIMITS} from '../../src/constants/limits';
 import {DEFAULT_ENGINE_SETTINGS} from '../../src/constants/parameters';
 import {createDefaultParams} from '../../src/utils/defaultPatch';
+import {writeToneFile} from './audioCapture';
 import {createFakeAudioFiles} from './audioFiles';
 
 const FIXED_LOAD = 0.2;
@@ -100,7 +101,7 @@ export function createFakeAudioEngine({fileSystem}) {
       Array.from({length: pointCount}, (_, index) =>
         Math.sin(2 * Math.PI * (phase + index / (pointCount - 1))),
       ),
-    startRecording: path => fileSystem.writeText(path, 'RIFF'),
+    startRecording: path => writeToneFile(fileSystem, path),
     stopRecording: async () => ({
       durationSeconds: state.status.recordedSeconds,
     }),

@@ -1,26 +1,26 @@
 import {act, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../fakes/services';
-import {expectText, press} from './support/presets';
-import {VIEW_SIZES, advanceTime, openTab, renderApp} from './support/renderApp';
+import {expectText, failCall, press, typeText} from './support/presets';
+import {addRecording, listRecordingFiles} from './support/recordings';
+import {VIEW_SIZES, advanceTime, renderApp} from './support/renderApp';
 
-describe('recording', () => {
-  async function recordAndStop() {
+describe('recording the output', () => {
+  async function startRecording() {
     const {services} = await renderApp({
       size: VIEW_SIZES.tablet,
       tab: 'Presets',
     });
     await press('Record');
-    await press('Stop recording');
     return services;
   }
 
+  async function emitStop(audioEngine, reason) {
+    act(() => audioEngine.emit({type: 'recordingStopped', reason}));
+    await advanceTime();
+  }
+
   test('the button shows the elapsed time', async () => {
-    const {services} = await renderApp({
-      size: VIEW_SIZES.tablet,
-      tab: 'Presets',
-    });
-    const {state} = services.audioEngine;
-    await press('Record');
+    const {state} = (await startRecording()).audioEngine;
 
     state.status = {...state.status, recordedSeconds: 75.5};
     await advanceTime(100);
@@ -29,55 +29,137 @@ describe('recording', () => {
   });
 
   test('a stopped recording goes to the share sheet', async () => {
-    const {share} = await recordAndStop();
+    const {share} = await startRecording();
+    await press('Stop recording');
 
     await press('Share WAV');
 
     expect(share.shareFile).toHaveBeenCalledWith({
-      path: expect.stringMatching(/^\/documents\/recordings\/Init .*\.wav$/),
+      path: '/documents/recordings/Init 1.wav',
       mimeType: 'audio/wav',
     });
   });
 
-  test('a recording stays in Settings until its deletion is confirmed', async () => {
-    const {fileSystem} = await recordAndStop();
+  test('a double tap on Stop makes one recording', async () => {
+    const {audioEngine} = await startRecording();
+
+    await press('Stop recording');
+    await advanceTime(150);
+    await press('Record');
+
+    expect(audioEngine.getCalls('startRecording')).toHaveLength(1);
+  });
+
+  test('Record works again after a stop', async () => {
+    const {fileSystem} = await startRecording();
+    await press('Stop recording');
+    await advanceTime(500);
     await press('Done');
-    await openTab('Settings');
-    await press(/^Delete recording Init/);
-    expect(
-      await fileSystem.listDirectory('/documents/recordings'),
-    ).toHaveLength(1);
 
-    await press('Delete');
+    await press('Record');
 
-    expect(await fileSystem.listDirectory('/documents/recordings')).toEqual([]);
-    expectText(/^No recordings yet/);
+    expect(await listRecordingFiles(fileSystem)).toEqual([
+      'Init 1.wav',
+      'Init 2.wav',
+    ]);
   });
 
   test('a stop by the engine gives its cause and keeps the file', async () => {
-    const {services, store} = await renderApp({
-      size: VIEW_SIZES.tablet,
-      tab: 'Presets',
-    });
-    await press('Record');
+    const {audioEngine, fileSystem} = await startRecording();
 
-    act(() =>
-      services.audioEngine.emit({type: 'recordingStopped', reason: 'limit'}),
-    );
-    await advanceTime();
+    await emitStop(audioEngine, 'limit');
 
-    expectText(/limit of 30 minutes/);
-    expect(store.getState().recordings).toMatchObject({
-      status: 'idle',
-      items: [{title: 'Init'}],
-    });
+    expectText(/limit of 30 minutes. What was recorded is in Settings/);
+    expect(await listRecordingFiles(fileSystem)).toEqual(['Init 1.wav']);
   });
 
-  test('a plug-in has no recording controls', async () => {
+  test('when storage refuses the whole file, the message says that it is not saved', async () => {
+    const {audioEngine, fileSystem} = await startRecording();
+    await fileSystem.remove('/documents/recordings/Init 1.wav');
+    failCall(audioEngine, 'stopRecording');
+
+    await press('Stop recording');
+
+    expectText("Can't save this recording");
+    expect(screen.queryByText(/is in Settings/)).toBeNull();
+  });
+
+  test('when storage fills up midway, the message points to the saved part', async () => {
+    const {audioEngine} = await startRecording();
+
+    await emitStop(audioEngine, 'writeFailed');
+
+    expectText(/may be full. What was recorded is in Settings/);
+  });
+
+  test('a plug-in has no Record button', async () => {
     const services = createFakeServices({isPlugin: true});
-    await renderApp({services, size: VIEW_SIZES.tablet, tab: 'Settings'});
+    await renderApp({services, size: VIEW_SIZES.tablet});
 
     expect(screen.queryByLabelText('Record')).toBeNull();
-    expect(screen.queryByText('Recordings')).toBeNull();
+  });
+});
+
+describe('the list of recordings', () => {
+  async function openList(options) {
+    const services = createFakeServices(options);
+    await addRecording(services.fileSystem, 'Rain');
+    await addRecording(services.fileSystem, 'Wind');
+    return renderApp({services, size: VIEW_SIZES.tablet, tab: 'Settings'});
+  }
+
+  async function chooseAction(title, action) {
+    await press(`Actions for recording ${title}`);
+    await press(action);
+  }
+
+  async function renameRain(title) {
+    await chooseAction('Rain', 'Rename');
+    typeText('Name', title);
+    await press('Rename');
+  }
+
+  test('a recording stays until its deletion is confirmed', async () => {
+    const {fileSystem} = (await openList()).services;
+    await chooseAction('Rain', 'Delete');
+    expect(await listRecordingFiles(fileSystem)).toHaveLength(2);
+
+    await press('Delete');
+
+    expect(await listRecordingFiles(fileSystem)).toEqual(['Wind.wav']);
+    expect(screen.queryByText('Rain')).toBeNull();
+  });
+
+  test('a rename changes the row and the file', async () => {
+    const {fileSystem} = (await openList()).services;
+
+    await renameRain(' Storm ');
+
+    expectText('Storm');
+    expect(await listRecordingFiles(fileSystem)).toEqual([
+      'Storm.wav',
+      'Wind.wav',
+    ]);
+  });
+
+  test.each([
+    ['wind', 'Another recording has this name.'],
+    ['  ', 'Enter a name.'],
+    ['../Rain', /^Use up to 48 characters/],
+  ])('the name "%s" is refused beside its field', async (title, message) => {
+    await openList();
+
+    await renameRain(title);
+
+    expectText(message);
+  });
+
+  test('a failed rename keeps the typed name', async () => {
+    failCall((await openList()).services.fileSystem, 'move');
+
+    await renameRain('Storm');
+
+    expectText("Can't rename this recording");
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Storm');
   });
 });

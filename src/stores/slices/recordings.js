@@ -3,13 +3,15 @@ import {createSlice} from '@reduxjs/toolkit';
 const recordingsSlice = createSlice({
   name: 'recordings',
   initialState: {
-    /** 'idle', 'starting', 'recording' or 'stopping' */
+    /** Of the output recorder: 'idle', 'starting', 'recording' or 'stopping'. */
     status: 'idle',
-    /** The file being written, which `items` leaves out. */
-    activePath: null,
+    /** The file of the current or last output recording. */
+    path: null,
+    stoppedAt: 0,
+    /** Leaves out a file that is being written. */
     items: [],
     /** The recording that the user has just stopped, while its sheet is open. */
-    finishedPath: null,
+    finishedRecording: null,
   },
   reducers: {
     recordingsChanged(recordings, {payload}) {

@@ -6,7 +6,7 @@ import {settingsChanged} from '../slices/settings';
 import {loadHostState} from './hostState';
 import {refreshUserBank} from './presets/listing';
 import {loadFirstLaunchPreset} from './presets/loading';
-import {reportRecordingStop} from './recordings';
+import {reportRecordingStop} from './outputRecorder';
 
 const RESTORE_FAILURE = {
   kind: 'error',

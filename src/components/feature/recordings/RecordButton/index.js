@@ -9,7 +9,7 @@ import {
 import {
   startRecording,
   stopRecording,
-} from '../../../../stores/thunks/recordings';
+} from '../../../../stores/thunks/outputRecorder';
 import {formatDuration} from '../../../../utils/formatTime';
 import {Touchable} from '../../../common/Touchable';
 import {Typography} from '../../../common/Typography';
