@@ -5,8 +5,8 @@
 #include <cmath>
 #include <vector>
 
-#include "dsp/GrainKernel.h"
 #include "dsp/Resampler.h"
+#include "dsp/grains/GrainKernel.h"
 
 namespace sirocco {
 namespace {

@@ -72,9 +72,12 @@ GrainSnapshot createGrainSnapshot(const VoicePool& voices) {
     if (!voice.isActive()) {
       continue;
     }
+    const Note& note = voice.modulators.getNote();
     const std::span share = std::span(markers).first(markers.size() / activeCount);
     for (const GrainMarker& marker : share.first(voice.sound.getGrains().getMarkers(share))) {
-      for (const float value : {marker.position, marker.pan, marker.level}) {
+      for (const float value :
+           {marker.position, marker.pan, marker.level, marker.length, marker.direction,
+            marker.pitch, marker.id, marker.progress, static_cast<float>(note.number), -1.0f}) {
         snapshot.values[valueIndex++] = value;
       }
       ++snapshot.grainCount;

@@ -43,10 +43,10 @@ struct Status {
 };
 
 struct GrainSnapshot {
-  static constexpr int kValuesPerGrain = 3;
+  static constexpr int kValuesPerGrain = 10;
 
   int grainCount = 0;
-  // Per grain: position 0 to 1, pan -1 to 1, level 0 to 1.
+  // Per grain: the members of GrainMarker in order, then its voice's note and touch id.
   std::array<float, kValuesPerGrain * limits::kMaxGrainMarkers> values{};
 };
 

@@ -1,7 +1,7 @@
 #pragma once
 
 #include "dsp/FilterPair.h"
-#include "dsp/GrainParams.h"
+#include "dsp/grains/GrainParams.h"
 #include "engine/modulation/ModulatedValues.h"
 
 // Translates parameter values into what each DSP unit takes. Audio thread.

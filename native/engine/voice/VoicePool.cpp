@@ -92,12 +92,13 @@ void VoicePool::changeSample() {
 
 void VoicePool::render(std::span<StereoVector> frames) {
   for (Voice& voice : voices_) {
-    voice.sound.render(frames, [&](SoundParams& params) { advanceTick(voice, params); });
+    voice.sound.render(frames, context_.clock,
+                       [&](SoundParams& params) { advanceTick(voice, params); });
   }
   if (fadingCount_ > 0) {
     fadingCount_ = 0;
     for (VoiceSound& slot : spareSlots_) {
-      slot.render(frames, [](SoundParams& /*frozenParams*/) {});
+      slot.render(frames, context_.clock, [](SoundParams& /*frozenParams*/) {});
       fadingCount_ += slot.isSounding() ? 1 : 0;
     }
   }

@@ -62,7 +62,8 @@ void VoiceSound::fadeOut(int tickCount) {
   }
 }
 
-void VoiceSound::renderGrains() {
+void VoiceSound::renderGrains(const BeatTime& beatTime) {
+  params_.grains.beatTime = beatTime;
   MonoBuffer left;
   MonoBuffer right;
   grains_.render(params_.grains, left.data(), right.data(), kTickFrames);

@@ -1,9 +1,10 @@
 #pragma once
 
 #include "dsp/FilterPair.h"
-#include "dsp/GrainCloud.h"
 #include "dsp/Noise.h"
 #include "dsp/Oscillator.h"
+#include "dsp/grains/GrainCloud.h"
+#include "engine/modulation/MusicalClock.h"
 
 namespace sirocco {
 
@@ -17,7 +18,7 @@ struct SoundParams {
 
 // The audio side of one voice: grains, oscillator and noise through the filters and the
 // amplifier. It renders a tick ahead, on a grid that starts with the note, and reads nothing but
-// its own params and the sample. So a copy can fade out after the patch has changed.
+// its own params, the clock and the sample. So a copy can fade out after the patch has changed.
 // Audio thread, except prepare.
 class VoiceSound {
  public:
@@ -33,18 +34,21 @@ class VoiceSound {
   void fadeOut(int tickCount);
   void stop() { isSounding_ = false; }
 
-  // Adds to `frames`. Before each tick it calls `updateParams(SoundParams&)`.
+  // Adds to `frames`, which start at `clock`'s position. Before each tick it calls
+  // `updateParams(SoundParams&)`.
   template <typename UpdateParams>
-  void render(std::span<StereoVector> frames, UpdateParams updateParams) {
-    while (isSounding_ && !frames.empty()) {
+  void render(std::span<StereoVector> frames, const MusicalClock& clock,
+              UpdateParams updateParams) {
+    for (size_t offset = 0; isSounding_ && offset < frames.size();) {
       if (readIndex_ == kTickFrames) {
         // Grains latch their values, so they take those of the tick's start; the rest ramps to
         // the values of its end.
-        renderGrains();
+        renderGrains({clock.getBeatPosition(static_cast<int>(offset)), clock.getBeatsPerSecond(),
+                      clock.isHostPlaying()});
         updateParams(params_);
         finishTick();
       }
-      frames = frames.subspan(addBufferedFrames(frames));
+      offset += addBufferedFrames(frames.subspan(offset));
     }
   }
 
@@ -56,7 +60,7 @@ class VoiceSound {
  private:
   using MonoBuffer = std::array<float, kTickFrames>;
 
-  void renderGrains();
+  void renderGrains(const BeatTime& beatTime);
   void finishTick();
   void addDirectSources();
   void addMono(const MonoBuffer& input, TickRamp level);

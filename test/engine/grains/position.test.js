@@ -1,3 +1,4 @@
+import {VALUES_PER_GRAIN} from '../../../src/constants/grainMarkers';
 import {
   computeSpectrum,
   createNoise,
@@ -123,7 +124,9 @@ describe('the markers', () => {
   async function getMarkerPositions(params) {
     const engine = await createGrainEngine({signal: TONE_STEPS, params});
     playNote(engine, {seconds: 0.3});
-    return engine.getGrains().filter((_, index) => index % 3 === 0);
+    return engine
+      .getGrains()
+      .filter((_, index) => index % VALUES_PER_GRAIN === 0);
   }
 
   test('lie on the stretch that the grains read', async () => {

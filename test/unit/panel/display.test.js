@@ -12,7 +12,7 @@ test('a bar shows the highest peak of its span', () => {
 });
 
 test('a grain is drawn at its position and pan, in the tier of its level', () => {
-  const grains = [0.25, -1, 0.1, 0.5, 0, 0.8];
+  const grains = [0.25, -1, 0.1, ...Array(7).fill(0), 0.5, 0, 0.8];
   expect(getGrainPaths(grains, SIZE, 3)).toEqual([
     'M2.0 6.0h.1',
     '',

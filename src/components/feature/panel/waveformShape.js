@@ -1,3 +1,4 @@
+import {VALUES_PER_GRAIN} from '../../../constants/grainMarkers';
 import {WAVEFORM_NAMES} from '../../../utils/formatValue';
 
 // Raises quiet passages, which a linear scale would draw as a flat line.
@@ -25,11 +26,11 @@ export function getBarsPath(peaks, {width, height}, pitch) {
  */
 export function getGrainPaths(grains, {width, height}, tierCount) {
   const paths = Array(tierCount).fill('');
-  const levels = grains.filter((_, index) => index % 3 === 2);
+  const levels = grains.filter((_, index) => index % VALUES_PER_GRAIN === 2);
   const maxLevel = Math.max(...levels) || 1;
   levels.forEach((level, index) => {
-    const x = grains[3 * index] * width;
-    const y = (0.5 + grains[3 * index + 1] * 0.44) * height;
+    const x = grains[VALUES_PER_GRAIN * index] * width;
+    const y = (0.5 + grains[VALUES_PER_GRAIN * index + 1] * 0.44) * height;
     const tier = Math.floor((level / maxLevel) * tierCount);
     paths[Math.min(tier, tierCount - 1)] +=
       `M${x.toFixed(1)} ${y.toFixed(1)}h.1`;

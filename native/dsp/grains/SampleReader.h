@@ -2,9 +2,9 @@
 
 #include <span>
 
-#include "dsp/DensityCompensator.h"
-#include "dsp/Grain.h"
 #include "dsp/Sample.h"
+#include "dsp/grains/DensityCompensator.h"
+#include "dsp/grains/Grain.h"
 
 namespace sirocco {
 

@@ -1,4 +1,4 @@
-#include "dsp/PitchScale.h"
+#include "dsp/grains/PitchScale.h"
 
 #include <array>
 #include <cmath>

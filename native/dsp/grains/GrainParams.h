@@ -22,6 +22,14 @@ enum class PitchScale : uint8_t {
   kChromatic
 };
 
+// The musical time at the first frame that is rendered next.
+struct BeatTime {
+  double position = 0;
+  double beatsPerSecond = 2;
+  // If false, a synced voice counts its beats from note-on instead of following `position`.
+  bool isHostPlaying = false;
+};
+
 // One voice's modulated grain controls, in the units and within the ranges of parameters.json.
 struct GrainParams {
   // The note's frequency with tuning, bend and fineTuneCents, without grainPitch or oscPitch.
@@ -29,6 +37,8 @@ struct GrainParams {
   float rootNote = 60;
   float rootCents = 0;
   float grainPitch = 0;
+
+  BeatTime beatTime;
 
   float grainRate = 20;
   float lengthMs = 200;

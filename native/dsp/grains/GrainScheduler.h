@@ -2,8 +2,8 @@
 
 #include <algorithm>
 
-#include "dsp/GrainParams.h"
 #include "dsp/Random.h"
+#include "dsp/grains/GrainParams.h"
 
 namespace sirocco {
 

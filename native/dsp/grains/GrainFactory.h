@@ -1,9 +1,9 @@
 #pragma once
 
-#include "dsp/Grain.h"
-#include "dsp/GrainParams.h"
 #include "dsp/Random.h"
 #include "dsp/Sample.h"
+#include "dsp/grains/Grain.h"
+#include "dsp/grains/GrainParams.h"
 
 namespace sirocco {
 

@@ -1,9 +1,9 @@
-#include "dsp/GrainFactory.h"
+#include "dsp/grains/GrainFactory.h"
 
 #include <algorithm>
 #include <cmath>
 
-#include "dsp/PitchScale.h"
+#include "dsp/grains/PitchScale.h"
 
 namespace sirocco {
 namespace {

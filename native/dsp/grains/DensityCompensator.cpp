@@ -1,4 +1,4 @@
-#include "dsp/DensityCompensator.h"
+#include "dsp/grains/DensityCompensator.h"
 
 #include <algorithm>
 #include <cmath>

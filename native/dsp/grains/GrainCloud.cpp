@@ -1,4 +1,4 @@
-#include "dsp/GrainCloud.h"
+#include "dsp/grains/GrainCloud.h"
 
 #include <algorithm>
 #include <cmath>
@@ -37,16 +37,27 @@ void GrainCloud::render(const GrainParams& params, float* left, float* right, in
 }
 
 int GrainCloud::getMarkers(std::span<GrainMarker> markers) const {
-  const int markerCount = std::min(grainCount_, static_cast<int>(markers.size()));
-  for (int index = 0; index < markerCount; ++index) {
-    const Grain& grain = grains_[index * grainCount_ / markerCount];
-    const double position =
-        sample_ == nullptr ? 1 - grain.window.getRemainingFrames() / grain.window.getLengthFrames()
-                           : grain.sourceSeconds / sample_->getDurationSeconds();
-    markers[index] = {static_cast<float>(std::clamp(position, 0.0, 1.0)), grain.pan,
-                      grain.level * grain.window.getValue(0)};
+  const double maxId = static_cast<double>(markers.size()) / std::ceil(overlap_);
+  const double duration = sample_ == nullptr ? INFINITY : sample_->getDurationSeconds();
+  size_t markerCount = 0;
+  for (const Grain& grain : std::span(grains_).first(grainCount_)) {
+    if (grain.id > maxId || markerCount == markers.size()) {
+      continue;
+    }
+    const double lengthFrames = grain.window.getLengthFrames();
+    const double progress = 1 - grain.window.getRemainingFrames() / lengthFrames;
+    const double position = sample_ == nullptr ? progress : grain.sourceSeconds / duration;
+    const double spanSeconds = lengthFrames / sampleRate_ * playbackRatio_ * grain.pitchFactor;
+    markers[markerCount++] = {.position = static_cast<float>(std::clamp(position, 0.0, 1.0)),
+                              .pan = grain.pan,
+                              .level = grain.level * grain.window.getValue(0),
+                              .length = static_cast<float>(std::min(spanSeconds / duration, 1.0)),
+                              .direction = grain.direction,
+                              .pitch = grainPitch_ + 12 * std::log2(grain.pitchFactor),
+                              .id = grain.id,
+                              .progress = static_cast<float>(progress)};
   }
-  return markerCount;
+  return static_cast<int>(markerCount);
 }
 
 void GrainCloud::renderRun(const GrainParams& params) {
@@ -66,28 +77,30 @@ void GrainCloud::renderRun(const GrainParams& params) {
 
   advanceGrains();
   playPosition_ = static_cast<float>(factory.getPosition(0));
+  playbackRatio_ = factory.getPlaybackRatio();
+  grainPitch_ = params.grainPitch;
   playhead_ = factory.getPlayhead(kGrainRunFrames / sampleRate_);
 }
 
 void GrainCloud::startGrains(const GrainParams& params, const GrainFactory& factory) {
-  const double overlap = std::min<double>(factory.getUncappedOverlap(), params.grainCount);
+  overlap_ = std::min<double>(factory.getUncappedOverlap(), params.grainCount);
   const GrainScheduler::Timing timing{sampleRate_ / params.grainRate,
-                                      overlap / factory.getUncappedOverlap(), params.rateRandom};
+                                      overlap_ / factory.getUncappedOverlap(), params.rateRandom};
   if (isFirstRun_) {
     // The grains that would still sound had the note begun earlier, so the attack is the
     // envelope's.
-    for (int index = static_cast<int>(std::ceil(overlap)) - 1; index > 0; --index) {
+    for (int index = static_cast<int>(std::ceil(overlap_)) - 1; index > 0; --index) {
       const Grain grain =
           factory.createGrain(-index * timing.intervalFrames / timing.acceptedFraction, random_);
       if (grain.window.getRemainingFrames() > 0) {
-        grains_[grainCount_++] = grain;
+        addGrain(grain);
       }
     }
   }
   scheduler_.scheduleRun(timing, random_, [&](double onsetFrame) {
     const bool isBelowCap = isBelowGrainCap(onsetFrame, params.grainCount);
     if (isBelowCap) {
-      grains_[grainCount_++] = factory.createGrain(onsetFrame, random_);
+      addGrain(factory.createGrain(onsetFrame, random_));
     }
     return isBelowCap;
   });
@@ -102,6 +115,14 @@ bool GrainCloud::isBelowGrainCap(double frame, int maxGrainCount) const {
   };
   return grainCount_ < kGrainCapacity &&
          std::count_if(grains_.begin(), grains_.begin() + grainCount_, isSounding) < maxGrainCount;
+}
+
+void GrainCloud::addGrain(const Grain& grain) {
+  // The golden ratio's multiples fill an interval most evenly.
+  constexpr uint32_t kIdStep = 0x9e3779b9;
+  grains_[grainCount_] = grain;
+  grains_[grainCount_++].id = static_cast<float>(nextId_) * 0x1p-32f;
+  nextId_ += kIdStep;
 }
 
 void GrainCloud::advanceGrains() {

@@ -4,19 +4,25 @@
 #include <cstdint>
 #include <span>
 
-#include "dsp/GrainFactory.h"
-#include "dsp/GrainInjector.h"
-#include "dsp/GrainParams.h"
-#include "dsp/GrainScheduler.h"
 #include "dsp/Sample.h"
-#include "dsp/SampleReader.h"
+#include "dsp/grains/GrainFactory.h"
+#include "dsp/grains/GrainInjector.h"
+#include "dsp/grains/GrainParams.h"
+#include "dsp/grains/GrainScheduler.h"
+#include "dsp/grains/SampleReader.h"
 
 namespace sirocco {
 
+// What the display draws of a grain.
 struct GrainMarker {
-  float position;  // 0..1 in the sample
-  float pan;       // -1..1
-  float level;     // 0..1, window included
+  float position;   // 0..1 in the sample; with no sample, equal to progress
+  float pan;        // -1..1
+  float level;      // 0..1, window included
+  float length;     // The share of the sample that the whole grain reads
+  float direction;  // 1 or -1
+  float pitch;      // Semitones from the voice's note
+  float id;         // 0..1, constant for the grain's life
+  float progress;   // 0 at the onset, 1 at the end
 };
 
 // The grains of one voice. It owns no heap memory, so a copy continues the same sound.
@@ -40,7 +46,8 @@ class GrainCloud {
   // Returns the position with scan, 0..1. Audio thread.
   float getPlayPosition() const { return playPosition_; }
 
-  // Fills `markers` with an even selection of the grains and returns their count. Audio thread.
+  // Fills `markers` with an even selection of the grains and returns their count. The selection
+  // is by id, so it keeps the same grains from call to call. Audio thread.
   int getMarkers(std::span<GrainMarker> markers) const;
 
  private:
@@ -50,6 +57,7 @@ class GrainCloud {
   void renderRun(const GrainParams& params);
   void startGrains(const GrainParams& params, const GrainFactory& factory);
   bool isBelowGrainCap(double frame, int maxGrainCount) const;
+  void addGrain(const Grain& grain);
   void advanceGrains();
   std::span<Grain> getGrains() { return std::span(grains_).first(grainCount_); }
 
@@ -58,6 +66,11 @@ class GrainCloud {
   Random random_;
   Playhead playhead_;
   float playPosition_ = 0;
+  // The values of the last run, for the markers.
+  double playbackRatio_ = 1;
+  double overlap_ = 0;
+  float grainPitch_ = 0;
+  uint32_t nextId_ = 0;
   bool isFirstRun_ = true;
   GrainScheduler scheduler_;
   SampleReader reader_;

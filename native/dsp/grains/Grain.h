@@ -1,6 +1,6 @@
 #pragma once
 
-#include "dsp/GrainWindow.h"
+#include "dsp/grains/GrainWindow.h"
 
 namespace sirocco {
 
@@ -19,6 +19,8 @@ struct Grain {
   float pan = 0;
   float leftGain = 0;
   float rightGain = 0;
+  // 0..1, evenly spread over consecutive grains.
+  float id = 0;
   // The mip level of the previous run, or -1.
   int levelIndex = -1;
 };

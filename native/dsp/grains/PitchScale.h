@@ -1,6 +1,6 @@
 #pragma once
 
-#include "dsp/GrainParams.h"
+#include "dsp/grains/GrainParams.h"
 
 namespace sirocco {
 

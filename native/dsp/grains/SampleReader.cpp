@@ -1,9 +1,9 @@
-#include "dsp/SampleReader.h"
+#include "dsp/grains/SampleReader.h"
 
 #include <algorithm>
 #include <cmath>
 
-#include "dsp/GrainKernel.h"
+#include "dsp/grains/GrainKernel.h"
 
 namespace sirocco {
 namespace {

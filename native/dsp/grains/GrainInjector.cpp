@@ -1,4 +1,4 @@
-#include "dsp/GrainInjector.h"
+#include "dsp/grains/GrainInjector.h"
 
 #include <algorithm>
 #include <cmath>

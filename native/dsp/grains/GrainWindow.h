@@ -2,7 +2,7 @@
 
 #include <algorithm>
 
-#include "dsp/GrainParams.h"
+#include "dsp/grains/GrainParams.h"
 
 namespace sirocco {
 

@@ -3,8 +3,8 @@
 #include <array>
 #include <cstdint>
 
-#include "dsp/GrainParams.h"
 #include "dsp/Simd.h"
+#include "dsp/grains/GrainParams.h"
 
 // The 4-tap interpolator that reads a mip level.
 namespace sirocco {

@@ -2,7 +2,7 @@
 
 #include <array>
 
-#include "dsp/GrainParams.h"
+#include "dsp/grains/GrainParams.h"
 
 namespace sirocco {
 

@@ -1,4 +1,4 @@
-#include "dsp/GrainKernel.h"
+#include "dsp/grains/GrainKernel.h"
 
 #include <algorithm>
 #include <cmath>
