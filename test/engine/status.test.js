@@ -1,5 +1,5 @@
 import {VALUES_PER_GRAIN} from '../../src/constants/grainMarkers';
-import {LIMITS} from '../../src/constants/parameters';
+import {LIMITS} from '../../src/constants/limits';
 import {createSine} from './harness';
 import {controlChange, noteOff, noteOn} from './support/midi';
 import {
