@@ -1,6 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const definitions = require('../src/constants/parameters.json');
+const {createParameterTables} = require('./lib/parameterTables');
 const {PROJECT_DIRECTORY} = require('./lib/paths');
 
 const HEADER_PATH = path.join(
@@ -8,21 +9,15 @@ const HEADER_PATH = path.join(
   'native/engine/state/ParameterTable.h',
 );
 
-const OPTION_SETS = {
-  ...definitions.optionSets,
-  modulationSource: [
-    ...definitions.optionSets.modulationSource,
-    ...Array.from(
-      {length: definitions.limits.controllerSourceCount},
-      (_, number) => ({value: `cc${number}`}),
-    ),
-  ],
-};
+const TABLES = createParameterTables(definitions);
+const OPTION_SETS = TABLES.optionSets;
+const NATIVE_TYPES = {bool: 'bool', int: 'int', enum: 'int', float: 'float'};
+
+const capitalize = word => word[0].toUpperCase() + word.slice(1);
 
 /** Converts `filters.0.cutoff` to `kFilters0Cutoff`. */
 function toConstantName(name) {
-  const words = name.split('.');
-  return `k${words.map(word => word[0].toUpperCase() + word.slice(1)).join('')}`;
+  return `k${name.split('.').map(capitalize).join('')}`;
 }
 
 function formatFloat(value) {
@@ -55,7 +50,10 @@ function formatInfo(definition) {
     ...getNativeRange(definition).map(formatFloat),
     definition.scope === 'global',
     definition.isDestination === true,
-    definition.options ? `${toConstantName(definition.options)}Labels` : '{}',
+    definition.default === null,
+    ...['Labels', 'Values'].map(suffix =>
+      definition.options ? toConstantName(definition.options) + suffix : '{}',
+    ),
   ];
   return `{${fields.join(', ')}}`;
 }
@@ -90,11 +88,57 @@ function formatLimits() {
   return `namespace limits {\n${constants.join('')}}  // namespace limits`;
 }
 
-function formatOptionLabels([name, options]) {
-  const labels = options.map(({label, value}) =>
-    JSON.stringify(label ?? value.toUpperCase()),
+function formatOptionSet([name, options]) {
+  const labels = options.map(({label}) => JSON.stringify(label));
+  const values = options.map(({value}) => JSON.stringify(value));
+  return [
+    formatArray('const char*', `${toConstantName(name)}Labels`, labels),
+    formatArray('OptionValue', `${toConstantName(name)}Values`, values),
+  ].join('\n');
+}
+
+function formatSources() {
+  const enumerators = [
+    ...definitions.optionSets.modulationSource,
+    {value: 'firstController', id: definitions.controllerSources.firstId},
+  ].map(({value, id}) => `${toConstantName(value)} = ${id}`);
+  const flags = OPTION_SETS.modulationSource.map(source => source.isSmoothed);
+  return [
+    `namespace source {\nenum Id : int ${formatList(enumerators)};\n}  // namespace source`,
+    formatArray('bool', 'kIsSourceSmoothed', flags),
+  ].join('\n\n');
+}
+
+function formatAddressGroup([name, members]) {
+  const type = `${capitalize(name)}Addresses`;
+  const fields = Object.keys(members[0]);
+  const declarations = fields.map(field => `  int ${field};\n`).join('');
+  const rows = members.map(
+    member => `{${fields.map(field => member[field]).join(', ')}}`,
   );
-  return formatArray('const char*', `${toConstantName(name)}Labels`, labels);
+  return `struct ${type} {\n${declarations}};\n${formatArray(type, `k${type}`, rows)}`;
+}
+
+function formatSettings() {
+  const {settings} = TABLES;
+  const castValue = (setting, value) =>
+    `static_cast<${NATIVE_TYPES[setting.type]}>(${value})`;
+  const members = settings.map(setting => {
+    const value = castValue(setting, formatFloat(getNativeRange(setting)[2]));
+    return `  ${NATIVE_TYPES[setting.type]} ${setting.path} = ${value};\n`;
+  });
+  const fromValues = settings.map(setting =>
+    castValue(setting, `values[${setting.id}]`),
+  );
+  const toValues = settings.map(
+    setting => `static_cast<float>(settings.${setting.path})`,
+  );
+  return [
+    `struct Settings {\n${members.join('')}\n  bool operator==(const Settings&) const = default;\n};`,
+    `using SettingValues = std::array<float, ${settings.length}>;`,
+    `constexpr Settings createSettings(const SettingValues& values) { return ${formatList(fromValues)}; }`,
+    `constexpr SettingValues getSettingValues(const Settings& settings) { return ${formatList(toValues)}; }`,
+  ].join('\n\n');
 }
 
 function formatDefaultEnvelope() {
@@ -111,9 +155,6 @@ function formatDefaultEnvelope() {
 }
 
 function createParameterTable() {
-  const sourceNames = definitions.optionSets.modulationSource.map(
-    source => source.value,
-  );
   const divisionBeats = OPTION_SETS.division.map(division => division.beats);
   const sections = [
     '// Generated from src/constants/parameters.json by `npm run generate`. Do not edit.\n// clang-format off\n#pragma once',
@@ -121,12 +162,14 @@ function createParameterTable() {
     '#include "engine/state/ParameterInfo.h"',
     'namespace sirocco {',
     formatLimits(),
-    ...Object.entries(OPTION_SETS).map(formatOptionLabels),
+    ...Object.entries(OPTION_SETS).map(formatOptionSet),
     formatArray('double', 'kDivisionBeats', divisionBeats),
-    formatEnum('source', [...sourceNames, 'firstController']),
-    formatTable('param', 'kParameters', definitions.parameters),
+    formatSources(),
+    formatTable('param', 'kParameters', TABLES.parameters),
+    ...Object.entries(TABLES.addressGroups).map(formatAddressGroup),
     formatTable('stepField', 'kStepFields', definitions.envelopeStepFields),
-    formatTable('setting', 'kSettings', definitions.settings),
+    formatTable('setting', 'kSettings', TABLES.settings),
+    formatSettings(),
     formatDefaultEnvelope(),
     '}  // namespace sirocco',
   ];

@@ -57,19 +57,19 @@ Patch readPatch(MessageReader& reader) {
 }
 
 Settings readSettings(MessageReader& reader) {
-  return {.mpe = reader.readInt() != 0,
-          .atSmoothingMs = reader.readFloat(),
-          .pbOverride = reader.readFloat(),
-          .aRefHz = reader.readFloat(),
-          .tempoBpm = reader.readFloat()};
+  SettingValues values;
+  for (float& value : values) {
+    value = reader.readFloat();
+  }
+  return createSettings(values);
 }
 
 Message describeState(const EngineState& state) {
   Message message;
   writePatch(state.patch, message);
-  const Settings& settings = state.settings;
-  message.addNumbers(settings.mpe, settings.atSmoothingMs, settings.pbOverride, settings.aRefHz,
-                     settings.tempoBpm);
+  for (const float value : getSettingValues(state.settings)) {
+    message.addNumbers(value);
+  }
   message.addList(state.tuningCents);
   message.strings = {state.viewState};
   return message;

@@ -3,7 +3,6 @@
 #include <chrono>
 
 #include "engine/Renderer.h"
-#include "engine/state/ParameterPath.h"
 #include "engine/state/Validation.h"
 
 namespace sirocco {
@@ -16,23 +15,6 @@ constexpr int kMaxLfoPointCount = 4096;
 
 bool isMidiPort(int port) { return port >= 0 && port < kMidiPortCount; }
 
-void setStepField(EnvelopeStep& step, stepField::Index field, double value) {
-  switch (field) {
-    case stepField::kLevel:
-      step.level = static_cast<float>(value);
-      break;
-    case stepField::kCurve:
-      step.curve = static_cast<float>(value);
-      break;
-    case stepField::kDurationMs:
-      step.durationMs = static_cast<float>(value);
-      break;
-    case stepField::kDivision:
-      step.division = static_cast<int>(value);
-      break;
-  }
-}
-
 }  // namespace
 
 double readSteadyClockSeconds() {
@@ -41,7 +23,6 @@ double readSteadyClockSeconds() {
 
 AudioEngine::AudioEngine(const EngineConfig& config)
     : link_(std::make_unique<EngineLink>()), renderer_(std::make_unique<Renderer>(*link_, config)) {
-  link_->settings.store({});
   renderer_->prepare(kInitialEngineRate);
 }
 
@@ -66,7 +47,6 @@ void AudioEngine::setHostParameter(int address, float value) {
 
 float AudioEngine::getParameter(int address) const { return link_->parameters.getValue(address); }
 void AudioEngine::panic() { ++link_->panicCount; }
-float AudioEngine::getLoad() const { return link_->load; }
 double AudioEngine::getSampleRate() const { return link_->sampleRate; }
 std::uint64_t AudioEngine::getFrameTime() const { return link_->frameTime; }
 
@@ -90,25 +70,13 @@ void AudioEngine::closeMidiPort(int port) {
 }
 
 Result AudioEngine::setParam(std::string_view path, double value) {
-  if (const std::optional<int> address = findParameterAddress(path)) {
-    Result result = validateValue(path, kParameters[*address], value);
-    if (result.isOk()) {
-      link_->parameters.setValue(*address, static_cast<float>(value), ParameterStore::kView);
-    }
-    return result;
-  }
-  const std::optional<StepPath> stepPath = parseStepPath(path);
-  if (!stepPath) {
+  const std::optional<int> address = findParameterAddress(path);
+  if (!address) {
     return Result::failure("Unknown parameter path: " + std::string(path));
   }
-  auto& steps = state_.patch.envelopes[stepPath->envelopeIndex].steps;
-  Result result =
-      combineResults({validateRange("The step index of " + std::string(path), stepPath->stepIndex,
-                                    0, static_cast<double>(steps.size()) - 1),
-                      validateValue(path, kStepFields[stepPath->field], value)});
+  Result result = validateValue(path, kParameters[*address], value);
   if (result.isOk()) {
-    setStepField(steps[stepPath->stepIndex], stepPath->field, value);
-    publishCompiledPatch();
+    link_->parameters.setValue(*address, static_cast<float>(value), ParameterStore::kView);
   }
   return result;
 }
@@ -131,10 +99,10 @@ Result AudioEngine::setModSlots(std::span<const ModSlot> modSlots) {
   return result;
 }
 
-Result AudioEngine::setPatch(const Patch& patch) {
+Result AudioEngine::setPatch(const Patch& patch, const PatchChange& change) {
   Result result = validatePatch(patch);
   if (result.isOk()) {
-    ++link_->patchSerial;
+    beginPatchChange(change);
     for (int address = 0; address < kParameterCount; ++address) {
       link_->parameters.setValue(address, patch.values[address], ParameterStore::kView);
     }
@@ -145,7 +113,7 @@ Result AudioEngine::setPatch(const Patch& patch) {
 }
 
 Result AudioEngine::setSettings(const Settings& settings) {
-  Result result = validateSettings(settings);
+  Result result = validateSettings(getSettingValues(settings));
   if (result.isOk()) {
     link_->settings.store(settings);
   }
@@ -162,7 +130,10 @@ Result AudioEngine::setTuning(std::span<const double> cents) {
 }
 
 void AudioEngine::setSample(std::shared_ptr<const Sample> sample) {
-  link_->sample.publish(std::move(sample));
+  if (sample.get() != publishedSample_) {
+    publishedSample_ = sample.get();
+    link_->sample.publish(std::move(sample));
+  }
   releaseRetiredObjects();
 }
 
@@ -183,10 +154,10 @@ EngineState AudioEngine::getState() const {
   return state;
 }
 
-Result AudioEngine::setState(const EngineState& state) {
+Result AudioEngine::setState(const EngineState& state, const PatchChange& change) {
   Result result = validateState(state);
   if (result.isOk()) {
-    ++link_->patchSerial;
+    beginPatchChange(change);
     link_->parameters.setValues(state.patch.values);
     link_->settings.store(state.settings);
     state_ = state;
@@ -219,7 +190,7 @@ std::optional<bool> AudioEngine::takeMpeConfiguration() {
   if (!link_->isMpeReconfigured.exchange(false)) {
     return std::nullopt;
   }
-  return link_->settings.mpe.load();
+  return link_->settings.load().mpe;
 }
 
 Result AudioEngine::sendNote(std::uint8_t status, int note, int channel, int velocity) {
@@ -234,8 +205,19 @@ Result AudioEngine::sendNote(std::uint8_t status, int note, int channel, int vel
   return result;
 }
 
+void AudioEngine::beginPatchChange(const PatchChange& change) {
+  ++link_->patchSerial;
+  restartCount_ += change.restartsNotes ? 1 : 0;
+  if (change.sample) {
+    setSample(*change.sample);
+  }
+}
+
 void AudioEngine::publishCompiledPatch() {
-  link_->compiledPatch.publish(compilePatch(state_, link_->patchSerial));
+  CompiledPatch compiledPatch = compilePatch(state_);
+  compiledPatch.patchSerial = link_->patchSerial;
+  compiledPatch.restartCount = restartCount_;
+  link_->compiledPatch.publish(std::move(compiledPatch));
   releaseRetiredObjects();
 }
 

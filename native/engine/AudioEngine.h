@@ -31,6 +31,14 @@ struct EngineConfig {
   double (*readClockSeconds)() = readSteadyClockSeconds;
 };
 
+// What reaches the audio thread together with a whole patch.
+struct PatchChange {
+  // True for another sound: held notes crossfade to it and restart. False for an edit.
+  bool restartsNotes = true;
+  // As for setSample. Without a value, the sample stays.
+  std::optional<std::shared_ptr<const Sample>> sample = std::nullopt;
+};
+
 // One synthesizer instance. Each group of functions names its permitted thread:
 // - "Audio thread" never allocates, frees, locks or waits.
 // - "Control thread" is any other thread, one call at a time; the owner serializes the calls.
@@ -62,7 +70,6 @@ class AudioEngine {
   float getParameter(int address) const;
   // Fades out all voices and effect tails, and resets the controllers.
   void panic();
-  float getLoad() const;
   double getSampleRate() const;
   // The number of frames rendered so far: the time base of sendMidi.
   std::uint64_t getFrameTime() const;
@@ -77,16 +84,15 @@ class AudioEngine {
 
   // Control thread.
 
-  // `path` is a parameter or an envelope step field, such as "envelopes.0.steps.2.level".
   Result setParam(std::string_view path, double value);
   Result setEnvelope(int index, const EnvelopeShape& envelope);
   Result setModSlots(std::span<const ModSlot> modSlots);
-  // Replaces the patch atomically; held notes crossfade to it.
-  Result setPatch(const Patch& patch);
+  // Replaces the patch atomically.
+  Result setPatch(const Patch& patch, const PatchChange& change = {});
   Result setSettings(const Settings& settings);
   // Takes 128 offsets in cents, or none to remove the table.
   Result setTuning(std::span<const double> cents);
-  // Null removes the sample. Sounding notes crossfade to the new one.
+  // Null removes the sample. Sounding notes crossfade to a different one.
   void setSample(std::shared_ptr<const Sample> sample);
   void setViewState(std::string viewState);
 
@@ -96,7 +102,7 @@ class AudioEngine {
 
   // Includes every edit so far, rendered or not. StateBlob.h serializes it.
   EngineState getState() const;
-  Result setState(const EngineState& state);
+  Result setState(const EngineState& state, const PatchChange& change = {});
 
   // Also calls releaseRetiredObjects.
   Status getStatus();
@@ -114,10 +120,13 @@ class AudioEngine {
 
  private:
   Result sendNote(std::uint8_t status, int note, int channel, int velocity);
+  void beginPatchChange(const PatchChange& change);
   void publishCompiledPatch();
 
   // state_.patch.values and state_.settings are unused: link_ holds them as atomics.
   EngineState state_;
+  std::uint32_t restartCount_ = 0;
+  const Sample* publishedSample_ = nullptr;
   std::unique_ptr<EngineLink> link_;
   std::unique_ptr<Renderer> renderer_;
 };

@@ -6,7 +6,7 @@ EditReceiver::EditReceiver(EngineLink& link, RenderContext& context, VoicePool& 
     : link_(link), context_(context), voices_(voices) {
   context_.compiledPatch = &link_.compiledPatch.getCurrent();
   context_.baseValues.fill(NAN);  // Differs from every value, so each one is applied below.
-  applyPatchEdits(true);
+  applySoundEdits(true);
 }
 
 void EditReceiver::applyEdits(std::uint64_t frameTime) {
@@ -17,16 +17,13 @@ void EditReceiver::applyEdits(std::uint64_t frameTime) {
   if (canCrossfade) {
     link_.sample.retirePrevious();
   }
-  // The sample goes first, so that a patch that arrives with it restarts the notes only once.
-  const bool hasNewSample = canCrossfade && applySample();
-  const bool hasNewPatch = applyPatchEdits(canCrossfade);
-  if (hasNewSample && !hasNewPatch) {
-    voices_.changeSample();
+  if (!applySoundEdits(canCrossfade)) {
+    return;
   }
-  if ((hasNewSample || hasNewPatch) && voices_.isSounding()) {
+  if (voices_.isSounding()) {
     crossfadeEndTime_ =
         frameTime + std::uint64_t{kTickFrames} * (context_.timing.fadeTickCount + 1);
-  } else if (hasNewSample) {
+  } else {
     link_.sample.retirePrevious();
   }
 }
@@ -63,18 +60,20 @@ void EditReceiver::applyBaseValue(int address, float value) {
   ++context_.baseVersion;
 }
 
-bool EditReceiver::applyPatchEdits(bool canCrossfade) {
-  const CompiledPatch& current = *context_.compiledPatch;
+bool EditReceiver::applySoundEdits(bool canCrossfade) {
+  // In the reverse order of publication, so that a patch is never seen without its sample.
   const CompiledPatch* incoming = link_.compiledPatch.pollIncoming();
+  const bool hasNewSample = link_.sample.pollIncoming() != nullptr;
   const std::uint32_t version = link_.parameters.getVersion();
-  if (incoming == nullptr && version == parameterVersion_) {
+  if (incoming == nullptr && !hasNewSample && version == parameterVersion_) {
     return false;
   }
   const ParameterValues values = link_.parameters.getValues();
-  const std::uint32_t serial = incoming != nullptr ? incoming->patchSerial : current.patchSerial;
-  const bool isNewPatch = serial != current.patchSerial;
-  // Checked after the read: the values may be part of a patch that is not compiled yet.
-  if (serial != link_.patchSerial || (isNewPatch && !canCrossfade)) {
+  const CompiledPatch& newest = incoming != nullptr ? *incoming : *context_.compiledPatch;
+  const bool restartsNotes = newest.restartCount != context_.compiledPatch->restartCount;
+  const bool needsCrossfade = restartsNotes || hasNewSample;
+  // Checked after the reads: they may have seen part of a patch that is not compiled yet.
+  if (newest.patchSerial != link_.patchSerial || (needsCrossfade && !canCrossfade)) {
     return false;
   }
 
@@ -82,27 +81,30 @@ bool EditReceiver::applyPatchEdits(bool canCrossfade) {
   for (int address = 0; address < kParameterCount; ++address) {
     applyBaseValue(address, values[address]);
   }
-  if (incoming != nullptr) {
-    link_.compiledPatch.adoptIncoming();
-    context_.compiledPatch = incoming;
-    ++context_.compiledPatchVersion;
-    if (isNewPatch) {
-      voices_.changePatch(current);
-    } else {
-      voices_.changeCompiledPatch(current);
-    }
-    link_.compiledPatch.retirePrevious();
+  if (hasNewSample) {
+    link_.sample.adoptIncoming();
+    context_.sample = link_.sample.getCurrent().get();
   }
-  return isNewPatch;
+  if (incoming != nullptr) {
+    adoptCompiledPatch(restartsNotes);
+  }
+  if (hasNewSample && !restartsNotes) {
+    voices_.changeSample();
+  }
+  return needsCrossfade;
 }
 
-bool EditReceiver::applySample() {
-  if (link_.sample.pollIncoming() == nullptr) {
-    return false;
+void EditReceiver::adoptCompiledPatch(bool restartsNotes) {
+  const CompiledPatch& previous = *context_.compiledPatch;
+  link_.compiledPatch.adoptIncoming();
+  context_.compiledPatch = &link_.compiledPatch.getCurrent();
+  ++context_.compiledPatchVersion;
+  if (restartsNotes) {
+    voices_.changePatch(previous);
+  } else {
+    voices_.changeCompiledPatch(previous);
   }
-  link_.sample.adoptIncoming();
-  context_.sample = link_.sample.getCurrent().get();
-  return true;
+  link_.compiledPatch.retirePrevious();
 }
 
 }  // namespace sirocco

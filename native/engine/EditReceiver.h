@@ -20,9 +20,9 @@ class EditReceiver {
  private:
   void applySettings(const Settings& settings);
   void applyBaseValue(int address, float value);
-  // Each returns whether it replaced the sound of the voices.
-  bool applyPatchEdits(bool canCrossfade);
-  bool applySample();
+  // Returns whether it replaced the sound of the voices, which starts a crossfade.
+  bool applySoundEdits(bool canCrossfade);
+  void adoptCompiledPatch(bool restartsNotes);
 
   EngineLink& link_;
   RenderContext& context_;

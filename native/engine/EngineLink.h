@@ -1,5 +1,6 @@
 #pragma once
 
+#include <algorithm>
 #include <array>
 #include <atomic>
 #include <memory>
@@ -14,22 +15,24 @@
 namespace sirocco {
 
 // The settings are independent of one another, so each is its own atomic. Any thread.
-struct SettingsStore {
+class SettingsStore {
+ public:
+  SettingsStore() { store({}); }
+
+  void setValue(setting::Index id, float value) { values_[id] = value; }
+
   void store(const Settings& settings) {
-    mpe = settings.mpe;
-    atSmoothingMs = settings.atSmoothingMs;
-    pbOverride = settings.pbOverride;
-    aRefHz = settings.aRefHz;
-    tempoBpm = settings.tempoBpm;
+    std::ranges::copy(getSettingValues(settings), values_.begin());
   }
 
-  Settings load() const { return {mpe, atSmoothingMs, pbOverride, aRefHz, tempoBpm}; }
+  Settings load() const {
+    SettingValues values;
+    std::ranges::copy(values_, values.begin());
+    return createSettings(values);
+  }
 
-  std::atomic<bool> mpe;
-  std::atomic<float> atSmoothingMs;
-  std::atomic<float> pbOverride;
-  std::atomic<float> aRefHz;
-  std::atomic<float> tempoBpm;
+ private:
+  std::array<std::atomic<float>, kSettings.size()> values_;
 };
 
 // Everything that the audio thread shares with other threads. All of it is lock-free.
@@ -37,10 +40,10 @@ struct EngineLink {
   // To the audio thread.
   ParameterStore parameters;
   SettingsStore settings;
-  // Increases before a patch's first value is written. The audio thread accepts values only
+  // Increases before a patch's sample and values are written. The audio thread accepts them only
   // while this equals its CompiledPatch's patchSerial, so it never plays half of a patch.
   std::atomic<std::uint32_t> patchSerial{0};
-  Handoff<CompiledPatch> compiledPatch{compilePatch({}, 0)};
+  Handoff<CompiledPatch> compiledPatch{compilePatch({})};
   Handoff<std::shared_ptr<const Sample>> sample{nullptr};
   std::array<MidiPort, kMidiPortCount> midiPorts;
   std::atomic<std::uint32_t> panicCount{0};
@@ -49,7 +52,6 @@ struct EngineLink {
   TripleBuffer<Status> status;
   TripleBuffer<GrainSnapshot> grains;
   std::atomic<bool> isMpeReconfigured{false};
-  std::atomic<float> load{0};
   std::atomic<double> sampleRate{0};
   std::atomic<std::uint64_t> frameTime{0};
 };

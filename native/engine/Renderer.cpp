@@ -145,12 +145,11 @@ void Renderer::updateFreeLfos() {
   for (int index = 0; index < limits::kLfoCount; ++index) {
     FreeLfo& lfo = context_.freeLfos[index];
     lfo.shape = createLfoShape(globalValues_, index);
-    lfo.cycles =
-        wrapCycles(globalValues_.isOn(getLfoAddress(index, param::kLfos0Sync))
-                       ? context_.clock.getBeatPosition(kTickFrames) /
-                             globalValues_.getBeats(getLfoAddress(index, param::kLfos0Division))
-                       : lfo.cycles + context_.timing.tickSeconds *
-                                          globalValues_[getLfoAddress(index, param::kLfos0RateHz)]);
+    lfo.cycles = wrapCycles(globalValues_.isOn(kLfoAddresses[index].sync)
+                                ? context_.clock.getBeatPosition(kTickFrames) /
+                                      globalValues_.getBeats(kLfoAddresses[index].division)
+                                : lfo.cycles + context_.timing.tickSeconds *
+                                                   globalValues_[kLfoAddresses[index].rateHz]);
   }
 }
 
@@ -161,7 +160,6 @@ void Renderer::publishStatus() {
   status.outputPeak = output_.getMeterPeak();
   status.lastController = midiReceiver_.getLastController();
   link_.status.write(status);
-  link_.load.store(status.load, std::memory_order_relaxed);
   link_.frameTime.store(frameTime_, std::memory_order_relaxed);
 
   if (frameTime_ >= nextGrainSnapshotTime_) {

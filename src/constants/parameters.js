@@ -10,7 +10,7 @@ const CONTROLLER_SOURCES = Array.from(
   }),
 );
 
-/** Engine source ids are indexes into this list, so entries are only appended. */
+/** In the order shown. Saved states hold each source's `id`, not its index. */
 export const MODULATION_SOURCES = [
   ...definitions.optionSets.modulationSource,
   ...CONTROLLER_SOURCES,

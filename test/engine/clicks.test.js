@@ -66,7 +66,6 @@ describe('no click under a held note when', () => {
     ['filters.0.cutoff', 20000],
     ['filters.0.resonance', 1],
     ['filterRouting', 'parallel'],
-    ['envelopes.0.steps.0.level', 0.1],
     ['delayMix', 1],
     ['reverbMix', 1],
   ])('%s changes to %s', (path, value) =>
@@ -83,6 +82,13 @@ describe('no click under a held note when', () => {
   ])('%s', (_, bytes) =>
     expectNoClick(createEngine, engine => engine.sendMidi(bytes)),
   );
+
+  test('the held envelope step changes its level', () =>
+    expectNoClick(createEngine, async engine => {
+      const [envelope] = (await engine.getInstanceState()).params.envelopes;
+      envelope.steps[0].level = 0.1;
+      engine.setEnvelope(0, envelope);
+    }));
 
   test('a slot is added', () =>
     expectNoClick(createEngine, engine =>

@@ -91,7 +91,7 @@ class MidiDispatcher {
     const bool wasMpe = state_.getZones().isEnabled();
     receiver_.applyMessage(port, message);
     if (state_.getZones().isEnabled() != wasMpe) {
-      link_.settings.mpe = !wasMpe;
+      link_.settings.setValue(setting::kMpe, wasMpe ? 0 : 1);
       link_.isMpeReconfigured = true;
     }
   }

@@ -20,7 +20,7 @@ EnvelopeTable compileEnvelope(const EnvelopeShape& envelope) {
 
 void addRoute(ModMatrix& matrix, const ModSlot& slot) {
   const ModRoute route{slot.source, slot.destination, slot.amount / kMaxModAmount,
-                       slot.source >= source::kModwheel};
+                       kIsSourceSmoothed[slot.source]};
   const auto position =
       std::upper_bound(matrix.routes.begin(), matrix.routes.end(), slot.source,
                        [](int source, const ModRoute& other) { return source < other.source; });
@@ -30,16 +30,15 @@ void addRoute(ModMatrix& matrix, const ModSlot& slot) {
 
 }  // namespace
 
-CompiledPatch compilePatch(const EngineState& state, std::uint32_t patchSerial) {
+CompiledPatch compilePatch(const EngineState& state) {
   CompiledPatch compiledPatch;
-  compiledPatch.patchSerial = patchSerial;
   for (int index = 0; index < limits::kEnvelopeCount; ++index) {
     compiledPatch.envelopes[index] = compileEnvelope(state.patch.envelopes[index]);
   }
   for (const ModSlot& slot : state.patch.modSlots) {
     // Whether an LFO is free is a host parameter, so its routes are in both matrices.
     const bool isGlobal = kParameters[slot.destination].isGlobal;
-    if (isGlobal || findLfoIndex(slot.destination) >= 0) {
+    if (isGlobal || std::string_view(kParameters[slot.destination].path).starts_with("lfos.")) {
       addRoute(compiledPatch.globalMatrix, slot);
     }
     if (!isGlobal) {

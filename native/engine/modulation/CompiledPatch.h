@@ -13,8 +13,8 @@ struct ModRoute {
   int source;
   int destination;
   float amount;  // In knob ranges, -1 to 1.
-  // MIDI controllers arrive in steps, so they are smoothed like knobs; see ModulatedValues.
-  bool isStepped;
+  // A source that arrives in steps, like a MIDI controller, is smoothed like a knob.
+  bool isSmoothed;
 };
 
 struct ModMatrix {
@@ -26,6 +26,8 @@ struct ModMatrix {
 // Immutable once published.
 struct CompiledPatch {
   std::uint32_t patchSerial = 0;
+  // Held notes restart when this differs from the previous patch's.
+  std::uint32_t restartCount = 0;
   std::array<EnvelopeTable, limits::kEnvelopeCount> envelopes;
   ModMatrix voiceMatrix;
   ModMatrix globalMatrix;  // The routes to the effects and to the free LFOs.
@@ -33,23 +35,6 @@ struct CompiledPatch {
 };
 
 // Control thread. `state` is valid.
-CompiledPatch compilePatch(const EngineState& state, std::uint32_t patchSerial);
-
-// The parameters of filter, envelope and LFO N follow those of N - 1 in the same order.
-constexpr int getFilterAddress(int index, param::Index firstAddress) {
-  return firstAddress + index * (param::kFilters1Enabled - param::kFilters0Enabled);
-}
-
-constexpr int getLfoAddress(int index, param::Index firstAddress) {
-  return firstAddress + index * (param::kLfos1RateHz - param::kLfos0RateHz);
-}
-
-// Returns the index of the LFO that `address` belongs to, or -1.
-constexpr int findLfoIndex(int address) {
-  if (address < param::kLfos0RateHz || address > param::kLfos1Retrigger) {
-    return -1;
-  }
-  return address < param::kLfos1RateHz ? 0 : 1;
-}
+CompiledPatch compilePatch(const EngineState& state);
 
 }  // namespace sirocco

@@ -30,7 +30,7 @@ class ModulatedValues {
         sourceValue = readSource(source);
       }
       Smoother& smoother = smoothers_[route.destination];
-      (route.isStepped ? smoother.knobTarget : smoother.modulatorTarget) +=
+      (route.isSmoothed ? smoother.knobTarget : smoother.modulatorTarget) +=
           route.amount * sourceValue;
     }
     approachTargets(context, matrix);

@@ -48,7 +48,7 @@ void Modulators::advanceTick(const RenderContext& context) {
   ageSeconds_ += seconds;
   const double beats = seconds * context.clock.getBeatsPerSecond();
   for (int index = 0; index < limits::kEnvelopeCount; ++index) {
-    const bool isSynced = values_.isOn(param::kEnvelopes0Sync + index);
+    const bool isSynced = values_.isOn(kEnvelopeAddresses[index].sync);
     envelopes_[index].advance(context.compiledPatch->envelopes[index], isSynced ? beats : seconds,
                               isSynced);
     envelopes_[index].decayEditOffset(context.timing.knobSmoothing);

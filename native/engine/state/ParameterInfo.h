@@ -1,11 +1,14 @@
 #pragma once
 
 #include <span>
+#include <variant>
 
 namespace sirocco {
 
 enum class ParameterType { kFloat, kInt, kBool, kEnum };
 enum class ParameterScale { kLinear, kLog, kCubic };
+
+using OptionValue = std::variant<const char*, int>;
 
 // One row of the generated ParameterTable.h. A bool is 0 or 1; an enum is its option index.
 struct ParameterInfo {
@@ -20,7 +23,11 @@ struct ParameterInfo {
   float defaultValue;
   bool isGlobal;
   bool isDestination;
+  // JavaScript's null, for a setting that is off, is 0 here.
+  bool isNullable;
+  // What a host shows, and what JavaScript and presets call each option.
   std::span<const char* const> optionLabels;
+  std::span<const OptionValue> optionValues;
 };
 
 struct EnvelopeStep {

@@ -1,7 +1,9 @@
 #pragma once
 
 #include <array>
+#include <optional>
 #include <string>
+#include <string_view>
 #include <vector>
 
 #include "engine/state/ParameterTable.h"
@@ -25,6 +27,15 @@ constexpr ParameterValues getDefaultValues() {
   return values;
 }
 
+constexpr std::optional<int> findParameterAddress(std::string_view path) {
+  for (int address = 0; address < kParameterCount; ++address) {
+    if (path == kParameters[address].path) {
+      return address;
+    }
+  }
+  return std::nullopt;
+}
+
 // An envelope's `sync` flag is a host parameter, so it is in ParameterValues.
 struct EnvelopeShape {
   std::vector<EnvelopeStep> steps{kDefaultEnvelopeSteps.begin(), kDefaultEnvelopeSteps.end()};
@@ -35,7 +46,7 @@ struct EnvelopeShape {
 };
 
 struct ModSlot {
-  int source = 0;       // source::Index; controller N is source::kFirstController + N.
+  int source = 0;       // source::Id; controller N is source::kFirstController + N.
   int destination = 0;  // param::Index.
   float amount = 0;     // -100 to 100.
 
@@ -49,16 +60,6 @@ struct Patch {
   std::vector<ModSlot> modSlots;
 
   bool operator==(const Patch&) const = default;
-};
-
-struct Settings {
-  bool mpe = kSettings[setting::kMpe].defaultValue != 0;
-  float atSmoothingMs = kSettings[setting::kAtSmoothingMs].defaultValue;
-  float pbOverride = 0;  // Semitones; 0 is off.
-  float aRefHz = kSettings[setting::kARefHz].defaultValue;
-  float tempoBpm = kSettings[setting::kTempoBpm].defaultValue;
-
-  bool operator==(const Settings&) const = default;
 };
 
 // Everything that a host saves for one instance, except the sample file.

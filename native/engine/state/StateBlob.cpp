@@ -20,10 +20,20 @@ enum class BlobChunk : std::uint32_t {
   kParameters = 1,
   kEnvelope = 2,
   kModSlots = 3,
-  kSettings = 4,
+  kFirstSettings = 4,  // Only read: the settings with ids 0 to 4, in that order.
   kTuning = 5,
   kViewState = 6,
   kSampleFile = 7,
+  kSettings = 8,
+};
+
+constexpr size_t kFirstSettingCount = 5;
+
+// What the chunks hold, before validation.
+struct BlobContents {
+  EngineState state;
+  SettingValues settingValues = getSettingValues({});
+  BlobView sampleFile;
 };
 
 void appendChunk(BlobBytes& blob, BlobChunk id, BlobView payload) {
@@ -33,21 +43,22 @@ void appendChunk(BlobBytes& blob, BlobChunk id, BlobView payload) {
   blob.insert(blob.end(), payload.begin(), payload.end());
 }
 
-BlobBytes encodeParameters(const ParameterValues& values) {
+// Writes each parameter or setting with its permanent number, which is its index.
+BlobBytes encodeNumberedValues(std::span<const float> values) {
   BlobBytes bytes;
-  for (std::uint32_t address = 0; address < values.size(); ++address) {
-    appendNumber(bytes, address);
-    appendNumber(bytes, values[address]);
+  for (std::uint32_t index = 0; index < values.size(); ++index) {
+    appendNumber(bytes, index);
+    appendNumber(bytes, values[index]);
   }
   return bytes;
 }
 
-void decodeParameters(BlobReader& reader, ParameterValues& values) {
+void decodeNumberedValues(BlobReader& reader, std::span<float> values) {
   while (!reader.isAtEnd()) {
-    const auto address = reader.readNumber<std::uint32_t>();
+    const auto index = reader.readNumber<std::uint32_t>();
     const auto value = reader.readNumber<float>();
-    if (address < values.size()) {  // A later release may have more parameters.
-      values[address] = value;
+    if (index < values.size()) {  // A later release may have more.
+      values[index] = value;
     }
   }
 }
@@ -99,18 +110,10 @@ void decodeModSlots(BlobReader& reader, std::vector<ModSlot>& modSlots) {
   }
 }
 
-BlobBytes encodeSettings(const Settings& settings) {
-  BlobBytes bytes;
-  for (const float value : {settings.mpe ? 1.0f : 0.0f, settings.atSmoothingMs, settings.pbOverride,
-                            settings.aRefHz, settings.tempoBpm}) {
-    appendNumber(bytes, value);
+void decodeFirstSettings(BlobReader& reader, SettingValues& values) {
+  for (size_t id = 0; id < kFirstSettingCount; ++id) {
+    values[id] = reader.readNumber<float>();
   }
-  return bytes;
-}
-
-Settings decodeSettings(BlobReader& reader) {
-  return {reader.readNumber<float>() != 0, reader.readNumber<float>(), reader.readNumber<float>(),
-          reader.readNumber<float>(), reader.readNumber<float>()};
 }
 
 BlobBytes encodeTuning(const std::vector<double>& tuningCents) {
@@ -128,11 +131,12 @@ void decodeTuning(BlobReader& reader, std::vector<double>& tuningCents) {
 }
 
 // Returns false when the payload ends inside a record. Skips an unknown chunk.
-bool decodeChunk(BlobChunk id, BlobView payload, EngineState& state, BlobView& sampleFile) {
+bool decodeChunk(BlobChunk id, BlobView payload, BlobContents& contents) {
   BlobReader reader(payload);
+  EngineState& state = contents.state;
   switch (id) {
     case BlobChunk::kParameters:
-      decodeParameters(reader, state.patch.values);
+      decodeNumberedValues(reader, state.patch.values);
       break;
     case BlobChunk::kEnvelope:
       decodeEnvelope(reader, state.patch);
@@ -141,7 +145,10 @@ bool decodeChunk(BlobChunk id, BlobView payload, EngineState& state, BlobView& s
       decodeModSlots(reader, state.patch.modSlots);
       break;
     case BlobChunk::kSettings:
-      state.settings = decodeSettings(reader);
+      decodeNumberedValues(reader, contents.settingValues);
+      break;
+    case BlobChunk::kFirstSettings:
+      decodeFirstSettings(reader, contents.settingValues);
       break;
     case BlobChunk::kTuning:
       decodeTuning(reader, state.tuningCents);
@@ -150,7 +157,7 @@ bool decodeChunk(BlobChunk id, BlobView payload, EngineState& state, BlobView& s
       state.viewState.assign(payload.begin(), payload.end());
       break;
     case BlobChunk::kSampleFile:
-      sampleFile = payload;
+      contents.sampleFile = payload;
       break;
   }
   return !reader.hasFailed();
@@ -182,12 +189,12 @@ std::vector<std::uint8_t> encodeState(const EngineState& state,
   BlobBytes blob;
   appendNumber(blob, kBlobMagic);
   appendNumber(blob, kBlobVersion);
-  appendChunk(blob, BlobChunk::kParameters, encodeParameters(state.patch.values));
+  appendChunk(blob, BlobChunk::kParameters, encodeNumberedValues(state.patch.values));
   for (std::uint32_t index = 0; index < state.patch.envelopes.size(); ++index) {
     appendChunk(blob, BlobChunk::kEnvelope, encodeEnvelope(index, state.patch.envelopes[index]));
   }
   appendChunk(blob, BlobChunk::kModSlots, encodeModSlots(state.patch.modSlots));
-  appendChunk(blob, BlobChunk::kSettings, encodeSettings(state.settings));
+  appendChunk(blob, BlobChunk::kSettings, encodeNumberedValues(getSettingValues(state.settings)));
   appendChunk(blob, BlobChunk::kTuning, encodeTuning(state.tuningCents));
   appendChunk(blob, BlobChunk::kViewState,
               BlobBytes(state.viewState.begin(), state.viewState.end()));
@@ -202,21 +209,23 @@ Result decodeState(std::span<const std::uint8_t> blob, EngineState& state,
   if (Result result = openBlob(blob, chunks); !result.isOk()) {
     return result;
   }
-  EngineState decodedState;
-  BlobView decodedSampleFile;
+  BlobContents contents;
   for (BlobReader reader(chunks); !reader.isAtEnd();) {
     const auto id = reader.readNumber<BlobChunk>();
     const BlobView payload = reader.readBytes(reader.readNumber<std::uint32_t>());
-    if (reader.hasFailed() || !decodeChunk(id, payload, decodedState, decodedSampleFile)) {
+    if (reader.hasFailed() || !decodeChunk(id, payload, contents)) {
       return Result::failure("The state blob is damaged: chunk " +
                              std::to_string(static_cast<std::uint32_t>(id)) + " is truncated");
     }
   }
-  if (const Result result = validateState(decodedState); !result.isOk()) {
+  const Result result =
+      combineResults({validateState(contents.state), validateSettings(contents.settingValues)});
+  if (!result.isOk()) {
     return Result::failure("The state blob is invalid: " + result.getMessage());
   }
-  state = std::move(decodedState);
-  sampleFile = decodedSampleFile;
+  state = std::move(contents.state);
+  state.settings = createSettings(contents.settingValues);
+  sampleFile = contents.sampleFile;
   return Result::success();
 }
 

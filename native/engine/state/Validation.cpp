@@ -125,15 +125,14 @@ Result validatePatch(const Patch& patch) {
   return result;
 }
 
-Result validateSettings(const Settings& settings) {
-  return combineResults({
-      validateField(kSettings[setting::kAtSmoothingMs], settings.atSmoothingMs),
-      settings.pbOverride == 0
-          ? Result::success()
-          : validateField(kSettings[setting::kPbOverride], settings.pbOverride),
-      validateField(kSettings[setting::kARefHz], settings.aRefHz),
-      validateField(kSettings[setting::kTempoBpm], settings.tempoBpm),
-  });
+Result validateSettings(const SettingValues& values) {
+  Result result = Result::success();
+  for (size_t id = 0; id < values.size() && result.isOk(); ++id) {
+    if (!kSettings[id].isNullable || values[id] != 0) {
+      result = validateField(kSettings[id], values[id]);
+    }
+  }
+  return result;
 }
 
 Result validateTuning(std::span<const double> cents) {
@@ -150,7 +149,8 @@ Result validateTuning(std::span<const double> cents) {
 }
 
 Result validateState(const EngineState& state) {
-  return combineResults({validatePatch(state.patch), validateSettings(state.settings),
+  return combineResults({validatePatch(state.patch),
+                         validateSettings(getSettingValues(state.settings)),
                          validateTuning(state.tuningCents)});
 }
 

@@ -16,7 +16,7 @@ Result validateValue(std::string_view name, const ParameterInfo& info, double va
 Result validateEnvelope(int index, const EnvelopeShape& envelope);
 Result validateModSlots(std::span<const ModSlot> modSlots);
 Result validatePatch(const Patch& patch);
-Result validateSettings(const Settings& settings);
+Result validateSettings(const SettingValues& values);
 Result validateTuning(std::span<const double> cents);
 Result validateState(const EngineState& state);
 

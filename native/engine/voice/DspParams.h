@@ -43,11 +43,10 @@ inline GrainParams createGrainParams(const ModulatedValues& values, double noteF
 }
 
 inline FilterParams createFilterParams(const ModulatedValues& values, int index) {
-  return {values.isOn(getFilterAddress(index, param::kFilters0Enabled)),
-          static_cast<FilterType>(values.getInteger(getFilterAddress(index, param::kFilters0Type))),
-          values.isOn(getFilterAddress(index, param::kFilters0Poles)),
-          values[getFilterAddress(index, param::kFilters0Cutoff)],
-          values[getFilterAddress(index, param::kFilters0Resonance)]};
+  return {values.isOn(kFilterAddresses[index].enabled),
+          static_cast<FilterType>(values.getInteger(kFilterAddresses[index].type)),
+          values.isOn(kFilterAddresses[index].poles), values[kFilterAddresses[index].cutoff],
+          values[kFilterAddresses[index].resonance]};
 }
 
 inline FilterPairParams createFilterPairParams(const ModulatedValues& values) {
@@ -56,21 +55,19 @@ inline FilterPairParams createFilterPairParams(const ModulatedValues& values) {
 }
 
 inline LfoShape createLfoShape(const ModulatedValues& values, int index) {
-  return {values[getLfoAddress(index, param::kLfos0Phase)],
-          values[getLfoAddress(index, param::kLfos0Shape)],
-          values[getLfoAddress(index, param::kLfos0Skew)],
-          values[getLfoAddress(index, param::kLfos0Warp)]};
+  return {values[kLfoAddresses[index].phase], values[kLfoAddresses[index].shape],
+          values[kLfoAddresses[index].skew], values[kLfoAddresses[index].warp]};
 }
 
 inline double getLfoRateHz(const ModulatedValues& values, int index, const MusicalClock& clock) {
-  if (values.isOn(getLfoAddress(index, param::kLfos0Sync))) {
-    return clock.getBeatsPerSecond() / values.getBeats(getLfoAddress(index, param::kLfos0Division));
+  if (values.isOn(kLfoAddresses[index].sync)) {
+    return clock.getBeatsPerSecond() / values.getBeats(kLfoAddresses[index].division);
   }
-  return values[getLfoAddress(index, param::kLfos0RateHz)];
+  return values[kLfoAddresses[index].rateHz];
 }
 
 inline bool isLfoFree(const RenderContext& context, int index) {
-  return context.baseValues[getLfoAddress(index, param::kLfos0Retrigger)] == 0;
+  return context.baseValues[kLfoAddresses[index].retrigger] == 0;
 }
 
 }  // namespace sirocco

@@ -146,6 +146,6 @@ TEST_CASE("the load is render time over audio time, with a peak that outlasts it
   renderBlocks(1, 0.9);
   renderBlocks(10, 0.25);
 
-  CHECK(engine.getLoad() == doctest::Approx(0.26).epsilon(0.01));
+  CHECK(engine.getStatus().load == doctest::Approx(0.26).epsilon(0.01));
   CHECK(engine.getStatus().peakLoad == doctest::Approx(0.87).epsilon(0.01));
 }

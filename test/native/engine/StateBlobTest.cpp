@@ -80,14 +80,14 @@ TEST_CASE("edits made while rendering is stopped are in the state") {
   renderBlock(engine, 128);
 
   requireOk(engine.setParam("volume", 0.25));
-  requireOk(engine.setParam("envelopes.3.steps.2.durationMs", 77));
+  requireOk(engine.setEnvelope(3, {.loopStart = 0, .loopEnd = 1}));
   engine.setHostParameter(param::kPan, -1);
   engine.setViewState("view");
 
   EngineState expected;
   expected.patch.values[param::kVolume] = 0.25f;
   expected.patch.values[param::kPan] = -1;
-  expected.patch.envelopes[3].steps[2].durationMs = 77;
+  expected.patch.envelopes[3] = {.loopStart = 0, .loopEnd = 1};
   expected.viewState = "view";
   CHECK(engine.getState() == expected);
 }
@@ -187,6 +187,24 @@ TEST_CASE("a state from a release with other parameters opens, with defaults for
   EngineState expected;
   expected.patch.values[param::kVolume] = 0.25f;
   CHECK(engine.getState() == expected);
+}
+
+TEST_CASE("a state from a release with other settings opens, with defaults for the rest") {
+  AudioEngine engine;
+  const Blob blob = editBlob(encodeState({}, {}), [](Blob& bytes) {
+    bytes.resize(2 * sizeof(std::uint32_t));
+    for (const int idAndSize : {8, 16}) {
+      appendNumber(bytes, idAndSize);
+    }
+    for (const int id : {int{setting::kARefHz}, int{kSettings.size()}}) {
+      appendNumber(bytes, id);
+      appendNumber(bytes, 432.0f);
+    }
+  });
+
+  requireOk(restoreBlob(engine, blob));
+
+  CHECK(engine.getState().settings == Settings{.aRefHz = 432});
 }
 
 TEST_CASE("a later format version is rejected by number") {

@@ -60,9 +60,11 @@ class EngineFuzzer {
   }
 
   Settings drawSettings() {
-    return {drawIndex(2) == 0, drawValue(kSettings[setting::kAtSmoothingMs]),
-            drawIndex(2) == 0 ? 0 : drawValue(kSettings[setting::kPbOverride]),
-            drawValue(kSettings[setting::kARefHz]), drawValue(kSettings[setting::kTempoBpm])};
+    SettingValues values;
+    for (size_t id = 0; id < values.size(); ++id) {
+      values[id] = kSettings[id].isNullable && drawIndex(2) == 0 ? 0 : drawValue(kSettings[id]);
+    }
+    return createSettings(values);
   }
 
   std::vector<double> drawTuning() {
