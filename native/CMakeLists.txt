@@ -53,6 +53,7 @@ if(ANDROID)
   # An unoptimized engine cannot keep up with real time, so debug builds are optimized too.
   target_compile_options(sirocco_miniaudio PRIVATE -O2)
   target_compile_options(sirocco_core PRIVATE -O2)
+  target_link_libraries(sirocco_core PUBLIC aaudio)
 endif()
 
 if(PROJECT_IS_TOP_LEVEL)

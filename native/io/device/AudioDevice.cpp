@@ -47,6 +47,9 @@ void AudioDevice::handleEvent(AudioSessionEvent event) {
       }
       break;
     case AudioSessionEvent::kRouteChanged:
+      if (phase_ == Phase::kRunning && isRouteFormatUnchanged()) {
+        break;
+      }
       if (isStreamNeeded && phase_ != Phase::kInterrupted) {
         reopen();
       }
@@ -95,12 +98,14 @@ bool AudioDevice::open() {
     return false;
   }
   isSessionActive_ = true;
+  openedRouteFormat_ = session_->getRouteFormat();
   const auto sampleRate =
       output_->open([this](float* samples, int frameCount) { render(samples, frameCount); });
   if (!sampleRate || !client_.prepareForDevice(*sampleRate) || !output_->start()) {
     output_->close();
     return false;
   }
+  bufferTuner_ = {};
   stalledSeconds_ = 0;
   silentSeconds_ = 0;
   setPhase(Phase::kRunning);
@@ -138,8 +143,23 @@ void AudioDevice::monitorStream(double elapsedSeconds) {
   if (silentSeconds_ >= backgroundSilenceTimeoutSeconds_) {
     release();
     phase_ = Phase::kIdle;
-  } else if (stalledSeconds_ >= kStallTimeoutSeconds || output_->isRerouted()) {
+  } else if (stalledSeconds_ >= kStallTimeoutSeconds ||
+             (output_->takeRouteChange() && !isRouteFormatUnchanged())) {
     reopen();
+  } else {
+    tuneBuffer();
+  }
+}
+
+// iOS moves a running stream to the new route itself, and reopening it would leave a gap.
+bool AudioDevice::isRouteFormatUnchanged() const {
+  return openedRouteFormat_ && openedRouteFormat_ == session_->getRouteFormat();
+}
+
+void AudioDevice::tuneBuffer() {
+  const auto buffer = output_->getBuffer();
+  if (const auto frameCount = buffer ? bufferTuner_.update(*buffer) : std::nullopt) {
+    output_->resizeBuffer(*frameCount);
   }
 }
 

@@ -6,6 +6,7 @@
 
 #include "io/device/AudioOutput.h"
 #include "io/device/AudioSession.h"
+#include "io/device/BufferTuner.h"
 
 namespace sirocco {
 
@@ -57,6 +58,8 @@ class AudioDevice {
   void reopen();
   void attemptReopen();
   void monitorStream(double elapsedSeconds);
+  bool isRouteFormatUnchanged() const;
+  void tuneBuffer();
   void setPhase(Phase phase);
   void render(float* samples, int frameCount);
 
@@ -67,6 +70,8 @@ class AudioDevice {
 
   Phase phase_ = Phase::kNotStarted;
   std::optional<AudioState> reportedState_;
+  std::optional<RouteFormat> openedRouteFormat_;
+  BufferTuner bufferTuner_;
   bool isSessionActive_ = false;
   bool isInBackground_ = false;
   int openAttemptCount_ = 0;

@@ -1,6 +1,15 @@
 #pragma once
 
+#include <optional>
+
 namespace sirocco {
+
+struct RouteFormat {
+  double sampleRate = 0;
+  int channelCount = 0;
+
+  bool operator==(const RouteFormat&) const = default;
+};
 
 // The platform's claim on audio output: AVAudioSession on iOS, audio focus and the foreground
 // service on Android. The standalone shell implements it. Calls come one at a time, from threads
@@ -15,6 +24,9 @@ class AudioSession {
 
   // Follows the closing of a stream that will not reopen at once.
   virtual void deactivate() = 0;
+
+  // The current output route's format, where the platform can report it without opening a stream.
+  virtual std::optional<RouteFormat> getRouteFormat() const { return std::nullopt; }
 };
 
 // The values are part of the JNI interface.

@@ -2,6 +2,7 @@
 #include <utility>
 
 #include "io/device/AudioOutput.h"
+#include "io/device/PlatformStream.h"
 #include "io/miniaudio/MiniaudioApi.h"
 
 namespace sirocco {
@@ -18,7 +19,10 @@ class MiniaudioOutput final : public AudioOutput {
     const ma_context_config contextConfig = createContextConfig();
     const ma_device_config deviceConfig = createDeviceConfig();
     isOpen_ = ma_device_init_ex(nullptr, 0, &contextConfig, &deviceConfig, &device_) == MA_SUCCESS;
-    return isOpen_ ? std::optional<double>(device_.sampleRate) : std::nullopt;
+    if (!isOpen_ || !allowLargestBlock(device_)) {
+      return std::nullopt;
+    }
+    return device_.sampleRate;
   }
 
   bool start() override { return ma_device_start(&device_) == MA_SUCCESS; }
@@ -29,7 +33,11 @@ class MiniaudioOutput final : public AudioOutput {
     }
   }
 
-  bool isRerouted() const override { return isRerouted_; }
+  bool takeRouteChange() override { return isRerouted_.exchange(false); }
+
+  std::optional<OutputBuffer> getBuffer() override { return getStreamBuffer(device_); }
+
+  void resizeBuffer(int frameCount) override { resizeStreamBuffer(device_, frameCount); }
 
  private:
   // The shell's AudioSession owns AVAudioSession.
@@ -45,8 +53,8 @@ class MiniaudioOutput final : public AudioOutput {
     ma_device_config config = ma_device_config_init(ma_device_type_playback);
     config.playback.format = ma_format_f32;
     config.playback.channels = 2;
-    config.sampleRate = 0;  // The route's own rate, so that nothing resamples.
-    config.periodSizeInFrames = 256;
+    config.sampleRate = 0;            // The route's own rate, so that nothing resamples.
+    config.periodSizeInFrames = 256;  // AAudio ignores this; see BufferTuner.
     config.performanceProfile = ma_performance_profile_low_latency;
     config.noFixedSizedCallback = MA_TRUE;
     config.noPreSilencedOutputBuffer = MA_TRUE;

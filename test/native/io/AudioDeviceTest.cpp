@@ -53,6 +53,42 @@ struct RunningDeviceFixture : DeviceFixture {
   }
 };
 
+// As on iOS, the session reports the route's format.
+struct KnownRouteFixture : DeviceFixture {
+  KnownRouteFixture() {
+    session->routeFormat = {.sampleRate = 48000, .channelCount = 2};
+    REQUIRE(device.start());
+  }
+
+  // Both the shell and the back end report a change.
+  void changeRoute(RouteFormat format) {
+    session->routeFormat = format;
+    output->isRouteChanged = true;
+    SUBCASE("the shell reports first") { device.handleEvent(kRouteChanged); }
+    SUBCASE("the back end reports first") { runFor(1); }
+    device.handleEvent(kRouteChanged);
+    runFor(1);
+  }
+};
+
+// As on AAudio, the buffer can be resized. The stream's start has caused underruns.
+struct ResizableBufferFixture : RunningDeviceFixture {
+  static constexpr int kBurstFrameCount = 96;
+  static constexpr int kCapacityFrameCount = 1000;
+
+  ResizableBufferFixture() {
+    addUnderruns(3);
+    runFor(1);
+  }
+
+  void addUnderruns(int count) {
+    underrunCount += count;
+    output->buffer = {kBurstFrameCount, kCapacityFrameCount, underrunCount};
+  }
+
+  int underrunCount = 0;
+};
+
 }  // namespace
 
 TEST_CASE_FIXTURE(DeviceFixture, "a device stays closed until it is started") {
@@ -88,11 +124,11 @@ TEST_CASE_FIXTURE(RunningDeviceFixture,
                   "a callback of any size is filled with interleaved frames") {
   level = 0.5f;
 
-  const std::vector<float> samples = output->pull(2500);
+  const std::vector<float> samples = output->pull(4500);
 
-  CHECK(std::count(samples.begin(), samples.end(), 0.5f) == 2500);
-  CHECK(samples[4998] == 0.5f);
-  CHECK(samples[4999] == -0.5f);
+  CHECK(std::count(samples.begin(), samples.end(), 0.5f) == 4500);
+  CHECK(samples[8998] == 0.5f);
+  CHECK(samples[8999] == -0.5f);
 }
 
 TEST_CASE_FIXTURE(RunningDeviceFixture, "the stream stays closed during an interruption") {
@@ -141,6 +177,54 @@ TEST_CASE_FIXTURE(RunningDeviceFixture, "a changed or lost stream reopens with n
   CHECK(output->openCount == 2);
   CHECK(preparedRate == 96000);
   CHECK(states.empty());
+}
+
+TEST_CASE_FIXTURE(KnownRouteFixture, "a route with the same format keeps the stream open") {
+  changeRoute({.sampleRate = 48000, .channelCount = 2});
+
+  CHECK(output->openCount == 1);
+}
+
+TEST_CASE_FIXTURE(KnownRouteFixture, "a route with another sample rate reopens the stream once") {
+  changeRoute({.sampleRate = 44100, .channelCount = 2});
+
+  CHECK(output->openCount == 2);
+}
+
+TEST_CASE_FIXTURE(KnownRouteFixture, "a route with another channel count reopens the stream once") {
+  changeRoute({.sampleRate = 48000, .channelCount = 1});
+
+  CHECK(output->openCount == 2);
+}
+
+TEST_CASE_FIXTURE(ResizableBufferFixture, "the buffer starts at two bursts") {
+  CHECK(output->bufferFrameCount == 2 * kBurstFrameCount);
+}
+
+TEST_CASE_FIXTURE(ResizableBufferFixture, "underruns between two updates add one burst") {
+  addUnderruns(5);
+  runFor(10);
+
+  CHECK(output->bufferFrameCount == 3 * kBurstFrameCount);
+}
+
+TEST_CASE_FIXTURE(ResizableBufferFixture, "the buffer grows no further than its capacity") {
+  for (int step = 0; step < 20; ++step) {
+    addUnderruns(1);
+    runFor(1);
+  }
+
+  CHECK(output->bufferFrameCount == kCapacityFrameCount);
+}
+
+TEST_CASE_FIXTURE(ResizableBufferFixture, "a reopened stream starts at two bursts again") {
+  addUnderruns(1);
+  runFor(1);
+
+  device.handleEvent(kRouteChanged);
+  runFor(1);
+
+  CHECK(output->bufferFrameCount == 2 * kBurstFrameCount);
 }
 
 TEST_CASE_FIXTURE(RunningDeviceFixture, "a route that is not ready at first is tried again") {

@@ -16,10 +16,13 @@ struct FakeAudioSession final : AudioSession {
     return canActivate;
   }
   void deactivate() override { isActive = false; }
+  std::optional<RouteFormat> getRouteFormat() const override { return routeFormat; }
 
   std::atomic<bool> canActivate = true;
   std::atomic<bool> isActive = false;
   std::atomic<int> activationCount = 0;
+  // Empty, as on Android, unless a test sets it.
+  std::optional<RouteFormat> routeFormat;
 };
 
 // A stream that renders only when the test pulls from it.
@@ -32,7 +35,9 @@ struct FakeAudioOutput final : AudioOutput {
   }
   bool start() override { return isRunning = canStart; }
   void close() override { isRunning = false; }
-  bool isRerouted() const override { return isRouteChanged; }
+  bool takeRouteChange() override { return std::exchange(isRouteChanged, false); }
+  std::optional<OutputBuffer> getBuffer() override { return buffer; }
+  void resizeBuffer(int frameCount) override { bufferFrameCount = frameCount; }
 
   // Returns interleaved stereo, which is silent while stopped.
   std::vector<float> pull(int frameCount) const {
@@ -45,6 +50,8 @@ struct FakeAudioOutput final : AudioOutput {
 
   // Empty when the stream cannot open.
   std::optional<double> routeSampleRate = 48000;
+  std::optional<OutputBuffer> buffer;
+  int bufferFrameCount = 0;
   bool canStart = true;
   bool isRouteChanged = false;
   bool isRunning = false;
