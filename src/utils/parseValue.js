@@ -2,6 +2,9 @@ import {formatValue, WAVEFORM_NAMES} from './formatValue';
 import {formatNoteName, parseNoteName} from './noteName';
 
 const QUANTITY = /^([+-]?(?:\d+\.?\d*|\.\d+))(.*)$/;
+// "1,000" and "1.000" are a thousand in some locales. The app itself writes
+// fractions with a point and no trailing zero, so "1.125" is not matched.
+const THOUSANDS_GROUP = /^[+-]?[1-9]\d{0,2}(,\d{3}|\.\d\d0)(?!\d)/;
 
 // `suffixes` maps a typed suffix to its multiple of the bare number, and the
 // bare number is the parameter's value times `factor`.
@@ -47,14 +50,36 @@ const NAME_PARSERS = {
   waveform: parseWaveformName,
 };
 
-/** Reads a bare number or any formatValue text. Returns null for other text. */
-export function parseValue({unit}, typedText) {
-  const text = typedText
-    .toLowerCase()
-    .replace(/\s/g, '')
-    .replace('−', '-')
-    .replace(',', '.');
+function parseText(unit, text) {
   return parseQuantity(unit, text) ?? NAME_PARSERS[unit]?.(text) ?? null;
+}
+
+/** Returns the values within range that `typedText` can mean. */
+function listLegalValues({unit, min, max}, typedText) {
+  const text = typedText.toLowerCase().replace(/\s/g, '').replace(/[−–]/, '-');
+  const spellings = [text.replace(',', '.')];
+  if (THOUSANDS_GROUP.test(text)) {
+    spellings.push(text.replace(/[,.]/, ''));
+  }
+  return spellings
+    .map(spelling => parseText(unit, spelling))
+    .filter(value => value !== null && value >= min && value <= max);
+}
+
+/** Reads a bare number or any formatValue text. Returns null unless it has one legal value. */
+export function parseValue(definition, typedText) {
+  const values = listLegalValues(definition, typedText);
+  return values.length === 1 ? values[0] : null;
+}
+
+/** Whether digits and a decimal separator can type every text that parseValue documents. */
+export function isUnsignedNumber({unit, min}) {
+  const multiples = Object.values(TYPED_UNITS[unit].suffixes ?? {});
+  return (
+    min >= 0 &&
+    !(unit in NAME_PARSERS) &&
+    multiples.every(multiple => multiple === 1)
+  );
 }
 
 /** Names the unit in which parseValue reads a bare number. */
@@ -77,9 +102,15 @@ export function formatRange(definition) {
 
 /** Returns the user's message for text that is not a legal value, or null. */
 export function findTypedValueError(definition, text) {
-  const value = parseValue(definition, text);
-  if (value === null || value < definition.min || value > definition.max) {
+  const [value, otherValue] = listLegalValues(definition, text);
+  if (value === undefined) {
     return `Enter a value from ${formatRange(definition)}.`;
+  }
+  if (otherValue !== undefined) {
+    const [fraction, thousands] = [value, otherValue].map(meaning =>
+      formatEditableValue(definition, meaning),
+    );
+    return `Do you mean ${fraction} or ${thousands}? Type one of them.`;
   }
   return definition.type === 'int' && !Number.isInteger(value)
     ? 'Enter a whole number.'

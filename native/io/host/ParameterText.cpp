@@ -21,6 +21,13 @@ float constrainValue(const ParameterInfo& parameter, float value) {
   return std::isnan(value) ? parameter.defaultValue : clampToRange(parameter, value);
 }
 
+// "1,000" is 1 or 1000, depending on the user's locale. "0,125" and "12,5" can only be fractions.
+bool hasThousandsComma(const std::string& number) {
+  const size_t commaIndex = number.find(',');
+  return commaIndex != std::string::npos && number.find_first_of("123456789") < commaIndex &&
+         number.find_last_of("0123456789") == commaIndex + 3;
+}
+
 }  // namespace
 
 std::string formatParameterValue(const ParameterInfo& parameter, float value) {
@@ -48,6 +55,9 @@ std::optional<float> parseParameterValue(const ParameterInfo& parameter, const s
   }
   // libc++ reads a unit's letters as hexadecimal digits, so only the number is passed on.
   std::string number = text.substr(0, text.find_first_not_of(" +-.,0123456789"));
+  if (hasThousandsComma(number)) {
+    return std::nullopt;
+  }
   std::replace(number.begin(), number.end(), ',', '.');
   std::istringstream stream(number);
   stream.imbue(std::locale::classic());

@@ -114,4 +114,11 @@ TEST_CASE("typed parameter text may have a unit or a decimal comma, but needs a 
   CHECK_FALSE(parseParameterValue(grainRate, "fast").has_value());
 }
 
+TEST_CASE("typed parameter text with a comma that may group thousands is rejected") {
+  const ParameterInfo& grainRate = kParameters[param::kGrainRate];
+
+  CHECK_FALSE(parseParameterValue(grainRate, "1,000").has_value());
+  CHECK(parseParameterValue(grainRate, "0,625") == 0.625f);
+}
+
 }  // namespace sirocco

@@ -8,6 +8,7 @@ import {formatValue} from '../../../src/utils/formatValue';
 import {
   findTypedValueError,
   formatEditableValue,
+  isUnsignedNumber,
   parseValue,
 } from '../../../src/utils/parseValue';
 
@@ -43,6 +44,12 @@ test.each([
   ['filters.0.cutoff', '4.2k', 4200],
   ['length', '0,5 s', 500],
   ['envelopes.0.steps.0.durationMs', '1.1s', 1100],
+  ['length', '0,125 s', 125],
+  ['length', '1,250 s', 1250],
+  ['length', '1.125', 1.125],
+  ['filters.0.cutoff', '1,000', 1000],
+  ['filters.0.cutoff', '2.500 Hz', 2500],
+  ['grainPitch', '–7', -7],
   ['position', '42', 0.42],
   ['pan', 'L 12', -0.12],
   ['rootNote', 'Bb2', 46],
@@ -78,3 +85,26 @@ test('an integer parameter rejects a fraction', () => {
     'Enter a whole number.',
   );
 });
+
+test.each(['1,000', '1.000'])(
+  'the typed length "%s" is rejected as ambiguous',
+  text => {
+    expect(findTypedValueError(findParameter('length'), text)).toBe(
+      'Do you mean 1 or 1000? Type one of them.',
+    );
+  },
+);
+
+test.each([
+  ['position', true],
+  ['filters.0.cutoff', false],
+  ['length', false],
+  ['grainPitch', false],
+  ['oscShape', false],
+  ['rootNote', false],
+])(
+  'whether the decimal pad can type every value of %s is %p',
+  (path, expected) => {
+    expect(isUnsignedNumber(findParameter(path))).toBe(expected);
+  },
+);

@@ -4,15 +4,19 @@ import {
   formatEditableValue,
   formatRange,
   getTypedUnitName,
+  isUnsignedNumber,
   parseValue,
 } from '../../../utils/parseValue';
 import {ButtonRow} from '../ButtonRow';
 import {Sheet} from '../Sheet';
 import {TextField} from '../TextField';
 
-// The decimal pad has no minus sign and no letters.
-function getKeyboardType({min, unit}) {
-  return min < 0 || unit === 'note' ? 'numbers-and-punctuation' : 'decimal-pad';
+// The decimal pad has no minus sign and no letters. Android has no punctuation
+// layout, and shows its text keyboard for that type.
+function getKeyboardType(definition) {
+  return isUnsignedNumber(definition)
+    ? 'decimal-pad'
+    : 'numbers-and-punctuation';
 }
 
 /** Takes a typed value for a numeric `definition`, and closes. */
