@@ -49,35 +49,54 @@ async function copyToCache(documents) {
   );
 }
 
-function createCopyError({name, size}) {
+function isTooLarge({size}) {
+  return size > LIMITS.maxSampleFileBytes;
+}
+
+function createCopyError(document) {
+  if (isTooLarge(document)) {
+    return new UserError(READ_ERROR_MESSAGE, 'The file is larger than 2 GB.');
+  }
   // On Android the library refuses to copy an empty file.
+  const {name, size} = document;
   const cause = size === 0 ? 'is empty' : "couldn't be copied to this device";
   return new UserError(READ_ERROR_MESSAGE, `${name ?? 'The file'} ${cause}.`);
 }
 
 export function createFilePicker(fileSystem) {
-  async function pickFiles(options) {
-    const documents = await pickDocuments(options);
-    if (documents.length === 0) {
-      return [];
-    }
-    // Checked before the copy, which would take minutes at this size.
-    if (documents.some(({size}) => size > LIMITS.maxSampleFileBytes)) {
-      throw new UserError(READ_ERROR_MESSAGE, 'The file is larger than 2 GB.');
-    }
+  async function createPickedFile(document, path) {
+    const name = document.name ?? 'Untitled';
+    const size = path ? await fileSystem.getSize(path).catch(() => null) : null;
+    return size === null
+      ? {name, error: createCopyError(document)}
+      : {path, name, size};
+  }
 
-    const paths = await copyToCache(documents);
-    if (paths.includes(null)) {
-      await Promise.all(paths.filter(Boolean).map(fileSystem.remove));
-      throw createCopyError(documents[paths.indexOf(null)]);
-    }
+  async function copyDocuments(documents) {
+    // A copy of a larger file would take minutes.
+    const copiedDocuments = documents.filter(document => !isTooLarge(document));
+    const paths =
+      copiedDocuments.length > 0 ? await copyToCache(copiedDocuments) : [];
     return Promise.all(
-      paths.map(async (path, index) => ({
-        path,
-        name: documents[index].name ?? 'Untitled',
-        size: await fileSystem.getSize(path),
-      })),
+      documents.map(document =>
+        createPickedFile(document, paths[copiedDocuments.indexOf(document)]),
+      ),
     );
+  }
+
+  /**
+   * Resolves to a `{path, name, size}` for each picked file. One that cannot be
+   * copied rejects the pick, or is `{name, error}` with `allowPartial`.
+   */
+  async function pickFiles({allowPartial = false, ...options}) {
+    const files = await copyDocuments(await pickDocuments(options));
+    const failedFile = files.find(({error}) => error);
+    if (failedFile && !allowPartial) {
+      const paths = files.flatMap(({path}) => path ?? []);
+      await Promise.allSettled(paths.map(path => fileSystem.remove(path)));
+      throw failedFile.error;
+    }
+    return files;
   }
 
   return {pickFiles};

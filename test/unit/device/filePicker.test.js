@@ -11,7 +11,7 @@ jest.mock('react-native', () => {
 });
 
 const nativePicker = TurboModuleRegistry.getEnforcing('RNDocumentPicker');
-const fileSystem = {getSize: async () => 42, remove: jest.fn()};
+const fileSystem = {getSize: jest.fn(), remove: jest.fn()};
 const {pickFiles} = createFilePicker(fileSystem);
 
 /** As on Android, the copy's URI is percent-encoded and an empty file fails to copy. */
@@ -23,15 +23,18 @@ function selectDocuments(...descriptions) {
   }));
   nativePicker.pick.mockResolvedValue(documents);
   nativePicker.keepLocalCopy.mockImplementation(async ({files}) =>
-    files.map(({fileName}, index) =>
-      documents[index].size === 0
+    files.map(({uri, fileName}) =>
+      documents.find(document => document.uri === uri).size === 0
         ? {status: 'error', copyError: 'No data was copied'}
         : {status: 'success', localUri: `file:///app%20cache/${fileName}`},
     ),
   );
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  fileSystem.getSize.mockResolvedValue(42);
+});
 
 test('a picked file has its name, and the path and size of its copy', async () => {
   selectDocuments({name: 'glass.flac', size: null});
@@ -90,4 +93,37 @@ test('a failed copy names its file and removes the other copies', async () => {
   expect(fileSystem.remove.mock.calls.map(([path]) => path)).toEqual([
     '/app cache/0',
   ]);
+});
+
+test('a file whose provider gives no name is Untitled', async () => {
+  selectDocuments({name: null, size: null});
+
+  expect(await pickFiles({kind: 'audio'})).toMatchObject([{name: 'Untitled'}]);
+});
+
+describe('with allowPartial', () => {
+  const pickPresets = () =>
+    pickFiles({kind: 'preset', allowMultiple: true, allowPartial: true});
+
+  test.each([
+    ['an empty file', 0, 'bad.xml is empty.'],
+    ['a file over 2 GB', 2 ** 31 + 1, 'The file is larger than 2 GB.'],
+  ])('%s fails alone', async (_, size, detail) => {
+    selectDocuments({name: 'bad.xml', size}, {name: 'good.xml', size: 1});
+
+    expect(await pickPresets()).toMatchObject([
+      {name: 'bad.xml', error: {detail}},
+      {name: 'good.xml', path: expect.any(String)},
+    ]);
+  });
+
+  test('a copy that the system has already removed fails alone', async () => {
+    selectDocuments({name: 'bad.xml', size: 1}, {name: 'good.xml', size: 1});
+    fileSystem.getSize.mockRejectedValueOnce({code: 'ENOENT'});
+
+    expect(await pickPresets()).toMatchObject([
+      {error: {detail: "bad.xml couldn't be copied to this device."}},
+      {name: 'good.xml', size: 42},
+    ]);
+  });
 });

@@ -24,3 +24,11 @@ test('reserved URL characters in a file name are escaped', async () => {
     'file:///cache/C%23%20100%25%3F.xml',
   );
 });
+
+test('a share sheet that cannot open is an error', async () => {
+  Share.open.mockRejectedValueOnce(new Error('not_available'));
+
+  await expect(
+    share.shareFile({path: '/cache/a.wav', mimeType: 'audio/wav'}),
+  ).rejects.toThrow('not_available');
+});

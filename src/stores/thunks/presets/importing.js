@@ -47,6 +47,9 @@ const completeImport = results => async dispatch => {
 
 async function importFile(file, addDocument, presetFiles) {
   try {
+    if (file.error) {
+      throw file.error;
+    }
     const document = await presetFiles.readFile(file.path);
     const preset = await addDocument(document, removeExtension(file.name));
     return {label: file.name, preset, warnings: document.warnings};
@@ -81,7 +84,7 @@ export const pickPresetFiles =
       return;
     }
     const files = await filePicker
-      .pickFiles({kind: 'preset', allowMultiple: true})
+      .pickFiles({kind: 'preset', allowMultiple: true, allowPartial: true})
       .catch(error => {
         dispatch(errorShown(error, PICKER_FAILURE));
         return [];
@@ -90,7 +93,8 @@ export const pickPresetFiles =
       await dispatch(importFiles(files));
     }
     // The picker's copies are in the cache, which the system clears if this fails.
-    await Promise.allSettled(files.map(({path}) => fileSystem.remove(path)));
+    const paths = files.flatMap(({path}) => path ?? []);
+    await Promise.allSettled(paths.map(path => fileSystem.remove(path)));
   };
 
 async function readClipboardDocument({clipboard, presetFiles}) {
