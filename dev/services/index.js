@@ -1,3 +1,4 @@
+import {appState} from '../../src/services/device/appState';
 import {createBrowserFilePicker, createBrowserShare} from './browserFiles';
 import {createBrowserFileSystem} from './browserFileSystem';
 
@@ -7,6 +8,7 @@ const HAPTIC_TICK_MS = 10;
 export function createBrowserServices() {
   const fileSystem = createBrowserFileSystem();
   return {
+    appState,
     fileSystem,
     filePicker: createBrowserFilePicker(fileSystem),
     share: createBrowserShare(fileSystem),

@@ -1,14 +1,8 @@
 import {useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {useServices} from './useServices';
 
-function subscribe(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-// An app extension reports the state 'extension', and is then on screen.
-const isAppActive = () => AppState.currentState !== 'background';
-
+/** False while the app, or a plug-in's host, is in the background. */
 export function useIsAppActive() {
-  return useSyncExternalStore(subscribe, isAppActive);
+  const {appState} = useServices();
+  return useSyncExternalStore(appState.subscribe, appState.isActive);
 }

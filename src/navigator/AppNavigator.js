@@ -1,6 +1,6 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
+import {SheetHost} from '../components/common/SheetHost';
 import {COLORS} from '../constants/theme';
 import {TABS} from './config/tabs';
 import {TabLayout} from './TabLayout';
@@ -23,7 +23,7 @@ export function AppNavigator() {
     <NavigationContainer
       theme={NAVIGATION_THEME}
       documentTitle={DOCUMENT_TITLE}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Tabs.Navigator
           layout={renderLayout}
           tabBar={renderNoTabBar}
@@ -32,7 +32,7 @@ export function AppNavigator() {
             <Tabs.Screen key={name} name={name} component={screen} />
           ))}
         </Tabs.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

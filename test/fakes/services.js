@@ -13,10 +13,13 @@ function createFakeKeyValueStorage(isFirstLaunch) {
   };
 }
 
-/** `queueFiles({name: contents})` sets what the user picks next. */
+/** `queueFiles({name: contents})` sets the next pick; an Error is a failed copy. */
 function createFakeFilePicker(fileSystem) {
   const selections = [];
   async function copyToCache([name, contents]) {
+    if (contents instanceof Error) {
+      return {name, error: contents};
+    }
     const path = `${fileSystem.cacheDirectory}/${name}`;
     await fileSystem.writeBytes(path, Buffer.from(contents));
     return {path, name, size: await fileSystem.getSize(path)};
@@ -42,6 +45,22 @@ function createFakeClipboard() {
   return clipboard;
 }
 
+function createFakeAppState() {
+  const listeners = new Set();
+  let isActive = true;
+  return {
+    isActive: () => isActive,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setActive(value) {
+      isActive = value;
+      listeners.forEach(listener => listener());
+    },
+  };
+}
+
 /** Passing an earlier `fileSystem` and `keyValueStorage` simulates a restart. */
 export function createFakeServices({
   isPlugin = false,
@@ -55,6 +74,7 @@ export function createFakeServices({
       isPlugin,
       setPreferredViewSize: jest.fn(),
     },
+    appState: createFakeAppState(),
     audioEngine: createFakeAudioEngine({fileSystem}),
     fileSystem,
     keyValueStorage,

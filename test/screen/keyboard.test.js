@@ -55,8 +55,6 @@ function countLitKeys() {
   return {white, black};
 }
 
-afterEach(() => setAppState('active'));
-
 test('a touch plays its key with the velocity of its height', async () => {
   const {audioEngine} = await renderKeyboard();
   await pressKey(61);

@@ -37,8 +37,6 @@ async function countGrainPolls({audioEngine}) {
   return audioEngine.getCalls('getGrains').length;
 }
 
-afterEach(() => setAppState('active'));
-
 describe('with no sample', () => {
   test.each(['Wave', 'Env'])('the %s view shows the hint', async view => {
     await renderPanel();

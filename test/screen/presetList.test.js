@@ -1,5 +1,4 @@
 import {act, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 import {createFakeServices} from '../fakes/services';
 import {createXml} from '../unit/presets/support/library';
 import {
@@ -80,13 +79,8 @@ describe('the list', () => {
   test('a damaged file found on return to the foreground can be shared', async () => {
     const app = await openUserPresets();
     await app.fileSystem.writeText(`${PRESET_DIRECTORY}/broken.xml`, '<pre');
-    for (const state of ['background', 'active']) {
-      AppState.currentState = state;
-      await act(async () =>
-        AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-          listener(state),
-        ),
-      );
+    for (const isActive of [false, true]) {
+      await act(async () => app.appState.setActive(isActive));
     }
 
     await press("1 preset file can't be read");

@@ -1,3 +1,4 @@
+import {appState} from './appState';
 import {createCommonServices} from './commonServices';
 import {share} from './share';
 
@@ -6,6 +7,7 @@ export function createAppServices(launchProps) {
   return {
     ...createCommonServices(launchProps),
     instance: {id: launchProps.instanceId, isPlugin: false},
+    appState,
     share,
   };
 }

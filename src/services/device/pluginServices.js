@@ -1,5 +1,24 @@
-import {TurboModuleRegistry} from 'react-native';
+import {NativeEventEmitter, TurboModuleRegistry} from 'react-native';
 import {createCommonServices} from './commonServices';
+
+const pluginView = TurboModuleRegistry.getEnforcing('PluginView');
+const pluginEvents = new NativeEventEmitter(pluginView);
+
+// Never removed, so that the state is current when a view opens later. It is
+// added first, so it runs before the views' listeners.
+let isHostActive = true;
+pluginEvents.addListener('hostStateChanged', ({isActive}) => {
+  isHostActive = isActive;
+});
+
+/** Follows the host app, since AppState never changes in an extension. */
+const hostAppState = {
+  isActive: () => isHostActive,
+  subscribe(listener) {
+    const subscription = pluginEvents.addListener('hostStateChanged', listener);
+    return () => subscription.remove();
+  },
+};
 
 /**
  * An extension has no key window, so sheets are presented from the instance's
@@ -7,7 +26,6 @@ import {createCommonServices} from './commonServices';
  */
 export function createPluginServices(launchProps) {
   const {instanceId} = launchProps;
-  const pluginView = TurboModuleRegistry.getEnforcing('PluginView');
   const services = createCommonServices(launchProps);
 
   async function pickFiles(options) {
@@ -27,6 +45,7 @@ export function createPluginServices(launchProps) {
       setPreferredViewSize: (width, height) =>
         pluginView.setPreferredSize(instanceId, width, height),
     },
+    appState: hostAppState,
     filePicker: {pickFiles},
     share: {shareFile: ({path}) => pluginView.shareFile(instanceId, path)},
   };

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import App from '../../../src/App';
 import {MeasuredView} from '../../../src/components/common/MeasuredView';
 import {loadPatch} from './editors';
 import {advanceTime, renderApp, setLayout} from './renderApp';
@@ -43,14 +43,9 @@ export function performAction(element, actionName) {
   fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}});
 }
 
-/** The Jest preset's AppState only records its listeners. */
 export function setAppState(state) {
-  AppState.currentState = state;
-  act(() =>
-    AppState.addEventListener.mock.calls
-      .filter(([type]) => type === 'change')
-      .forEach(([, listener]) => listener(state)),
-  );
+  const {appState} = screen.UNSAFE_getByType(App).props.services;
+  act(() => appState.setActive(state === 'active'));
 }
 
 /**

@@ -18,8 +18,18 @@ jest.mock('react-native', () => {
     },
     setPreferredSize: jest.fn(),
     shareFile: jest.fn(),
+    events: new (require('node:events').EventEmitter)(),
   };
-  return {TurboModuleRegistry: {getEnforcing: () => nativeModule}};
+  class NativeEventEmitter {
+    addListener(name, listener) {
+      nativeModule.events.on(name, listener);
+      return {remove: () => nativeModule.events.off(name, listener)};
+    }
+  }
+  return {
+    NativeEventEmitter,
+    TurboModuleRegistry: {getEnforcing: () => nativeModule},
+  };
 });
 
 const pluginView = TurboModuleRegistry.getEnforcing('PluginView');
@@ -57,4 +67,33 @@ test('the preferred size applies to one instance', () => {
   expect(pluginView.setPreferredSize.mock.calls).toEqual([
     ['second', 800, 600],
   ]);
+});
+
+describe('when the host enters the background', () => {
+  const setHostActive = isActive =>
+    pluginView.events.emit('hostStateChanged', {isActive});
+
+  afterEach(() => setHostActive(true));
+
+  test('a subscriber reads the new state', () => {
+    const states = [];
+    const unsubscribe = first.appState.subscribe(() =>
+      states.push(first.appState.isActive()),
+    );
+
+    setHostActive(false);
+    setHostActive(true);
+    unsubscribe();
+    setHostActive(false);
+
+    expect(states).toEqual([false, true]);
+  });
+
+  test('a view that opens afterwards starts inactive', () => {
+    setHostActive(false);
+
+    expect(
+      createPluginServices({instanceId: 'third'}).appState.isActive(),
+    ).toBe(false);
+  });
 });

@@ -1,14 +1,28 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Component} from 'react';
+import {subscribeToUncaughtErrors} from '../../../services/uncaughtErrors';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 
-/** Sits inside the store's provider, so the patch outlives a render error. */
+/**
+ * Offers a fresh screen after a render error, or an uncaught one in a gesture
+ * or a timer. It sits inside the store's provider, so the patch outlives both.
+ */
 export class ErrorBoundary extends Component {
   state = {hasError: false};
 
   static getDerivedStateFromError() {
     return {hasError: true};
+  }
+
+  componentDidMount() {
+    this.unsubscribe = subscribeToUncaughtErrors(() =>
+      this.setState({hasError: true}),
+    );
+  }
+
+  componentWillUnmount() {
+    this.unsubscribe();
   }
 
   render() {

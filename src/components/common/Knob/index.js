@@ -1,6 +1,7 @@
-import {memo, useMemo, useState} from 'react';
+import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {useServices} from '../../../hooks/useServices';
 import {useTheme} from '../../../hooks/useTheme';
 import {formatValue} from '../../../utils/formatValue';
@@ -58,7 +59,7 @@ export function Knob({
   const styles = useStyles();
   const {sizes} = useTheme();
   const {haptics} = useServices();
-  const [isEditing, setIsEditing] = useState(false);
+  const openSheet = useOpenSheet();
   const {range, toNumber, toValue} = useMemo(
     () => createKnobScale(definition),
     [definition],
@@ -66,7 +67,9 @@ export function Knob({
   const number = toNumber(value);
   const valueText = formatValue(definition, value);
 
-  const openEditor = () => setIsEditing(true);
+  const EditorSheet = definition.type === 'enum' ? EnumSheet : ValueSheet;
+  const openEditor = () =>
+    openSheet(EditorSheet, {definition, title: label, value, onChange});
   const resetValue = () => {
     haptics.tick();
     onChange(defaultValue);
@@ -93,7 +96,6 @@ export function Knob({
     onReset: resetValue,
     onLongPress: longPress?.onAction,
   });
-  const EditorSheet = definition.type === 'enum' ? EnumSheet : ValueSheet;
 
   return (
     <View
@@ -116,15 +118,6 @@ export function Knob({
         isDense={isDense}
         onPress={openEditor}
       />
-      {isEditing && (
-        <EditorSheet
-          definition={definition}
-          title={label}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
     </View>
   );
 }

@@ -2,15 +2,16 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {TextInput, View} from 'react-native';
+import {useFontScalingProps} from '../../../hooks/useFontScalingProps';
 import {useTheme} from '../../../hooks/useTheme';
 import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
-import {MAX_FONT_MULTIPLIER} from '../Typography';
 import {useStyles} from './style';
 
 export function SearchField({label, placeholder, value, onChange, style}) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const fontScalingProps = useFontScalingProps();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, style]}>
@@ -28,7 +29,7 @@ export function SearchField({label, placeholder, value, onChange, style}) {
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+        {...fontScalingProps}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         style={styles.input}

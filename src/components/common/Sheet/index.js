@@ -4,15 +4,32 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import {BackHandler, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useServices} from '../../../hooks/useServices';
 import {useTheme} from '../../../hooks/useTheme';
 import {IconButton} from '../IconButton';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
 
 const ANIMATION = {duration: 220};
+
+const SetHasTextFieldContext = createContext(null);
+
+/** Tells the enclosing Sheet that the text keyboard may open over it. */
+export function useTextFieldRegistration() {
+  const setHasTextField = useContext(SetHasTextFieldContext);
+  useLayoutEffect(() => setHasTextField(true), [setHasTextField]);
+}
 
 function Backdrop(props) {
   const {opacity} = useTheme();
@@ -45,7 +62,8 @@ function useBackButton(onPress) {
 }
 
 /**
- * Open while mounted: render it conditionally and unmount it in `onClose`.
+ * Open while mounted. A control opens one with useOpenSheet; a sheet that the
+ * store controls is rendered by TabLayout, which no layout change remounts.
  * With `isPersistent`, only the Close and back buttons close it, so that a
  * stray touch loses no typed text.
  */
@@ -53,6 +71,10 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
   const styles = useStyles();
   const {spacing} = useTheme();
   const insets = useSafeAreaInsets();
+  const {instance} = useServices();
+  const [hasTextField, setHasTextField] = useState(false);
+  // A plug-in cannot tell where the keyboard is, so its forms start at the top.
+  const isFullHeight = instance.isPlugin && hasTextField;
   const modal = useRef(null);
   useBackButton(onClose);
   useEffect(() => modal.current.present(), []);
@@ -82,14 +104,20 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
           aria-label={title}
           aria-modal
           onAccessibilityEscape={onClose}
-          style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
+          style={[
+            styles.content,
+            {paddingBottom: insets.bottom + spacing.lg},
+            isFullHeight && styles.fullHeightContent,
+          ]}>
           <View style={styles.header}>
             <Typography role="heading" variant="heading" style={styles.title}>
               {title}
             </Typography>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
-          {children}
+          <SetHasTextFieldContext value={setHasTextField}>
+            {children}
+          </SetHasTextFieldContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

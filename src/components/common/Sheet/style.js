@@ -22,6 +22,11 @@ export const useStyles = createStylesHook(
       borderRadius: radii.pill,
     },
     content: {gap: spacing.md, paddingHorizontal: spacing.lg},
+    // The padding lets the last field scroll out from under the keyboard.
+    fullHeightContent: {
+      minHeight: layout.height,
+      paddingBottom: layout.height / 2,
+    },
     header: {
       flexDirection: 'row',
       alignItems: 'center',

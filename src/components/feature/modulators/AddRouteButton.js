@@ -1,32 +1,25 @@
 import Plus from 'lucide-react-native/icons/plus';
-import {useState} from 'react';
 import {findModulationSource} from '../../../constants/parameters';
 import {useAddRoute} from '../../../hooks/useAddRoute';
+import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {Button} from '../../common/Button';
 import {IconButton} from '../../common/IconButton';
 import {DestinationSheet} from '../matrix/DestinationSheet';
 
 export function AddRouteButton({source, isIconOnly = false}) {
   const {isFull, addRoute} = useAddRoute(source);
-  const [isPicking, setIsPicking] = useState(false);
+  const openSheet = useOpenSheet();
   const title = `Route ${findModulationSource(source).label}`;
   const Trigger = isIconOnly ? IconButton : Button;
   return (
-    <>
-      <Trigger
-        {...(!isIconOnly && {title: isFull ? 'Matrix full' : 'Route'})}
-        label={title}
-        icon={Plus}
-        isDisabled={isFull}
-        onPress={() => setIsPicking(true)}
-      />
-      {isPicking && (
-        <DestinationSheet
-          title={`${title} to`}
-          onChange={addRoute}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </>
+    <Trigger
+      {...(!isIconOnly && {title: isFull ? 'Matrix full' : 'Route'})}
+      label={title}
+      icon={Plus}
+      isDisabled={isFull}
+      onPress={() =>
+        openSheet(DestinationSheet, {title: `${title} to`, onChange: addRoute})
+      }
+    />
   );
 }

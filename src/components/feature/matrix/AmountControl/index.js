@@ -1,5 +1,5 @@
-import {useState} from 'react';
 import {useDispatch} from 'react-redux';
+import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {useTheme} from '../../../../hooks/useTheme';
 import {modSlotChanged} from '../../../../stores/slices/patch';
 import {
@@ -21,7 +21,7 @@ export function AmountControl({slot}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const dispatch = useDispatch();
-  const [isTyping, setIsTyping] = useState(false);
+  const openSheet = useOpenSheet();
   const label = `${describeSlot(slot)} amount`;
   const valueText = formatAmount(slot.amount);
   const setAmount = (amount, gestureId) =>
@@ -42,17 +42,15 @@ export function AmountControl({slot}) {
       <Touchable
         label={`Type ${label}`}
         style={styles.amount}
-        onPress={() => setIsTyping(true)}>
+        onPress={() =>
+          openSheet(ValueSheet, {
+            definition: AMOUNT_DEFINITION,
+            value: slot.amount,
+            onChange: setAmount,
+          })
+        }>
         <Typography variant="value">{valueText}</Typography>
       </Touchable>
-      {isTyping && (
-        <ValueSheet
-          definition={AMOUNT_DEFINITION}
-          value={slot.amount}
-          onChange={setAmount}
-          onClose={() => setIsTyping(false)}
-        />
-      )}
     </>
   );
 }

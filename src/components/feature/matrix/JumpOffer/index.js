@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import {useState} from 'react';
 import {findParameter} from '../../../../constants/parameters';
+import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {Button} from '../../../common/Button';
 import {Card} from '../../../common/Card';
 import {IconButton} from '../../../common/IconButton';
@@ -12,7 +12,7 @@ import {useStyles} from './style';
 /** Offers the first slot for `destination`; calls `onAdd(source)`. */
 export function JumpOffer({destination, isFull, onAdd, onDismiss}) {
   const styles = useStyles();
-  const [isPicking, setIsPicking] = useState(false);
+  const openSheet = useOpenSheet();
   const {label} = findParameter(destination);
   return (
     <Card isHighlighted style={styles.card}>
@@ -25,16 +25,14 @@ export function JumpOffer({destination, isFull, onAdd, onDismiss}) {
         icon={Plus}
         variant="primary"
         isDisabled={isFull}
-        onPress={() => setIsPicking(true)}
+        onPress={() =>
+          openSheet(SourceSheet, {
+            title: `Modulate ${label} with`,
+            onChange: onAdd,
+          })
+        }
       />
       <IconButton icon={X} label="Dismiss" isPlain onPress={onDismiss} />
-      {isPicking && (
-        <SourceSheet
-          title={`Modulate ${label} with`}
-          onChange={onAdd}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
     </Card>
   );
 }

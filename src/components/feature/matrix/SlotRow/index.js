@@ -1,11 +1,12 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {
   findModulationSource,
   findParameter,
 } from '../../../../constants/parameters';
+import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {useTheme} from '../../../../hooks/useTheme';
 import {modSlotChanged} from '../../../../stores/slices/patch';
 import {describeSlot} from '../../../../utils/modSlots';
@@ -25,12 +26,15 @@ export const SlotRow = memo(function SlotRow({slot, width, isHighlighted}) {
   const styles = useStyles();
   const {colors, sizes} = useTheme();
   const dispatch = useDispatch();
-  const [editedField, setEditedField] = useState(null);
-  const FieldSheet = SHEETS[editedField];
+  const openSheet = useOpenSheet();
   // A narrow row needs its whole first line for the two names.
   const isNarrow = width < sizes.minColumnWidth;
-  const changeField = value =>
-    dispatch(modSlotChanged({id: slot.id, changes: {[editedField]: value}}));
+  const editField = field =>
+    openSheet(SHEETS[field], {
+      value: slot[field],
+      onChange: value =>
+        dispatch(modSlotChanged({id: slot.id, changes: {[field]: value}})),
+    });
   return (
     <Card
       role="listitem"
@@ -44,14 +48,14 @@ export const SlotRow = memo(function SlotRow({slot, width, isHighlighted}) {
             label="Source"
             title={findModulationSource(slot.source).label}
             color={getSourceColor(colors, slot.source)}
-            onPress={() => setEditedField('source')}
+            onPress={() => editField('source')}
           />
           <Icon glyph={ArrowRight} size="iconSmall" tone="textSecondary" />
           <SelectButton
             label="Destination"
             title={findParameter(slot.destination).label}
             style={styles.destination}
-            onPress={() => setEditedField('destination')}
+            onPress={() => editField('destination')}
           />
         </View>
         {!isNarrow && <DeleteSlotButton slot={slot} />}
@@ -60,13 +64,6 @@ export const SlotRow = memo(function SlotRow({slot, width, isHighlighted}) {
         <AmountControl slot={slot} />
         {isNarrow && <DeleteSlotButton slot={slot} />}
       </View>
-      {FieldSheet && (
-        <FieldSheet
-          value={slot[editedField]}
-          onChange={changeField}
-          onClose={() => setEditedField(null)}
-        />
-      )}
     </Card>
   );
 });

@@ -1,5 +1,5 @@
-import {useState} from 'react';
 import {View} from 'react-native';
+import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {useParameter} from '../../../../hooks/useParameter';
 import {useTheme} from '../../../../hooks/useTheme';
 import {formatValue} from '../../../../utils/formatValue';
@@ -17,26 +17,24 @@ function SourcePicker() {
   const styles = useStyles();
   const {colors} = useTheme();
   const {definition, value, setValue} = useParameter('sh.source');
-  const [isOpen, setIsOpen] = useState(false);
+  const openSheet = useOpenSheet();
   return (
     <View style={styles.column}>
       <SelectButton
         label={definition.label}
         title={formatValue(definition, value)}
         color={getSourceColor(colors, value)}
-        onPress={() => setIsOpen(true)}
+        onPress={() =>
+          openSheet(SourceSheet, {
+            title: definition.label,
+            value,
+            onChange: setValue,
+          })
+        }
       />
       <Typography variant="label" tone="textSecondary">
         Source
       </Typography>
-      {isOpen && (
-        <SourceSheet
-          title={definition.label}
-          value={value}
-          onChange={setValue}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
     </View>
   );
 }

@@ -2,8 +2,8 @@ import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import {useState} from 'react';
 import {View} from 'react-native';
+import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {useTheme} from '../../../../hooks/useTheme';
 import {
   canAddStep,
@@ -31,7 +31,7 @@ function getLoopButtonContent(envelope, isNarrow) {
 export function StepToolbar({editor}) {
   const styles = useStyles();
   const isNarrow = hasNarrowControls(useTheme());
-  const [isLoopSheetOpen, setIsLoopSheetOpen] = useState(false);
+  const openSheet = useOpenSheet();
   const {envelope, envelopeIndex, selectedIndex} = editor;
   const stepText = `${selectedIndex + 1} of ${envelope.steps.length}`;
   return (
@@ -68,12 +68,9 @@ export function StepToolbar({editor}) {
         {...getLoopButtonContent(envelope, isNarrow)}
         label={`Loop: ${describeLoop(envelope)}`}
         style={styles.loopButton}
-        onPress={() => setIsLoopSheetOpen(true)}
+        onPress={() => openSheet(LoopSheet, {editor})}
       />
       <ParameterToggle path={`envelopes.${envelopeIndex}.sync`} />
-      {isLoopSheetOpen && (
-        <LoopSheet editor={editor} onClose={() => setIsLoopSheetOpen(false)} />
-      )}
     </>
   );
 }

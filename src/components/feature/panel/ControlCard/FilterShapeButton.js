@@ -1,5 +1,5 @@
-import {useState} from 'react';
 import Svg, {Path} from 'react-native-svg';
+import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {useParameter} from '../../../../hooks/useParameter';
 import {useTheme} from '../../../../hooks/useTheme';
 import {formatValue} from '../../../../utils/formatValue';
@@ -22,40 +22,32 @@ const GLYPHS = {
 export function FilterShapeButton({path, color, size, ...props}) {
   const {colors} = useTheme();
   const {definition, value, setValue} = useParameter(path);
-  const [isListOpen, setIsListOpen] = useState(false);
+  const openSheet = useOpenSheet();
   const {options} = definition;
   const index = options.findIndex(option => option.value === value);
   const valueText = formatValue(definition, value);
   const glyphSize = size * GLYPH_SHARE;
   return (
-    <>
-      <RoundButton
-        label={`${definition.label}: ${valueText}`}
-        name={definition.shortLabel}
-        valueText={valueText}
-        size={size}
-        onPress={() => setValue(options[(index + 1) % options.length].value)}
-        onCaptionPress={() => setIsListOpen(true)}
-        {...props}>
-        <Svg width={glyphSize} height={glyphSize} viewBox="0 0 24 24">
-          <Path
-            d={GLYPHS[value]}
-            fill="none"
-            stroke={color ?? colors.textActive}
-            strokeWidth={2}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
-      </RoundButton>
-      {isListOpen && (
-        <EnumSheet
-          definition={definition}
-          value={value}
-          onChange={setValue}
-          onClose={() => setIsListOpen(false)}
+    <RoundButton
+      label={`${definition.label}: ${valueText}`}
+      name={definition.shortLabel}
+      valueText={valueText}
+      size={size}
+      onPress={() => setValue(options[(index + 1) % options.length].value)}
+      onCaptionPress={() =>
+        openSheet(EnumSheet, {definition, value, onChange: setValue})
+      }
+      {...props}>
+      <Svg width={glyphSize} height={glyphSize} viewBox="0 0 24 24">
+        <Path
+          d={GLYPHS[value]}
+          fill="none"
+          stroke={color ?? colors.textActive}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
         />
-      )}
-    </>
+      </Svg>
+    </RoundButton>
   );
 }

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
-import {useState} from 'react';
 import {View} from 'react-native';
 import packageInfo from '../../../../../package.json';
+import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {useTheme} from '../../../../hooks/useTheme';
 import {Button} from '../../../common/Button';
 import {Card} from '../../../common/Card';
@@ -53,13 +53,20 @@ function Credits() {
 export function AboutCard() {
   const styles = useStyles();
   const {isTablet} = useTheme().layout;
-  const [isOpen, setIsOpen] = useState(false);
+  const openSheet = useOpenSheet();
   return (
     <Card
       title="About"
       icon={Info}
       accessory={
-        !isTablet && <Button title="Credits" onPress={() => setIsOpen(true)} />
+        !isTablet && (
+          <Button
+            title="Credits"
+            onPress={() =>
+              openSheet(Sheet, {title: 'Credits', children: <Credits />})
+            }
+          />
+        )
       }>
       <View style={styles.content}>
         <View accessible>
@@ -70,11 +77,6 @@ export function AboutCard() {
         </View>
         {isTablet && <Credits />}
       </View>
-      {isOpen && (
-        <Sheet title="Credits" onClose={() => setIsOpen(false)}>
-          <Credits />
-        </Sheet>
-      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
-import {useState} from 'react';
 import {View} from 'react-native';
+import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {formatValue} from '../../../../utils/formatValue';
 import {Touchable} from '../../../common/Touchable';
 import {Typography} from '../../../common/Typography';
@@ -20,14 +20,18 @@ export function SettingSlider({
   ...sliderProps
 }) {
   const styles = useStyles();
-  const [isTyping, setIsTyping] = useState(false);
+  const openSheet = useOpenSheet();
   const {label, min, max} = definition;
   const valueText = formatValue(definition, value);
   return (
     <View>
       <View style={styles.header}>
         <Typography style={styles.name}>{name}</Typography>
-        <Touchable label={`Type ${label}`} onPress={() => setIsTyping(true)}>
+        <Touchable
+          label={`Type ${label}`}
+          onPress={() =>
+            openSheet(ValueSheet, {definition, value, onChange: onComplete})
+          }>
           <View style={styles.value}>
             <Typography variant="value" tone="textActive">
               {valueText}
@@ -45,14 +49,6 @@ export function SettingSlider({
         onComplete={onComplete}
         {...sliderProps}
       />
-      {isTyping && (
-        <ValueSheet
-          definition={definition}
-          value={value}
-          onChange={onComplete}
-          onClose={() => setIsTyping(false)}
-        />
-      )}
     </View>
   );
 }
