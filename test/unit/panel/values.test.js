@@ -45,7 +45,7 @@ test.each([
   ['length', '0,5 s', 500],
   ['envelopes.0.steps.0.durationMs', '1.1s', 1100],
   ['length', '0,125 s', 125],
-  ['length', '1,250 s', 1250],
+  ['envelopes.0.steps.0.durationMs', '1,250 s', 1250],
   ['length', '1.125', 1.125],
   ['filters.0.cutoff', '1,000', 1000],
   ['filters.0.cutoff', '2.500 Hz', 2500],
