@@ -10,7 +10,7 @@ FileResult<> Recorder::start(std::unique_ptr<ByteSink> sink, double sampleRate, 
   const std::lock_guard lock(mutex_);
   finish();
   sink_ = std::move(sink);
-  writer_.emplace(*sink_, static_cast<uint32_t>(std::lround(sampleRate)));
+  writer_.emplace(*sink_, WavWriter::Format{static_cast<uint32_t>(std::lround(sampleRate))});
   if (!writer_->appendFrames({})) {
     closeFile();
     return createWriteError();

@@ -57,7 +57,7 @@ FileResult<Message> decodeBase64Input(double offset) {
 // The input is interleaved stereo floats.
 FileResult<Message> encodeWavInput(int sampleRate) {
   MemorySink sink;
-  if (!WavWriter(sink, sampleRate).appendFrames(readWholeInput<float>())) {
+  if (!WavWriter(sink, {static_cast<uint32_t>(sampleRate)}).appendFrames(readWholeInput<float>())) {
     return createWriteError();
   }
   setReplyBytes(sink.getBytes());

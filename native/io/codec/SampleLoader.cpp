@@ -36,7 +36,7 @@ FileResult<DecodedSample> decodeSample(const ByteSource& source) {
 }
 
 FileResult<> convertToWav(const ByteSource& source, ByteSink& sink) {
-  WavWriter writer(sink, kSampleBaseRate);
+  WavWriter writer(sink, {kSampleBaseRate});
   std::optional<Resampler> resampler;
   std::vector<float> resampled;
   StereoStream stream(StereoStream::LongFilePolicy::kTrim, [&](std::span<const float> samples) {

@@ -1,5 +1,7 @@
 #include "io/codec/WavWriter.h"
 
+#include <algorithm>
+#include <cmath>
 #include <string_view>
 #include <vector>
 
@@ -9,7 +11,20 @@ namespace sirocco {
 namespace {
 
 constexpr uint32_t kWavHeaderSize = 58;
-constexpr uint32_t kWavFrameSize = 2 * sizeof(float);
+constexpr uint32_t kFloatBitDepth = 32;
+
+std::vector<uint8_t> encodeIntegerSamples(std::span<const float> samples, uint32_t bitDepth) {
+  const auto fullScale = static_cast<float>(1 << (bitDepth - 1));
+  std::vector<uint8_t> bytes(samples.size() * bitDepth / 8);
+  auto output = bytes.begin();
+  for (const float sample : samples) {
+    const long value = std::lrint(std::clamp(sample * fullScale, -fullScale, fullScale - 1));
+    for (uint32_t shift = 0; shift < bitDepth; shift += 8) {
+      *output++ = static_cast<uint8_t>(value >> shift);
+    }
+  }
+  return bytes;
+}
 
 }  // namespace
 
@@ -18,12 +33,14 @@ bool WavWriter::appendFrames(std::span<const float> samples) {
     return false;
   }
   const bool areFramesWritten =
-      sink_.append({reinterpret_cast<const uint8_t*>(samples.data()), samples.size_bytes()});
+      format_.bitDepth == kFloatBitDepth
+          ? sink_.append({reinterpret_cast<const uint8_t*>(samples.data()), samples.size_bytes()})
+          : sink_.append(encodeIntegerSamples(samples, format_.bitDepth));
   return writeHeader() && areFramesWritten;
 }
 
 uint64_t WavWriter::getFrameCount() const {
-  return (std::max<uint64_t>(sink_.getSize(), kWavHeaderSize) - kWavHeaderSize) / kWavFrameSize;
+  return (std::max<uint64_t>(sink_.getSize(), kWavHeaderSize) - kWavHeaderSize) / getFrameSize();
 }
 
 bool WavWriter::writeHeader() {
@@ -39,19 +56,19 @@ bool WavWriter::writeHeader() {
     }
   };
   const auto frameCount = static_cast<uint32_t>(getFrameCount());
-  const uint32_t dataSize = frameCount * kWavFrameSize;
+  const uint32_t dataSize = frameCount * getFrameSize();
 
   appendTag("RIFF");
   appendNumber(kWavHeaderSize - 8 + dataSize, 4);
   appendTag("WAVEfmt ");
-  appendNumber(18, 4);  // Chunk size
-  appendNumber(3, 2);   // IEEE float
-  appendNumber(2, 2);   // Channel count
-  appendNumber(sampleRate_, 4);
-  appendNumber(sampleRate_ * kWavFrameSize, 4);
-  appendNumber(kWavFrameSize, 2);
-  appendNumber(32, 2);  // Bits per sample
-  appendNumber(0, 2);   // Extension size
+  appendNumber(18, 4);                                          // Chunk size
+  appendNumber(format_.bitDepth == kFloatBitDepth ? 3 : 1, 2);  // IEEE float, or integer PCM
+  appendNumber(format_.channelCount, 2);
+  appendNumber(format_.sampleRate, 4);
+  appendNumber(format_.sampleRate * getFrameSize(), 4);
+  appendNumber(getFrameSize(), 2);
+  appendNumber(format_.bitDepth, 2);
+  appendNumber(0, 2);  // Extension size
   appendTag("fact");
   appendNumber(4, 4);
   appendNumber(frameCount, 4);

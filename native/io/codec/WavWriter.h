@@ -6,13 +6,20 @@
 
 namespace sirocco {
 
-// Writes stereo 32-bit float WAV to an empty sink. One thread at a time, never the audio thread.
+// Writes WAV to an empty sink. One thread at a time, never the audio thread.
 class WavWriter {
  public:
-  // The most that the format's 32-bit sizes can describe.
+  struct Format {
+    uint32_t sampleRate;
+    uint32_t channelCount = 2;
+    // 32 is float. 16 and 24 are integers, which clip at full scale.
+    uint32_t bitDepth = 32;
+  };
+
+  // The most stereo float frames that the format's 32-bit sizes can describe.
   static constexpr uint64_t kMaxFrameCount = (UINT32_MAX - 64) / (2 * sizeof(float));
 
-  WavWriter(ByteSink& sink, uint32_t sampleRate) : sink_(sink), sampleRate_(sampleRate) {}
+  WavWriter(ByteSink& sink, const Format& format) : sink_(sink), format_(format) {}
 
   // Appends interleaved frames and updates the header, so the file is valid after every call.
   // Returns false when the sink fails; the header then counts the frames that did fit.
@@ -21,10 +28,11 @@ class WavWriter {
   uint64_t getFrameCount() const;
 
  private:
+  uint32_t getFrameSize() const { return format_.channelCount * format_.bitDepth / 8; }
   bool writeHeader();
 
   ByteSink& sink_;
-  uint32_t sampleRate_;
+  Format format_;
 };
 
 }  // namespace sirocco

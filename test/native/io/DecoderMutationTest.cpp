@@ -164,7 +164,7 @@ TEST_SUITE("mutation") {
   TEST_CASE("a sample is built at either end of the range of rates") {
     for (const uint32_t sampleRate : {1, 7, 3071999, 3072000}) {
       MemorySink file;
-      WavWriter(file, sampleRate).appendFrames(std::array{0.5f, -3e38f});
+      WavWriter(file, {sampleRate}).appendFrames(std::array{0.5f, -3e38f});
 
       auto result = decodeSample(MemorySource(file.getBytes()));
 

@@ -54,7 +54,7 @@ inline std::vector<uint8_t> createSineWav(int frameCount = 9600) {
                    static_cast<float>(std::sin(2 * std::numbers::pi * 440 * frame / 48000) / 2));
   }
   MemorySink sink;
-  WavWriter(sink, 48000).appendFrames(samples);
+  WavWriter(sink, {48000}).appendFrames(samples);
   return sink.getBytes();
 }
 
