@@ -10,6 +10,10 @@ constexpr float kSilentOutputLevel = 1e-6f;
 constexpr float kFlushedOutputLevel = 1e-12f;
 constexpr double kMeterSeconds = 0.3;
 
+Chorus::Params createChorusParams(const ModulatedValues& values) {
+  return {values[param::kChorusRateHz], values[param::kChorusDepth]};
+}
+
 Delay::Params createDelayParams(const ModulatedValues& values, const MusicalClock& clock) {
   const double seconds = values.isOn(param::kDelaySync)
                              ? values.getBeats(param::kDelayDivision) / clock.getBeatsPerSecond()
@@ -18,7 +22,8 @@ Delay::Params createDelayParams(const ModulatedValues& values, const MusicalCloc
 }
 
 Reverb::Params createReverbParams(const ModulatedValues& values) {
-  return {values[param::kReverbSize], values[param::kReverbDamping]};
+  return {values[param::kReverbSize], values[param::kReverbDamping], values[param::kReverbLowCutHz],
+          values.isOn(param::kReverbFreeze)};
 }
 
 Float4 getLaneMaximums(Float4 first, Float4 second) {
@@ -34,6 +39,7 @@ void OutputChain::prepare(double sampleRate) {
   meterDecay_ = 1 - computeSmoothing(kTickFrames / sampleRate, kMeterSeconds);
   isRunning_ = false;
   meterPeak_ = StereoVector{};
+  chorus_.prepare(sampleRate);
   delay_.prepare(sampleRate);
   reverb_.prepare(sampleRate);
 }
@@ -41,6 +47,8 @@ void OutputChain::prepare(double sampleRate) {
 void OutputChain::start(const ModulatedValues& values, const MusicalClock& clock) {
   isRunning_ = true;
   silentFrameCount_ = 0;
+  drive_.start(values[param::kDrive], sampleRate_);
+  chorus_.start(values[param::kChorusMix], createChorusParams(values));
   delay_.start(values[param::kDelayMix], createDelayParams(values, clock));
   reverb_.start(values[param::kReverbMix], createReverbParams(values));
   dcBlocker_.start(sampleRate_);
@@ -52,17 +60,21 @@ void OutputChain::update(const ModulatedValues& values, const MusicalClock& cloc
   silentFrameCount_ = isSilent ? silentFrameCount_ + kTickFrames : 0;
   meterPeak_ = getLaneMaximums(meterPeak_ * meterDecay_ + kAntiDenormal, tickPeak_);
   tickPeak_ = StereoVector{};
-  if (silentFrameCount_ >
-      kTickFrames + delay_.getMaxSilenceFrames() + reverb_.getMaxSilenceFrames()) {
+  if (silentFrameCount_ > kTickFrames + chorus_.getMaxSilenceFrames() +
+                              delay_.getMaxSilenceFrames() + reverb_.getMaxSilenceFrames()) {
     isRunning_ = false;
     meterPeak_ = StereoVector{};
     return;
   }
+  drive_.update(values[param::kDrive]);
+  chorus_.update(values[param::kChorusMix], createChorusParams(values));
   delay_.update(values[param::kDelayMix], createDelayParams(values, clock));
   reverb_.update(values[param::kReverbMix], createReverbParams(values));
 }
 
 void OutputChain::process(std::span<StereoVector> frames) {
+  drive_.process(frames);
+  chorus_.process(frames);
   delay_.process(frames);
   reverb_.process(frames);
   dcBlocker_.process(frames);

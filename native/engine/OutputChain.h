@@ -1,16 +1,19 @@
 #pragma once
 
 #include "dsp/DcBlocker.h"
-#include "dsp/Delay.h"
-#include "dsp/EffectSend.h"
 #include "dsp/Limiter.h"
-#include "dsp/Reverb.h"
+#include "dsp/effects/Chorus.h"
+#include "dsp/effects/Delay.h"
+#include "dsp/effects/Drive.h"
+#include "dsp/effects/EffectSend.h"
+#include "dsp/effects/Reverb.h"
 #include "engine/modulation/ModulatedValues.h"
 
 namespace sirocco {
 
-// Delay, reverb, DC blocker and limiter. It stops once the voices and the tails are silent, so an
-// idle engine costs almost nothing and outputs exact zeros. Audio thread, except prepare.
+// Drive, chorus, delay, reverb, DC blocker and limiter. It stops once the voices and the tails are
+// silent, so an idle engine costs almost nothing and outputs exact zeros. Audio thread, except
+// prepare.
 class OutputChain {
  public:
   // Control thread. Stops the chain.
@@ -34,6 +37,8 @@ class OutputChain {
   int silentFrameCount_ = 0;
   StereoVector tickPeak_{};
   StereoVector meterPeak_{};
+  Drive drive_;
+  EffectSend<Chorus> chorus_;
   EffectSend<Delay> delay_;
   EffectSend<Reverb> reverb_;
   DcBlocker dcBlocker_;

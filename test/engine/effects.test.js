@@ -146,6 +146,66 @@ describe('the reverb', () => {
     );
   });
 
+  test.each([
+    ['removes the bass two octaves below it', 60, 120, -25],
+    ['keeps the treble', 5000, 10000, 0],
+  ])('a low cut at 400 Hz %s', (_, minHz, maxHz, expectedDb) => {
+    const {left} = renderBurst({...HALL, reverbLowCutHz: 400}, 2);
+
+    const [cut, whole] = [left, hall.left].map(samples =>
+      computeSpectrum(samples).measureBandRms(minHz, maxHz),
+    );
+
+    expect(Math.abs(toDecibels(cut / whole) - expectedDb)).toBeLessThan(3);
+  });
+
+  describe('when frozen', () => {
+    function freezeBurst() {
+      const engine = createToneEngine({
+        params: {...HALL, oscLevel: 0, noiseLevel: 1, reverbDamping: 0.5},
+        envelope: BURST,
+      });
+      engine.noteOn(60, 1, 127);
+      engine.render(0.3);
+      engine.setParam('reverbFreeze', true);
+      engine.render(0.3);
+      return engine;
+    }
+
+    test('holds even its treble within 1 dB for 20 s', () => {
+      const {left} = freezeBurst().render(21);
+
+      const [early, late] = [0, 20].map(start =>
+        computeSpectrum(sliceSeconds(left, start, start + 1)).measureBandRms(
+          8000,
+        ),
+      );
+
+      expect(Math.abs(toDecibels(late / early))).toBeLessThan(1);
+    });
+
+    test('takes no more input', () => {
+      const [played, untouched] = [freezeBurst(), freezeBurst()];
+
+      played.noteOn(72, 1, 127);
+
+      expect(
+        measureMaxDifference(
+          played.render(0.5).left,
+          untouched.render(0.5).left,
+        ),
+      ).toBeLessThan(1e-6);
+    });
+
+    test('is silenced by Panic', () => {
+      const engine = freezeBurst();
+
+      engine.panic();
+
+      expect(measurePeak(sliceSeconds(engine.render(1).left, 0.9))).toBe(0);
+    });
+  });
+
   test('ends in exact silence', () => {
     const {left} = renderBurst({...HALL, reverbSize: 0}, 2);
     expect(measurePeak(sliceSeconds(left, 1.8))).toBe(0);

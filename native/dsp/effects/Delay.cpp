@@ -1,4 +1,4 @@
-#include "dsp/Delay.h"
+#include "dsp/effects/Delay.h"
 
 #include <numbers>
 

@@ -7,8 +7,8 @@
 
 namespace sirocco {
 
-// Mixes a Delay or a Reverb with the dry signal at equal power. At a mix of 0 the effect costs
-// nothing and the signal is untouched. Audio thread, except prepare.
+// Mixes a Chorus, Delay or Reverb with the dry signal at equal power. At a mix of 0 the effect
+// costs nothing and the signal is untouched. Audio thread, except prepare.
 template <typename Effect>
 class EffectSend {
  public:

@@ -3,7 +3,7 @@
 #include <span>
 
 #include "dsp/ControlRate.h"
-#include "dsp/DelayLine.h"
+#include "dsp/effects/DelayLine.h"
 
 namespace sirocco {
 
@@ -12,9 +12,14 @@ namespace sirocco {
 // It outputs only the reverberation. Audio thread, except prepare.
 class Reverb {
  public:
+  // At this frequency the low cut is off.
+  static constexpr float kMinLowCutHz = 20;
+
   struct Params {
     float size = 0.5f;     // The decay time, from 0.6 s at 0 to 15 s at 1.
     float damping = 0.5f;  // How much sooner the treble decays.
+    float lowCutHz = kMinLowCutHz;
+    bool isFrozen = false;  // Sustains what the reverb holds, and takes no more input.
 
     bool operator==(const Params&) const = default;
   };
@@ -57,7 +62,8 @@ class Reverb {
   };
 
   static Channels applyHadamard(const Channels& channels);
-  void setDecay(const Params& params);
+  void setGains();
+  StereoVector cutBass(StereoVector frame);
   Float4 computeDelayFrames(const FeedbackGroup& group) const;
   Channels diffuse(StereoVector frame);
   Channels readFeedback();
@@ -66,7 +72,12 @@ class Reverb {
   float crossoverCoefficient_ = 0;
   int maxSilenceFrames_ = 0;
   Params params_;
+  float fadeStep_ = 1;
+  float freezeMix_ = 0;
   float inputGain_ = 0;
+  float lowCutCoefficient_ = 0;
+  TickRamp lowCutMix_;
+  std::array<StereoVector, 2> lowCutStates_{};
   std::array<std::array<DiffusionGroup, kGroupCount>, kDiffusionStepCount> diffusionSteps_;
   std::array<FeedbackGroup, kGroupCount> feedbackGroups_;
 };

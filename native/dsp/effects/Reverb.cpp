@@ -1,4 +1,4 @@
-#include "dsp/Reverb.h"
+#include "dsp/effects/Reverb.h"
 
 #include <numbers>
 
@@ -22,6 +22,7 @@ constexpr float kMinDecaySeconds = 0.6f;
 constexpr float kMaxDecaySeconds = 15;
 constexpr float kMinTrebleDecayShare = 0.08f;
 constexpr double kDampingCrossoverHz = 4000;
+constexpr double kSwitchFadeSeconds = 0.05;
 
 float interpolateExponentially(float from, float to, float fraction) {
   return from * std::pow(to / from, fraction);
@@ -43,6 +44,7 @@ void Reverb::prepare(double sampleRate) {
   sampleRate_ = static_cast<float>(sampleRate);
   crossoverCoefficient_ =
       computeSmoothing(1 / sampleRate, 1 / (2 * std::numbers::pi * kDampingCrossoverHz));
+  fadeStep_ = static_cast<float>(kTickFrames / (sampleRate * kSwitchFadeSeconds));
   maxSilenceFrames_ = static_cast<int>(2 * kLongestLineSeconds * sampleRate_);
 
   // One random length in each of 16 equal ranges: spread evenly, with no common period.
@@ -78,6 +80,10 @@ void Reverb::prepare(double sampleRate) {
 }
 
 void Reverb::start(const Params& params) {
+  params_ = params;
+  freezeMix_ = params.isFrozen ? 1 : 0;
+  lowCutMix_.jumpTo(params.lowCutHz > kMinLowCutHz ? 1 : 0);
+  lowCutStates_ = {};
   for (auto& step : diffusionSteps_) {
     for (DiffusionGroup& diffusion : step) {
       diffusion.line.clear();
@@ -92,17 +98,22 @@ void Reverb::start(const Params& params) {
     feedback.delayStep = Float4{};
     channels += 4;
   }
-  setDecay(params);
+  setGains();
 }
 
 void Reverb::update(const Params& params) {
-  if (params != params_) {
-    setDecay(params);
+  const float freezeMix = moveToward(freezeMix_, params.isFrozen ? 1 : 0, fadeStep_);
+  if (params != params_ || freezeMix != freezeMix_) {
+    params_ = params;
+    freezeMix_ = freezeMix;
+    setGains();
   }
+  lowCutMix_.rampTo(
+      moveToward(lowCutMix_.getTarget(), params.lowCutHz > kMinLowCutHz ? 1 : 0, fadeStep_));
   for (FeedbackGroup& feedback : feedbackGroups_) {
-    feedback.driftCycles = mapLanes(feedback.driftCycles + feedback.driftPerTick, [](float cycles) {
-      return static_cast<float>(wrapCycles(cycles));
-    });
+    const Float4 driftCycles = feedback.driftCycles + feedback.driftPerTick * (1 - freezeMix);
+    feedback.driftCycles =
+        mapLanes(driftCycles, [](float cycles) { return static_cast<float>(wrapCycles(cycles)); });
     feedback.delayStep = (computeDelayFrames(feedback) - feedback.delayFrames) / kTickFrames;
   }
 }
@@ -117,6 +128,11 @@ void Reverb::process(std::span<StereoVector> frames) {
     }
     // Each channel is a different, orthogonal mix of all lines, so two make a wide stereo pair.
     frame = createStereoVector(channels[1][1], channels[2][2]);
+  }
+  if (lowCutMix_.getTarget() > 0) {
+    for (StereoVector& frame : frames) {
+      frame = interpolate(frame, cutBass(frame), lowCutMix_.advance());
+    }
   }
 }
 
@@ -134,28 +150,44 @@ inline Reverb::Channels Reverb::applyHadamard(const Channels& channels) {
   return mixRows(getColumn(0), getColumn(1), getColumn(2), getColumn(3));
 }
 
-void Reverb::setDecay(const Params& params) {
-  params_ = params;
+// Two one-pole highpasses. They follow the network, so they also act on a frozen reverb.
+StereoVector Reverb::cutBass(StereoVector frame) {
+  for (StereoVector& state : lowCutStates_) {
+    const StereoVector step = (frame - state) * lowCutCoefficient_;
+    frame -= state + step;
+    state += 2 * step + kAntiDenormal;
+  }
+  return frame;
+}
+
+void Reverb::setGains() {
   const float decaySeconds =
-      interpolateExponentially(kMinDecaySeconds, kMaxDecaySeconds, params.size);
+      interpolateExponentially(kMinDecaySeconds, kMaxDecaySeconds, params_.size);
   const float trebleDecaySeconds =
-      decaySeconds * interpolateExponentially(1, kMinTrebleDecayShare, params.damping);
+      decaySeconds * interpolateExponentially(1, kMinTrebleDecayShare, params_.damping);
   for (FeedbackGroup& feedback : feedbackGroups_) {
     for (int lane = 0; lane < 4; ++lane) {
-      feedback.bassGain[lane] = computeDecayGain(feedback.meanSeconds[lane], decaySeconds);
-      feedback.trebleGain[lane] = computeDecayGain(feedback.meanSeconds[lane], trebleDecaySeconds);
+      // A frozen line loses what a line of no length does: nothing.
+      const float lineSeconds = feedback.meanSeconds[lane] * (1 - freezeMix_);
+      feedback.bassGain[lane] = computeDecayGain(lineSeconds, decaySeconds);
+      feedback.trebleGain[lane] = computeDecayGain(lineSeconds, trebleDecaySeconds);
     }
   }
   // A sustained input then comes out at about its own level at any size.
   const float meanGain = computeDecayGain(kMeanLineSeconds, decaySeconds);
-  inputGain_ = std::sqrt(1 - meanGain * meanGain);
+  inputGain_ = std::sqrt(1 - meanGain * meanGain) * (1 - freezeMix_);
+  const float halfRadians = std::numbers::pi_v<float> * params_.lowCutHz / sampleRate_;
+  lowCutCoefficient_ = halfRadians / (1 + halfRadians);
 }
 
 Float4 Reverb::computeDelayFrames(const FeedbackGroup& group) const {
   const Float4 drift = mapLanes(group.driftCycles, [](float cycles) {
     return std::sin(2 * std::numbers::pi_v<float> * cycles);
   });
-  return (group.meanSeconds + kDriftSeconds * drift) * sampleRate_;
+  const Float4 delayFrames = (group.meanSeconds + kDriftSeconds * drift) * sampleRate_;
+  // Interpolation between frames would dull a frozen reverb on every pass.
+  const Float4 wholeFrames = convertToFloat4(__builtin_convertvector(delayFrames, Int4));
+  return interpolate(delayFrames, wholeFrames, freezeMix_);
 }
 
 Reverb::Channels Reverb::diffuse(StereoVector frame) {

@@ -3,7 +3,7 @@
 #include <span>
 
 #include "dsp/ControlRate.h"
-#include "dsp/DelayLine.h"
+#include "dsp/effects/DelayLine.h"
 
 namespace sirocco {
 
