@@ -6,6 +6,7 @@ import {useIsAppActive} from '../../../../hooks/useIsAppActive';
 import {useLayoutSize} from '../../../../hooks/useLayoutSize';
 import {useStableCallback} from '../../../../hooks/useStableCallback';
 import {findKeyAt} from './keyboardLayout';
+import {SystemGestureExclusion} from '../../../common/SystemGestureExclusion';
 import {KeysDrawing} from './KeysDrawing';
 import {KeyTargets} from './KeyTargets';
 import {useStyles} from './style';
@@ -73,6 +74,7 @@ export function Keys({lowestNote, tracker, touchedNotes, isEnabled}) {
         collapsable={false}
         onLayout={onLayout}
         style={[styles.keys, !isEnabled && styles.disabled]}>
+        <SystemGestureExclusion />
         {size && (
           <KeysDrawing
             size={size}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {useServices} from '../../../../hooks/useServices';
 import {createModWheelMessage, createPitchBendMessage} from '../midiMessages';
+import {SystemGestureExclusion} from '../../../common/SystemGestureExclusion';
 import {useStyles} from './style';
 import {Wheel} from './Wheel';
 
@@ -34,6 +35,7 @@ export function Wheels({isHorizontal = false, modWheelPosition}) {
 
   return (
     <View style={[styles.wheels, isHorizontal && styles.horizontalWheels]}>
+      <SystemGestureExclusion />
       <Wheel
         name="Pitch"
         position={bendPosition}
