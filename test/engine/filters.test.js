@@ -1,3 +1,4 @@
+import {getResponseDb} from '../../src/components/feature/panel/ResponseCurve/filterResponse';
 import {
   getNoteFrequency,
   measurePeak,
@@ -130,3 +131,29 @@ describe('routing', () => {
     expect(measureGain(parallel, 8000)).toBeLessThan(-60);
   });
 });
+
+test.each([
+  ['serial', 'lp', 'hp'],
+  ['parallel', 'lp', 'hp'],
+  ['serial', 'bp', 'notch'],
+  ['parallel', 'notch', 'bp'],
+])(
+  'the drawn response is the measured one: %s %s and %s',
+  (filterRouting, firstType, secondType) => {
+    const filters = [
+      {enabled: true, type: firstType, poles: 4, cutoff: 1200, resonance: 0.5},
+      {enabled: true, type: secondType, poles: 2, cutoff: 2500, resonance: 0.2},
+    ];
+    const params = {
+      ...createFilterParams(0, filters[0]),
+      ...createFilterParams(1, filters[1]),
+      filterRouting,
+    };
+    [600, 1300, 3000].forEach(frequencyHz =>
+      expect(getResponseDb({filters, filterRouting}, frequencyHz)).toBeCloseTo(
+        measureGain(params, frequencyHz),
+        1,
+      ),
+    );
+  },
+);

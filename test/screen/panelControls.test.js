@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -19,9 +19,15 @@ import {
 import {advanceTime, VIEW_SIZES} from './support/renderApp';
 
 const MODULATOR_PATH = /^(envelopes|lfos|sh)\./;
-// The division takes the time knob's place when the delay is synced.
+// A division replaces its knob while synced; the rest are in the sample sheet.
+const HIDDEN_PATHS = [
+  'delayDivision',
+  'grainRateDivision',
+  'beatCount',
+  'sampleKind',
+];
 const PANEL_LABELS = PARAMETERS.filter(
-  ({path}) => !MODULATOR_PATH.test(path) && path !== 'delayDivision',
+  ({path}) => !MODULATOR_PATH.test(path) && !HIDDEN_PATHS.includes(path),
 ).map(({label}) => label);
 
 function listShownLabels() {
@@ -29,6 +35,19 @@ function listShownLabels() {
     .getAllByLabelText(/./)
     .map(({props}) => props['aria-label'])
     .map(label => label.split(':')[0]);
+}
+
+/** Opens each card of each stack on screen in turn. */
+function listLabelsOfAllCards() {
+  const shownLabels = listShownLabels();
+  const stackedLabels = screen
+    .queryAllByLabelText('Card')
+    .flatMap(titles => within(titles).getAllByRole('radio'))
+    .flatMap(title => {
+      fireEvent.press(title);
+      return listShownLabels();
+    });
+  return [...shownLabels, ...stackedLabels];
 }
 
 /** Drags upward through each of `distances`, in points from the start. */
@@ -59,14 +78,16 @@ describe('every parameter outside the modulators has a control', () => {
     await renderPanel();
     const labels = PANEL_SECTIONS.flatMap(({label}) => {
       openSection(label);
-      return listShownLabels();
+      return listLabelsOfAllCards();
     });
     expect(labels).toEqual(expect.arrayContaining(PANEL_LABELS));
   });
 
-  test('at once on a tablet', async () => {
+  test("in a tablet's cards", async () => {
     await renderPanel({size: VIEW_SIZES.tablet});
-    expect(listShownLabels()).toEqual(expect.arrayContaining(PANEL_LABELS));
+    expect(listLabelsOfAllCards()).toEqual(
+      expect.arrayContaining(PANEL_LABELS),
+    );
   });
 });
 
@@ -110,7 +131,17 @@ describe('a knob', () => {
     expect(services.haptics.tick).toHaveBeenCalledTimes(1);
   });
 
-  test('opens the Matrix on a long press', async () => {
+  test('turns, and stays on the Synth tab, in a drag after a rest', async () => {
+    const {store} = await renderPanel();
+    const {handlers} = getByGestureTestId('Grain shape long press');
+    await dragKnob('Grain shape', [40]);
+    handlers.onEnd({}, true);
+    await advanceTime();
+    expect(selectParam(store.getState(), 'shape')).toBe(0.7);
+    expect(screen.getByRole('tab', {name: 'Synth'})).toBeSelected();
+  });
+
+  test('opens the Matrix when a long press ends without movement', async () => {
     await renderPanel();
     await fireGesture('Grain shape long press');
     expect(screen.getByRole('tab', {name: 'Matrix'})).toBeSelected();
@@ -183,6 +214,17 @@ test('a synced delay turns through divisions', async () => {
   await pressControl('switch', 'Delay sync');
   performAction(getSlider('Delay division'), 'increment');
   expect(selectParam(store.getState(), 'delayDivision')).toBe('1/4');
+});
+
+test('a synced grain rate turns through divisions', async () => {
+  const {store} = await renderPanel();
+  openSection('Source');
+  await pressControl('radio', 'Sample');
+  await pressControl('switch', 'Grain rate sync');
+  openSection('Grain');
+  expect(getSlider('Grain rate division')).toHaveAccessibilityValue({
+    text: selectParam(store.getState(), 'grainRateDivision'),
+  });
 });
 
 test("a tap on a filter's type steps to the next type", async () => {

@@ -13,17 +13,16 @@ import {useTheme} from '../../hooks/useTheme';
 import {getPanelLayout} from './panelLayout';
 import {useStyles} from './Panel.style';
 
-function CardRow({cards, layout, style}) {
+function CardRow({stacks, layout, style}) {
   const styles = useStyles();
   return (
     <View style={[styles.row, style]}>
-      {cards.map(card => (
+      {stacks.map(({cards, span}) => (
         <ControlCard
-          key={card.title}
-          card={card}
-          dialSize={layout.dialSize}
-          hasHeader={layout.hasHeaders}
-          isDense={layout.isDense}
+          key={cards[0].title}
+          cards={cards}
+          span={span}
+          {...(cards[0].isPrimary ? layout.grid : layout.secondaryGrid)}
         />
       ))}
     </View>
@@ -32,21 +31,19 @@ function CardRow({cards, layout, style}) {
 
 function TabletPanel({layout}) {
   const styles = useStyles();
-  const [firstRow, ...otherRows] = TABLET_ROWS[layout.arrangement];
+  const [firstRow, secondRow] = TABLET_ROWS[layout.arrangement];
   const isLandscape = layout.arrangement === 'landscape';
   return (
     <View style={styles.tablet}>
       <View style={[styles.tablet, isLandscape && styles.row]}>
         <MainDisplay />
         <CardRow
-          cards={firstRow}
+          stacks={firstRow}
           layout={layout}
-          style={isLandscape && styles.cardsBesideDisplay}
+          style={isLandscape && {width: layout.cardsWidth}}
         />
       </View>
-      {otherRows.map(cards => (
-        <CardRow key={cards[0].title} cards={cards} layout={layout} />
-      ))}
+      <CardRow stacks={secondRow} layout={layout} />
     </View>
   );
 }
@@ -64,7 +61,7 @@ function SectionedPanel({layout, sectionName, onSectionChange}) {
   return (
     <View style={[styles.fill, styles.row]}>
       {arrangement === 'split' && <MainDisplay />}
-      <View style={arrangement === 'split' ? styles.splitCards : styles.fill}>
+      <View style={{width: layout.cardsWidth}}>
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.grow}>
@@ -73,15 +70,14 @@ function SectionedPanel({layout, sectionName, onSectionChange}) {
             label="Section"
             options={sections}
             value={value}
-            isDense={layout.isDense}
+            isDense={layout.hasDenseChips}
             onChange={onSectionChange}
           />
           {cards ? (
-            <CardRow
-              cards={cards}
-              layout={layout}
-              style={arrangement !== 'stacked' && styles.grow}
-            />
+            <View
+              style={[styles.row, arrangement !== 'stacked' && styles.grow]}>
+              <ControlCard key={value} cards={cards} {...layout.grid} />
+            </View>
           ) : (
             <MainDisplay />
           )}

@@ -2,34 +2,39 @@ import {TABLET_ROWS} from '../../constants/panelSections';
 import {clamp} from '../../utils/parameterScale';
 
 // In scaled points, of the whole view.
-const TALL_TABLET = {width: 740, height: 1300};
+const LARGE_TABLET = {width: 1000, height: 900};
 const PORTRAIT_TABLET = {width: 740, height: 900};
 const LANDSCAPE_TABLET = {width: 980, height: 680};
-const SPLIT_MIN_WIDTH = 640;
 // In scaled points, of the Panel.
+const SPLIT_MIN_WIDTH = 594;
+const SPLIT_DISPLAY_MIN_WIDTH = 296;
+const SINGLE_ROW_MIN_WIDTH = 540;
+const TWO_ROWS_MIN_HEIGHT = 196;
 const CARD_HEADER_MIN_HEIGHT = 262;
-const STACKED_CARD_HEADER_MIN_HEIGHT = 354;
+const STACKED_CARD_HEADER_MIN_HEIGHT = 362;
 const DENSE_CELL_WIDTH = 64;
+const DENSE_CHIPS_WIDTH = 366;
 
-/** The share of a split Panel's width that its cards take. */
-export const SPLIT_CARDS_SHARE = 0.56;
+const SPLIT_DISPLAY_SHARE = 0.44;
+const LANDSCAPE_CARD_SHARE = 0.37;
 
-// `columnCount` is the widest row's, and `heightShare` one card's at most.
-const ARRANGEMENTS = {
-  stacked: {columnCount: 5, widthShare: 1, heightShare: 0.52},
-  paged: {columnCount: 6, widthShare: 1, heightShare: 1},
-  split: {columnCount: 6, widthShare: SPLIT_CARDS_SHARE, heightShare: 1},
-  tall: {columnCount: 10, widthShare: 1, heightShare: 0.23},
-  portrait: {columnCount: 13, widthShare: 1, heightShare: 0.32},
-  landscape: {columnCount: 17, widthShare: 1, heightShare: 0.47},
+// A card's columns: five controls, and without a header one more for its title.
+const HEADER_COLUMN_COUNT = 5;
+const HEADERLESS_COLUMN_COUNT = 6;
+
+// The most that one card takes of the Panel: `[width, height]` as fractions.
+const TABLET_CARD_SHARES = {
+  landscape: {primary: [LANDSCAPE_CARD_SHARE, 0.56], secondary: [0.31, 0.39]},
+  portrait: {primary: [0.54, 0.3], secondary: [0.44, 0.25]},
+  large: {primary: [0.44, 0.3], secondary: [0.3, 0.23]},
 };
+const STACKED_CARD_SHARE = 0.47;
 
-function chooseArrangement({layout, scale}) {
-  const width = layout.width / scale;
-  const height = layout.height / scale;
-  const canHold = view => width >= view.width && height >= view.height;
-  if (canHold(TALL_TABLET) && height > width) {
-    return 'tall';
+function chooseArrangement({layout, scale}, size) {
+  const canHold = view =>
+    layout.width >= view.width * scale && layout.height >= view.height * scale;
+  if (canHold(LARGE_TABLET)) {
+    return 'large';
   }
   if (canHold(PORTRAIT_TABLET)) {
     return 'portrait';
@@ -37,43 +42,89 @@ function chooseArrangement({layout, scale}) {
   if (canHold(LANDSCAPE_TABLET)) {
     return 'landscape';
   }
-  if (width >= SPLIT_MIN_WIDTH && width > height) {
+  const canSplit =
+    layout.isLandscape &&
+    size.width >= SPLIT_MIN_WIDTH * scale &&
+    size.height >= TWO_ROWS_MIN_HEIGHT * scale;
+  if (canSplit) {
     return 'split';
   }
   return layout.isCompact ? 'paged' : 'stacked';
 }
 
-/**
- * Returns the Panel's `arrangement`, and the largest `dialSize` at which its
- * two-row cards fit the measured `size`.
- */
-export function getPanelLayout(theme, size) {
+/** Returns a ControlCard's `grid`, with the largest dial that fits the card. */
+function getGrid(theme, {width, height, hasHeader = true, rowCount = 2}) {
   const {scale, sizes, spacing, text} = theme;
-  const arrangement = chooseArrangement(theme);
-  const {columnCount, widthShare, heightShare} = ARRANGEMENTS[arrangement];
-  const hasSections = !(arrangement in TABLET_ROWS);
-  const headerMinHeight =
-    arrangement === 'stacked'
-      ? STACKED_CARD_HEADER_MIN_HEIGHT
-      : CARD_HEADER_MIN_HEIGHT;
-  const hasHeaders = size.height >= headerMinHeight * scale;
-
-  const cardHeight =
-    (size.height - (hasSections ? sizes.touchTarget : 0)) * heightShare;
-  const headerHeight = hasHeaders ? sizes.touchTarget : 0;
+  const columnCount = hasHeader
+    ? HEADER_COLUMN_COUNT
+    : (2 * HEADERLESS_COLUMN_COUNT) / rowCount;
+  const cellWidth = width / columnCount;
+  const headerHeight = hasHeader ? sizes.touchTarget : 0;
+  const rowHeight = (height - headerHeight - spacing.lg) / rowCount;
   const captionHeight = text.label.lineHeight + text.value.lineHeight;
-  const rowHeight = (cardHeight - headerHeight - spacing.lg) / 2;
-  const cellWidth = (size.width * widthShare) / columnCount;
   const dialSize = clamp(
     Math.min(cellWidth - spacing.sm, rowHeight - captionHeight),
     sizes.knobMin,
     sizes.knobMax,
   );
   return {
-    arrangement,
-    hasSections,
-    hasHeaders,
+    hasHeader,
+    rowCount,
     dialSize: Math.floor(dialSize),
     isDense: cellWidth < DENSE_CELL_WIDTH * scale,
   };
+}
+
+function getTabletLayout(theme, size, arrangement) {
+  const {primary, secondary} = TABLET_CARD_SHARES[arrangement];
+  const getSharedGrid = ([widthShare, heightShare]) =>
+    getGrid(theme, {
+      width: size.width * widthShare,
+      height: size.height * heightShare,
+    });
+  return {
+    cardsWidth: size.width * LANDSCAPE_CARD_SHARE,
+    grid: getSharedGrid(primary),
+    secondaryGrid: {...getSharedGrid(secondary), isSecondary: true},
+  };
+}
+
+function getSectionedLayout(theme, size, arrangement) {
+  const {scale, sizes, spacing} = theme;
+  const isStacked = arrangement === 'stacked';
+  const splitDisplayWidth = Math.max(
+    SPLIT_DISPLAY_MIN_WIDTH * scale,
+    size.width * SPLIT_DISPLAY_SHARE,
+  );
+  const cardsWidth =
+    size.width - (arrangement === 'split' ? splitDisplayWidth + spacing.sm : 0);
+  const headerMinHeight = isStacked
+    ? STACKED_CARD_HEADER_MIN_HEIGHT
+    : CARD_HEADER_MIN_HEIGHT;
+  const isSingleRow =
+    size.height < TWO_ROWS_MIN_HEIGHT * scale &&
+    cardsWidth >= SINGLE_ROW_MIN_WIDTH * scale;
+  return {
+    cardsWidth,
+    hasDenseChips: cardsWidth < DENSE_CHIPS_WIDTH * scale,
+    grid: getGrid(theme, {
+      width: cardsWidth,
+      height:
+        (size.height - sizes.touchTarget) *
+        (isStacked ? STACKED_CARD_SHARE : 1),
+      hasHeader: size.height >= headerMinHeight * scale,
+      rowCount: isSingleRow ? 1 : 2,
+    }),
+  };
+}
+
+/**
+ * Returns the `arrangement` for a Panel of the measured `size`, the cards'
+ * `grid`, and their `cardsWidth` where they are beside the display.
+ */
+export function getPanelLayout(theme, size) {
+  const arrangement = chooseArrangement(theme, size);
+  const hasSections = !(arrangement in TABLET_ROWS);
+  const getLayout = hasSections ? getSectionedLayout : getTabletLayout;
+  return {arrangement, hasSections, ...getLayout(theme, size, arrangement)};
 }

@@ -55,6 +55,7 @@ export function useKnobGesture({
     const pan = Gesture.Pan()
       .withTestId(`${label} drag`)
       .minDistance(DRAG_START_DISTANCE)
+      .onBegin(() => drag.set(null))
       .onStart(() => {
         drag.set({position: position.get(), number: null});
         scheduleOnRN(startDrag);
@@ -84,10 +85,14 @@ export function useKnobGesture({
       .withTestId(`${label} long press`)
       .minDuration(LONG_PRESS_MS)
       .enabled(hasLongPress)
-      .runOnJS(true)
-      .onStart(handleLongPress);
+      .onEnd((_, isCompleted) => {
+        if (isCompleted && drag.get() === null) {
+          scheduleOnRN(handleLongPress);
+        }
+      });
+    // The long press acts on its release, so a finger can rest and then drag.
     // The pan is last, so that its render follows the others' hit tests.
-    return Gesture.Race(doubleTap, longPress, pan);
+    return Gesture.Race(doubleTap, Gesture.Simultaneous(longPress, pan));
   }, [
     changeNumber,
     drag,

@@ -59,14 +59,14 @@ function getNoiseLevel(index) {
 
 /** Returns levels from -1 to 1 that illustrate the injected mix. */
 export function getInjectedLevels(params, cycleCount) {
-  const {oscToGrain, noiseToGrain, noiseColor} = params;
-  const totalAmount = oscToGrain + noiseToGrain || 1;
+  const {oscAmount, noiseAmount, noiseColor} = params;
+  const totalAmount = oscAmount + noiseAmount || 1;
   const smoothing = Math.max(0, -noiseColor) * 0.85;
   let noise = 0;
   return Array.from({length: cycleCount * POINTS_PER_CYCLE}, (_, index) => {
     const phase = (index % POINTS_PER_CYCLE) / POINTS_PER_CYCLE;
     noise = noise * smoothing + getNoiseLevel(index) * (1 - smoothing);
     const oscillator = getOscillatorLevel(phase, params);
-    return (oscillator * oscToGrain + noise * noiseToGrain) / totalAmount;
+    return (oscillator * oscAmount + noise * noiseAmount) / totalAmount;
   });
 }

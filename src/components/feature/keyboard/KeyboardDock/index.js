@@ -14,7 +14,7 @@ import {useStyles} from './style';
 import {useNoteTracker} from './useNoteTracker';
 
 const DEFAULT_LOWEST_NOTE = 48;
-// In scaled points: a shorter view starts with the keys collapsed.
+// In scaled points: a narrow, shorter view starts with the keys collapsed.
 const KEYS_MIN_VIEW_HEIGHT = 350;
 
 /** A narrow view keeps the wheels, Panic and Record in a row that opens. */
@@ -30,7 +30,8 @@ export const KeyboardDock = memo(function Dock() {
   const [isToolRowOpen, setIsToolRowOpen] = useState(false);
   const [chosenHasKeys, setHasKeys] = useState(null);
   const hasKeys =
-    chosenHasKeys ?? layout.height >= KEYS_MIN_VIEW_HEIGHT * scale;
+    chosenHasKeys ??
+    (layout.isWide || layout.height >= KEYS_MIN_VIEW_HEIGHT * scale);
 
   const stopAllNotes = () => {
     tracker.releaseAllNotes();

@@ -11,11 +11,16 @@ import {formatValue} from '../../../../utils/formatValue';
 import {Icon} from '../../../common/Icon';
 import {RoundButton} from '../../../common/RoundButton';
 import {ParameterKnob} from '../../parameters/ParameterKnob';
-import {FilterShapeButton} from './FilterShapeButton';
+import {OptionButton} from './OptionButton';
 
-const FILTER_PATH = /^filters\.(\d)\.(\w+)$/;
+const FILTER_PATH = /^filters\.(\d)\./;
+const OPTION_BUTTON_PATH = /(\.type|\.poles|^scanMode|^voiceMode)$/;
+const SYNCABLE_PARAMETERS = {
+  delayTimeMs: {syncPath: 'delaySync', divisionPath: 'delayDivision'},
+  grainRate: {syncPath: 'grainRateSync', divisionPath: 'grainRateDivision'},
+};
 
-function SwitchCell({path, ...props}) {
+function SwitchCell({path, size, isDense, style}) {
   const {definition, value, setValue} = useParameter(path);
   return (
     <RoundButton
@@ -25,8 +30,10 @@ function SwitchCell({path, ...props}) {
       name={definition.shortLabel}
       valueText={formatValue(definition, value)}
       isOn={value}
-      onPress={() => setValue(!value)}
-      {...props}>
+      size={size}
+      isDense={isDense}
+      style={style}
+      onPress={() => setValue(!value)}>
       <Icon
         glyph={Power}
         size="iconSmall"
@@ -56,46 +63,52 @@ function AmplitudeKnob({path, ...props}) {
   );
 }
 
-function DelayTimeKnob({path, ...props}) {
-  const isSynced = useSelector(state => selectParam(state, 'delaySync'));
-  return <ParameterKnob path={isSynced ? 'delayDivision' : path} {...props} />;
-}
-
-/** A filter that is off keeps its controls, without their colour. */
-function FilterCell({path, ...props}) {
-  const {colors} = useTheme();
-  const [, index, field] = FILTER_PATH.exec(path);
-  const isEnabled = useSelector(
-    state => selectParams(state).filters[index].enabled,
-  );
-  const Control = ['type', 'poles'].includes(field)
-    ? FilterShapeButton
-    : ParameterKnob;
+/** Turns through divisions in place of its own value while it is synced. */
+function SyncableKnob({path, ...props}) {
+  const {syncPath, divisionPath} = SYNCABLE_PARAMETERS[path];
+  const isSynced = useSelector(state => selectParam(state, syncPath));
   return (
-    <Control
-      path={path}
-      color={isEnabled ? undefined : colors.textSecondary}
+    <ParameterKnob
+      path={isSynced ? divisionPath : path}
+      name={findParameter(path).shortLabel}
       {...props}
     />
   );
 }
 
-const SPECIAL_CELLS = {
-  attack: AmplitudeKnob,
-  release: AmplitudeKnob,
-  delayTimeMs: DelayTimeKnob,
-};
+function PlainCell(props) {
+  const Control = OPTION_BUTTON_PATH.test(props.path)
+    ? OptionButton
+    : ParameterKnob;
+  return <Control {...props} />;
+}
+
+/** A filter that is off keeps its controls, without their colour. */
+function FilterCell({color, ...props}) {
+  const {colors} = useTheme();
+  const [, index] = FILTER_PATH.exec(props.path);
+  const isEnabled = useSelector(
+    state => selectParams(state).filters[index].enabled,
+  );
+  return (
+    <PlainCell color={isEnabled ? color : colors.sliderTrack} {...props} />
+  );
+}
 
 function chooseCell(path) {
-  if (SPECIAL_CELLS[path]) {
-    return SPECIAL_CELLS[path];
+  if (path === 'attack' || path === 'release') {
+    return AmplitudeKnob;
+  }
+  if (path in SYNCABLE_PARAMETERS) {
+    return SyncableKnob;
   }
   if (findParameter(path).type === 'bool') {
     return SwitchCell;
   }
-  return FILTER_PATH.test(path) ? FilterCell : ParameterKnob;
+  return FILTER_PATH.test(path) ? FilterCell : PlainCell;
 }
 
+/** The control for one entry of a card's `rows`. */
 export function ControlCell(props) {
   const Cell = chooseCell(props.path);
   return <Cell {...props} />;

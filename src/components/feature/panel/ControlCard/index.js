@@ -1,79 +1,59 @@
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {View} from 'react-native';
-import {findParameter} from '../../../../constants/parameters';
+import {useTheme} from '../../../../hooks/useTheme';
 import {Card} from '../../../common/Card';
-import {Typography} from '../../../common/Typography';
-import {ParameterSegments} from '../../parameters/ParameterSegments';
-import {ParameterToggle} from '../../parameters/ParameterToggle';
+import {CardHeader} from './CardHeader';
 import {ControlCell} from './ControlCell';
 import {useStyles} from './style';
+import {TitleCell} from './TitleCell';
 
 const TITLE_CELL = 'title';
 
-function Accessory({path}) {
-  const {type, label} = findParameter(path);
-  return type === 'bool' ? (
-    <ParameterToggle path={path} title={label} />
-  ) : (
-    <ParameterSegments path={path} />
-  );
-}
-
 /** With no header, the title and the accessory become cells of the grid. */
-function getHeaderlessRows({rows: [firstRow, secondRow], accessory}) {
-  if (accessory) {
-    return [
-      [TITLE_CELL, ...firstRow],
-      [accessory, ...secondRow],
-    ];
-  }
-  const paths = [...firstRow, ...secondRow];
-  const cells = paths.length % 2 === 0 ? paths : [TITLE_CELL, ...paths];
-  return [cells.slice(0, cells.length / 2), cells.slice(cells.length / 2)];
+function getHeaderlessRows({rows: [firstRow, secondRow], accessory}, rowCount) {
+  const rows = [
+    [TITLE_CELL, ...firstRow],
+    accessory ? [accessory, ...secondRow] : secondRow,
+  ];
+  return rowCount === 1 ? [rows.flat()] : rows;
 }
 
-/** One entry of PANEL_CARDS. */
+/** Shows one of `cards`, from PANEL_CARDS; their titles choose which. */
 export const ControlCard = memo(function CardOfControls({
-  card,
+  cards,
+  span = 1,
   dialSize,
   hasHeader,
+  rowCount,
   isDense,
+  isSecondary = false,
 }) {
   const styles = useStyles();
-  const rows = hasHeader ? card.rows : getHeaderlessRows(card);
+  const {colors} = useTheme();
+  const [chosenCard, setCard] = useState(null);
+  const card = cards.includes(chosenCard) ? chosenCard : cards[0];
+  const rows = hasHeader ? card.rows : getHeaderlessRows(card, rowCount);
   const columnCount = Math.max(...rows.map(row => row.length));
   const cellStyle = {width: `${100 / columnCount}%`};
+  const titleProps = {cards, card, onChange: setCard};
+  const isMuted = path => isSecondary && !card.accentPaths.includes(path);
   const renderCell = path =>
     path === TITLE_CELL ? (
-      <View key={path} style={[styles.titleCell, cellStyle]}>
-        <Typography
-          role="heading"
-          variant="smallValue"
-          tone="textActive"
-          numberOfLines={1}
-          style={styles.cellTitle}>
-          {card.shortTitle ?? card.title}
-        </Typography>
-      </View>
+      <TitleCell key={path} style={cellStyle} {...titleProps} />
     ) : (
       <ControlCell
         key={path}
         path={path}
         size={dialSize}
+        color={isMuted(path) ? colors.secondaryKnob : undefined}
         isDense={isDense}
         style={cellStyle}
       />
     );
   return (
-    <Card style={[styles.card, {flexGrow: card.span}]}>
-      {hasHeader && (
-        <View style={styles.header}>
-          <Typography role="heading" variant="heading" numberOfLines={1}>
-            {card.title}
-          </Typography>
-          {card.accessory && <Accessory path={card.accessory} />}
-        </View>
-      )}
+    <Card
+      style={[styles.card, isSecondary && styles.secondary, {flexGrow: span}]}>
+      {hasHeader && <CardHeader isSecondary={isSecondary} {...titleProps} />}
       <View style={hasHeader ? styles.rows : styles.headerlessRows}>
         {rows.map(row => (
           <View key={row[0]} style={styles.row}>

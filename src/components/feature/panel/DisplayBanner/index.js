@@ -11,14 +11,14 @@ import {useSetting} from '../../../../hooks/useSetting';
 import {
   selectAudioState,
   selectFileImport,
-  selectHasGrainSource,
+  selectHasSoundSource,
 } from '../../../../stores/selectors';
 import {startAudio} from '../../../../stores/thunks/instance';
 import {dismissSampleImport} from '../../../../stores/thunks/sample';
 import {isLoadHigh} from '../../../../utils/audioLoad';
 import {Button} from '../../../common/Button';
 import {IconButton} from '../../../common/IconButton';
-import {NO_SOURCE_HINT} from '../MainDisplay/NoSourceHint';
+import {InjectButton, NO_SOURCE_HINT} from '../MainDisplay/NoSourceHint';
 import {Banner} from './Banner';
 import {useStyles} from './style';
 
@@ -76,7 +76,7 @@ function LowCpuBanner({isWaveShown, onShowEnvelopes}) {
   );
 }
 
-function MostUrgentBanner({hasGrainSource, isWaveShown, onShowEnvelopes}) {
+function MostUrgentBanner({hasSoundSource, isWaveShown, onShowEnvelopes}) {
   const fileImport = useSelector(selectFileImport);
   const audioProblem = AUDIO_PROBLEMS[useSelector(selectAudioState)];
   const isOverloaded = useEngineStatusValue(({load}, wasHigh) =>
@@ -99,22 +99,26 @@ function MostUrgentBanner({hasGrainSource, isWaveShown, onShowEnvelopes}) {
   }
   // The wave view shows this hint in place of its picture.
   return (
-    !hasGrainSource &&
-    !isWaveShown && <Banner icon={Info} title={NO_SOURCE_HINT} />
+    !hasSoundSource &&
+    !isWaveShown && (
+      <Banner icon={Info} title={NO_SOURCE_HINT}>
+        <InjectButton title="Inject" label="Inject oscillator" />
+      </Banner>
+    )
   );
 }
 
 /** One message at a time: over the bottom of a picture, or below the hint. */
 export function DisplayBanner() {
   const styles = useStyles();
-  const hasGrainSource = useSelector(selectHasGrainSource);
+  const hasSoundSource = useSelector(selectHasSoundSource);
   const [mainDisplay, setMainDisplay] = useSetting('mainDisplay');
   const isWaveShown = mainDisplay === 'wave';
-  const isOverPicture = hasGrainSource || !isWaveShown;
+  const isOverPicture = hasSoundSource || !isWaveShown;
   return (
     <View style={[styles.dock, isOverPicture && styles.overlay]}>
       <MostUrgentBanner
-        hasGrainSource={hasGrainSource}
+        hasSoundSource={hasSoundSource}
         isWaveShown={isWaveShown}
         onShowEnvelopes={() => setMainDisplay('env')}
       />

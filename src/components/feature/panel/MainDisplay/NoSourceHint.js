@@ -11,32 +11,40 @@ import {useStyles} from './style';
 export const NO_SOURCE_HINT = 'Load a sample or inject the oscillator/noise.';
 
 // In scaled points.
-const MIN_HEIGHTS = {text: 28, button: 96, icon: 150};
+const MIN_HEIGHTS = {row: 44, column: 96, icon: 150};
 
-/** Shows as much as fits in `size`, which a banner may have reduced. */
+export function InjectButton(props) {
+  const {definition, setValue} = useParameter('oscToGrain');
+  return (
+    <Button
+      title="Inject oscillator"
+      onPress={() => setValue(definition.max)}
+      {...props}
+    />
+  );
+}
+
+/** In a short `size` the button moves beside the text. A banner may leave no room. */
 export function NoSourceHint({size}) {
   const styles = useStyles();
   const height = size.height / useTheme().scale;
-  const {definition, setValue} = useParameter('oscToGrain');
+  const isColumn = height >= MIN_HEIGHTS.column;
+  if (height < MIN_HEIGHTS.row) {
+    return null;
+  }
   return (
-    <View style={styles.hint}>
+    <View style={[styles.hint, !isColumn && styles.hintRow]}>
       {height >= MIN_HEIGHTS.icon && (
         <View style={styles.hintBadge}>
           <Icon glyph={AudioLines} size="iconLarge" tone="textActive" />
         </View>
       )}
-      {height >= MIN_HEIGHTS.text && (
-        <Typography variant="detail" style={styles.hintText}>
-          {NO_SOURCE_HINT}
-        </Typography>
-      )}
-      {height >= MIN_HEIGHTS.button && (
-        <Button
-          title="Inject oscillator"
-          icon={AudioWaveform}
-          onPress={() => setValue(definition.max)}
-        />
-      )}
+      <Typography
+        variant={isColumn ? 'detail' : 'label'}
+        style={isColumn ? styles.hintText : styles.hintRowText}>
+        {NO_SOURCE_HINT}
+      </Typography>
+      <InjectButton icon={isColumn ? AudioWaveform : undefined} />
     </View>
   );
 }

@@ -1,14 +1,11 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {LIMITS} from '../../../../constants/limits';
 import {
   selectFileImport,
-  selectHasGrainSource,
-  selectSample,
+  selectHasSoundSource,
 } from '../../../../stores/selectors';
-import {sampleRemoved} from '../../../../stores/slices/patch';
 import {
   acceptSampleTrim,
   dismissSampleImport,
@@ -24,8 +21,7 @@ const MAX_LENGTH = `${LIMITS.maxSampleSeconds} s`;
 export function SampleActions({isNarrow}) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const hasSample = useSelector(state => selectSample(state) !== null);
-  const hasGrainSource = useSelector(selectHasGrainSource);
+  const hasSoundSource = useSelector(selectHasSoundSource);
   const {status, file} = useSelector(selectFileImport);
   const loadProps = {
     icon: FolderOpen,
@@ -34,20 +30,17 @@ export function SampleActions({isNarrow}) {
   };
   return (
     <View style={styles.actions}>
-      {hasSample && (
-        <IconButton
-          icon={Trash2}
-          label="Remove sample"
-          tone="textSecondary"
-          onPress={() => dispatch(sampleRemoved())}
-        />
-      )}
       {isNarrow ? (
-        <IconButton label="Load sample" tone="textActive" {...loadProps} />
+        <IconButton
+          label="Load sample"
+          tone={hasSoundSource ? undefined : 'accent'}
+          {...loadProps}
+        />
       ) : (
         <Button
           title="Load sample"
-          variant={hasGrainSource ? 'secondary' : 'primary'}
+          variant={hasSoundSource ? 'secondary' : 'primary'}
+          style={styles.loadButton}
           {...loadProps}
         />
       )}

@@ -1,42 +1,17 @@
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useTheme} from '../../../../hooks/useTheme';
 import {
-  selectHasGrainSource,
-  selectParams,
+  selectHasSoundSource,
   selectPeaks,
   selectSample,
 } from '../../../../stores/selectors';
-import {formatSampleDetails} from './formatSample';
 import {MeasuredView} from '../../../common/MeasuredView';
-import {Typography} from '../../../common/Typography';
 import {InjectedSource} from '../InjectedSource';
 import {Waveform} from '../Waveform';
 import {NoSourceHint} from './NoSourceHint';
+import {SourceFooter} from './SourceFooter';
 import {useStyles} from './style';
-
-function selectInjectedName(state) {
-  const {oscToGrain, noiseToGrain} = selectParams(state);
-  if (oscToGrain > 0 && noiseToGrain > 0) {
-    return 'Oscillator and noise';
-  }
-  return oscToGrain > 0 ? 'Oscillator' : 'Noise';
-}
-
-function Footer({sample}) {
-  const styles = useStyles();
-  const injectedName = useSelector(selectInjectedName);
-  return (
-    <View style={styles.footer}>
-      <Typography variant="label" numberOfLines={1} style={styles.sourceName}>
-        {sample ? sample.fileName : injectedName}
-      </Typography>
-      <Typography variant="label" tone="textSecondary">
-        {sample ? formatSampleDetails(sample) : 'Injected into the grains'}
-      </Typography>
-    </View>
-  );
-}
 
 function SampleView({size}) {
   const styles = useStyles();
@@ -54,15 +29,15 @@ function SampleView({size}) {
 }
 
 /** The Wave view: what the grains read. */
-export function SourceView({hasFooter}) {
-  const sample = useSelector(selectSample);
-  const hasGrainSource = useSelector(selectHasGrainSource);
-  const SourcePicture = sample ? SampleView : InjectedSource;
-  const Picture = hasGrainSource ? SourcePicture : NoSourceHint;
+export function SourceView({isShort, isWide}) {
+  const hasSample = useSelector(state => selectSample(state) !== null);
+  const hasSoundSource = useSelector(selectHasSoundSource);
+  const SourcePicture = hasSample ? SampleView : InjectedSource;
+  const Picture = hasSoundSource ? SourcePicture : NoSourceHint;
   return (
     <>
       <MeasuredView>{size => <Picture size={size} />}</MeasuredView>
-      {hasFooter && hasGrainSource && <Footer sample={sample} />}
+      {hasSoundSource && <SourceFooter isOverlay={isShort} isWide={isWide} />}
     </>
   );
 }

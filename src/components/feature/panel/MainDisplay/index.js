@@ -1,24 +1,21 @@
 import {memo} from 'react';
 import {View} from 'react-native';
+import {VIEW_SETTINGS} from '../../../../constants/viewSettings';
 import {useSetting} from '../../../../hooks/useSetting';
 import {useTheme} from '../../../../hooks/useTheme';
 import {MeasuredView} from '../../../common/MeasuredView';
 import {SegmentedControl} from '../../../common/SegmentedControl';
 import {DisplayBanner} from '../DisplayBanner';
 import {ModulatorOverview} from '../ModulatorOverview';
+import {PlayButton} from './PlayButton';
 import {SampleActions} from './SampleActions';
 import {SourceView} from './SourceView';
 import {useStyles} from './style';
 
-const VIEWS = [
-  {value: 'wave', label: 'Wave'},
-  {value: 'env', label: 'Env'},
-  {value: 'lfo', label: 'LFO'},
-];
-
 // In scaled points.
-const BUTTON_TITLE_MIN_WIDTH = 336;
-const FOOTER_MIN_HEIGHT = 144;
+const WIDE_MIN_WIDTH = 500;
+const PLAY_TITLE_MIN_WIDTH = 334;
+const FOOTER_MIN_HEIGHT = 160;
 const TWO_ROWS_MIN_HEIGHT = 196;
 
 function DisplayContent({size}) {
@@ -27,19 +24,21 @@ function DisplayContent({size}) {
   const [mainDisplay, setMainDisplay] = useSetting('mainDisplay');
   const width = size.width / scale;
   const height = size.height / scale;
+  const isWide = width >= WIDE_MIN_WIDTH;
   return (
     <>
       <View style={styles.header}>
         <SegmentedControl
           label="Main display"
-          options={VIEWS}
+          options={VIEW_SETTINGS.mainDisplay.options}
           value={mainDisplay}
           onChange={setMainDisplay}
         />
-        <SampleActions isNarrow={width < BUTTON_TITLE_MIN_WIDTH} />
+        <SampleActions isNarrow={!isWide} />
+        <PlayButton hasTitle={width >= PLAY_TITLE_MIN_WIDTH} />
       </View>
       {mainDisplay === 'wave' ? (
-        <SourceView hasFooter={height >= FOOTER_MIN_HEIGHT} />
+        <SourceView isShort={height < FOOTER_MIN_HEIGHT} isWide={isWide} />
       ) : (
         <ModulatorOverview
           kind={mainDisplay}

@@ -1,5 +1,6 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 import {getDisplayStyle} from '../../../common/displayStyle';
+import {getPillStyle} from '../../../common/pillStyle';
 
 export const useStyles = createStylesHook(
   ({colors, radii, sizes, spacing}) => ({
@@ -7,20 +8,31 @@ export const useStyles = createStylesHook(
       ...getDisplayStyle({colors, radii, sizes}),
       minHeight: sizes.displayMinHeight,
     },
-    header: {
-      flexDirection: 'row',
-      justifyContent: 'space-between',
-      paddingHorizontal: spacing.xs + spacing.xxs,
+    header: {flexDirection: 'row', paddingLeft: spacing.xs + spacing.xxs},
+    actions: {flex: 1, flexDirection: 'row', justifyContent: 'flex-end'},
+    loadButton: {marginHorizontal: spacing.xs},
+    playTarget: {paddingHorizontal: (sizes.touchTarget - sizes.control) / 2},
+    playPill: {
+      ...getPillStyle({colors, radii, sizes, spacing}),
+      backgroundColor: colors.selected,
+      borderColor: colors.accentBorder,
     },
-    actions: {flexDirection: 'row'},
+    roundPlayPill: {width: sizes.control, paddingHorizontal: 0},
     footer: {
+      height: sizes.touchTarget,
       flexDirection: 'row',
-      gap: spacing.md,
-      paddingTop: spacing.xs,
-      paddingBottom: spacing.sm,
-      paddingHorizontal: spacing.md,
+      alignItems: 'center',
+      gap: spacing.sm,
+      pointerEvents: 'box-none',
     },
-    sourceName: {flex: 1},
+    footerOverlay: {position: 'absolute', right: 0, bottom: 0},
+    sourceLabel: {
+      flex: 1,
+      flexDirection: 'row',
+      gap: spacing.sm,
+      paddingLeft: spacing.md,
+    },
+    sourceName: {flexShrink: 1},
     hint: {
       flex: 1,
       alignItems: 'center',
@@ -29,6 +41,13 @@ export const useStyles = createStylesHook(
       paddingBottom: spacing.sm,
       paddingHorizontal: spacing.sm,
     },
+    hintRow: {
+      flexDirection: 'row',
+      gap: spacing.sm,
+      paddingBottom: 0,
+      paddingLeft: spacing.md,
+    },
+    hintRowText: {flexShrink: 1},
     hintBadge: {
       marginBottom: spacing.xs,
       padding: spacing.md,

@@ -1,0 +1,27 @@
+// Raises quiet passages, which a linear scale would draw as a flat line.
+const LEVEL_EXPONENT = 0.8;
+const AMPLITUDE_SHARE = 0.47;
+// Silence stays visible as a hairline; in points.
+const MIN_AMPLITUDE = 0.4;
+
+/** Returns the highest of `levels` in each of `columnCount` equal spans. */
+function reduceToColumns(levels, columnCount) {
+  const getStart = column => Math.floor((column * levels.length) / columnCount);
+  return Array.from({length: columnCount}, (_, column) =>
+    Math.max(...levels.slice(getStart(column), getStart(column + 1))),
+  );
+}
+
+/** Returns the closed outline of `levels` (0 to 1), mirrored about the middle. */
+export function getOutlinePath(levels, {width, height}) {
+  const columnCount = Math.min(levels.length, Math.ceil(width));
+  const amplitudes = reduceToColumns(levels, columnCount).map(level =>
+    Math.max(MIN_AMPLITUDE, level ** LEVEL_EXPONENT * AMPLITUDE_SHARE * height),
+  );
+  const getEdge = sign =>
+    amplitudes.map((amplitude, column) => {
+      const x = ((column + 0.5) * width) / columnCount;
+      return `${x.toFixed(1)} ${(height / 2 + sign * amplitude).toFixed(1)}`;
+    });
+  return `M${[...getEdge(-1), ...getEdge(1).reverse()].join('L')}Z`;
+}
