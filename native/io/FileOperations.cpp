@@ -8,6 +8,7 @@
 #include "io/bytes/Base64.h"
 #include "io/bytes/ForEachChunk.h"
 #include "io/bytes/Sha256.h"
+#include "io/codec/Conversion.h"
 
 namespace sirocco {
 namespace {

@@ -9,6 +9,7 @@
 #include "engine/state/StateBlob.h"
 #include "io/bytes/Base64.h"
 #include "io/bytes/Sha256.h"
+#include "io/codec/Conversion.h"
 #include "io/codec/WavWriter.h"
 
 namespace sirocco::wasm {
@@ -87,7 +88,8 @@ FileResult<Message> runFileCommand(std::string_view name, const Message& argumen
     return hashInput();
   }
   if (name == "convertToWav") {
-    return transcodeInput(convertToWav);
+    return transcodeInput(
+        [](const ByteSource& source, ByteSink& sink) { return convertToWav(source, sink); });
   }
   if (name == "encodeBase64") {
     return transcodeInput(appendBase64);

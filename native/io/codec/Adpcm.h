@@ -28,6 +28,12 @@ inline FileResult<> decodeBlocks(const ByteSource& source, const StreamFormat& f
   std::vector<float> samples;
   for (uint64_t offset = 0; offset < source.getSize() && !stream.isStopped(); offset += blockSize) {
     const bool isLast = offset + blockSize > source.getSize();
+    // All blocks but the last are as long as the one decoded before.
+    const size_t blockFrameCount = samples.size() / format.channelCount;
+    if (!isLast && blockFrameCount > 0 && stream.getSkippableFrameCount() >= 2 * blockFrameCount) {
+      stream.skipFrames(blockFrameCount);
+      continue;
+    }
     if (!decodeBlock(source.readRange(offset, blockSize), samples) ||
         (samples.empty() && !isLast)) {
       return createDamagedError();

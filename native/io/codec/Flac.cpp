@@ -70,8 +70,9 @@ FileResult<> decodeFlac(const ByteSource& source, StereoStream& stream) {
     return {};
   }
   const uint64_t endOffset = decodeWithMiniaudio(source, MiniaudioCodec::kFlac, stream);
-  const uint64_t frameCount = stream.getFrameCount();
-  if (stream.getError() || (frameCount > 0 && frameCount == info.format.knownFrameCount)) {
+  const uint64_t frameCount = stream.getPosition();
+  if (stream.getError() || !stream.needsIntegrityCheck() ||
+      (frameCount > 0 && frameCount == info.format.knownFrameCount)) {
     return {};
   }
   if (frameCount == 0 || (!stream.isStopped() && endOffset < source.getSize())) {

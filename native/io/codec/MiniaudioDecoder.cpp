@@ -32,6 +32,19 @@ ma_result moveCursor(ma_decoder* decoder, ma_int64 distance, ma_seek_origin orig
   return MA_SUCCESS;
 }
 
+// FLAC is searched by bisection, which needs the length from its header.
+void seekFlacToSection(ma_decoder& decoder, StereoStream& stream) {
+  const uint64_t frameIndex = stream.getSkippableFrameCount();
+  if (frameIndex == 0 || frameIndex >= stream.getFormat().knownFrameCount) {
+    return;
+  }
+  if (ma_decoder_seek_to_pcm_frame(&decoder, frameIndex) == MA_SUCCESS) {
+    stream.skipFrames(frameIndex);
+  } else {
+    ma_decoder_seek_to_pcm_frame(&decoder, 0);
+  }
+}
+
 void copyDecodedFrames(ma_decoder& decoder, StereoStream& stream) {
   const size_t channelCount = decoder.outputChannels;
   std::vector<float> samples(kDecodeChunkSampleCount);
@@ -57,6 +70,9 @@ uint64_t decodeWithMiniaudio(const ByteSource& source, MiniaudioCodec codec, Ste
   const StreamFormat& format = stream.getFormat();
   if (decoder.outputChannels == format.channelCount &&
       decoder.outputSampleRate == format.sampleRate) {
+    if (codec == MiniaudioCodec::kFlac) {
+      seekFlacToSection(decoder, stream);
+    }
     copyDecodedFrames(decoder, stream);
   }
   ma_decoder_uninit(&decoder);

@@ -39,8 +39,8 @@ FileResult<> decodeOggVorbis(const ByteSource& source, StereoStream& stream) {
     isValid = !decoder || decoder->addPage(page);
     return isValid && !stream.isStopped();
   });
-  return arePagesIntact && isValid && stream.getFrameCount() > 0 ? FileResult<>()
-                                                                 : createDamagedError();
+  return arePagesIntact && isValid && stream.getPosition() > 0 ? FileResult<>()
+                                                               : createDamagedError();
 }
 
 FileResult<> decodeOggFlac(const ByteSource& source, std::span<const uint8_t> flacHeader,
@@ -55,6 +55,7 @@ FileResult<> decodeOggFlac(const ByteSource& source, std::span<const uint8_t> fl
   const uint64_t endOffset = decodeWithMiniaudio(source, MiniaudioCodec::kFlac, stream);
   // miniaudio skips a damaged page.
   const bool arePagesIntact =
+      !stream.needsIntegrityCheck() ||
       forEachOggPage(SliceSource(source, 0, endOffset), [](const OggPage&) { return true; });
   const bool hasEnded = stream.isStopped() || endOffset == source.getSize();
   return arePagesIntact && hasEnded ? FileResult<>() : createDamagedError();

@@ -48,6 +48,10 @@ std::span<const uint8_t> OggPage::getBody() const {
   return getBytes().subspan(kOggHeaderSize + getSegmentSizes().size());
 }
 
+int64_t OggPage::getGranulePosition() const {
+  return static_cast<int64_t>(readLittleEndian<uint64_t>(&bytes_[6]));
+}
+
 uint32_t OggPage::getSerialNumber() const { return readLittleEndian<uint32_t>(&bytes_[14]); }
 
 uint32_t OggPage::getSequenceNumber() const { return readLittleEndian<uint32_t>(&bytes_[18]); }

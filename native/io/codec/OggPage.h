@@ -21,6 +21,8 @@ class OggPage {
   std::span<const uint8_t> getSegmentSizes() const;
   std::span<const uint8_t> getBody() const;
   bool isFirstOfStream() const { return (bytes_[5] & 2) != 0; }
+  // The audio frames that are complete at the end of the page, or -1 if no packet ends in it.
+  int64_t getGranulePosition() const;
   uint32_t getSerialNumber() const;
   uint32_t getSequenceNumber() const;
 

@@ -102,7 +102,9 @@ FileResult<> decodePcm(const ByteSource& source, const PcmEncoding& encoding, St
   const size_t chunkFrameCount = kDecodeChunkSampleCount / format.channelCount + 1;
   std::vector<uint8_t> bytes;
   std::vector<float> samples;
-  for (uint64_t frame = 0; frame < format.knownFrameCount; frame += chunkFrameCount) {
+  stream.skipFrames(std::min(stream.getSkippableFrameCount(), format.knownFrameCount));
+  for (uint64_t frame = stream.getPosition(); frame < format.knownFrameCount;
+       frame += chunkFrameCount) {
     const auto frameCount =
         static_cast<size_t>(std::min<uint64_t>(chunkFrameCount, format.knownFrameCount - frame));
     bytes.resize(frameCount * frameSize);

@@ -30,7 +30,4 @@ struct DecodedSample {
 // Fails with kTooLong above 60 s, else with kUnreadable. Not on the audio thread.
 FileResult<DecodedSample> decodeSample(const ByteSource& source);
 
-// Writes the first 60 s as stereo 48 kHz float WAV to an empty sink. Not on the audio thread.
-FileResult<> convertToWav(const ByteSource& source, ByteSink& sink);
-
 }  // namespace sirocco

@@ -5,8 +5,6 @@
 #include <numbers>
 #include <string_view>
 
-#include "engine/state/ParameterTable.h"
-
 namespace sirocco {
 namespace {
 
@@ -61,21 +59,30 @@ bool StereoStream::begin(const StreamFormat& format) {
 
 bool StereoStream::write(std::span<const float> samples) {
   // Not checked in begin: until some audio decodes, the length may come from a corrupt header.
-  if (policy_ == LongFilePolicy::kReject && format_.knownFrameCount > getMaxFrameCount()) {
+  if (purpose_ == Purpose::kWholeFile && format_.knownFrameCount > getMaxFrameCount()) {
     stopAtLimit();
     return false;
   }
+  const auto skippedCount = static_cast<size_t>(
+      std::min<uint64_t>(samples.size() / format_.channelCount, getSkippableFrameCount()));
+  samples = samples.subspan(skippedCount * format_.channelCount);
   const size_t offeredCount = samples.size() / format_.channelCount;
   const auto frameCount =
       static_cast<size_t>(std::min<uint64_t>(offeredCount, getMaxFrameCount() - frameCount_));
   sumToStereo(samples, frameCount);
   frameCount_ += frameCount;
-  if (!consume_(stereo_)) {
-    error_ = createWriteError();
-  } else if (frameCount < offeredCount) {
+  position_ += skippedCount + frameCount;
+  consume_(stereo_);
+  if (frameCount < offeredCount) {
     stopAtLimit();
   }
   return !isStopped();
+}
+
+uint64_t StereoStream::getSkippableFrameCount() const {
+  const auto startFrame =
+      static_cast<uint64_t>(std::llround(section_.startSeconds * format_.sampleRate));
+  return startFrame - std::min(startFrame, position_);
 }
 
 std::array<double, 2> StereoStream::getRms() const {
@@ -84,12 +91,12 @@ std::array<double, 2> StereoStream::getRms() const {
 }
 
 uint64_t StereoStream::getMaxFrameCount() const {
-  return uint64_t{format_.sampleRate} * limits::kMaxSampleSeconds;
+  return std::llround(section_.durationSeconds * format_.sampleRate);
 }
 
 void StereoStream::stopAtLimit() {
   isFull_ = true;
-  if (policy_ == LongFilePolicy::kReject) {
+  if (purpose_ == Purpose::kWholeFile) {
     error_ = FileError{FileErrorCode::kTooLong, {}};
   }
 }

@@ -8,7 +8,7 @@
 namespace sirocco {
 namespace {
 
-// Leaves room for cover art in the comment header.
+// Allows for cover art in the comment header.
 constexpr size_t kMaxPendingSize = size_t{32} * 1024 * 1024;
 // Twice what 64 channels need for their tables. Pages that stay untouched cost no memory.
 constexpr size_t kMinArenaSize = size_t{16} * 1024 * 1024;
@@ -30,8 +30,26 @@ bool VorbisDecoder::addPage(const OggPage& page) {
     return false;
   }
   nextSequenceNumber_ = page.getSequenceNumber() + 1;
+  const bool isSkipped = decoder_ && skipPage(page);
   pendingBytes_.insert(pendingBytes_.end(), page.getBytes().begin(), page.getBytes().end());
-  return decoder_ ? decodePendingPackets() : addHeaderPage(page);
+  return isSkipped || (decoder_ ? decodePendingPackets() : addHeaderPage(page));
+}
+
+// The last skipped page stays pending: after a flush, stb_vorbis consumes one page to
+// resynchronize.
+bool VorbisDecoder::skipPage(const OggPage& page) {
+  if (page.getGranulePosition() <= granulePosition_) {
+    return false;
+  }
+  const auto frameCount = static_cast<uint64_t>(page.getGranulePosition() - granulePosition_);
+  granulePosition_ = page.getGranulePosition();
+  if (frameCount > stream_.getSkippableFrameCount()) {
+    return false;
+  }
+  stream_.skipFrames(frameCount);
+  stb_vorbis_flush_pushdata(decoder_.get());
+  pendingBytes_.clear();
+  return true;
 }
 
 bool VorbisDecoder::addHeaderPage(const OggPage& page) {

@@ -26,6 +26,7 @@ class VorbisDecoder {
   };
 
   bool addHeaderPage(const OggPage& page);
+  bool skipPage(const OggPage& page);
   bool open();
   bool decodePendingPackets();
 
@@ -40,6 +41,7 @@ class VorbisDecoder {
   std::array<std::vector<uint8_t>, 3> headerPackets_;
   size_t headerPacketCount_ = 0;
   std::optional<uint32_t> nextSequenceNumber_;
+  int64_t granulePosition_ = 0;
   std::vector<float> samples_;
 };
 

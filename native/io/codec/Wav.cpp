@@ -122,7 +122,10 @@ FileResult<> decodeWav(const ByteSource& source, StereoStream& stream) {
     case kWavMp3:
       return decodeMp3(data, stream);
     default:
-      return createUnsupportedError("This WAV file's compression");
+      // Vorbis has six format tags, so it is recognized by its data.
+      return hasTag(data.readRange(0, 4), 0, "OggS")
+                 ? decodeOgg(data, stream)
+                 : createUnsupportedError("This WAV file's compression");
   }
 }
 

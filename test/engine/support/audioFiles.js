@@ -1,21 +1,41 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {
-  createTemporaryPath,
-  parseFloatWav,
-  writeTemporaryFile,
-} from '../harness';
+import {createTemporaryPath, writeTemporaryFile} from '../harness';
 
 /** See test/fixtures/audio/README.md for the content of these files. */
 export function readAudioFixture(name) {
   return fs.readFileSync(path.join(__dirname, '../../fixtures/audio', name));
 }
 
-/** Resolves with `{left, right}` at 48 kHz, as the engine reads `bytes`. */
+/** Returns `{left, right, sampleRate, channelCount, bitDepth}`. */
+function parseIntegerWav(wav) {
+  const [channelCount, bitDepth] = [22, 34].map(offset =>
+    wav.readUInt16LE(offset),
+  );
+  const data = wav.subarray(wav.indexOf('data') + 8);
+  const sampleSize = bitDepth / 8;
+  const frameSize = channelCount * sampleSize;
+  const [left, right] = [0, frameSize - sampleSize].map(offset =>
+    new Float32Array(data.length / frameSize).map(
+      (_, frame) =>
+        data.readIntLE(frame * frameSize + offset, sampleSize) /
+        2 ** (bitDepth - 1),
+    ),
+  );
+  return {
+    left,
+    right,
+    sampleRate: wav.readUInt32LE(24),
+    channelCount,
+    bitDepth,
+  };
+}
+
+/** Resolves with the frames that the engine reads from `bytes`. */
 export async function convertToFrames(engine, bytes) {
   const wavPath = createTemporaryPath();
   await engine.convertToWav(writeTemporaryFile(bytes), wavPath);
-  return parseFloatWav(fs.readFileSync(wavPath));
+  return parseIntegerWav(fs.readFileSync(wavPath));
 }
 
 /** `fields` is a list of `[value, byteCount]`. */

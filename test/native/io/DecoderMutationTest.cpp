@@ -37,9 +37,8 @@ Bytes mutateFile(Bytes bytes, std::mt19937& random) {
 
 // Returns false for a rejection.
 bool tryDecode(const Bytes& file, std::vector<float>& samples) {
-  StereoStream stream(StereoStream::LongFilePolicy::kTrim, [&](std::span<const float> chunk) {
+  StereoStream stream(StereoStream::Purpose::kSection, [&](std::span<const float> chunk) {
     samples.insert(samples.end(), chunk.begin(), chunk.end());
-    return true;
   });
   return decodeAudio(MemorySource(file), stream).isOk();
 }

@@ -61,9 +61,8 @@ inline std::vector<uint8_t> createSineWav(int frameCount = 9600) {
 // Returns interleaved stereo at the file's own rate.
 inline std::vector<float> decodeFrames(const std::vector<uint8_t>& file) {
   std::vector<float> frames;
-  StereoStream stream(StereoStream::LongFilePolicy::kReject, [&](std::span<const float> samples) {
+  StereoStream stream(StereoStream::Purpose::kWholeFile, [&](std::span<const float> samples) {
     frames.insert(frames.end(), samples.begin(), samples.end());
-    return true;
   });
   REQUIRE(decodeAudio(MemorySource(file), stream).isOk());
   return frames;
