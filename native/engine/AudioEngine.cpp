@@ -50,16 +50,21 @@ void AudioEngine::panic() { ++link_->panicCount; }
 double AudioEngine::getSampleRate() const { return link_->sampleRate; }
 std::uint64_t AudioEngine::getFrameTime() const { return link_->frameTime; }
 
-void AudioEngine::sendMidi(int port, std::span<const std::uint8_t> bytes, std::uint64_t frameTime) {
+bool AudioEngine::sendMidi(int port, std::span<const std::uint8_t> bytes, std::uint64_t frameTime) {
   if (!isMidiPort(port)) {
-    return;
+    return false;
   }
   MidiPort& midiPort = link_->midiPorts[port];
+  const bool isClockFollowed = link_->settings.getValue(setting::kFollowMidiClock) != 0;
+  bool hasQueued = false;
   for (const std::uint8_t byte : bytes) {
-    if (const auto message = midiPort.parser.parseByte(byte)) {
+    const auto message = midiPort.parser.parseByte(byte);
+    if (message && (isClockFollowed || !message->isClockMessage())) {
       midiPort.send({*message, link_->panicCount, frameTime});
+      hasQueued = true;
     }
   }
+  return hasQueued;
 }
 
 void AudioEngine::closeMidiPort(int port) {
@@ -151,6 +156,11 @@ EngineState AudioEngine::getState() const {
   EngineState state = state_;
   state.patch.values = link_->parameters.getValues();
   state.settings = link_->settings.load();
+  // Until the audio thread has applied the last restored configuration, that one is current.
+  const VersionedMidiConfiguration& rendered = link_->midiConfiguration.read();
+  if (rendered.restoreCount == restoreCount_) {
+    state.midiConfiguration = rendered.configuration;
+  }
   return state;
 }
 
@@ -160,6 +170,7 @@ Result AudioEngine::setState(const EngineState& state, const PatchChange& change
     beginPatchChange(change);
     link_->parameters.setValues(state.patch.values);
     link_->settings.store(state.settings);
+    link_->restoredMidiConfiguration.write({state.midiConfiguration, ++restoreCount_});
     state_ = state;
     publishCompiledPatch();
   }

@@ -12,6 +12,7 @@
 #include "engine/Result.h"
 #include "engine/Status.h"
 #include "engine/state/Patch.h"
+#include "engine/voice/TouchEvent.h"
 
 namespace sirocco {
 
@@ -19,7 +20,7 @@ class Renderer;
 class Sample;
 struct EngineLink;
 
-// Port 0 belongs to the control thread (on-screen keyboard); the others are for devices.
+// Port 0 belongs to the control thread (noteOn and noteOff); the others are for devices.
 inline constexpr int kControlMidiPort = 0;
 inline constexpr int kMidiPortCount = 17;
 
@@ -77,8 +78,9 @@ class AudioEngine {
   // One thread at a time per port, lock-free. An unknown port is ignored.
 
   // `bytes` may hold several messages or part of one. They apply at `frameTime`, or at the next
-  // rendered frame if that has passed. A full queue releases all notes.
-  void sendMidi(int port, std::span<const std::uint8_t> bytes, std::uint64_t frameTime = 0);
+  // rendered frame if that has passed. A full queue releases all notes. Returns whether any
+  // message was queued: clock messages are only while `followMidiClock` is on.
+  bool sendMidi(int port, std::span<const std::uint8_t> bytes, std::uint64_t frameTime = 0);
   // Releases the notes, pedal, bend and pressure of an unplugged or disabled device.
   void closeMidiPort(int port);
 
@@ -99,6 +101,22 @@ class AudioEngine {
   // Sent through kControlMidiPort. `channel` is 1 to 16; `note` and `velocity` are 0 to 127.
   Result noteOn(int note, int channel, int velocity);
   Result noteOff(int note, int channel, int velocity);
+
+  // A touch is a voice with its own pitch, position and pressure, whatever the MIDI settings.
+  // Starting one whose id still sounds takes that voice back. Other calls ignore an unknown id.
+  Result startTouch(const Touch& touch);
+  Result moveTouch(const Touch& touch);
+  // Hold or a pedal may keep an ended touch, but not a cancelled one.
+  void endTouch(int id);
+  void cancelTouch(int id);
+  // Cancels the touches that have not ended.
+  void cancelAllTouches();
+  // Latches every note whose key lifts, MIDI included.
+  void setHold(bool isOn);
+  Result setPitchWheel(float bend);  // -1 to 1.
+  Result setModWheel(float value);   // 0 to 1.
+  // For a view that closes: cancels every touch, turns Hold off and centers the pitch wheel.
+  void releaseViewControls();
 
   // Includes every edit so far, rendered or not. StateBlob.h serializes it.
   EngineState getState() const;
@@ -121,12 +139,15 @@ class AudioEngine {
  private:
   Result sendNote(std::uint8_t status, int note, int channel, int velocity);
   void beginPatchChange(const PatchChange& change);
+  Result sendTouch(TouchEvent::Type type, const Touch& touch);
+  void sendTouchEvent(TouchEvent::Type type, const Touch& touch, float value = 0);
   void publishCompiledPatch();
 
   // state_.patch.values and state_.settings are unused: link_ holds them as atomics.
   EngineState state_;
   std::uint32_t restartCount_ = 0;
   const Sample* publishedSample_ = nullptr;
+  std::uint32_t restoreCount_ = 0;
   std::unique_ptr<EngineLink> link_;
   std::unique_ptr<Renderer> renderer_;
 };

@@ -21,6 +21,8 @@ class SettingsStore {
 
   void setValue(setting::Index id, float value) { values_[id] = value; }
 
+  float getValue(setting::Index id) const { return values_[id]; }
+
   void store(const Settings& settings) {
     std::ranges::copy(getSettingValues(settings), values_.begin());
   }
@@ -35,6 +37,13 @@ class SettingsStore {
   std::array<std::atomic<float>, kSettings.size()> values_;
 };
 
+using TouchQueue = EventQueue<TouchEvent>;
+
+struct VersionedMidiConfiguration {
+  MidiConfiguration configuration;
+  std::uint32_t restoreCount = 0;  // The number of states restored before it.
+};
+
 // Everything that the audio thread shares with other threads. All of it is lock-free.
 struct EngineLink {
   // To the audio thread.
@@ -46,11 +55,14 @@ struct EngineLink {
   Handoff<CompiledPatch> compiledPatch{compilePatch({})};
   Handoff<std::shared_ptr<const Sample>> sample{nullptr};
   std::array<MidiPort, kMidiPortCount> midiPorts;
+  TouchQueue touches;
   std::atomic<std::uint32_t> panicCount{0};
+  TripleBuffer<VersionedMidiConfiguration> restoredMidiConfiguration;
 
   // From the audio thread.
   TripleBuffer<Status> status;
   TripleBuffer<GrainSnapshot> grains;
+  TripleBuffer<VersionedMidiConfiguration> midiConfiguration;
   std::atomic<bool> isMpeReconfigured{false};
   std::atomic<double> sampleRate{0};
   std::atomic<std::uint64_t> frameTime{0};

@@ -27,8 +27,10 @@ Renderer::Renderer(EngineLink& link, const EngineConfig& config)
     : link_(link),
       readClockSeconds_(config.readClockSeconds),
       voices_(context_, config.seed),
-      midiReceiver_(context_.midi, voices_, output_),
+      keys_(context_, voices_),
+      midiReceiver_(context_, keys_, voices_, output_),
       midiDispatcher_(link, context_.midi, midiReceiver_),
+      touchReceiver_(link.touches, context_.midi, keys_),
       editReceiver_(link, context_, voices_) {}
 
 void Renderer::prepare(double sampleRate) {
@@ -36,6 +38,7 @@ void Renderer::prepare(double sampleRate) {
   context_.clock.setSampleRate(sampleRate);
   voices_.prepare(sampleRate);
   output_.prepare(sampleRate);
+  keys_.cancelKeys([](const Note& /*note*/) { return true; });
   // The pedal may be lifted while the device is stopped.
   midiReceiver_.releaseAllNotes();
   editReceiver_.restart();
@@ -50,8 +53,7 @@ void Renderer::prepare(double sampleRate) {
 void Renderer::render(float* left, float* right, int frameCount,
                       std::span<const RenderEvent> events) {
   const double startSeconds = readClockSeconds_();
-  editReceiver_.applyEdits(frameTime_);
-  midiReceiver_.setMpeEnabled(context_.settings.mpe);
+  applyEditsAndTouches();
   std::uint64_t nextMidiTime = midiDispatcher_.applyQueuedMessages(frameTime_);
 
   for (int offset = 0; offset < frameCount;) {
@@ -80,6 +82,17 @@ void Renderer::render(float* left, float* right, int frameCount,
   loadMeter_.addBlock(readClockSeconds_() - startSeconds,
                       std::max(frameCount, 0) / context_.timing.sampleRate);
   publishStatus();
+}
+
+void Renderer::applyEditsAndTouches() {
+  // Read before the settings, which a restore writes first: the zones depend on `mpe`.
+  const VersionedMidiConfiguration& restored = link_.restoredMidiConfiguration.read();
+  editReceiver_.applyEdits(frameTime_);
+  midiReceiver_.applySettings();
+  if (std::exchange(appliedRestoreCount_, restored.restoreCount) != restored.restoreCount) {
+    midiReceiver_.restoreConfiguration(restored.configuration);
+  }
+  touchReceiver_.applyQueuedEvents(midiDispatcher_.applyPendingPanic());
 }
 
 void Renderer::applyEvent(const RenderEvent& event) {
@@ -154,12 +167,13 @@ void Renderer::updateFreeLfos() {
 }
 
 void Renderer::publishStatus() {
-  Status status = createVoiceStatus(context_, voices_, globalValues_);
+  Status status = createVoiceStatus(context_, voices_, globalValues_, keys_.isHoldOn());
   status.load = loadMeter_.getAverage();
   status.peakLoad = loadMeter_.getPeak();
   status.outputPeak = output_.getMeterPeak();
   status.lastController = midiReceiver_.getLastController();
   link_.status.write(status);
+  link_.midiConfiguration.write({context_.midi.getConfiguration(), appliedRestoreCount_});
   link_.frameTime.store(frameTime_, std::memory_order_relaxed);
 
   if (frameTime_ >= nextGrainSnapshotTime_) {

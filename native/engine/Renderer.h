@@ -3,6 +3,7 @@
 #include "engine/EditReceiver.h"
 #include "engine/LoadMeter.h"
 #include "engine/midi/MidiDispatcher.h"
+#include "engine/voice/TouchReceiver.h"
 
 namespace sirocco {
 
@@ -17,6 +18,7 @@ class Renderer {
   void render(float* left, float* right, int frameCount, std::span<const RenderEvent> events);
 
  private:
+  void applyEditsAndTouches();
   void applyEvent(const RenderEvent& event);
   void renderChunk(float* left, float* right, int frameCount);
   void startOutput();
@@ -29,14 +31,17 @@ class Renderer {
   double (*readClockSeconds_)();
   RenderContext context_;
   VoicePool voices_;
+  KeyTracker keys_;
   OutputChain output_;
   MidiReceiver midiReceiver_;
   MidiDispatcher midiDispatcher_;
+  TouchReceiver touchReceiver_;
   EditReceiver editReceiver_;
   ModulatedValues globalValues_;          // For the effects and the free LFOs.
   std::uint64_t followedStartOrder_ = 0;  // Of the voice whose sources globalValues_ reads.
   LoadMeter loadMeter_;
 
+  std::uint32_t appliedRestoreCount_ = 0;
   std::uint64_t frameTime_ = 0;
   int framesUntilTick_ = 0;
   std::uint64_t nextGrainSnapshotTime_ = 0;

@@ -16,9 +16,13 @@ void describeVoices(std::span<const Voice> voices, Status& status) {
       return other.isActive() && other.startOrder < voice.startOrder;
     });
     const Note& note = voice.modulators.getNote();
-    status.voices[olderCount] = {note.number, note.channel + 1,
-                                 voice.sound.getGrains().getGrainCount(),
-                                 voice.modulators.isReleased()};
+    status.voices[olderCount] = {.note = note.number,
+                                 .channel = note.channel + 1,
+                                 .touchId = note.touchId,
+                                 .position = note.position,
+                                 .grainCount = voice.sound.getGrains().getGrainCount(),
+                                 .isReleased = voice.modulators.isReleased(),
+                                 .isLatched = status.isHoldOn && voice.isHeld() && !note.isKeyDown};
     ++status.voiceCount;
   }
 }
@@ -48,8 +52,12 @@ void describeNewestVoice(const RenderContext& context, const Voice& voice, Statu
 }  // namespace
 
 Status createVoiceStatus(const RenderContext& context, const VoicePool& voices,
-                         const ModulatedValues& globalValues) {
+                         const ModulatedValues& globalValues, bool isHoldOn) {
   Status status;
+  status.isHoldOn = isHoldOn;
+  status.modWheel = context.midi.getModWheel();
+  status.tempoBpm = static_cast<float>(context.clock.getTempoBpm());
+  status.isMidiClockFollowed = context.clock.hasMidiTempo();
   describePositions(context.compiledPatch->globalMatrix, globalValues, status);
   for (int index = 0; index < limits::kLfoCount; ++index) {
     if (isLfoFree(context, index)) {
@@ -75,9 +83,9 @@ GrainSnapshot createGrainSnapshot(const VoicePool& voices) {
     const Note& note = voice.modulators.getNote();
     const std::span share = std::span(markers).first(markers.size() / activeCount);
     for (const GrainMarker& marker : share.first(voice.sound.getGrains().getMarkers(share))) {
-      for (const float value :
-           {marker.position, marker.pan, marker.level, marker.length, marker.direction,
-            marker.pitch, marker.id, marker.progress, static_cast<float>(note.number), -1.0f}) {
+      for (const float value : {marker.position, marker.pan, marker.level, marker.length,
+                                marker.direction, marker.pitch, marker.id, marker.progress,
+                                note.number, static_cast<float>(note.touchId.value_or(-1))}) {
         snapshot.values[valueIndex++] = value;
       }
       ++snapshot.grainCount;

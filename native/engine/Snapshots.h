@@ -8,7 +8,7 @@ namespace sirocco {
 
 // Fills the fields that come from the voices and the modulators.
 Status createVoiceStatus(const RenderContext& context, const VoicePool& voices,
-                         const ModulatedValues& globalValues);
+                         const ModulatedValues& globalValues, bool isHoldOn);
 
 // Gives every active voice an equal share of the markers.
 GrainSnapshot createGrainSnapshot(const VoicePool& voices);

@@ -3,6 +3,7 @@
 #include <array>
 #include <bitset>
 #include <cstdint>
+#include <optional>
 
 #include "engine/state/Patch.h"
 
@@ -11,14 +12,17 @@ namespace sirocco {
 using ParameterSet = std::bitset<kParameterCount>;
 
 struct VoiceStatus {
-  int note = 0;
+  float note = 0;   // Fractional for a touch.
   int channel = 1;  // 1 to 16.
+  std::optional<int> touchId;
+  std::optional<float> position;  // A touch's own.
   int grainCount = 0;
   bool isReleased = false;
+  bool isLatched = false;  // Its key is up, and Hold keeps it.
 };
 
 struct ControllerStatus {
-  int number = -1;  // The last controller moved, 0 to 119; -1 before the first.
+  int number = -1;  // The last controller moved that Learn accepts, 0 to 119; -1 before the first.
   std::uint32_t eventCount = 0;
 };
 
@@ -40,6 +44,10 @@ struct Status {
   float sampleHoldValue = 0;
   float playPosition = -1;  // 0 to 1, with scan and modulation; -1 when idle.
   ControllerStatus lastController;
+  bool isHoldOn = false;
+  float modWheel = 0;  // 0 to 1.
+  float tempoBpm = 0;  // The host's, the MIDI clock's or the setting.
+  bool isMidiClockFollowed = false;
 };
 
 struct GrainSnapshot {

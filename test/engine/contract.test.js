@@ -147,6 +147,8 @@ describe.each([
         pbOverride: null,
         aRefHz: 440,
         tempoBpm: 120,
+        midiChannel: 0,
+        followMidiClock: false,
       },
       tuningCents: null,
       viewState: '',

@@ -13,12 +13,17 @@ class MidiDispatcher {
   MidiDispatcher(EngineLink& link, const MidiState& state, MidiReceiver& receiver)
       : link_(link), state_(state), receiver_(receiver) {}
 
-  // Applies the queued messages that are due, and any panic. Returns the frame time of the next
-  // queued message, which is later than `frameTime`.
-  std::uint64_t applyQueuedMessages(std::uint64_t frameTime) {
+  // Returns the number of panics applied so far.
+  std::uint32_t applyPendingPanic() {
     if (const std::uint32_t panicCount = link_.panicCount; panicCount != appliedPanicCount_) {
       applyPanic(panicCount);
     }
+    return appliedPanicCount_;
+  }
+
+  // Applies the queued messages that are due. Returns the frame time of the next queued message,
+  // which is later than `frameTime`.
+  std::uint64_t applyQueuedMessages(std::uint64_t frameTime) {
     std::uint64_t nextFrameTime = kNever;
     for (int port = 0; port < kMidiPortCount; ++port) {
       nextFrameTime = std::min(nextFrameTime, drainPort(port, frameTime));
@@ -60,7 +65,7 @@ class MidiDispatcher {
         break;
       }
       if (queued->panicCount > appliedPanicCount_) {
-        return kNever;  // It follows a panic that the next call applies.
+        return kNever;  // It follows a panic that the next block applies.
       }
       if (hasOverflowed || queued->panicCount < appliedPanicCount_) {
         applyStaleMessage(portIndex, queued->message);
@@ -72,7 +77,7 @@ class MidiDispatcher {
       port.queue.pop();
     }
     if (hasOverflowed) {
-      applyMessage(portIndex, {MidiMessage::kPortClosed});
+      receiver_.releasePort(portIndex);
       receiver_.releaseAllNotes();
       port.hasOverflowed = false;
     }

@@ -3,25 +3,11 @@
 namespace sirocco {
 namespace {
 
-enum MidiController {
-  kDataEntryMsb = 6,
-  kDataEntryLsb = 38,
-  kSustainPedal = 64,
-  kTimbreController = 74,
-  kNrpnLsb = 98,
-  kNrpnMsb = 99,
-  kRpnLsb = 100,
-  kRpnMsb = 101,
-  kAllSoundOff = 120,
-  kResetAllControllers = 121,
-  kAllNotesOff = 123,  // 124 to 127 end notes too.
-};
-
-constexpr int kBendRangeRpn = 0;
-constexpr int kMpeConfigurationRpn = 6;
 constexpr int kControllerCenter = 64;
 constexpr int kBendCenter = 8192;
-constexpr float kMaxBendRange = kParameters[param::kPitchBendRange].maxValue;
+constexpr float kMax14BitValue = 16383;
+
+float normalizeUnipolar(int value) { return static_cast<float>(value) / kMaxMidiValue; }
 
 // Maps 0, center and 2 * center - 1 to exactly -1, 0 and 1.
 float normalizeBipolar(int value, int center) {
@@ -29,208 +15,211 @@ float normalizeBipolar(int value, int center) {
          static_cast<float>(value < center ? center : center - 1);
 }
 
-bool matchAnyNote(const Note& /*note*/) { return true; }
+Note createMidiNote(int port, const MidiMessage& noteOn) {
+  Note note;
+  note.number = noteOn.data1;
+  note.channel = noteOn.channel;
+  note.port = port;
+  note.velocity = normalizeUnipolar(noteOn.data2);
+  return note;
+}
 
 }  // namespace
 
 void MidiReceiver::applyMessage(int port, const MidiMessage& message) {
-  const int channel = message.channel;
-  switch (message.type) {
-    case MidiMessage::kNoteOn:
-      voices_.startNote({message.data1,
-                         channel,
-                         port,
-                         static_cast<float>(message.data2) / kMaxMidiValue,
-                         0,
-                         true,
-                         {}});
-      break;
-    case MidiMessage::kNoteOff:
-      voices_.releaseKey(channel, message.data1);
-      break;
-    case MidiMessage::kPolyPressure:
-      voices_.setPolyPressure(channel, message.data1,
-                              static_cast<float>(message.data2) / kMaxMidiValue);
-      break;
-    case MidiMessage::kChannelPressure:
-      state_.getControllers(channel).pressure = static_cast<float>(message.data1) / kMaxMidiValue;
-      state_.getControllers(channel).pressurePort = port;
-      break;
-    case MidiMessage::kPitchBend:
-      state_.getControllers(channel).bend =
-          normalizeBipolar(message.data1 + 128 * message.data2, kBendCenter);
-      state_.getControllers(channel).bendPort = port;
-      break;
-    case MidiMessage::kControlChange:
-      applyControlChange(port, channel, message.data1, message.data2);
-      break;
-    case MidiMessage::kPortClosed:
-      closePort(port);
-      break;
-    case MidiMessage::kSystemReset:
-      panic();
-      break;
-    case MidiMessage::kProgramChange:  // Presets are files, with no program numbers.
-      break;
+  if (message.type == MidiMessage::kPortClosed) {
+    closePort(port);
+  } else if (message.type == MidiMessage::kSystemReset) {
+    panic();
+  } else if (message.isClockMessage()) {
+    if (settings_.followMidiClock) {
+      clockFollower_.applyMessage(port, message);
+    }
+  } else if (isChannelEnabled(message.channel)) {
+    applyChannelMessage(port, message);
   }
 }
 
-void MidiReceiver::setMpeEnabled(bool isEnabled) {
-  if (isEnabled != state_.getZones().isEnabled()) {
-    changeZones(isEnabled ? MpeZones::createDefault() : MpeZones());
+void MidiReceiver::applySettings() {
+  // The zones of a configuration message stay while the setting is on.
+  if (settings_.mpe != state_.getZones().isEnabled()) {
+    changeZones(settings_.mpe ? MpeZones::createDefault() : MpeZones());
+  }
+  if (!settings_.followMidiClock) {
+    clockFollower_.reset();
+  }
+  // A channel that is now ignored could no longer undo what it has sent.
+  if (std::exchange(appliedMidiChannel_, settings_.midiChannel) != settings_.midiChannel) {
+    releaseAllNotes();
+    for (int channel = 0; channel < kMidiChannelCount; ++channel) {
+      resetControllers(channel);
+      state_.getControllers(channel).volume = 1;
+    }
   }
 }
 
 void MidiReceiver::releaseAllNotes() {
   for (int channel = 0; channel < kMidiChannelCount; ++channel) {
-    state_.getControllers(channel).sustainPort.reset();
+    keys_.releasePedals(channel);
   }
-  voices_.releaseKeys(matchAnyNote);
+  keys_.releaseKeys([](const Note& note) { return !note.isTouch(); });
+}
+
+void MidiReceiver::releasePort(int port) {
+  keys_.releaseKeys([port](const Note& note) { return !note.isTouch() && note.port == port; });
+  keys_.releasePedalsOfPort(port);
+  for (int channel = 0; channel < kMidiChannelCount; ++channel) {
+    ChannelControllers& controllers = state_.getControllers(channel);
+    const SourcePorts& sources = getSourcePorts(channel);
+    controllers.bend = sources.bend == port ? 0 : controllers.bend;
+    controllers.pressure = sources.pressure == port ? 0 : controllers.pressure;
+  }
 }
 
 void MidiReceiver::panic() {
-  voices_.silence(matchAnyNote);
+  keys_.silence([](const Note& /*note*/) { return true; });
   output_.clearTails();
+  state_.setPitchWheel(0);
   for (int channel = 0; channel < kMidiChannelCount; ++channel) {
     resetControllers(channel);
   }
 }
 
-void MidiReceiver::applyControlChange(int port, int channel, int controller, int value) {
-  if (controller >= kAllSoundOff) {
-    applyChannelMode(channel, controller);
-    return;
-  }
-  ChannelControllers& controllers = state_.getControllers(channel);
-  controllers.values[controller] = static_cast<std::uint8_t>(value);
-  lastController_ = {controller, lastController_.eventCount + 1};
-  switch (controller) {
-    case kSustainPedal:  // MidiState::isSustained ignores it on a member channel.
-      controllers.sustainPort = value >= kControllerCenter ? std::optional(port) : std::nullopt;
-      voices_.releaseUnsustained();
+// A zone needs all of its channels.
+bool MidiReceiver::isChannelEnabled(int channel) const {
+  return settings_.midiChannel == 0 || settings_.midiChannel == channel + 1 ||
+         state_.getZones().findManager(channel) != MpeZones::kNoZone;
+}
+
+void MidiReceiver::applyChannelMessage(int port, const MidiMessage& message) {
+  const int channel = message.channel;
+  switch (message.type) {
+    case MidiMessage::kNoteOn:
+      keys_.pressKey(createMidiNote(port, message));
       break;
-    case kTimbreController:
-      controllers.timbre = normalizeBipolar(value, kControllerCenter);
+    case MidiMessage::kNoteOff:
+      keys_.applyNoteOff(channel, message.data1);
       break;
-    case kRpnMsb:
-      rpnSelections_[channel].msb = value;
+    case MidiMessage::kPolyPressure:
+      keys_.editNotes([&](const Note& note) { return note.isMidiKey(channel, message.data1); },
+                      [&](Note& note) { note.pressure = normalizeUnipolar(message.data2); });
       break;
-    case kRpnLsb:
-      rpnSelections_[channel].lsb = value;
+    case MidiMessage::kChannelPressure:
+      state_.getControllers(channel).pressure = normalizeUnipolar(message.data1);
+      getSourcePorts(channel).pressure = port;
       break;
-    case kNrpnMsb:
-    case kNrpnLsb:
-      rpnSelections_[channel] = {};
+    case MidiMessage::kPitchBend:
+      state_.getControllers(channel).bend = normalizeBipolar(message.get14BitValue(), kBendCenter);
+      getSourcePorts(channel).bend = port;
       break;
-    case kDataEntryMsb:
-    case kDataEntryLsb:
-      applyDataEntry(channel, controller == kDataEntryMsb, value);
+    case MidiMessage::kControlChange:
+      applyControlChange(port, channel, message.data1, message.data2);
       break;
-    default:
+    default:  // A program change: presets are files, with no program numbers.
       break;
   }
 }
 
+void MidiReceiver::applyControlChange(int port, int channel, int controller, int value) {
+  if (controller >= cc::kAllSoundOff) {
+    applyChannelMode(channel, controller);
+    return;
+  }
+  setControllerValue(port, channel, controller, normalizeUnipolar(value));
+  if (cc::isParameterNumberMessage(controller)) {
+    applyParameterNumberMessage(port, channel, controller, value);
+    return;
+  }
+  reportForLearn(channel, controller);
+  if (controller < cc::kFirstLsb) {
+    msbValues_[channel][controller] = value;
+  } else if (cc::isLsb(controller)) {
+    const int msbController = controller - cc::kFirstLsb;
+    if (const auto msb = msbValues_[channel][msbController]) {
+      setControllerValue(port, channel, msbController,
+                         static_cast<float>(128 * *msb + value) / kMax14BitValue);
+    }
+  } else if (controller == cc::kSustain || controller == cc::kSostenuto) {
+    keys_.setPedal(controller == cc::kSustain ? Pedal::kSustain : Pedal::kSostenuto, channel,
+                   value >= kControllerCenter ? std::optional(port) : std::nullopt);
+  } else if (controller == cc::kTimbre) {
+    state_.getControllers(channel).timbre = normalizeBipolar(value, kControllerCenter);
+  }
+}
+
+void MidiReceiver::setControllerValue(int port, int channel, int controller, float value) {
+  ChannelControllers& controllers = state_.getControllers(channel);
+  controllers.values[controller] = value;
+  if (controller == cc::kVolume) {
+    controllers.volume = value;
+    getSourcePorts(channel).volume = port;
+  } else if (controller == cc::kExpression) {
+    controllers.expression = value;
+    getSourcePorts(channel).expression = port;
+  }
+}
+
+// Learn must find the control that the player moved, not what accompanies it or a key.
+void MidiReceiver::reportForLearn(int channel, int controller) {
+  const bool isPartOfNote = controller == cc::kVelocityPrefix ||
+                            (controller == cc::kTimbre && state_.getZones().isMember(channel));
+  if (isPartOfNote) {
+    return;
+  }
+  // Without its MSB before it, an LSB's number is an ordinary controller.
+  const bool isLsbOfLast =
+      cc::isLsb(controller) && controller - cc::kFirstLsb == lastController_.number;
+  lastController_ = {isLsbOfLast ? lastController_.number : controller,
+                     lastController_.eventCount + 1};
+}
+
+// A sequencer sends these when it stops, which must not take the notes from under a finger.
 void MidiReceiver::applyChannelMode(int channel, int controller) {
   const auto isAddressed = [&](const Note& note) {
-    return state_.isAddressed(channel, note.channel);
+    const bool isUnderFinger = note.isTouch() && note.isKeyDown;
+    return !isUnderFinger && state_.isAddressed(channel, state_.getChannel(note));
   };
-  if (controller == kAllSoundOff) {
-    voices_.silence(isAddressed);
+  if (controller == cc::kAllSoundOff) {
+    keys_.silence(isAddressed);
     if (!voices_.hasActiveVoice()) {  // Otherwise the tails belong to other notes too.
       output_.clearTails();
     }
-  } else if (controller == kResetAllControllers) {
+  } else if (controller == cc::kResetAllControllers) {
+    keys_.editNotes(isAddressed, [](Note& note) { note.pressure = 0; });
     for (int other = 0; other < kMidiChannelCount; ++other) {
       if (state_.isAddressed(channel, other)) {
         resetControllers(other);
       }
     }
-    voices_.resetPolyPressure(isAddressed);
-    voices_.releaseUnsustained();
-  } else if (controller >= kAllNotesOff) {
-    voices_.releaseKeys(isAddressed);
+  } else if (controller >= cc::kAllNotesOff) {
+    keys_.releaseKeys(isAddressed);
   }
-}
-
-void MidiReceiver::applyDataEntry(int channel, bool isMsb, int value) {
-  const int rpn = 128 * rpnSelections_[channel].msb + rpnSelections_[channel].lsb;
-  const std::optional<float> range = state_.getControllers(channel).bendRange;
-  const bool canManage = channel == MpeZones::kLowerManager || channel == MpeZones::kUpperManager;
-  if (rpn == kBendRangeRpn && isMsb) {
-    setBendRange(channel, static_cast<float>(value));
-  } else if (rpn == kBendRangeRpn && range) {
-    setBendRange(channel, std::floor(*range) + static_cast<float>(std::min(value, 99)) / 100);
-  } else if (rpn == kMpeConfigurationRpn && isMsb && canManage) {
-    configureZone(channel, value);
-  }
-}
-
-// The members of a zone share one range.
-void MidiReceiver::setBendRange(int channel, float semitones) {
-  const MpeZones& zones = state_.getZones();
-  for (int other = 0; other < kMidiChannelCount; ++other) {
-    const bool isSameZoneMember = zones.isMember(channel) && zones.isMember(other) &&
-                                  zones.findManager(other) == zones.findManager(channel);
-    if (other == channel || isSameZoneMember) {
-      state_.getControllers(other).bendRange = std::min(semitones, kMaxBendRange);
-    }
-  }
-}
-
-void MidiReceiver::configureZone(int manager, int memberCount) {
-  MpeZones zones = state_.getZones();
-  zones.configure(manager, memberCount);
-  changeZones(zones);
-  for (int channel = 0; channel < kMidiChannelCount; ++channel) {
-    if (zones.findManager(channel) == manager) {
-      state_.getControllers(channel).bendRange.reset();
-    }
-  }
-}
-
-// Stops the notes and resets the controllers of each channel that enters or leaves a zone.
-void MidiReceiver::changeZones(const MpeZones& zones) {
-  const MpeZones previous = std::exchange(state_.getZones(), zones);
-  const auto hasMoved = [&](int channel) {
-    return previous.findManager(channel) != zones.findManager(channel);
-  };
-  voices_.silence([&](const Note& note) { return hasMoved(note.channel); });
-  for (int channel = 0; channel < kMidiChannelCount; ++channel) {
-    // Turning MPE on or off switches every channel to another set of controllers.
-    if (hasMoved(channel) || previous.isEnabled() != zones.isEnabled()) {
-      state_.getControllers(channel) = {};
-    }
-  }
-  voices_.releaseUnsustained();
 }
 
 void MidiReceiver::resetControllers(int channel) {
   ChannelControllers& controllers = state_.getControllers(channel);
   controllers.bend = 0;
   controllers.pressure = 0;
-  controllers.values[kModWheelController] = 0;
-  controllers.values[kSustainPedal] = 0;
-  controllers.sustainPort.reset();
+  controllers.expression = 1;
+  for (const int controller : {cc::kModWheel, cc::kSustain, cc::kSostenuto}) {
+    controllers.values[controller] = 0;
+  }
+  keys_.releasePedals(channel);
   rpnSelections_[channel] = {};
+  msbValues_[channel] = {};
 }
 
-// The device can no longer lift its pedal, its pressure or its bend.
+// The device can no longer undo anything that it has set.
 void MidiReceiver::closePort(int port) {
-  voices_.releaseKeys([port](const Note& note) { return note.port == port; });
+  releasePort(port);
+  clockFollower_.closePort(port);
   for (int channel = 0; channel < kMidiChannelCount; ++channel) {
     ChannelControllers& controllers = state_.getControllers(channel);
-    if (controllers.sustainPort == port) {
-      controllers.sustainPort.reset();
-    }
-    if (controllers.bendPort == port) {
-      controllers.bend = 0;
-    }
-    if (controllers.pressurePort == port) {
-      controllers.pressure = 0;
-    }
+    const SourcePorts& sources = getSourcePorts(channel);
+    controllers.volume = sources.volume == port ? 1 : controllers.volume;
+    controllers.expression = sources.expression == port ? 1 : controllers.expression;
+    controllers.bendRange = sources.bendRange == port ? std::nullopt : controllers.bendRange;
   }
-  voices_.releaseUnsustained();
 }
 
 }  // namespace sirocco

@@ -12,6 +12,7 @@ class MpeZones {
   static constexpr int kLowerManager = 0;
   static constexpr int kUpperManager = 15;
   static constexpr int kNoZone = -1;
+  static constexpr int kMaxMemberCount = 15;
 
   // The layout for a sender that has not configured one: every member in the lower zone.
   static MpeZones createDefault() {
@@ -41,6 +42,17 @@ class MpeZones {
     return kNoZone;
   }
 
+  // Channel 1 when there is no zone.
+  int getFirstManager() const {
+    return lowerMemberCount_ == 0 && upperMemberCount_ > 0 ? kUpperManager : kLowerManager;
+  }
+
+  int getMemberCount(int manager) const {
+    return manager == kLowerManager ? lowerMemberCount_ : upperMemberCount_;
+  }
+
+  bool operator==(const MpeZones&) const = default;
+
   bool isEnabled() const { return lowerMemberCount_ > 0 || upperMemberCount_ > 0; }
   bool isManager(int channel) const { return findManager(channel) == channel; }
   bool isMember(int channel) const {
@@ -48,8 +60,6 @@ class MpeZones {
   }
 
  private:
-  static constexpr int kMaxMemberCount = 15;
-
   int lowerMemberCount_ = 0;
   int upperMemberCount_ = 0;
 };

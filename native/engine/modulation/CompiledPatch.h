@@ -1,5 +1,6 @@
 #pragma once
 
+#include <algorithm>
 #include <array>
 #include <cstdint>
 #include <vector>
@@ -18,6 +19,10 @@ struct ModRoute {
 };
 
 struct ModMatrix {
+  bool hasSource(int source) const {
+    return std::ranges::binary_search(routes, source, {}, &ModRoute::source);
+  }
+
   std::vector<ModRoute> routes;  // Sorted by source, so each source is computed once.
   ParameterSet destinations;
 };

@@ -1,5 +1,7 @@
 #include "engine/modulation/ModulatedValues.h"
 
+#include <utility>
+
 #include "engine/state/ParameterScale.h"
 
 namespace sirocco {
@@ -25,6 +27,18 @@ void ModulatedValues::start(const RenderContext& context, const ModMatrix& matri
   isStarting_ = true;
 }
 
+void ModulatedValues::setOwnPosition(const RenderContext& context, const ModMatrix& matrix,
+                                     std::optional<float> position) {
+  if (std::exchange(ownPosition_, position) != position) {
+    findMovingParameters(context, matrix);
+  }
+}
+
+float ModulatedValues::getKnobPosition(const RenderContext& context, int address) const {
+  return address == param::kPosition && ownPosition_ ? *ownPosition_
+                                                     : context.basePositions[address];
+}
+
 void ModulatedValues::resetTargets(const RenderContext& context, const ModMatrix& matrix) {
   if (baseVersion_ != context.baseVersion ||
       compiledPatchVersion_ != context.compiledPatchVersion) {
@@ -32,7 +46,7 @@ void ModulatedValues::resetTargets(const RenderContext& context, const ModMatrix
   }
   for (int index = 0; index < movingCount_; ++index) {
     const int address = movingAddresses_[index];
-    smoothers_[address].knobTarget = context.basePositions[address];
+    smoothers_[address].knobTarget = getKnobPosition(context, address);
     smoothers_[address].modulatorTarget = 0;
   }
 }
@@ -75,11 +89,11 @@ void ModulatedValues::findMovingParameters(const RenderContext& context, const M
   movingCount_ = 0;
   for (int address = 0; address < kParameterCount; ++address) {
     const Smoother& smoother = smoothers_[address];
-    const float basePosition = context.basePositions[address];
-    if (smoother.position == basePosition) {
+    if (smoother.position == context.basePositions[address]) {
       values_[address] = context.baseValues[address];
     }
-    if (matrix.destinations[address] || smoother.knob != basePosition || smoother.modulator != 0) {
+    if (matrix.destinations[address] || smoother.knob != getKnobPosition(context, address) ||
+        smoother.modulator != 0) {
       movingAddresses_[movingCount_++] = address;
     }
   }

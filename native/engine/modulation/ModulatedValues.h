@@ -15,6 +15,10 @@ class ModulatedValues {
   // Jumps to the unmodulated values. The first update after it is not smoothed.
   void start(const RenderContext& context, const ModMatrix& matrix);
 
+  // Replaces the Position knob with a touch's own position; routes still add to it.
+  void setOwnPosition(const RenderContext& context, const ModMatrix& matrix,
+                      std::optional<float> position);
+
   // Smooths the next update like a knob's move, since its sources are about to jump.
   void expectSourceJump() { isJumpExpected_ = true; }
 
@@ -51,6 +55,7 @@ class ModulatedValues {
     float position = 0;
   };
 
+  float getKnobPosition(const RenderContext& context, int address) const;
   void resetTargets(const RenderContext& context, const ModMatrix& matrix);
   void approachTargets(const RenderContext& context, const ModMatrix& matrix);
   void findMovingParameters(const RenderContext& context, const ModMatrix& matrix);
@@ -59,6 +64,7 @@ class ModulatedValues {
   std::array<Smoother, kParameterCount> smoothers_{};
   std::array<int, kParameterCount> movingAddresses_{};
   int movingCount_ = 0;
+  std::optional<float> ownPosition_;
   std::uint32_t baseVersion_ = 0;
   std::uint32_t compiledPatchVersion_ = 0;
   bool isStarting_ = false;

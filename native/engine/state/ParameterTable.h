@@ -890,15 +890,19 @@ enum Index : int {
     kPbOverride,
     kARefHz,
     kTempoBpm,
+    kMidiChannel,
+    kFollowMidiClock,
 };
 }  // namespace setting
 
-inline constexpr std::array<ParameterInfo, 5> kSettings = {{
+inline constexpr std::array<ParameterInfo, 7> kSettings = {{
     {"mpe", "MPE", "", "", ParameterType::kBool, ParameterScale::kLinear, 0.0f, 1.0f, 0.0f, false, false, false, {}, {}},
     {"atSmoothingMs", "Aftertouch smoothing", "", "milliseconds", ParameterType::kInt, ParameterScale::kLinear, 0.0f, 500.0f, 20.0f, false, false, false, {}, {}},
     {"pbOverride", "Pitch bend override", "", "semitones", ParameterType::kInt, ParameterScale::kLinear, 1.0f, 96.0f, 0.0f, false, false, true, {}, {}},
     {"aRefHz", "Global tuning", "", "hertz", ParameterType::kFloat, ParameterScale::kLinear, 400.0f, 480.0f, 440.0f, false, false, false, {}, {}},
     {"tempoBpm", "Tempo", "", "bpm", ParameterType::kFloat, ParameterScale::kLinear, 20.0f, 300.0f, 120.0f, false, false, false, {}, {}},
+    {"midiChannel", "MIDI channel", "", "count", ParameterType::kInt, ParameterScale::kLinear, 0.0f, 16.0f, 0.0f, false, false, false, {}, {}},
+    {"followMidiClock", "Follow MIDI clock", "", "", ParameterType::kBool, ParameterScale::kLinear, 0.0f, 1.0f, 0.0f, false, false, false, {}, {}},
 }};
 
 struct Settings {
@@ -907,11 +911,13 @@ struct Settings {
   int pbOverride = static_cast<int>(0.0f);
   float aRefHz = static_cast<float>(440.0f);
   float tempoBpm = static_cast<float>(120.0f);
+  int midiChannel = static_cast<int>(0.0f);
+  bool followMidiClock = static_cast<bool>(0.0f);
 
   bool operator==(const Settings&) const = default;
 };
 
-using SettingValues = std::array<float, 5>;
+using SettingValues = std::array<float, 7>;
 
 constexpr Settings createSettings(const SettingValues& values) { return {
     static_cast<bool>(values[0]),
@@ -919,6 +925,8 @@ constexpr Settings createSettings(const SettingValues& values) { return {
     static_cast<int>(values[2]),
     static_cast<float>(values[3]),
     static_cast<float>(values[4]),
+    static_cast<int>(values[5]),
+    static_cast<bool>(values[6]),
 }; }
 
 constexpr SettingValues getSettingValues(const Settings& settings) { return {
@@ -927,6 +935,8 @@ constexpr SettingValues getSettingValues(const Settings& settings) { return {
     static_cast<float>(settings.pbOverride),
     static_cast<float>(settings.aRefHz),
     static_cast<float>(settings.tempoBpm),
+    static_cast<float>(settings.midiChannel),
+    static_cast<float>(settings.followMidiClock),
 }; }
 
 inline constexpr std::array<EnvelopeStep, 3> kDefaultEnvelopeSteps = {{

@@ -6,6 +6,7 @@
 #include <string_view>
 #include <vector>
 
+#include "engine/midi/MidiConfiguration.h"
 #include "engine/state/ParameterTable.h"
 
 namespace sirocco {
@@ -68,6 +69,7 @@ struct EngineState {
   Settings settings;
   std::vector<double> tuningCents;  // 128 offsets from 12-TET, or empty without a table.
   std::string viewState;            // Opaque; owned by JavaScript.
+  MidiConfiguration midiConfiguration{};
 
   bool operator==(const EngineState&) const = default;
 };

@@ -25,9 +25,11 @@ enum class BlobChunk : std::uint32_t {
   kViewState = 6,
   kSampleFile = 7,
   kSettings = 8,
+  kMidiConfiguration = 9,
 };
 
 constexpr size_t kFirstSettingCount = 5;
+constexpr float kNoBendRange = -1;
 
 // What the chunks hold, before validation.
 struct BlobContents {
@@ -130,6 +132,28 @@ void decodeTuning(BlobReader& reader, std::vector<double>& tuningCents) {
   }
 }
 
+BlobBytes encodeMidiConfiguration(const MidiConfiguration& configuration) {
+  BlobBytes bytes;
+  appendNumber<std::uint32_t>(bytes, configuration.zones.getMemberCount(MpeZones::kLowerManager));
+  appendNumber<std::uint32_t>(bytes, configuration.zones.getMemberCount(MpeZones::kUpperManager));
+  for (const std::optional<float> range : configuration.bendRanges) {
+    appendNumber(bytes, range.value_or(kNoBendRange));
+  }
+  return bytes;
+}
+
+void decodeMidiConfiguration(BlobReader& reader, MidiConfiguration& configuration) {
+  for (const int manager : {MpeZones::kLowerManager, MpeZones::kUpperManager}) {
+    const auto memberCount =
+        std::min<std::uint32_t>(reader.readNumber<std::uint32_t>(), MpeZones::kMaxMemberCount);
+    configuration.zones.configure(manager, static_cast<int>(memberCount));
+  }
+  for (std::optional<float>& range : configuration.bendRanges) {
+    const auto semitones = reader.readNumber<float>();
+    range = semitones == kNoBendRange ? std::nullopt : std::optional(semitones);
+  }
+}
+
 // Returns false when the payload ends inside a record. Skips an unknown chunk.
 bool decodeChunk(BlobChunk id, BlobView payload, BlobContents& contents) {
   BlobReader reader(payload);
@@ -152,6 +176,9 @@ bool decodeChunk(BlobChunk id, BlobView payload, BlobContents& contents) {
       break;
     case BlobChunk::kTuning:
       decodeTuning(reader, state.tuningCents);
+      break;
+    case BlobChunk::kMidiConfiguration:
+      decodeMidiConfiguration(reader, state.midiConfiguration);
       break;
     case BlobChunk::kViewState:
       state.viewState.assign(payload.begin(), payload.end());
@@ -196,6 +223,8 @@ std::vector<std::uint8_t> encodeState(const EngineState& state,
   appendChunk(blob, BlobChunk::kModSlots, encodeModSlots(state.patch.modSlots));
   appendChunk(blob, BlobChunk::kSettings, encodeNumberedValues(getSettingValues(state.settings)));
   appendChunk(blob, BlobChunk::kTuning, encodeTuning(state.tuningCents));
+  appendChunk(blob, BlobChunk::kMidiConfiguration,
+              encodeMidiConfiguration(state.midiConfiguration));
   appendChunk(blob, BlobChunk::kViewState,
               BlobBytes(state.viewState.begin(), state.viewState.end()));
   appendChunk(blob, BlobChunk::kSampleFile, sampleFile);

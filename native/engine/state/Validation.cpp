@@ -149,6 +149,13 @@ Result validateTuning(std::span<const double> cents) {
 }
 
 Result validateState(const EngineState& state) {
+  for (const std::optional<float> range : state.midiConfiguration.bendRanges) {
+    if (Result result = validateRange("An RPN bend range", range.value_or(0), 0,
+                                      MidiConfiguration::kMaxBendRange);
+        !result.isOk()) {
+      return result;
+    }
+  }
   return combineResults({validatePatch(state.patch),
                          validateSettings(getSettingValues(state.settings)),
                          validateTuning(state.tuningCents)});

@@ -8,9 +8,13 @@
 namespace sirocco {
 namespace {
 
-auto matchKey(int channel, int number) {
-  return [=](const Note& note) { return note.channel == channel && note.number == number; };
+auto matchPlayingVoice(const Note& note) {
+  return [&note](const Voice& voice) {
+    return voice.isHeld() && voice.modulators.getNote().keyId == note.keyId;
+  };
 }
+
+auto getRecency(const Voice& voice) { return std::tuple(voice.isActive(), voice.startOrder); }
 
 }  // namespace
 
@@ -24,31 +28,44 @@ void VoicePool::prepare(double sampleRate) {
   fadingCount_ = 0;
 }
 
-void VoicePool::startNote(const Note& note) {
-  // A repeated key ends its previous note even under the pedal, and lets the release ring.
-  forEachVoice(matchKey(note.channel, note.number), [this](Voice& voice) {
-    releaseKey(voice.modulators.getNote());
-    voice.modulators.release();
-  });
+void VoicePool::startPolyNote(const Note& note) {
+  const float startNumber = getGlideStartNumber(note);
   Voice& voice = findVoiceToStart();
   moveToSpareSlot(voice);
-  startVoice(voice, note, 0);
+  startVoice(voice, note, 0, startNumber);
   voice.startOrder = ++startCount_;
 }
 
-void VoicePool::releaseKey(int channel, int number) { releaseKeys(matchKey(channel, number)); }
-
-void VoicePool::setPolyPressure(int channel, int number, float pressure) {
-  forEachVoice(matchKey(channel, number),
-               [=](Voice& voice) { voice.modulators.getNote().polyPressure = pressure; });
+void VoicePool::startMonoNote(const Note& note, bool shouldGlide) {
+  Voice& voice = releaseAllButNewestVoice();
+  restartVoice(voice, note, shouldGlide ? getGlideStartNumber(note) : note.number);
+  voice.startOrder = ++startCount_;
 }
 
-void VoicePool::releaseUnsustained() {
-  for (Voice& voice : voices_) {
-    const Note& note = voice.modulators.getNote();
-    if (!note.isKeyDown && !context_.midi.isSustained(note.channel)) {
-      voice.modulators.release();
-    }
+void VoicePool::startLegatoNote(const Note& note) {
+  Voice& voice = releaseAllButNewestVoice();
+  if (voice.isHeld() && !voice.isEnding) {
+    voice.modulators.changeNote(context_, note);
+  } else {
+    startMonoNote(note, true);
+  }
+}
+
+bool VoicePool::isPlaying(const Note& note) const {
+  return std::ranges::any_of(voices_, matchPlayingVoice(note));
+}
+
+void VoicePool::updateNote(const Note& note) {
+  if (const auto voice = std::ranges::find_if(voices_, matchPlayingVoice(note));
+      voice != voices_.end()) {
+    voice->modulators.changeNote(context_, note);
+  }
+}
+
+void VoicePool::releaseNote(const Note& note) {
+  if (const auto voice = std::ranges::find_if(voices_, matchPlayingVoice(note));
+      voice != voices_.end()) {
+    voice->modulators.release();
   }
 }
 
@@ -62,16 +79,10 @@ void VoicePool::changeCompiledPatch(const CompiledPatch& previous) {
 void VoicePool::changePatch(const CompiledPatch& previous) {
   changeCompiledPatch(previous);
   for (Voice& voice : voices_) {
-    const bool isHeld = voice.isActive() && !voice.modulators.isReleased();
-    const bool isAudible = voice.sound.getGain() > 0;
-    moveToSpareSlot(voice);
-    if (isHeld) {
-      // From its present level, so that a slow attack leaves no gap.
-      startVoice(voice, voice.modulators.getNote(),
-                 voice.modulators.readSource(context_, source::kEnv1));
-      if (isAudible) {
-        voice.sound.fadeIn(context_.timing.fadeTickCount);
-      }
+    if (voice.isHeld()) {
+      restartVoice(voice, voice.modulators.getNote(), voice.modulators.getGlideNumber());
+    } else {
+      moveToSpareSlot(voice);
     }
   }
 }
@@ -107,28 +118,48 @@ void VoicePool::render(std::span<StereoVector> frames) {
 bool VoicePool::hasActiveVoice() const { return std::ranges::any_of(voices_, &Voice::isActive); }
 
 const Voice& VoicePool::findNewestVoice() const {
-  return *std::ranges::max_element(voices_, {}, [](const Voice& voice) {
-    return std::tuple(voice.isActive(), voice.startOrder);
-  });
+  return *std::ranges::max_element(voices_, {}, getRecency);
 }
 
-// A free voice, else the oldest one in release, else the oldest.
+// A free voice, else one in release, else one that only a pedal or Hold keeps, else one whose key
+// is down; the oldest of its kind.
 Voice& VoicePool::findVoiceToStart() {
   return *std::ranges::min_element(voices_, {}, [](const Voice& voice) {
-    return std::tuple(voice.isActive(), !voice.modulators.isReleased(), voice.startOrder);
+    const bool isKeyDown = voice.isHeld() && voice.modulators.getNote().isKeyDown;
+    return std::tuple(voice.isActive(), voice.isHeld(), isKeyDown, voice.startOrder);
   });
 }
 
-void VoicePool::startVoice(Voice& voice, const Note& note, float startLevel) {
+// The others were started in poly mode.
+Voice& VoicePool::releaseAllButNewestVoice() {
+  Voice& newestVoice = *std::ranges::max_element(voices_, {}, getRecency);
+  for (Voice& voice : voices_) {
+    if (&voice != &newestVoice) {
+      voice.modulators.release();
+    }
+  }
+  return newestVoice;
+}
+
+float VoicePool::getGlideStartNumber(const Note& note) const {
+  return startCount_ > 0 ? findNewestVoice().modulators.getGlideNumber() : note.number;
+}
+
+void VoicePool::startVoice(Voice& voice, const Note& note, float startLevel, float startNumber) {
   voice.isEnding = false;
-  voice.modulators.start(context_, note, seeds_.nextBits(), startLevel);
+  voice.modulators.start(context_, note, seeds_.nextBits(), startLevel, startNumber);
   voice.sound.start(context_.sample, seeds_.nextBits(), createSoundParams(voice.modulators));
 }
 
-void VoicePool::releaseKey(Note& note) const {
-  if (note.isKeyDown) {
-    note.isKeyDown = false;
-    note.controllersAtKeyUp = context_.midi.getControllers(note.channel);
+// Crossfades, and Envelope 1 starts from its present level, so that a slow attack leaves no gap.
+void VoicePool::restartVoice(Voice& voice, const Note& note, float startNumber) {
+  const bool isAudible = voice.isActive() && voice.sound.getGain() > 0;
+  const float startLevel =
+      voice.isActive() ? voice.modulators.readSource(context_, source::kEnv1) : 0;
+  moveToSpareSlot(voice);
+  startVoice(voice, note, startLevel, startNumber);
+  if (isAudible) {
+    voice.sound.fadeIn(context_.timing.fadeTickCount);
   }
 }
 
@@ -153,9 +184,12 @@ void VoicePool::moveToSpareSlot(Voice& voice) {
 
 SoundParams VoicePool::createSoundParams(const Modulators& modulators) const {
   const ModulatedValues& values = modulators.getValues();
-  return {createGrainParams(values, modulators.getNoteFrequencyHz(context_)),
-          createFilterPairParams(values), values[param::kOscLevel], values[param::kNoiseLevel],
-          modulators.getAmplitude(context_)};
+  GrainParams grains = createGrainParams(values, modulators.getNoteFrequencyHz(context_));
+  if (modulators.getNote().position) {
+    grains.scanSpeed = 0;  // The sound stays under the finger.
+  }
+  return {grains, createFilterPairParams(values), values[param::kOscLevel],
+          values[param::kNoiseLevel], modulators.getAmplitude(context_)};
 }
 
 void VoicePool::advanceTick(Voice& voice, SoundParams& params) {

@@ -9,6 +9,7 @@ namespace sirocco {
 
 struct Voice {
   bool isActive() const { return sound.isSounding(); }
+  bool isHeld() const { return isActive() && !modulators.isReleased(); }
 
   Modulators modulators;
   VoiceSound sound;
@@ -25,27 +26,25 @@ class VoicePool {
   // Control thread. Ends all sound.
   void prepare(double sampleRate);
 
-  void startNote(const Note& note);
-  void releaseKey(int channel, int number);
-  void setPolyPressure(int channel, int number, float pressure);
-  // Releases the voices whose key is up and whose pedal is up.
-  void releaseUnsustained();
+  void startPolyNote(const Note& note);
+  // Each takes over the newest voice and releases any other. A mono note restarts the envelopes;
+  // a legato note changes only the pitch and the controllers.
+  void startMonoNote(const Note& note, bool shouldGlide);
+  void startLegatoNote(const Note& note);
 
-  // Each applies to the active voices for which `matches(const Note&)` is true.
-  template <typename Predicate>
-  void releaseKeys(Predicate matches) {
-    forEachVoice(matches, [this](Voice& voice) { releaseKey(voice.modulators.getNote()); });
-    releaseUnsustained();
-  }
+  // Each addresses the voice, if any, that has the keyId of `note` and is not released.
+  bool isPlaying(const Note& note) const;
+  void updateNote(const Note& note);
+  void releaseNote(const Note& note);
 
+  // Fades out the voices for which `matches(const Note&)` is true.
   template <typename Predicate>
   void silence(Predicate matches) {
-    forEachVoice(matches, [this](Voice& voice) { moveToSpareSlot(voice); });
-  }
-
-  template <typename Predicate>
-  void resetPolyPressure(Predicate matches) {
-    forEachVoice(matches, [](Voice& voice) { voice.modulators.getNote().polyPressure = 0; });
+    for (Voice& voice : voices_) {
+      if (matches(voice.modulators.getNote())) {
+        moveToSpareSlot(voice);
+      }
+    }
   }
 
   // Call after the context has changed. An edit keeps the notes running; a new patch restarts
@@ -67,18 +66,11 @@ class VoicePool {
   // Enough for six stolen voices during a change of patch under six held notes.
   static constexpr int kSpareSlotCount = 2 * limits::kVoiceCount;
 
-  template <typename Predicate, typename Action>
-  void forEachVoice(Predicate matches, Action apply) {
-    for (Voice& voice : voices_) {
-      if (voice.isActive() && matches(voice.modulators.getNote())) {
-        apply(voice);
-      }
-    }
-  }
-
   Voice& findVoiceToStart();
-  void startVoice(Voice& voice, const Note& note, float startLevel);
-  void releaseKey(Note& note) const;
+  Voice& releaseAllButNewestVoice();
+  float getGlideStartNumber(const Note& note) const;
+  void startVoice(Voice& voice, const Note& note, float startLevel, float startNumber);
+  void restartVoice(Voice& voice, const Note& note, float startNumber);
   void fadeOutCopy(const VoiceSound& sound);
   void moveToSpareSlot(Voice& voice);
   SoundParams createSoundParams(const Modulators& modulators) const;
