@@ -23,6 +23,8 @@ const SETTINGS = {
   pbOverride: 24,
   aRefHz: 432.1,
   tempoBpm: 93.5,
+  midiChannel: 10,
+  followMidiClock: true,
 };
 
 let engine;

@@ -5,7 +5,12 @@ import {
   measureRmsEnvelope,
   sliceSeconds,
 } from './harness';
-import {BEND_MAX, controlChange, noteOn, pitchBend} from './support/midi';
+import {
+  BEND_MAX,
+  createControlChange,
+  createPitchBend,
+  noteOn,
+} from './support/midi';
 import {createModSlots, createToneEngine} from './support/toneEngine';
 
 // The 220 Hz tone itself measures 0.001, a ramp of 32 frames 0.03, a cut 1.
@@ -73,8 +78,8 @@ describe('no click under a held note when', () => {
   );
 
   test.each([
-    ['a controller jumps', controlChange(1, 1, 127)],
-    ['the bend jumps', pitchBend(1, BEND_MAX)],
+    ['a controller jumps', createControlChange(1, 1, 127)],
+    ['the bend jumps', createPitchBend(1, BEND_MAX)],
     [
       'its voice is stolen',
       [0, 1, 2, 3, 4, 5].flatMap(note => noteOn(1, note)),

@@ -5,11 +5,11 @@ import {
   measureRms,
 } from './harness';
 import {
-  channelPressure,
-  controlChange,
+  createChannelPressure,
+  createControlChange,
+  createPitchBend,
   noteOff,
   noteOn,
-  pitchBend,
 } from './support/midi';
 import {createToneEngine} from './support/toneEngine';
 
@@ -19,13 +19,13 @@ const EVENTS = [
     frame: 13 + 701 * index,
     midi: noteOn(1, note, 60 + 8 * index),
   })),
-  {frame: 6007, midi: pitchBend(1, 12000)},
-  {frame: 7001, midi: channelPressure(1, 90)},
+  {frame: 6007, midi: createPitchBend(1, 12000)},
+  {frame: 7001, midi: createChannelPressure(1, 90)},
   {frame: 8009, path: 'filters.1.type', value: 'notch'},
   {frame: 9001, path: 'delayTimeMs', value: 45},
   {frame: 9973, transport: {tempoBpm: 171, beatPosition: 3.3, isPlaying: true}},
   {frame: 11003, midi: noteOff(1, 72)},
-  {frame: 13001, midi: controlChange(1, 120)},
+  {frame: 13001, midi: createControlChange(1, 120)},
   {frame: 15013, midi: noteOn(1, 60)},
 ];
 

@@ -8,10 +8,10 @@ import {
 } from './harness';
 import {
   BEND_MAX,
-  channelPressure,
-  controlChange,
+  createChannelPressure,
+  createControlChange,
+  createPitchBend,
   noteOn,
-  pitchBend,
 } from './support/midi';
 import {
   createModSlots,
@@ -76,9 +76,9 @@ describe('every source changes the output', () => {
     engine.setModSlots(createModSlots([[source, 'volume', amount]]));
     engine.render(0.01);
     engine.sendMidi([
-      ...channelPressure(1, 100),
-      ...pitchBend(1, BEND_MAX),
-      ...controlChange(1, Number(controller) || 0, 100),
+      ...createChannelPressure(1, 100),
+      ...createPitchBend(1, BEND_MAX),
+      ...createControlChange(1, Number(controller) || 0, 100),
       ...noteOn(1, 96),
     ]);
     return measurePeak(sliceSeconds(engine.render(0.03).left, 0.01));

@@ -1,15 +1,15 @@
 import {measurePeak, sliceSeconds} from './harness';
 import {
   BEND_MAX,
-  bendRange,
-  channelPressure,
-  controlChange,
   CONTROLLERS,
+  createBendRangeRpn,
+  createChannelPressure,
+  createControlChange,
+  createPitchBend,
+  createPolyPressure,
+  createSustainPedal,
   noteOff,
   noteOn,
-  pitchBend,
-  polyPressure,
-  sustain,
 } from './support/midi';
 import {
   createEnvelope,
@@ -63,10 +63,14 @@ describe('the byte stream', () => {
 describe('ending notes', () => {
   test('the pedal defers note-off until it is lifted', () => {
     const engine = createToneEngine();
-    const messages = [sustain(1, true), noteOn(1, 72), noteOn(1, 76)];
+    const messages = [
+      createSustainPedal(1, true),
+      noteOn(1, 72),
+      noteOn(1, 76),
+    ];
 
     expect(playNotes(engine, ...messages, noteOff(1, 72))).toEqual([72, 76]);
-    expect(playNotes(engine, sustain(1, false))).toEqual([76]);
+    expect(playNotes(engine, createSustainPedal(1, false))).toEqual([76]);
   });
 
   test('a note-off on another channel does not end the note', () => {
@@ -80,22 +84,22 @@ describe('ending notes', () => {
     number => {
       const engine = createToneEngine();
       const messages = [
-        sustain(1, true),
+        createSustainPedal(1, true),
         noteOn(1, 72),
-        controlChange(1, number),
+        createControlChange(1, number),
       ];
 
       expect(playNotes(engine, ...messages)).toEqual([72]);
-      expect(playNotes(engine, sustain(1, false))).toEqual([]);
+      expect(playNotes(engine, createSustainPedal(1, false))).toEqual([]);
     },
   );
 
   test.each([
-    ['CC120', engine => engine.sendMidi(controlChange(1, 120))],
+    ['CC120', engine => engine.sendMidi(createControlChange(1, 120))],
     ['panic', engine => engine.panic()],
   ])('%s silences held notes and effect tails', (_, silence) => {
     const engine = createToneEngine({params: {delayMix: 0.5, reverbMix: 0.5}});
-    playSpectrum(engine, sustain(1, true), noteOn(1, 72));
+    playSpectrum(engine, createSustainPedal(1, true), noteOn(1, 72));
 
     silence(engine);
 
@@ -113,7 +117,10 @@ describe('ending notes', () => {
 
   test('unplugging a device releases only its notes and its pedal', () => {
     const engine = createToneEngine();
-    engine.sendDeviceMidi(1, [...sustain(1, true), ...noteOn(1, 72)]);
+    engine.sendDeviceMidi(1, [
+      ...createSustainPedal(1, true),
+      ...noteOn(1, 72),
+    ]);
     engine.sendDeviceMidi(2, noteOn(1, 76));
     engine.render(0.01);
 
@@ -124,7 +131,7 @@ describe('ending notes', () => {
 
   test('panic lifts a pedal that another port had queued', () => {
     const engine = createToneEngine();
-    engine.sendDeviceMidi(1, sustain(1, true));
+    engine.sendDeviceMidi(1, createSustainPedal(1, true));
 
     engine.panic();
     playNotes(engine, noteOn(1, 72));
@@ -134,7 +141,7 @@ describe('ending notes', () => {
 
   test('a rate change lifts the pedal', () => {
     const engine = createToneEngine();
-    playNotes(engine, sustain(1, true));
+    playNotes(engine, createSustainPedal(1, true));
 
     engine.setSampleRate(44100);
 
@@ -143,8 +150,8 @@ describe('ending notes', () => {
 
   test('a queue overflow leaves no stuck note, and the port recovers', () => {
     const engine = createToneEngine();
-    playNotes(engine, sustain(1, true), noteOn(1, 72));
-    const flood = new Array(2000).fill(channelPressure(1, 1)).flat();
+    playNotes(engine, createSustainPedal(1, true), noteOn(1, 72));
+    const flood = new Array(2000).fill(createChannelPressure(1, 1)).flat();
 
     const lostNoteOff = noteOff(1, 76);
     expect(playNotes(engine, noteOn(1, 76), flood, lostNoteOff)).toEqual([]);
@@ -155,10 +162,10 @@ describe('ending notes', () => {
 describe('pitch bend', () => {
   function measureBend(options, messages = [], value = BEND_MAX) {
     const engine = createToneEngine(options);
-    const bend = pitchBend(1, value);
+    const bend = createPitchBend(1, value);
     return findPitch(playSpectrum(engine, messages, noteOn(1, 72), bend)) - 72;
   }
-  const setData = controlChange(1, CONTROLLERS.dataEntry, 12);
+  const setData = createControlChange(1, CONTROLLERS.dataEntry, 12);
 
   test("reaches exactly the preset's range at both ends", () => {
     const params = {pitchBendRange: 12};
@@ -168,9 +175,11 @@ describe('pitch bend', () => {
   });
 
   test('RPN 0 beats the preset, with cents in CC38', () => {
-    const cents = controlChange(1, CONTROLLERS.dataEntryFine, 50);
+    const cents = createControlChange(1, CONTROLLERS.dataEntryFine, 50);
 
-    expect(measureBend({}, [...bendRange(1, 5), ...cents])).toBeCloseTo(5.5, 2);
+    expect(
+      measureBend({}, [...createBendRangeRpn(1, 5), ...cents]),
+    ).toBeCloseTo(5.5, 2);
   });
 
   test.each([
@@ -178,7 +187,7 @@ describe('pitch bend', () => {
     ['stays when another device', 2, 2],
   ])('%s is unplugged', (_, closedPort, expectedSemitones) => {
     const engine = createToneEngine();
-    engine.sendDeviceMidi(1, pitchBend(1, BEND_MAX));
+    engine.sendDeviceMidi(1, createPitchBend(1, BEND_MAX));
     engine.render(0.01);
 
     engine.closeMidiPort(closedPort);
@@ -189,7 +198,7 @@ describe('pitch bend', () => {
 
   test('returns to the center after a queue overflow', () => {
     const engine = createToneEngine();
-    engine.sendMidi(new Array(2000).fill(pitchBend(1, BEND_MAX)).flat());
+    engine.sendMidi(new Array(2000).fill(createPitchBend(1, BEND_MAX)).flat());
     engine.render(0.01);
 
     expect(findPitch(playSpectrum(engine, noteOn(1, 72)))).toBeCloseTo(72, 2);
@@ -198,21 +207,25 @@ describe('pitch bend', () => {
   test('the override beats RPN 0', () => {
     const settings = {pbOverride: 7};
 
-    expect(measureBend({settings}, bendRange(1, 5))).toBeCloseTo(7, 2);
+    expect(measureBend({settings}, createBendRangeRpn(1, 5))).toBeCloseTo(7, 2);
   });
 
   test.each([
-    ['an NRPN', controlChange(1, CONTROLLERS.nrpnLsb, 0)],
+    ['an NRPN', createControlChange(1, CONTROLLERS.nrpnLsb, 0)],
     ['the null RPN', [0xb0, 101, 127, 100, 127]],
-    ['CC121', controlChange(1, CONTROLLERS.resetControllers)],
+    ['CC121', createControlChange(1, CONTROLLERS.resetControllers)],
   ])('after %s data entry leaves the range alone', (_, deselect) => {
-    const messages = [...bendRange(1, 5), ...deselect, ...setData];
+    const messages = [...createBendRangeRpn(1, 5), ...deselect, ...setData];
 
     expect(measureBend({}, messages)).toBeCloseTo(5, 2);
   });
 
   test('applies to the voices of every channel without MPE', () => {
-    const messages = [noteOn(1, 70), noteOn(5, 77), pitchBend(3, BEND_MAX)];
+    const messages = [
+      noteOn(1, 70),
+      noteOn(5, 77),
+      createPitchBend(3, BEND_MAX),
+    ];
 
     expect(playNotes(createToneEngine(), ...messages)).toEqual([72, 79]);
   });
@@ -231,12 +244,12 @@ describe('aftertouch', () => {
   }
 
   test('channel pressure applies to all voices without MPE', () => {
-    expect(measureLevels(channelPressure(1, 127))).toEqual([0.75, 0.75]);
+    expect(measureLevels(createChannelPressure(1, 127))).toEqual([0.75, 0.75]);
   });
 
   test('unplugging a device lifts its pressure', () => {
     const engine = createToneEngine(PRESSURE_TO_VOLUME);
-    engine.sendDeviceMidi(1, channelPressure(1, 127));
+    engine.sendDeviceMidi(1, createChannelPressure(1, 127));
 
     engine.closeMidiPort(1);
 
@@ -245,7 +258,7 @@ describe('aftertouch', () => {
   });
 
   test('poly pressure applies to one note', () => {
-    expect(measureLevels(polyPressure(1, 72, 127))).toEqual([0.75, 0.25]);
+    expect(measureLevels(createPolyPressure(1, 72, 127))).toEqual([0.75, 0.25]);
   });
 
   test.each([0, 100, 400])('smoothing of %i ms is a time constant', timeMs => {
@@ -253,7 +266,7 @@ describe('aftertouch', () => {
     const engine = createToneEngine({...PRESSURE_TO_VOLUME, settings});
 
     const trace = traceNote(engine, 0.6, [
-      {seconds: 0.1, midi: channelPressure(1, 127)},
+      {seconds: 0.1, midi: createChannelPressure(1, 127)},
     ]);
 
     // Every controller also passes the matrix's own 5 ms.
@@ -276,15 +289,15 @@ test('CC121 resets bend, pressure, the mod wheel and the pedal', () => {
     [
       ...noteOn(1, 72),
       ...noteOn(1, 79),
-      ...sustain(1, true),
+      ...createSustainPedal(1, true),
       ...noteOff(1, 79),
     ],
-    pitchBend(1, 0),
-    channelPressure(1, 127),
-    controlChange(1, CONTROLLERS.modWheel, 127),
+    createPitchBend(1, 0),
+    createChannelPressure(1, 127),
+    createControlChange(1, CONTROLLERS.modWheel, 127),
   );
 
-  const reset = controlChange(1, CONTROLLERS.resetControllers);
+  const reset = createControlChange(1, CONTROLLERS.resetControllers);
   const spectrum = playSpectrum(engine, reset);
 
   expect(findAudibleNotes(spectrum, [70, 72, 77, 79])).toEqual([72]);

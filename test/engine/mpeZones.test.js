@@ -1,10 +1,10 @@
 import {
   BEND_MAX,
-  bendRange,
-  channelPressure,
-  mpeConfiguration,
+  createBendRangeRpn,
+  createChannelPressure,
+  createMpeConfiguration,
+  createPitchBend,
   noteOn,
-  pitchBend,
 } from './support/midi';
 import {
   createMpeEngine,
@@ -22,39 +22,39 @@ const SHIFTS = {
   member: MEMBER_SHIFT,
   none: PRESET_SHIFT,
 };
-const lowerZone = memberCount => mpeConfiguration(1, memberCount);
-const upperZone = memberCount => mpeConfiguration(16, memberCount);
+const createLowerZone = memberCount => createMpeConfiguration(1, memberCount);
+const createUpperZone = memberCount => createMpeConfiguration(16, memberCount);
 
 test.each([
   ['the setting alone gives a full lower zone', [], {16: 'member'}],
   [
     'a channel outside all zones is plain MIDI',
-    lowerZone(3),
+    createLowerZone(3),
     {4: 'member', 5: 'none'},
   ],
   [
     'the upper zone counts down from 16',
-    upperZone(2),
+    createUpperZone(2),
     {16: 'manager', 14: 'member'},
   ],
   [
     'the newer zone takes the overlap',
-    [...upperZone(10), ...lowerZone(14)],
+    [...createUpperZone(10), ...createLowerZone(14)],
     {16: 'none'},
   ],
   [
     'a count of 0 disables one zone',
-    [...upperZone(2), ...lowerZone(0)],
+    [...createUpperZone(2), ...createLowerZone(0)],
     {2: 'none', 15: 'member'},
   ],
   [
     'a message on a member channel is ignored',
-    mpeConfiguration(5, 0),
+    createMpeConfiguration(5, 0),
     {5: 'member'},
   ],
   [
     'a message resets the bend range',
-    [...bendRange(2, 4), ...lowerZone(15)],
+    [...createBendRangeRpn(2, 4), ...createLowerZone(15)],
     {2: 'member'},
   ],
 ])('%s', (_, setup, rolesByChannel) => {
@@ -64,26 +64,26 @@ test.each([
 });
 
 test("one zone's manager does not affect the other zone", () => {
-  const setup = [...upperZone(2), ...pitchBend(1, BEND_MAX)];
+  const setup = [...createUpperZone(2), ...createPitchBend(1, BEND_MAX)];
   expect(measureShift(15, setup)).toBe(MEMBER_SHIFT);
 });
 
 test('a change stops only the notes of channels that leave the zone', () => {
-  expect(playLevels(lowerZone(1))).toEqual([0.5, 0]);
+  expect(playLevels(createLowerZone(1))).toEqual([0.5, 0]);
 });
 
 test('a change resets the controllers of channels that leave the zone', () => {
   const levels = playLevels(
-    channelPressure(3, 127),
-    lowerZone(1),
+    createChannelPressure(3, 127),
+    createLowerZone(1),
     noteOn(3, 79),
   );
   expect(levels).toEqual([0.5, 0.5]);
 });
 
 test.each([
-  ['on', false, lowerZone(5)],
-  ['off', true, lowerZone(0)],
+  ['on', false, createLowerZone(5)],
+  ['off', true, createLowerZone(0)],
 ])('a message turns the setting %s, with a notice', async (_, mpe, bytes) => {
   const engine = createMpeEngine({mpe});
   const listener = jest.fn();
@@ -99,13 +99,13 @@ test.each([
 
 test("the view's echo of the setting keeps the configured zone", () => {
   const engine = createMpeEngine({mpe: false});
-  playSpectrum(engine, lowerZone(3));
+  playSpectrum(engine, createLowerZone(3));
 
   engine.setSettings(createSettings({mpe: true}));
 
   const spectrum = playSpectrum(
     engine,
-    pitchBend(9, QUARTER_BEND),
+    createPitchBend(9, QUARTER_BEND),
     noteOn(9, 72),
   );
   expect(findPitch(spectrum)).toBeCloseTo(72 + PRESET_SHIFT, 2);

@@ -1,4 +1,4 @@
-import {controlChange} from './support/midi';
+import {createControlChange} from './support/midi';
 import {
   createEnvelope,
   createToneEngine,
@@ -59,7 +59,7 @@ test('holds a controller until the next sample', () => {
   const engine = createStaircaseEngine({'sh.source': 'cc20', 'sh.rateHz': 5});
 
   const trace = traceNote(engine, 0.3, [
-    {seconds: 0.05, midi: controlChange(1, 20, 127)},
+    {seconds: 0.05, midi: createControlChange(1, 20, 127)},
   ]);
 
   expectTimesWithin1Ms(trace.findCrossings(0.5), [200]);

@@ -1,7 +1,7 @@
 import {VALUES_PER_GRAIN} from '../../src/constants/grainMarkers';
 import {LIMITS} from '../../src/constants/limits';
 import {createSine} from './harness';
-import {controlChange, noteOff, noteOn} from './support/midi';
+import {createControlChange, noteOff, noteOn} from './support/midi';
 import {
   createEnvelope,
   createToneEngine,
@@ -76,7 +76,7 @@ test('the output peak is that of the rendered audio', () => {
 });
 
 test('each controller move is counted, for Learn', () => {
-  const moves = [controlChange(1, 7, 1), controlChange(4, 21, 1)];
+  const moves = [createControlChange(1, 7, 1), createControlChange(4, 21, 1)];
 
   const {lastController} = playStatus(createToneEngine(), 0.01, ...moves);
 

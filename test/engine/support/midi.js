@@ -27,33 +27,34 @@ export const noteOff = (channel, note) => [
   note,
   64,
 ];
-export const polyPressure = (channel, note, value) => [
+export const createPolyPressure = (channel, note, value) => [
   getStatusByte(0xa0, channel),
   note,
   value,
 ];
-export const controlChange = (channel, controller, value = 0) => [
+export const createControlChange = (channel, controller, value = 0) => [
   getStatusByte(0xb0, channel),
   controller,
   value,
 ];
-export const channelPressure = (channel, value) => [
+export const createChannelPressure = (channel, value) => [
   getStatusByte(0xd0, channel),
   value,
 ];
-export const pitchBend = (channel, value) => [
+export const createPitchBend = (channel, value) => [
   getStatusByte(0xe0, channel),
   value % 128,
   Math.floor(value / 128),
 ];
-export const sustain = (channel, isDown) =>
-  controlChange(channel, CONTROLLERS.sustain, isDown ? 127 : 0);
+export const createSustainPedal = (channel, isDown) =>
+  createControlChange(channel, CONTROLLERS.sustain, isDown ? 127 : 0);
 
-export const rpn = (channel, number, value) => [
-  ...controlChange(channel, CONTROLLERS.rpnMsb, 0),
-  ...controlChange(channel, CONTROLLERS.rpnLsb, number),
-  ...controlChange(channel, CONTROLLERS.dataEntry, value),
+const createRpn = (channel, number, value) => [
+  ...createControlChange(channel, CONTROLLERS.rpnMsb, 0),
+  ...createControlChange(channel, CONTROLLERS.rpnLsb, number),
+  ...createControlChange(channel, CONTROLLERS.dataEntry, value),
 ];
-export const bendRange = (channel, semitones) => rpn(channel, 0, semitones);
-export const mpeConfiguration = (channel, memberCount) =>
-  rpn(channel, 6, memberCount);
+export const createBendRangeRpn = (channel, semitones) =>
+  createRpn(channel, 0, semitones);
+export const createMpeConfiguration = (channel, memberCount) =>
+  createRpn(channel, 6, memberCount);

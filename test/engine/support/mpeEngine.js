@@ -1,9 +1,9 @@
 import {
   BEND_CENTER,
-  controlChange,
   CONTROLLERS,
+  createControlChange,
+  createPitchBend,
   noteOn,
-  pitchBend,
 } from './midi';
 import {
   createToneEngine,
@@ -30,8 +30,8 @@ export function createMpeEngine(settings) {
   });
 }
 
-export const timbre = (channel, value) =>
-  controlChange(channel, CONTROLLERS.timbre, value);
+export const createTimbre = (channel, value) =>
+  createControlChange(channel, CONTROLLERS.timbre, value);
 
 export function playLevels(...messages) {
   const notes = [noteOn(2, 72), noteOn(3, 79)];
@@ -43,7 +43,7 @@ export function playLevels(...messages) {
 export function measureShift(channel, setup = [], settings = {}) {
   const messages = [
     setup,
-    pitchBend(channel, QUARTER_BEND),
+    createPitchBend(channel, QUARTER_BEND),
     noteOn(channel, 72),
   ];
   const pitch = findPitch(playSpectrum(createMpeEngine(settings), ...messages));
