@@ -72,14 +72,12 @@ export function parseValue(definition, typedText) {
   return values.length === 1 ? values[0] : null;
 }
 
-/** Whether digits and a decimal separator can type every text that parseValue documents. */
-export function isUnsignedNumber({unit, min}) {
-  const multiples = Object.values(TYPED_UNITS[unit].suffixes ?? {});
-  return (
-    min >= 0 &&
-    !(unit in NAME_PARSERS) &&
-    multiples.every(multiple => multiple === 1)
+/** Whether no value in range needs a sign, a name or a suffix such as "k". */
+export function isUnsignedNumber({unit, min, max}) {
+  const hasUsefulSuffix = Object.values(TYPED_UNITS[unit].suffixes ?? {}).some(
+    multiple => multiple > 1 && multiple <= max,
   );
+  return min >= 0 && !(unit in NAME_PARSERS) && !hasUsefulSuffix;
 }
 
 /** Names the unit in which parseValue reads a bare number. */

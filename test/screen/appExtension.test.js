@@ -63,7 +63,8 @@ describe('in a plug-in', () => {
 
   test('a sheet without a text field fits its content', async () => {
     await renderPlugin();
-    await pressControl('button', 'Current sound');
+    await openTab('Settings');
+    await pressControl('button', 'Credits');
 
     expect(getSheetStyle().minHeight).toBeUndefined();
   });

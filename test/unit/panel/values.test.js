@@ -97,6 +97,7 @@ test.each(['1,000', '1.000'])(
 
 test.each([
   ['position', true],
+  ['grainRate', true],
   ['filters.0.cutoff', false],
   ['length', false],
   ['grainPitch', false],

@@ -10,7 +10,6 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
-  useRef,
   useState,
 } from 'react';
 import {BackHandler, Platform, View} from 'react-native';
@@ -20,6 +19,7 @@ import {useTheme} from '../../../hooks/useTheme';
 import {IconButton} from '../IconButton';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
+import {useModal} from './useModal';
 
 const ANIMATION = {duration: 220};
 
@@ -75,16 +75,15 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
   const [hasTextField, setHasTextField] = useState(false);
   // A plug-in cannot tell where the keyboard is, so its forms start at the top.
   const isFullHeight = instance.isPlugin && hasTextField;
-  const modal = useRef(null);
+  const modalProps = useModal({
+    avoidsKeyboard: hasTextField && !instance.isPlugin,
+    onClose,
+  });
   useBackButton(onClose);
-  useEffect(() => modal.current.present(), []);
-
-  // The modal also reports the dismissal that follows unmounting.
-  const handleDismiss = () => modal.current && onClose();
 
   return (
     <BottomSheetModal
-      ref={modal}
+      {...modalProps}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -96,8 +95,7 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
       backdropComponent={isPersistent ? PersistentBackdrop : Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      style={styles.sheet}
-      onDismiss={handleDismiss}>
+      style={styles.sheet}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
