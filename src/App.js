@@ -9,10 +9,15 @@ import {EngineStatusProvider} from './context/EngineStatusContext';
 import {ServicesContext} from './context/ServicesContext';
 import {AppNavigator} from './navigator/AppNavigator';
 import {createStore} from './stores/createStore';
-import {startInstance, subscribeToEngine} from './stores/thunks/instance';
+import {selectIsRestored} from './stores/selectors';
+import {
+  closeInstance,
+  startInstance,
+  subscribeToEngine,
+} from './stores/thunks/instance';
 
 function Screens() {
-  const isRestored = useSelector(state => state.audio.isRestored);
+  const isRestored = useSelector(selectIsRestored);
   return (
     isRestored && (
       <ErrorBoundary>
@@ -33,7 +38,11 @@ export default function App({services: deviceServices}) {
 
   useEffect(() => {
     rehydration.then(() => store.dispatch(startInstance()));
-    return store.dispatch(subscribeToEngine());
+    const unsubscribe = store.dispatch(subscribeToEngine());
+    return () => {
+      unsubscribe();
+      store.dispatch(closeInstance());
+    };
   }, [store, rehydration]);
 
   return (

@@ -3,7 +3,7 @@ import {LIMITS} from '../../src/constants/limits';
 import {DEFAULT_ENGINE_SETTINGS} from '../../src/constants/parameters';
 import {encodeParam} from '../../src/services/audioEngine/patchMessages';
 import {readTuningTable} from '../../src/services/readTuningTable';
-import {describeSample} from '../../src/services/sampleLibrary';
+import {createSampleReference} from '../../src/services/sampleLibrary';
 import {createDefaultPatch} from '../../src/utils/defaultPatch';
 import {getAtPath, setAtPath} from '../../src/utils/objectPath';
 import {getSampleParams} from '../../src/utils/sampleParams';
@@ -37,7 +37,10 @@ async function importSample(services, {samplePath, shouldTrim}) {
 async function loadSample(services, options, patch) {
   if (options.samplePath) {
     const sample = await importSample(services, options);
-    patch.sample = describeSample(sample.stored, basename(options.samplePath));
+    patch.sample = createSampleReference(
+      sample.stored,
+      basename(options.samplePath),
+    );
     Object.assign(patch.params, getSampleParams(sample.stored));
     return sample;
   }

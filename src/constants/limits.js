@@ -12,6 +12,7 @@ export const LIMITS = {
   maxXmlDepth: 32,
   maxTuningBytes: MEGABYTE,
   maxPresetNameLength: 64,
+  maxSampleNameLength: 200,
   maxAuthorLength: 64,
   maxTagLength: 32,
   maxTagCount: 16,

@@ -14,8 +14,9 @@ async function readTuningFile(fileSystem, {path, name}) {
 }
 
 /**
- * Reads picked `files` (`{path, name}`) into a table: `{id, name, centsPerNote,
- * fileName, sourceText}`. A lone .kbm file remaps `currentTable`.
+ * Reads picked `files` (`{path, name}`) into a table: `{id, name, centsPerNote}`,
+ * with `fileName` and `sourceText` for a Scala scale. A lone .kbm file remaps
+ * `currentTable`.
  */
 export async function readTuningTable(fileSystem, files, currentTable) {
   const textFiles = await Promise.all(

@@ -1,16 +1,28 @@
 import {LIMITS} from '../constants/limits';
 import {createId} from '../utils/createId';
+import {normalizeText} from '../utils/text';
+import {createSampleCache} from './sampleCache';
 
 // A newer file may belong to a load that is in progress.
 const MIN_UNUSED_AGE_MS = 60 * 60 * 1000;
 
-/** Returns the fields of a decode result that a patch stores. */
-export function describeSample(decoded, fileName) {
+/** Returns a patch's `sample`: the fields of a decode result that it stores. */
+export function createSampleReference(decoded, fileName) {
   const {sha256, format, rate, channels, frames} = decoded;
-  return {sha256, fileName, format, sampleRate: rate, channels, frames};
+  return {
+    sha256,
+    fileName: normalizeText(fileName, LIMITS.maxSampleNameLength),
+    format,
+    sampleRate: rate,
+    channels,
+    frames,
+  };
 }
 
-/** Encoded sample files, named by their SHA-256. */
+/**
+ * Encoded sample files, named by their SHA-256. The `pcm` of each decode result
+ * belongs to `cache`.
+ */
 export function createSampleLibrary({audioEngine, fileSystem, instance}) {
   // A plug-in's lasting copy is in the host's project. Its working files stay
   // out of the directory that the app prunes.
@@ -19,6 +31,9 @@ export function createSampleLibrary({audioEngine, fileSystem, instance}) {
     : fileSystem.documentDirectory;
   const directory = `${parentDirectory}/samples`;
   const getPath = sha256 => `${directory}/${sha256}`;
+  const cache = createSampleCache(audioEngine);
+  const decodeFile = path => audioEngine.decode(path).then(cache.addSample);
+  const hashFile = async path => ({sha256: await audioEngine.hashFile(path)});
 
   /** False for a damaged file too, such as one that a power failure cut short. */
   async function hasSample(sha256) {
@@ -48,26 +63,41 @@ export function createSampleLibrary({audioEngine, fileSystem, instance}) {
   }
 
   /**
-   * Stores the file that `writeFile(path)` creates and returns its hash. The
-   * file gets its final name only when complete, so a kill leaves no half file.
+   * Stores the file that `writeFile(path)` creates, and returns the result of
+   * `identifyFile(path)`, which has its `sha256`. The file gets its final name
+   * only when complete, so a kill leaves no half file.
    */
-  async function addSample(writeFile) {
+  async function storeFile(writeFile, identifyFile) {
     await fileSystem.makeDirectory(directory);
     const temporaryPath = `${directory}/${createId()}.tmp`;
     try {
       await writeFile(temporaryPath);
-      const sha256 = await audioEngine.hashFile(temporaryPath);
-      await moveIntoLibrary(temporaryPath, sha256);
-      return sha256;
+      const identity = await identifyFile(temporaryPath);
+      await moveIntoLibrary(temporaryPath, identity.sha256);
+      return identity;
     } finally {
       await removeIfPresent(temporaryPath);
     }
   }
 
+  /** Stores the file that `writeFile(path)` creates, and returns its hash. */
+  const addSample = async writeFile =>
+    (await storeFile(writeFile, hashFile)).sha256;
+
+  /** Stores the file that `writeFile(path)` creates, and returns it decoded. */
+  const addDecodedSample = writeFile => storeFile(writeFile, decodeFile);
+
   const addCopy = path => addSample(target => fileSystem.copy(path, target));
 
-  /** The caller releases the result's `pcm`. */
-  const decodeSample = sha256 => audioEngine.decode(getPath(sha256));
+  /** Rejects when the sample is not cached and its file is missing or damaged. */
+  async function decodeSample(sha256) {
+    const decoded =
+      cache.findSample(sha256) ?? (await decodeFile(getPath(sha256)));
+    if (decoded.sha256 !== sha256) {
+      throw new Error(`Sample file ${sha256} has the hash ${decoded.sha256}`);
+    }
+    return decoded;
+  }
 
   /**
    * Stores a user's audio file, as a WAV if trimmed or large. The result is the
@@ -75,19 +105,16 @@ export function createSampleLibrary({audioEngine, fileSystem, instance}) {
    */
   async function importFile(path, {shouldTrim = false} = {}) {
     if (!shouldTrim) {
-      const decoded = await audioEngine.decode(path);
+      const decoded = await decodeFile(path);
       if ((await fileSystem.getSize(path)) <= LIMITS.maxStoredSampleBytes) {
-        await addCopy(path).catch(error => {
-          audioEngine.releaseSample(decoded.pcm);
-          throw error;
-        });
-        return decoded;
+        return storeFile(
+          target => fileSystem.copy(path, target),
+          () => decoded,
+        );
       }
-      audioEngine.releaseSample(decoded.pcm);
+      cache.releaseUnused();
     }
-    return decodeSample(
-      await addSample(target => audioEngine.convertToWav(path, target)),
-    );
+    return addDecodedSample(target => audioEngine.convertToWav(path, target));
   }
 
   async function removeUnusedSamples(usedHashes) {
@@ -104,9 +131,11 @@ export function createSampleLibrary({audioEngine, fileSystem, instance}) {
   }
 
   return {
+    cache,
     getPath,
     hasSample,
     addSample,
+    addDecodedSample,
     addCopy,
     decodeSample,
     importFile,

@@ -13,6 +13,7 @@ import recentEdits from './slices/recentEdits';
 import recordings from './slices/recordings';
 import sample from './slices/sample';
 import settings from './slices/settings';
+import tuning from './slices/tuning';
 
 const REDUCERS = {
   audio,
@@ -23,6 +24,7 @@ const REDUCERS = {
   recordings,
   sample,
   settings,
+  tuning,
 };
 
 const WRITE_FAILURE = {
@@ -39,6 +41,8 @@ export function createStore(deviceServices) {
     ...createPresetServices({...deviceServices, sampleLibrary}),
     recordingLibrary: createRecordingLibrary(deviceServices),
     sampleLibrary,
+    /** Resolves once the persisted state is written. */
+    flushStoredState: async () => persistor?.flush(),
   };
   // A plug-in's state belongs to its host's project.
   const isPersisted = !services.instance.isPlugin;
@@ -55,8 +59,11 @@ export function createStore(deviceServices) {
         serializableCheck: false,
       }).concat(createEngineMiddleware(services)),
   });
+  let persistor = null;
   const rehydration = isPersisted
-    ? new Promise(resolve => persistStore(store, null, resolve))
+    ? new Promise(resolve => {
+        persistor = persistStore(store, null, resolve);
+      })
     : Promise.resolve();
   return {store, services, rehydration};
 }

@@ -3,6 +3,9 @@ import {createSelector} from '@reduxjs/toolkit';
 import {getModulationRanges} from './modulationRange';
 import {getAtPath} from '../utils/objectPath';
 
+const NO_PEAKS = [];
+
+export const selectIsRestored = state => state.audio.isRestored;
 export const selectPatch = state => state.history.current;
 export const selectParams = state => selectPatch(state).params;
 export const selectParam = (state, path) =>
@@ -18,6 +21,7 @@ export const selectIsEdited = state => selectPatch(state).isEdited;
 export const selectCanUndo = state => state.history.past.length > 0;
 export const selectCanRedo = state => state.history.future.length > 0;
 export const selectRecentEdits = state => state.recentEdits.entries;
+export const selectTuningTable = state => state.tuning.table;
 export const selectAudioState = state => state.audio.state;
 export const selectIsRecording = state =>
   state.recordings.status === 'recording';
@@ -39,19 +43,30 @@ export const selectModulationRanges = createSelector(
   getModulationRanges,
 );
 
+function selectIsSamplePublished(state) {
+  const sample = selectSample(state);
+  return sample !== null && sample.sha256 === state.sample.published.sha256;
+}
+
+/** Returns null while the patch's sample decodes, and when it has none or lacks it. */
+export function selectSampleDescription(state) {
+  return selectIsSamplePublished(state)
+    ? state.sample.published.description
+    : null;
+}
+
 /** Returns the patch's waveform peaks, or null while its sample decodes. */
 export function selectPeaks(state) {
-  const {waveform} = state.sample;
-  return waveform && waveform.sha256 === selectSample(state)?.sha256
-    ? waveform.peaks
+  return selectIsSamplePublished(state)
+    ? (selectSampleDescription(state)?.peaks ?? NO_PEAKS)
     : null;
 }
 
 /** The hashes of the sample files that the user can still get back to. */
 export function selectUsedSampleHashes(state) {
   const {past, current, future} = state.history;
-  const keptPatches = selectRecentEdits(state).map(({patch}) => patch);
-  return [...past, current, ...future, ...keptPatches].flatMap(
+  const recentPatches = selectRecentEdits(state).map(({patch}) => patch);
+  return [...past, current, ...future, ...recentPatches].flatMap(
     patch => patch.sample?.sha256 ?? [],
   );
 }

@@ -46,16 +46,22 @@ export function createNameAllocator(presets) {
   };
 }
 
+/** The factory's credit and collection do not describe the user's version of a sound. */
+export function removeFactoryCredit(preset) {
+  if (preset.bank !== 'factory') {
+    return preset;
+  }
+  const tags = preset.tags.filter(tag => tag !== DESIGNER_TAG);
+  return {name: preset.name, author: '', tags};
+}
+
 /** Returns what Save as suggests for a sound that came from `preset`, or from none. */
 export function getSaveAsMetadata(preset, userPresets) {
-  const isOwnPreset = preset?.bank === 'user';
-  const tags = preset?.tags ?? [];
-  return {
-    name: preset ? createNameAllocator(userPresets)(preset.name) : '',
-    // The factory's credit and collection do not describe the user's version.
-    author: isOwnPreset ? preset.author : '',
-    tags: isOwnPreset ? tags : tags.filter(tag => tag !== DESIGNER_TAG),
-  };
+  if (!preset) {
+    return {name: '', author: '', tags: []};
+  }
+  const {name, author, tags} = removeFactoryCredit(preset);
+  return {name: createNameAllocator(userPresets)(name), author, tags};
 }
 
 function checkLength(text, maxLength) {

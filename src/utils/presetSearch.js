@@ -1,4 +1,5 @@
 import {DESIGNER_TAG} from '../constants/presets';
+import {normalizeText} from './text';
 
 const SORT_DIGIT_COUNT = 10;
 const UPPER_CASE_TAGS = ['fx', 'lfo', 'mpe'];
@@ -33,7 +34,7 @@ export function createSearchRecords(presets) {
 
 /** Returns the presets that have `tag`, and each word of `query` in a name or tag. */
 export function searchPresets(records, {query = '', tag = null} = {}) {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = foldText(normalizeText(query)).split(/\s+/).filter(Boolean);
   return records
     .filter(
       ({preset, text}) =>

@@ -2,6 +2,9 @@
 const UNPRINTABLE_CHARACTERS =
   /[^\u0020-\u007e\u00a0-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
+// Longer than any field, even when its accents are decomposed.
+const MAX_TEXT_LENGTH = 1000;
+
 /** Counts code points, so that an emoji is one character and is never split. */
 export const countCharacters = text => Array.from(text).length;
 
@@ -13,7 +16,9 @@ export function truncateText(text, maxLength) {
 }
 
 /** Returns one trimmed line of printable characters, with composed accents. */
-export function normalizeText(text, maxLength = Infinity) {
+export function normalizeText(text, maxLength = MAX_TEXT_LENGTH) {
   const line = text.replace(UNPRINTABLE_CHARACTERS, ' ').replace(/\s+/g, ' ');
-  return truncateText(line.normalize('NFC').trim(), maxLength).trim();
+  // Cut first: normalize() takes quadratic time in a run of combining marks.
+  const boundedLine = truncateText(line.trim(), MAX_TEXT_LENGTH);
+  return truncateText(boundedLine.normalize('NFC'), maxLength).trim();
 }

@@ -92,13 +92,15 @@ describe('state blob 1', () => {
   });
 
   test('opens with its settings and tuning', async () => {
-    const {settings} = await openView();
+    const {settings, tuning} = await openView();
 
     expect(roundNumbers(settings)).toMatchObject({
       ...expected.settings,
       disabledMidiInputIds: [],
-      tuningTable: roundNumbers(expected.tuning),
     });
+    expect(roundNumbers(tuning.table)).toMatchObject(
+      roundNumbers(expected.tuning),
+    );
   });
 
   test('sounds as it did', async () => {
@@ -107,10 +109,10 @@ describe('state blob 1', () => {
 });
 
 describe('the stored app state', () => {
-  async function createTunedEngine({settings}, patch) {
+  async function createTunedEngine({settings, tuning}, patch) {
     const engine = await createEngineWithPatch(patch);
     engine.setSettings(settings);
-    engine.setTuning(settings.tuningTable.centsPerNote);
+    engine.setTuning(tuning.table.centsPerNote);
     return engine;
   }
 
@@ -122,12 +124,10 @@ describe('the stored app state', () => {
   });
 
   test('opens with its settings and tuning', async () => {
-    const {settings} = await launchApp();
+    const {settings, tuning} = await launchApp();
 
-    expect(settings).toMatchObject({
-      ...expected.settings,
-      tuningTable: expected.tuning,
-    });
+    expect(settings).toMatchObject(expected.settings);
+    expect(tuning.table).toMatchObject(expected.tuning);
   });
 
   test('opens with its recent edits', async () => {

@@ -13,7 +13,6 @@ const RECORDED_ONLY_CALLS = [
   'setPatch',
   'setSettings',
   'setTuning',
-  'setViewState',
   'setDisabledMidiInputs',
   'sendMidi',
 ];
@@ -80,6 +79,9 @@ export function createFakeAudioEngine({fileSystem}) {
         modSlots,
         viewState: viewState ?? state.instanceState.viewState,
       };
+    },
+    setViewState(viewState) {
+      state.instanceState = {...state.instanceState, viewState};
     },
     setSample(pcm) {
       state.pcm = pcm;

@@ -7,6 +7,8 @@ export {
   assertPresetSize,
   findSampleData,
   getBase64ByteCount,
+  isSampleDataEnd,
+  normalizeBase64,
   splitSampleData,
 } from './sampleData';
 export {SAMPLE_TAIL, writePreset} from './writePreset';

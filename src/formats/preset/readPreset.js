@@ -9,7 +9,6 @@ import {findOptionValue, quoteValue, readValue} from './readValue';
 import {ITEM_NAMES, PRESET_VERSION} from './schema';
 import {findChild, getContent, getField, listItems, parseXml} from './xml';
 
-const MAX_FILE_NAME_LENGTH = 200;
 const DESTINATION_OPTIONS = DESTINATIONS.map(({path}) => ({value: path}));
 const AMOUNT = {
   type: 'int',
@@ -77,7 +76,7 @@ function readSample(element) {
   }
   return {
     fileName:
-      normalizeText(fileName ?? bundled ?? '', MAX_FILE_NAME_LENGTH) ||
+      normalizeText(fileName ?? bundled ?? '', LIMITS.maxSampleNameLength) ||
       'Sample',
     sha256: sha256?.toLowerCase(),
     format: getField(element, 'format'),

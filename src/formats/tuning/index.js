@@ -1,3 +1,4 @@
+import {normalizeText} from '../../utils/text';
 import {UserError} from '../../utils/UserError';
 import {createLineError} from './lines';
 import {parseScala} from './parseScala';
@@ -53,10 +54,10 @@ function classifyFiles(files, currentTable) {
 export function parseTuningTable(files, currentTable = null) {
   files.forEach(checkIsText);
   const {scale, mapping} = classifyFiles(files, currentTable);
-  const {title, frequencies} =
-    getFormat(scale.name) === 'scl'
-      ? parseScala(scale, mapping)
-      : parseTun(scale);
+  const isScala = getFormat(scale.name) === 'scl';
+  const {title, frequencies} = isScala
+    ? parseScala(scale, mapping)
+    : parseTun(scale);
   // U+FFFD marks a title in a legacy encoding.
   const isTitleReadable = title && !title.includes('\uFFFD');
   const name = [isTitleReadable ? title : scale.name, mapping?.name]
@@ -64,9 +65,9 @@ export function parseTuningTable(files, currentTable = null) {
     .map(removeTuningExtension)
     .join(' + ');
   return {
-    name: name.slice(0, MAX_NAME_LENGTH),
+    name: normalizeText(name, MAX_NAME_LENGTH),
     centsPerNote: frequencies.map(getOffsetCents),
-    fileName: scale.name,
-    sourceText: scale.text,
+    // What a later mapping needs.
+    ...(isScala && {fileName: scale.name, sourceText: scale.text}),
   };
 }

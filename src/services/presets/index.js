@@ -1,4 +1,6 @@
+import {createSerialQueue} from '../../utils/createSerialQueue';
 import {createFactoryBank} from './factoryBank';
+import {createPatchSamples} from './patchSamples';
 import {createPresetFiles} from './presetFiles';
 import {createUserBank} from './userBank';
 
@@ -7,7 +9,10 @@ export function createPresetServices(services) {
   const presetFiles = createPresetFiles(services);
   return {
     presetFiles,
-    factoryBank: createFactoryBank({...services, presetFiles}),
+    patchSamples: createPatchSamples(services),
+    factoryBank: createFactoryBank(services),
     userBank: createUserBank({...services, presetFiles}),
+    /** Sounds load one at a time, so that a replaced choice is never decoded. */
+    enqueueLoad: createSerialQueue(),
   };
 }

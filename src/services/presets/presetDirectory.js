@@ -10,7 +10,7 @@ const MIN_ABANDONED_AGE_MS = 60 * 60 * 1000;
 export const isPresetId = id => ID_PATTERN.test(id);
 export const getFileName = ({id, revision}) => `${id}.${revision}.xml`;
 
-function describeFile(file) {
+function parseFileName(file) {
   const match = FILE_NAME_PATTERN.exec(file.name);
   return {...file, id: match?.[1], revision: Number(match?.[2] ?? 0)};
 }
@@ -37,7 +37,7 @@ export function createPresetDirectory(fileSystem) {
     await Promise.all(abandonedFiles.map(({name}) => discardFile(name)));
     return files
       .filter(({name}) => name.endsWith('.xml'))
-      .map(describeFile)
+      .map(parseFileName)
       .sort((file, other) => other.revision - file.revision);
   }
 

@@ -1,3 +1,4 @@
+import {LIMITS} from '../../constants/limits';
 import {
   SAMPLE_PLACEHOLDER,
   SAMPLE_TAIL,
@@ -6,9 +7,13 @@ import {
   writePreset,
 } from '../../formats/preset';
 import {UserError} from '../../utils/UserError';
-import {describeSample} from '../sampleLibrary';
+import {createSampleReference} from '../sampleLibrary';
+import {createPatchSamples} from './patchSamples';
 import {inspectFile, readMarkup} from './presetMarkup';
-import {assertChecksum, createPresetSamples} from './presetSamples';
+import {createPresetSamples} from './presetSamples';
+
+const countBytes = text => new TextEncoder().encode(text).length;
+const getBase64Length = byteCount => 4 * Math.ceil(byteCount / 3);
 
 /**
  * Reads and writes presets with their samples. A document is `{metadata,
@@ -16,9 +21,10 @@ import {assertChecksum, createPresetSamples} from './presetSamples';
  * `warnings`. A defect in the input rejects with a UserError.
  */
 export function createPresetFiles(services) {
-  const {audioEngine, fileSystem, sampleLibrary} = services;
-  const {addBundledSample, addParsedSample, extractSample, verifySample} =
+  const {audioEngine, fileSystem} = services;
+  const {addParsedSample, addPlainSample, verifySample} =
     createPresetSamples(services);
+  const {getSamplePath} = createPatchSamples(services);
 
   /** `addRemovedData()` stores the base64 that was cut out of `xml`, if any. */
   async function readDocument(xml, addRemovedData) {
@@ -39,11 +45,19 @@ export function createPresetFiles(services) {
     return readDocument(xml, base64 ? () => addParsedSample({base64}) : null);
   }
 
+  /** Base64 that is not one plain run is read as pasted text is, only slower. */
   async function readFile(path) {
     const file = await inspectFile(fileSystem, path);
-    const data = file.dataOffset < 0 ? null : await extractSample(file);
-    const xml = await readMarkup(fileSystem, file, data?.dataEndOffset);
-    return readDocument(xml, data && (() => data.sha256));
+    if (file.dataOffset < 0) {
+      return readDocument(await readMarkup(fileSystem, file));
+    }
+    const data = await addPlainSample(file);
+    if (!data) {
+      const {encoding} = file;
+      return readText(await fileSystem.readText(path, {encoding}));
+    }
+    const xml = await readMarkup(fileSystem, file, data.dataEndOffset);
+    return readDocument(xml, () => data.sha256);
   }
 
   /**
@@ -56,60 +70,50 @@ export function createPresetFiles(services) {
     const {metadata, params, modSlots, sample} = readPreset(
       await readMarkup(fileSystem, file, dataEndOffset),
     );
-    const description =
+    const reference =
       sample &&
-      describeSample({...sample, rate: sample.sampleRate}, sample.fileName);
-    return {metadata, patch: {params, modSlots, sample: description}};
+      createSampleReference(
+        {...sample, rate: sample.sampleRate},
+        sample.fileName,
+      );
+    return {metadata, patch: {params, modSlots, sample: reference}};
   }
 
-  /** Stores the `sample` of readHeader's patch, which needs no decode to describe. */
-  async function restoreSample(path, sample) {
-    const file = await inspectFile(fileSystem, path);
-    if (file.dataOffset < 0) {
-      await readFile(path);
-    } else {
-      assertChecksum(sample, (await extractSample(file)).sha256);
-    }
-  }
-
-  async function getSamplePath({sha256, fileName}) {
-    if (!(await sampleLibrary.hasSample(sha256))) {
+  /** Returns `{head, samplePath, tail, size}`, with the document's size in bytes. */
+  async function prepareWrite(document) {
+    const {head, tail} = writePreset(document);
+    const {patch} = document;
+    const samplePath = patch.sample && (await getSamplePath(patch));
+    const sampleSize = samplePath ? await fileSystem.getSize(samplePath) : 0;
+    const size = countBytes(head + tail) + getBase64Length(sampleSize);
+    if (size > LIMITS.maxPresetBytes) {
       throw new UserError(
-        "Can't find the sample",
-        `Load “${fileName}” again, or remove it from this sound.`,
+        'This preset is too large',
+        `With its sample it would be over ${LIMITS.maxPresetBytes / 2 ** 20} MB. Use a smaller sample.`,
       );
     }
-    return sampleLibrary.getPath(sha256);
+    return {head, samplePath, tail, size};
   }
 
   /** Replaces the file at `path`. Not atomic. */
   async function writeFile(path, document) {
-    const {head, tail} = writePreset(document);
-    const {sample} = document.patch;
-    const samplePath = sample && (await getSamplePath(sample));
+    const {head, samplePath, tail, size} = await prepareWrite(document);
     await fileSystem.writeText(path, head);
-    if (sample) {
+    if (samplePath) {
       await audioEngine.appendBase64(samplePath, path);
       await fileSystem.appendText(path, tail);
+    }
+    const writtenSize = await fileSystem.getSize(path);
+    if (writtenSize !== size) {
+      throw new Error(`${path} has ${writtenSize} bytes instead of ${size}`);
     }
   }
 
   async function writeText(document) {
-    const {head, tail} = writePreset(document);
-    const {sample} = document.patch;
-    const base64 = sample
-      ? await fileSystem.readBase64(await getSamplePath(sample))
-      : '';
+    const {head, samplePath, tail} = await prepareWrite(document);
+    const base64 = samplePath ? await fileSystem.readBase64(samplePath) : '';
     return head + base64 + tail;
   }
 
-  return {
-    addBundledSample,
-    readFile,
-    readHeader,
-    readText,
-    restoreSample,
-    writeFile,
-    writeText,
-  };
+  return {readFile, readHeader, readText, writeFile, writeText};
 }

@@ -1,3 +1,4 @@
+import {createSerialQueue} from '../../utils/createSerialQueue';
 import {getArtworkTraits} from '../../utils/presetArtwork';
 import {UNTITLED_NAME} from '../../utils/presetMetadata';
 import {getFileName} from './presetDirectory';
@@ -30,8 +31,8 @@ function isValidEntry(entry) {
  */
 export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
   const writtenEntries = new Map();
+  const enqueue = createSerialQueue();
   let cachedEntries = null;
-  let lastReconciliation = Promise.resolve();
 
   /** Returns null when the stored index is damaged. */
   async function readStoredEntries() {
@@ -44,7 +45,7 @@ export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
     }
   }
 
-  /** Spares the next listing a file that was read back when it was written. */
+  /** Spares the next listing a file that this instance wrote. */
   function addWrittenEntry(entry) {
     writtenEntries.set(getFileName(entry), entry);
   }
@@ -114,9 +115,7 @@ export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
    * older listing never replaces a newer one.
    */
   function reconcile(onProgress = () => {}) {
-    const result = lastReconciliation.then(() => reconcileNow(onProgress));
-    lastReconciliation = result.catch(() => {});
-    return result;
+    return enqueue(() => reconcileNow(onProgress));
   }
 
   return {addWrittenEntry, reconcile};

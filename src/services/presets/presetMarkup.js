@@ -25,7 +25,7 @@ function assertXmlStart(bytes) {
 
 /**
  * Returns `{path, size, encoding, dataOffset}`, where `dataOffset` is the byte
- * offset of the sample's base64, or -1 when the file has no long one.
+ * offset of the sample's base64, or -1 when the file has none.
  */
 export async function inspectFile(fileSystem, path) {
   const size = await fileSystem.getSize(path);
@@ -37,7 +37,7 @@ export async function inspectFile(fileSystem, path) {
       // In Latin-1 a character index is a byte offset.
       bytes = await fileSystem.readText(path, {length, encoding: 'latin1'});
       assertXmlStart(bytes);
-      dataOffset = findSampleData(bytes);
+      dataOffset = findSampleData(bytes)?.dataIndex ?? -1;
     }
   }
   const encoding = LATIN1_DECLARATION.test(bytes) ? 'latin1' : 'utf8';

@@ -3,12 +3,15 @@ import {
   InvalidPresetError,
   assertBase64,
   getBase64ByteCount,
+  isSampleDataEnd,
+  normalizeBase64,
 } from '../../formats/preset';
-import {describeSample} from '../sampleLibrary';
+import {createSampleReference} from '../sampleLibrary';
 
 const BUNDLED_NAME_PATTERN = /^\w+\.\w+$/;
+const LOOKAHEAD_BYTE_COUNT = 256;
 
-function rethrowSampleError(error) {
+export function rethrowSampleError(error) {
   if (error.code === 'tooLong') {
     throw new InvalidPresetError(
       `Its sample is longer than ${LIMITS.maxSampleSeconds} s.`,
@@ -31,21 +34,16 @@ export function assertChecksum(sample, sha256) {
   }
 }
 
-/** Puts presets' samples in the sample library; `add` functions return the hash. */
+/** Puts the samples of imported presets in the sample library. */
 export function createPresetSamples({audioEngine, fileSystem, sampleLibrary}) {
-  const descriptionsByHash = new Map();
-
-  function addBundledSample(name) {
-    return sampleLibrary.addSample(path =>
-      fileSystem.copyBundledFile(`samples/${name}`, path),
-    );
-  }
+  const referencesByHash = new Map();
 
   /**
    * A native decoder rejects or skips a stray character, so the slow scan in
    * JavaScript runs only after a failure or an unexpected size.
    */
-  async function writeBase64(path, base64) {
+  async function writeBase64(path, text) {
+    const base64 = normalizeBase64(text);
     await fileSystem.writeBase64(path, base64).catch(error => {
       assertBase64(base64);
       throw error;
@@ -55,7 +53,7 @@ export function createPresetSamples({audioEngine, fileSystem, sampleLibrary}) {
     }
   }
 
-  /** `sample` is readPreset's, with `base64` or `bundled`. */
+  /** `sample` is readPreset's, with `base64` or `bundled`. Returns the hash. */
   async function addParsedSample({base64, bundled}) {
     if (base64) {
       return sampleLibrary.addSample(path => writeBase64(path, base64));
@@ -64,32 +62,49 @@ export function createPresetSamples({audioEngine, fileSystem, sampleLibrary}) {
     if (!BUNDLED_NAME_PATTERN.test(bundled)) {
       throw error;
     }
-    return addBundledSample(bundled).catch(() => Promise.reject(error));
+    return sampleLibrary
+      .addSample(path => fileSystem.copyBundledFile(`samples/${bundled}`, path))
+      .catch(() => Promise.reject(error));
   }
 
-  /** `file` is inspectFile's. Returns `{sha256, dataEndOffset}`. */
-  async function extractSample({path, dataOffset}) {
-    let dataEndOffset;
-    const sha256 = await sampleLibrary.addSample(async samplePath => {
-      dataEndOffset = await audioEngine
-        .extractBase64(path, dataOffset, samplePath)
-        .catch(rethrowSampleError);
-    });
-    return {sha256, dataEndOffset};
+  /**
+   * Has the engine decode the base64 of inspectFile's result. Returns `{sha256,
+   * dataEndOffset}`, or null when anything but white space interrupts it.
+   */
+  async function addPlainSample({path, dataOffset}) {
+    try {
+      let dataEndOffset;
+      const sha256 = await sampleLibrary.addSample(async samplePath => {
+        dataEndOffset = await audioEngine.extractBase64(
+          path,
+          dataOffset,
+          samplePath,
+        );
+      });
+      const nextText = await fileSystem.readText(path, {
+        position: dataEndOffset,
+        length: LOOKAHEAD_BYTE_COUNT,
+        encoding: 'latin1',
+      });
+      return isSampleDataEnd(nextText) ? {sha256, dataEndOffset} : null;
+    } catch (error) {
+      // The engine rejects a run that ends within a byte.
+      return error.code === 'unreadable' ? null : Promise.reject(error);
+    }
   }
 
   /** Returns a patch's `sample`. Presets that share a sample decode it once. */
   async function verifySample(sample, sha256) {
     assertChecksum(sample, sha256);
-    if (!descriptionsByHash.has(sha256)) {
+    const {fileName} = sample;
+    if (!referencesByHash.has(sha256)) {
       const decoded = await sampleLibrary
         .decodeSample(sha256)
         .catch(rethrowSampleError);
-      audioEngine.releaseSample(decoded.pcm);
-      descriptionsByHash.set(sha256, describeSample(decoded));
+      referencesByHash.set(sha256, createSampleReference(decoded, fileName));
     }
-    return {...descriptionsByHash.get(sha256), fileName: sample.fileName};
+    return {...referencesByHash.get(sha256), fileName};
   }
 
-  return {addBundledSample, addParsedSample, extractSample, verifySample};
+  return {addParsedSample, addPlainSample, verifySample};
 }

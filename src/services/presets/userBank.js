@@ -26,10 +26,11 @@ const getTimestamp = () => new Date().toISOString();
 
 /**
  * The user's presets. A write adds a revision and returns its entry; the next
- * `reconcile` removes the revision before it.
+ * `reconcile` removes the revision before it. A save calls its `beforeCommit`
+ * last, and stores nothing if that throws.
  */
 export function createUserBank(services) {
-  const {fileSystem, presetFiles, sampleLibrary} = services;
+  const {audioEngine, fileSystem, presetFiles} = services;
   const directory = createPresetDirectory(fileSystem);
   const {reconcile, addWrittenEntry} = createPresetIndex({
     ...services,
@@ -40,25 +41,38 @@ export function createUserBank(services) {
     return (await directory.listFiles()).filter(file => file.id === id);
   }
 
-  async function writeRevision({metadata, patch}, revision) {
-    const {id} = metadata;
-    const entry = createEntry({metadata, patch}, {id, revision});
+  /** `checkFile(path)` runs before the file becomes the preset. */
+  async function addRevision(document, revision, checkFile = () => {}) {
+    const entry = createEntry(document, {id: document.metadata.id, revision});
     await directory.addFile(getFileName(entry), async path => {
-      await presetFiles.writeFile(path, {metadata, patch});
-      // Only a file that opens may become the preset.
-      await presetFiles.readHeader(path).catch(cause => {
-        throw new Error(`Written preset is unreadable: ${path}`, {cause});
-      });
-      // Checked last, since writing a long sample takes a while.
-      if (revision > 1 && (await listRevisions(id))[0]?.revision >= revision) {
-        throw new RevisionConflictError();
-      }
+      await presetFiles.writeFile(path, document);
+      await checkFile(path);
     });
     addWrittenEntry(entry);
     return entry;
   }
 
-  function createPreset(fields, patch) {
+  /** Resolves once the revision would survive a power failure. */
+  async function saveRevision(document, revision, beforeCommit = () => {}) {
+    const {id} = document.metadata;
+    const entry = await addRevision(document, revision, async path => {
+      // Only a file that opens may become the preset.
+      await presetFiles.readHeader(path).catch(cause => {
+        throw new Error(`Written preset is unreadable: ${path}`, {cause});
+      });
+      // Otherwise the new name could reach the disk before the contents.
+      await audioEngine.flushFile(path);
+      // Checked last, since writing a long sample takes a while.
+      if (revision > 1 && (await listRevisions(id))[0]?.revision >= revision) {
+        throw new RevisionConflictError();
+      }
+      beforeCommit();
+    });
+    await audioEngine.flushFile(directory.getPath(getFileName(entry)));
+    return entry;
+  }
+
+  function createPreset(fields, patch, beforeCommit) {
     const createdAt = getTimestamp();
     const metadata = {
       ...normalizeMetadata(fields),
@@ -66,18 +80,18 @@ export function createUserBank(services) {
       createdAt,
       updatedAt: createdAt,
     };
-    return writeRevision({metadata, patch}, 1);
+    return saveRevision({metadata, patch}, 1, beforeCommit);
   }
 
-  /** `preset` is the entry that `patch` was loaded from, with any changed fields. */
-  function updatePreset(preset, patch) {
+  /** `preset` is the entry to replace, with any changed fields. */
+  function updatePreset(preset, patch, beforeCommit) {
     const metadata = {
       ...normalizeMetadata(preset),
       id: preset.id,
       createdAt: preset.createdAt,
       updatedAt: getTimestamp(),
     };
-    return writeRevision({metadata, patch}, preset.revision + 1);
+    return saveRevision({metadata, patch}, preset.revision + 1, beforeCommit);
   }
 
   async function findLatestEntry(preset) {
@@ -91,22 +105,17 @@ export function createUserBank(services) {
     return entry;
   }
 
-  /** Returns `{metadata, patch}`, with the patch's sample in the library. */
-  async function loadPreset(preset) {
-    const metadata = await findLatestEntry(preset);
-    const path = directory.getPath(getFileName(metadata));
+  /** Returns the patch of the preset's latest revision, without reading its sample. */
+  async function readPatch(preset) {
+    const entry = await findLatestEntry(preset);
+    const path = directory.getPath(getFileName(entry));
     const {patch} = await presetFiles.readHeader(path);
-    const {sample} = patch;
-    // With the sample at hand nothing is written, so a full disk does no harm.
-    if (sample && !(await sampleLibrary.hasSample(sample.sha256))) {
-      await presetFiles.restoreSample(path, sample);
-    }
-    return {metadata, patch};
+    return {...patch, preset: entry};
   }
 
-  async function updateMetadata(preset, fields) {
-    const {metadata, patch} = await loadPreset(preset);
-    return updatePreset({...metadata, ...fields}, patch);
+  async function updateMetadata(preset, fields, beforeCommit) {
+    const patch = await readPatch(preset);
+    return updatePreset({...patch.preset, ...fields}, patch, beforeCommit);
   }
 
   async function deletePreset({id, revision}) {
@@ -128,7 +137,8 @@ export function createUserBank(services) {
 
   /**
    * Returns `addDocument(document, fallbackName)`, which stores a document
-   * under an id and a name that no preset has.
+   * under an id and a name that no preset has. It replaces nothing and its
+   * source remains, so it is not flushed.
    */
   async function startImport() {
     const allocateName = createNameAllocator((await reconcile()).presets);
@@ -146,7 +156,7 @@ export function createUserBank(services) {
         createdAt: metadata.createdAt ?? getTimestamp(),
         updatedAt: metadata.updatedAt ?? getTimestamp(),
       };
-      const entry = await writeRevision({metadata: uniqueMetadata, patch}, 1);
+      const entry = await addRevision({metadata: uniqueMetadata, patch}, 1);
       usedIds.add(entry.id);
       return entry;
     };
@@ -157,7 +167,7 @@ export function createUserBank(services) {
     createPreset,
     updatePreset,
     updateMetadata,
-    loadPreset,
+    readPatch,
     deletePreset,
     startImport,
     getFilePath: directory.getPath,

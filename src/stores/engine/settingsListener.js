@@ -2,7 +2,7 @@ import {shallowEqual} from 'react-redux';
 import {ENGINE_SETTINGS} from '../../constants/parameters';
 import {PLUGIN_VIEW} from '../../constants/theme';
 import {isHostAction} from '../hostActions';
-import {selectViewState} from './viewState';
+import {selectTuningTable} from '../selectors';
 
 function selectEngineSettings({settings}) {
   return Object.fromEntries(
@@ -14,7 +14,7 @@ function listSubscriptions({audioEngine, instance}) {
   const commonSubscriptions = [
     {select: selectEngineSettings, send: audioEngine.setSettings},
     {
-      select: ({settings}) => settings.tuningTable?.centsPerNote ?? null,
+      select: state => selectTuningTable(state)?.centsPerNote ?? null,
       send: audioEngine.setTuning,
     },
   ];
@@ -24,11 +24,8 @@ function listSubscriptions({audioEngine, instance}) {
       send: audioEngine.setDisabledMidiInputs,
     },
   ];
+  // Only a new scale resizes the window: the host remembers the user's own size.
   const pluginSubscriptions = [
-    {
-      select: selectViewState,
-      send: viewState => audioEngine.setViewState(JSON.stringify(viewState)),
-    },
     {
       select: ({settings}) => settings.uiScale,
       send: uiScale =>
@@ -36,7 +33,6 @@ function listSubscriptions({audioEngine, instance}) {
           PLUGIN_VIEW.width * uiScale,
           PLUGIN_VIEW.height * uiScale,
         ),
-      includesHostChanges: true,
     },
   ];
   return commonSubscriptions.concat(
@@ -49,11 +45,11 @@ export function createSettingsListener(store, services) {
   const subscriptions = listSubscriptions(services);
   const sentValues = [];
   return function handleAction(action) {
-    subscriptions.forEach(({select, send, includesHostChanges}, index) => {
+    subscriptions.forEach(({select, send}, index) => {
       const value = select(store.getState());
       if (!shallowEqual(value, sentValues[index])) {
         sentValues[index] = value;
-        if (includesHostChanges || !isHostAction(action)) {
+        if (!isHostAction(action)) {
           send(value);
         }
       }

@@ -1,7 +1,11 @@
-import {describeSample} from '../../services/sampleLibrary';
+import {createSampleReference} from '../../services/sampleLibrary';
 import {createId} from '../../utils/createId';
-import {getViewSettings} from '../persistence/restoreValues';
-import {selectPatch} from '../selectors';
+import {
+  getViewSettings,
+  restoreRecentEdits,
+} from '../persistence/restoreValues';
+import {selectRecentEdits, selectTuningTable} from '../selectors';
+import {createSampleDescription} from '../slices/sample';
 
 const VIEW_STATE_VERSION = 1;
 
@@ -10,17 +14,24 @@ const DEFAULT_VIEW_STATE = {
   isEdited: false,
   sampleFileName: 'Sample',
   tuningName: 'Tuning table',
+  recentEdits: [],
 };
 
-/** The part of a plug-in's saved state that only the view reads. */
-export function selectViewState(state) {
-  const {preset, isEdited, sample} = selectPatch(state);
+/**
+ * The part of a plug-in's saved state that only the view reads. `patch` is the
+ * engine's, which lags the store's while a sample decodes.
+ */
+export function selectViewState(state, {preset, isEdited, sample}) {
+  const table = selectTuningTable(state);
   return {
     version: VIEW_STATE_VERSION,
     preset,
     isEdited,
     sampleFileName: sample?.fileName,
-    tuningName: state.settings.tuningTable?.name,
+    tuningName: table?.name,
+    scaleFileName: table?.fileName,
+    scaleText: table?.sourceText,
+    recentEdits: selectRecentEdits(state),
     ...getViewSettings(state.settings),
   };
 }
@@ -28,36 +39,35 @@ export function selectViewState(state) {
 /** The sound does not depend on the view state, so a damaged one is ignored. */
 function parseViewState(json) {
   try {
-    return JSON.parse(json);
+    const view = {...DEFAULT_VIEW_STATE, ...JSON.parse(json)};
+    return {...view, recentEdits: restoreRecentEdits(view.recentEdits)};
   } catch {
-    return {};
+    return DEFAULT_VIEW_STATE;
   }
 }
 
 /** Converts `audioEngine.getInstanceState()` to hostStateLoaded's payload. */
 export function readInstanceState(instanceState) {
   const {params, modSlots, sample, settings, tuningCents} = instanceState;
-  const view = {
-    ...DEFAULT_VIEW_STATE,
-    ...parseViewState(instanceState.viewState),
-  };
+  const view = parseViewState(instanceState.viewState);
   return {
     patch: {
       params,
       modSlots: modSlots.map(slot => ({...slot, id: createId()})),
-      sample: sample && describeSample(sample, view.sampleFileName),
+      sample: sample && createSampleReference(sample, view.sampleFileName),
       preset: view.preset,
       isEdited: view.isEdited,
+      loadId: createId(),
     },
-    peaks: sample?.peaks,
-    settings: {
-      ...settings,
-      tuningTable: tuningCents && {
-        id: createId(),
-        name: view.tuningName,
-        centsPerNote: tuningCents,
-      },
-      ...getViewSettings(view),
+    sampleDescription: sample && createSampleDescription(sample),
+    recentEdits: view.recentEdits,
+    settings: {...settings, ...getViewSettings(view)},
+    tuningTable: tuningCents && {
+      id: createId(),
+      name: view.tuningName,
+      centsPerNote: tuningCents,
+      fileName: view.scaleFileName,
+      sourceText: view.scaleText,
     },
   };
 }

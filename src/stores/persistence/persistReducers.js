@@ -1,20 +1,30 @@
-import {persistReducer} from 'redux-persist';
-import {restorePatch, restoreSettings} from './restoreValues';
+import {getStoredState, persistReducer} from 'redux-persist';
+import {
+  restorePatch,
+  restoreRecentEdits,
+  restoreSettings,
+} from './restoreValues';
 
 const STORED_STATE_VERSION = 1;
 const PATCH_THROTTLE_MS = 200;
+
+/** The first release stored the table among the settings. */
+async function getStoredTuning(config) {
+  const stored = await getStoredState(config);
+  if (stored) {
+    return stored;
+  }
+  const key = config.key.replace(/tuning$/, 'settings');
+  const settings = await getStoredState({...config, key});
+  return {table: settings?.tuningTable ?? null};
+}
 
 /** By reducer name. `restore` runs on the stored state at each launch. */
 const ENTRIES = {
   // Unthrottled, so it is written before the patch that replaces the kept edits.
   recentEdits: {
     key: 'recentEdits',
-    restore: ({entries}) => ({
-      entries: entries.map(entry => ({
-        ...entry,
-        patch: restorePatch(entry.patch),
-      })),
-    }),
+    restore: ({entries}) => ({entries: restoreRecentEdits(entries)}),
   },
   history: {
     key: 'patch',
@@ -22,7 +32,15 @@ const ENTRIES = {
     whitelist: ['current'],
     throttle: PATCH_THROTTLE_MS,
   },
-  settings: {key: 'settings', restore: restoreSettings},
+  settings: {
+    key: 'settings',
+    restore: ({tuningTable, ...stored}) => restoreSettings(stored),
+  },
+  tuning: {
+    key: 'tuning',
+    restore: ({table}) => ({table}),
+    getStoredState: getStoredTuning,
+  },
 };
 
 /**

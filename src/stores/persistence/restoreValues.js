@@ -60,6 +60,10 @@ export function restorePatch(stored) {
   return patch;
 }
 
+export function restoreRecentEdits(entries) {
+  return entries.map(entry => ({...entry, patch: restorePatch(entry.patch)}));
+}
+
 /** Returns the view's settings among `stored`, with defaults for invalid ones. */
 export function getViewSettings(stored) {
   return restoreFields(VIEW_SETTINGS, stored);

@@ -4,7 +4,7 @@ import {REHYDRATE} from 'redux-persist';
 const audioSlice = createSlice({
   name: 'audio',
   initialState: {
-    /** False until the store holds the stored patch or the host's state. */
+    /** True from when the store holds the stored patch or the host's state until its view closes. */
     isRestored: false,
     /** True when a stored entry was unreadable, so the store lacks its state. */
     hasRestoreFailed: false,
@@ -14,6 +14,9 @@ const audioSlice = createSlice({
   reducers: {
     instanceRestored(audio) {
       audio.isRestored = true;
+    },
+    instanceClosed(audio) {
+      audio.isRestored = false;
     },
     audioStateChanged(audio, {payload}) {
       audio.state = payload;
@@ -25,5 +28,6 @@ const audioSlice = createSlice({
     }),
 });
 
-export const {instanceRestored, audioStateChanged} = audioSlice.actions;
+export const {instanceRestored, instanceClosed, audioStateChanged} =
+  audioSlice.actions;
 export default audioSlice.reducer;

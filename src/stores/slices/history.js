@@ -1,7 +1,8 @@
 import {createAction} from '@reduxjs/toolkit';
 import {LIMITS} from '../../constants/limits';
+import {getAtPath} from '../../utils/objectPath';
 import {hostParametersChanged, hostStateLoaded} from '../hostActions';
-import patchReducer, {isPatchEdit, paramChanged, patchLoaded} from './patch';
+import patchReducer, {isPatchEdit, patchLoaded} from './patch';
 
 // Fingers that drag at once interleave their actions.
 const MAX_CONCURRENT_GESTURES = 10;
@@ -35,10 +36,12 @@ function recordStep(state, current, gestureId) {
 }
 
 function recordEdit(state, current, action) {
-  const hostValues = {...state.hostValues};
-  if (paramChanged.match(action)) {
-    delete hostValues[action.payload.path];
-  }
+  // An edit takes each value that it changes back from the host's automation.
+  const hostValues = Object.fromEntries(
+    Object.entries(state.hostValues).filter(
+      ([path, value]) => getAtPath(current.params, path) === value,
+    ),
+  );
   const edited = {...current, isEdited: true};
   return {...recordStep(state, edited, action.payload?.gestureId), hostValues};
 }
@@ -76,17 +79,13 @@ function mapPatches(state, transform) {
   };
 }
 
+/** Every step since the load follows the save, so undoing an edit keeps Save's target. */
 function markSaved(state, {preset, patch: savedPatch}) {
-  return mapPatches(state, patch => {
-    if (patch === savedPatch) {
-      return {...patch, preset, isEdited: false};
-    }
-    const isEditedDuringSave =
-      patch === state.current && patch.preset === savedPatch.preset;
-    return isEditedDuringSave || patch.preset?.id === preset.id
-      ? {...patch, preset, isEdited: true}
-      : patch;
-  });
+  return mapPatches(state, patch =>
+    patch.loadId === savedPatch.loadId || patch.preset?.id === preset.id
+      ? {...patch, preset, isEdited: patch !== savedPatch}
+      : patch,
+  );
 }
 
 /** Applies presetReplaced's payload to one patch. */
@@ -95,7 +94,7 @@ export function applyPresetReplacement(patch, {id, preset}) {
     return patch;
   }
   if (preset === null) {
-    return {...patch, preset, isEdited: true};
+    return {...patch, preset};
   }
   // A patch from before another save keeps its revision, so Save still sees the conflict.
   const {revision} = patch.preset;

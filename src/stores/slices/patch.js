@@ -1,4 +1,4 @@
-import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, nanoid, original} from '@reduxjs/toolkit';
 import {LIMITS} from '../../constants/limits';
 import {createDefaultPatch} from '../../utils/defaultPatch';
 import {setAtPath} from '../../utils/objectPath';
@@ -11,10 +11,19 @@ function findSlot(patch, id) {
   ];
 }
 
+function setParams(patch, valuesByPath) {
+  Object.entries(valuesByPath).forEach(([path, value]) =>
+    setAtPath(patch.params, path, value),
+  );
+}
+
 // Each of these is one undo step; payloads with one `gestureId` share a step.
 const editReducers = {
   paramChanged(patch, {payload: {path, value}}) {
     setAtPath(patch.params, path, value);
+  },
+  paramsChanged(patch, {payload: {values}}) {
+    setParams(patch, values);
   },
   envelopeChanged(patch, {payload: {index, envelope}}) {
     patch.params.envelopes[index] = envelope;
@@ -30,10 +39,9 @@ const editReducers = {
   modSlotRemoved(patch, {payload: {id}}) {
     patch.modSlots = patch.modSlots.filter(slot => slot.id !== id);
   },
-  /** `decoded` is not stored: the engine listener plays it and releases it. */
   sampleLoaded(patch, {payload: {sample, params}}) {
     patch.sample = sample;
-    Object.assign(patch.params, params);
+    setParams(patch, params);
   },
   sampleRemoved(patch) {
     patch.sample = null;
@@ -42,7 +50,8 @@ const editReducers = {
 
 /**
  * The sound being edited. `preset` is the metadata of the preset that Save
- * would write, or null for a patch that was never saved.
+ * would write, or null for a patch that was never saved. A patch and its edits
+ * share a `loadId`, which is null until the first load.
  */
 const patchSlice = createSlice({
   name: 'patch',
@@ -50,26 +59,36 @@ const patchSlice = createSlice({
     ...createDefaultPatch(),
     preset: null,
     isEdited: false,
+    loadId: null,
   }),
   reducers: {
     ...editReducers,
-    patchLoaded(_, {payload}) {
-      const {params, modSlots, sample, preset, isEdited = false} = payload;
-      return {params, modSlots, sample, preset, isEdited};
+    patchLoaded: {
+      prepare: patch => ({payload: {...patch, loadId: nanoid()}}),
+      reducer(_, {payload}) {
+        const {
+          params,
+          modSlots,
+          sample,
+          preset,
+          isEdited = false,
+          loadId,
+        } = payload;
+        return {params, modSlots, sample, preset, isEdited, loadId};
+      },
     },
   },
   extraReducers: builder =>
     builder
       .addCase(hostStateLoaded, (_, {payload}) => payload.patch)
       .addCase(hostParametersChanged, (patch, {payload}) => {
-        Object.entries(payload).forEach(([path, value]) =>
-          setAtPath(patch.params, path, value),
-        );
+        setParams(patch, payload);
       }),
 });
 
 export const {
   paramChanged,
+  paramsChanged,
   envelopeChanged,
   modSlotAdded,
   modSlotChanged,

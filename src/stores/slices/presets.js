@@ -1,4 +1,6 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {hostStateLoaded} from '../hostActions';
+import {instanceClosed} from './audio';
 import {patchLoaded} from './patch';
 
 const presetsSlice = createSlice({
@@ -9,7 +11,7 @@ const presetsSlice = createSlice({
     unreadableFiles: [],
     hasListingFailed: false,
     filter: {bank: 'factory', query: '', tag: null},
-    /** The last preset chosen, while its file is read. */
+    /** The last preset chosen, while it is read and decoded. */
     loadingPreset: null,
     /** Each running operation by name: `{completedCount, totalCount}` or `{}`. */
     activities: {},
@@ -50,9 +52,12 @@ const presetsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(patchLoaded, presets => {
-      presets.loadingPreset = null;
-    }),
+    builder.addMatcher(
+      isAnyOf(patchLoaded, hostStateLoaded, instanceClosed),
+      presets => {
+        presets.loadingPreset = null;
+      },
+    ),
 });
 
 export const {

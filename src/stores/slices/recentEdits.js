@@ -1,9 +1,16 @@
 import {createSlice, nanoid, original} from '@reduxjs/toolkit';
 import {LIMITS} from '../../constants/limits';
-import {applyPresetReplacement, presetReplaced} from './history';
+import {hostStateLoaded} from '../hostActions';
+import {applyPresetReplacement, presetReplaced, presetSaved} from './history';
 
 const serializeSound = ({params, modSlots, sample}) =>
   JSON.stringify([params, modSlots, sample]);
+
+function updatePresets({entries}, replacement) {
+  entries.forEach(entry => {
+    entry.patch = applyPresetReplacement(entry.patch, replacement);
+  });
+}
 
 /** Unsaved patches that a load replaced: `{id, keptAt, patch}`, newest first. */
 const recentEditsSlice = createSlice({
@@ -26,11 +33,16 @@ const recentEditsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(presetReplaced, ({entries}, {payload}) => {
-      entries.forEach(entry => {
-        entry.patch = applyPresetReplacement(entry.patch, payload);
-      });
-    }),
+    builder
+      .addCase(presetReplaced, (state, {payload}) =>
+        updatePresets(state, payload),
+      )
+      .addCase(presetSaved, (state, {payload: {preset}}) =>
+        updatePresets(state, {id: preset.id, preset}),
+      )
+      .addCase(hostStateLoaded, (_, {payload}) => ({
+        entries: payload.recentEdits,
+      })),
 });
 
 export const {recentEditAdded} = recentEditsSlice.actions;

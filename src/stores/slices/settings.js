@@ -8,8 +8,6 @@ const settingsSlice = createSlice({
   initialState: {
     ...DEFAULT_ENGINE_SETTINGS,
     ...DEFAULT_VIEW_SETTINGS,
-    /** `{id, name, centsPerNote, sourceText}` */
-    tuningTable: null,
     disabledMidiInputIds: [],
   },
   reducers: {

@@ -1,6 +1,11 @@
 import {readInstanceState} from '../engine/viewState';
 import {hostStateLoaded} from '../hostActions';
-import {selectPatch, selectPeaks} from '../selectors';
+import {
+  selectPatch,
+  selectRecentEdits,
+  selectSampleDescription,
+  selectTuningTable,
+} from '../selectors';
 import {errorShown, noticeShown} from '../slices/notice';
 
 const READ_FAILURE = {
@@ -19,8 +24,10 @@ const keepHostState = () => (dispatch, getState) => {
   dispatch(
     hostStateLoaded({
       patch: selectPatch(state),
-      peaks: selectPeaks(state),
+      sampleDescription: selectSampleDescription(state),
+      recentEdits: selectRecentEdits(state),
       settings: state.settings,
+      tuningTable: selectTuningTable(state),
     }),
   );
 };

@@ -1,6 +1,10 @@
 import {hostParametersChanged} from '../hostActions';
 import {selectUsedSampleHashes} from '../selectors';
-import {audioStateChanged, instanceRestored} from '../slices/audio';
+import {
+  audioStateChanged,
+  instanceClosed,
+  instanceRestored,
+} from '../slices/audio';
 import {noticeShown} from '../slices/notice';
 import {settingsChanged} from '../slices/settings';
 import {loadHostState} from './hostState';
@@ -76,4 +80,12 @@ export const startInstance =
     await dispatch(instance.isPlugin ? loadHostState() : restoreAppState());
     dispatch(instanceRestored());
     await Promise.all([dispatch(startAudio()), dispatch(refreshUserBank())]);
+  };
+
+/** The engine plays on, but a load that is still running no longer reaches it. */
+export const closeInstance =
+  () =>
+  (dispatch, _, {sampleLibrary}) => {
+    dispatch(instanceClosed());
+    sampleLibrary.cache.setPlayingHash(null);
   };

@@ -1,5 +1,5 @@
 import {PICKER_FAILURE, STORAGE_ADVICE} from '../../constants/messages';
-import {describeSample} from '../../services/sampleLibrary';
+import {createSampleReference} from '../../services/sampleLibrary';
 import {getSampleParams} from '../../utils/sampleParams';
 import {describeError} from '../../utils/UserError';
 import {selectFileImport} from '../selectors';
@@ -11,44 +11,57 @@ const STORAGE_FAILURE = {
   detail: STORAGE_ADVICE,
 };
 
-function describeFailure(error) {
+function getFailureState(error) {
   if (error.code === 'tooLong') {
     return {status: 'tooLong'};
   }
-  const {message, detail} =
-    error.code === 'unreadable' ? error : STORAGE_FAILURE;
+  const isStorageError = !error.code || error.code === 'writeFailed';
+  const {message, detail} = isStorageError ? STORAGE_FAILURE : error;
   return {status: 'failed', message, detail};
 }
 
 // The picker's copy is in the cache, which the system clears if this fails.
-const removePickedFile = (fileSystem, file) =>
-  fileSystem.remove(file.path).catch(() => {});
+const removeTemporaryFile = (fileSystem, {path, isTemporary}) =>
+  isTemporary && fileSystem.remove(path).catch(() => {});
 
-const importSampleFile =
-  (file, options) =>
-  async (dispatch, getState, {audioEngine, fileSystem, sampleLibrary}) => {
+/**
+ * Makes the result of `decode(sampleLibrary)` the patch's sample, in one undo
+ * step with the parameters that it sets. `file` has its `name`. Resolves with
+ * false after a failure, or when the user chose something else meanwhile.
+ */
+const importSample =
+  (file, decode) =>
+  async (dispatch, getState, {sampleLibrary}) => {
     const isCurrent = () => selectFileImport(getState()).file === file;
     dispatch(fileImportChanged({status: 'decoding', file}));
     try {
-      const decoded = await sampleLibrary.importFile(file.path, options);
+      const decoded = await decode(sampleLibrary);
       if (isCurrent()) {
-        const sample = describeSample(decoded, file.name);
-        dispatch(
-          sampleLoaded({sample, params: getSampleParams(decoded), decoded}),
-        );
-      } else {
-        audioEngine.releaseSample(decoded.pcm);
+        const sample = createSampleReference(decoded, file.name);
+        dispatch(sampleLoaded({sample, params: getSampleParams(decoded)}));
+        return true;
       }
     } catch (error) {
       if (isCurrent()) {
-        dispatch(fileImportChanged({...describeFailure(error), file}));
+        dispatch(fileImportChanged({...getFailureState(error), file}));
       }
     }
-    const isTrimOffered =
-      isCurrent() && selectFileImport(getState()).status === 'tooLong';
-    if (!isTrimOffered) {
-      await removePickedFile(fileSystem, file);
+    sampleLibrary.cache.releaseUnused();
+    return false;
+  };
+
+/** `file` is `{path, name}`. It stays in place, unless `isTemporary` is set on it. */
+export const loadSampleFile =
+  (file, options) =>
+  async (dispatch, getState, {fileSystem}) => {
+    const isLoaded = await dispatch(
+      importSample(file, library => library.importFile(file.path, options)),
+    );
+    const offer = selectFileImport(getState());
+    if (offer.file !== file || offer.status !== 'tooLong') {
+      await removeTemporaryFile(fileSystem, file);
     }
+    return isLoaded;
   };
 
 export const pickSample =
@@ -60,14 +73,17 @@ export const pickSample =
       return [];
     });
     if (file) {
-      await dispatch(importSampleFile(file));
+      await dispatch(loadSampleFile({...file, isTemporary: true}));
     }
   };
 
-export const acceptSampleTrim = () => (dispatch, getState) =>
-  dispatch(
-    importSampleFile(selectFileImport(getState()).file, {shouldTrim: true}),
-  );
+/** Does nothing once the offer is answered, as when two fingers lift together. */
+export const acceptSampleTrim = () => async (dispatch, getState) => {
+  const {status, file} = selectFileImport(getState());
+  if (status === 'tooLong') {
+    await dispatch(loadSampleFile(file, {shouldTrim: true}));
+  }
+};
 
 /** Cancels a decode, declines the trim offer or closes the error. */
 export const dismissSampleImport =
@@ -76,6 +92,6 @@ export const dismissSampleImport =
     const {status, file} = selectFileImport(getState());
     dispatch(fileImportChanged(null));
     if (status === 'tooLong') {
-      await removePickedFile(fileSystem, file);
+      await removeTemporaryFile(fileSystem, file);
     }
   };

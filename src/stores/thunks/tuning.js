@@ -1,5 +1,6 @@
 import {readTuningTable} from '../../services/readTuningTable';
-import {settingsChanged} from '../slices/settings';
+import {selectTuningTable} from '../selectors';
+import {tuningTableChanged} from '../slices/tuning';
 
 /** Rejects, and keeps the current table, if the picked files are not valid. */
 export const pickTuningTable =
@@ -13,13 +14,13 @@ export const pickTuningTable =
       return;
     }
     try {
-      const currentTable = getState().settings.tuningTable;
+      const currentTable = selectTuningTable(getState());
       const tuningTable = await readTuningTable(
         fileSystem,
         files,
         currentTable,
       );
-      dispatch(settingsChanged({tuningTable}));
+      dispatch(tuningTableChanged(tuningTable));
     } finally {
       // The copies are in the cache, which the system clears if this fails.
       await Promise.allSettled(files.map(({path}) => fileSystem.remove(path)));

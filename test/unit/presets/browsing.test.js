@@ -13,6 +13,10 @@ import {
   loadPreset,
   replacePatch,
 } from '../../../src/stores/thunks/presets/loading';
+import {
+  deletePreset,
+  savePreset,
+} from '../../../src/stores/thunks/presets/saving';
 import {createDefaultPatch} from '../../../src/utils/defaultPatch';
 import {waitUntil} from '../support/startStore';
 import {getSound} from './support/documents';
@@ -31,7 +35,7 @@ async function savePresets(tagsByName) {
 }
 
 const getLoadedName = () => app.getPatch().preset.name;
-const listKeptRates = ({getState}) =>
+const listRecentRates = ({getState}) =>
   selectRecentEdits(getState()).map(({patch}) => patch.params.grainRate);
 
 async function loadInitOverEdit(grainRate) {
@@ -117,18 +121,16 @@ describe('previous and next', () => {
     expect(getLoadedName()).toBe('C');
   });
 
-  test('the last choice wins over a slower earlier one', async () => {
-    const {loadPreset: readPreset} = app.userBank;
-    const fastLoad = Promise.resolve().then(() =>
-      app.dispatch(loadPreset(app.findPreset('B'))),
-    );
-    jest
-      .spyOn(app.userBank, 'loadPreset')
-      .mockImplementationOnce(preset =>
-        fastLoad.then(() => readPreset(preset)),
-      );
+  test('a choice made while another is read wins', async () => {
+    const {readPatch} = app.userBank;
+    let laterLoad;
+    jest.spyOn(app.userBank, 'readPatch').mockImplementationOnce(preset => {
+      laterLoad = app.dispatch(loadPreset(app.findPreset('B')));
+      return readPatch(preset);
+    });
 
     await app.dispatch(loadPreset(app.findPreset('A')));
+    await laterLoad;
 
     expect(getLoadedName()).toBe('B');
   });
@@ -147,13 +149,35 @@ describe('recent edits', () => {
       await loadInitOverEdit(grainRate);
     }
 
-    expect(listKeptRates(app)).toEqual([11, 10, 9, 8, 7, 6, 5, 4, 3, 2]);
+    expect(listRecentRates(app)).toEqual([11, 10, 9, 8, 7, 6, 5, 4, 3, 2]);
   });
 
   test('an unedited sound is not kept', async () => {
     await app.dispatch(loadInitPreset());
 
-    expect(listKeptRates(app)).toEqual([]);
+    expect(listRecentRates(app)).toEqual([]);
+  });
+
+  test('deleted presets do not push an edit out', async () => {
+    await loadInitOverEdit(7);
+    for (let grainRate = 11; grainRate <= 21; grainRate++) {
+      app.setGrainRate(grainRate);
+      await app.dispatch(deletePreset(await app.saveAs('Dune')));
+      await app.dispatch(loadInitPreset());
+    }
+
+    expect(listRecentRates(app)).toEqual([7]);
+  });
+
+  test('one can be restored and saved twice', async () => {
+    await app.saveAs('Dune');
+    await loadInitOverEdit(7);
+    for (let count = 0; count < 2; count++) {
+      app.dispatch(replacePatch(selectRecentEdits(app.getState())[0].patch));
+      await app.dispatch(savePreset());
+    }
+
+    expect(app.findPreset('Dune').revision).toBe(3);
   });
 
   test('the same sound is kept once', async () => {
@@ -161,7 +185,7 @@ describe('recent edits', () => {
     app.dispatch(editUndone());
     await app.dispatch(loadInitPreset());
 
-    expect(listKeptRates(app)).toEqual([7]);
+    expect(listRecentRates(app)).toEqual([7]);
   });
 
   test('restoring one keeps the edits that it replaces', async () => {
@@ -173,7 +197,7 @@ describe('recent edits', () => {
       params: {grainRate: 7},
       isEdited: true,
     });
-    expect(listKeptRates(app)).toEqual([8, 7]);
+    expect(listRecentRates(app)).toEqual([8, 7]);
   });
 
   test('they return after a restart, and their samples count as used', async () => {
@@ -187,7 +211,7 @@ describe('recent edits', () => {
     );
     const restarted = await restartLibrary(app);
 
-    expect(listKeptRates(restarted)).toEqual([7]);
+    expect(listRecentRates(restarted)).toEqual([7]);
     expect(selectUsedSampleHashes(restarted.getState())).toContain(sha256);
   });
 });

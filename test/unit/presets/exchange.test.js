@@ -4,6 +4,7 @@ import {
   sharePreset,
 } from '../../../src/stores/thunks/presets/exporting';
 import {pastePreset} from '../../../src/stores/thunks/presets/importing';
+import {loadPreset} from '../../../src/stores/thunks/presets/loading';
 import {deletePreset} from '../../../src/stores/thunks/presets/saving';
 import {waitUntil} from '../support/startStore';
 import {createDevice, getSound} from './support/documents';
@@ -174,6 +175,19 @@ describe('sharing', () => {
     await app.dispatch(sharePreset(await app.saveAs('../AC/DC: "live"')));
 
     expect(getSharedPath()).toBe('/cache/shared-presets/AC DC live.xml');
+  });
+
+  test("an edited factory sound is shared without the factory's credit", async () => {
+    await app.dispatch(
+      loadPreset(factoryBank.find(({tags}) => tags.includes('designer'))),
+    );
+    app.setGrainRate(7);
+
+    await app.dispatch(sharePreset(null));
+
+    const {metadata} = await app.presetFiles.readFile(getSharedPath());
+    expect(metadata.author).toBe('');
+    expect(metadata.tags).not.toContain('designer');
   });
 
   test('a failed share sheet is reported', async () => {

@@ -36,6 +36,8 @@ const replaceBase64 = (xml, transform) =>
     (_, startTag, base64) => `${startTag}${transform(base64)}</sample>`,
   );
 const wrapLines = (text, separator) => text.match(/.{1,76}/g).join(separator);
+const insertText = (text, index, insertion) =>
+  text.slice(0, index) + insertion + text.slice(index);
 const removeChecksum = xml => xml.replace(/ sha256="\w+"/, '');
 
 /** Turns each run of leading child values into attributes of the parent. */
@@ -77,6 +79,27 @@ const EDITOR_CHANGES = {
     ),
   'base64 wrapped with character references': xml =>
     replaceBase64(xml, base64 => wrapLines(base64, '&#13;\n')),
+  'a character reference late in the base64': xml =>
+    replaceBase64(xml, base64 => insertText(base64, 1001, '&#xA;')),
+  'base64 digits as character references': xml =>
+    replaceBase64(xml, base64 =>
+      base64.replace(/[U+]/g, digit => `&#${digit.charCodeAt(0)};`),
+    ),
+  'base64 in lines of 256 that end in a character reference': xml =>
+    replaceBase64(xml, base64 => base64.replace(/.{256}/g, '$&&#13;\n')),
+  'a comment and an instruction within the base64': xml =>
+    replaceBase64(xml, base64 =>
+      insertText(base64, 402, '<!-- <a> --><?fold ?>'),
+    ),
+  'base64 in two CDATA sections': xml =>
+    replaceBase64(
+      xml,
+      base64 => `<![CDATA[${insertText(base64, 403, ']]> <![CDATA[')}]]>`,
+    ),
+  'base64 without padding': xml =>
+    replaceBase64(xml, base64 => base64.replace(/[=]+$/, '')),
+  'a long attribute of letters': xml =>
+    xml.replace('<sample ', `$&note="${'a'.repeat(300)}" `),
   'base64 in CDATA': xml =>
     replaceBase64(xml, base64 => `\n<![CDATA[${base64}]]>\n`),
   'base64 in a data element': xml =>
@@ -100,9 +123,8 @@ const SAMPLE_DEFECTS = [
     'a stray character',
     'base64',
     xml =>
-      replaceBase64(
-        removeChecksum(xml),
-        base64 => `${base64.slice(0, 400)}!${base64.slice(400)}`,
+      replaceBase64(removeChecksum(xml), base64 =>
+        insertText(base64, 400, '!'),
       ),
   ],
   [
@@ -259,10 +281,12 @@ test('a file over 128 MB is rejected before it is read', async () => {
   });
 });
 
-test('verifying a sample leaves no engine handle open', async () => {
-  const {audioEngine, readAsFile} = createDevice();
+test('base64 with character references is not held to the markup limit', async () => {
+  const bytes = Buffer.alloc(LIMITS.maxPresetMarkupBytes, 'RIFF');
+  const preset = await createPresetWithSample(3, bytes);
+  const xml = replaceBase64(preset.xml, base64 => wrapLines(base64, '&#13;\n'));
 
-  await readAsFile((await createPresetWithSample(3)).xml);
+  const {patch} = await createDevice().readAsFile(xml);
 
-  expect(audioEngine.openHandles.size).toBe(0);
+  expect(patch.sample).toEqual(preset.patch.sample);
 });

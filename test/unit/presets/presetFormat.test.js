@@ -173,3 +173,16 @@ function catchError(operation) {
     return error;
   }
 }
+
+test('no field reaches Unicode normalization at its full length', () => {
+  const text = `a${'\u0301\u0316'.repeat(5000)}`;
+  const normalize = jest.spyOn(String.prototype, 'normalize');
+
+  readPreset(
+    `<preset name="${text}" author="${text}" tags="${text}"><params pan="0"/><sample fileName="${text}">AAAA</sample></preset>`,
+  );
+  const lengths = normalize.mock.contexts.map(context => context.length);
+  normalize.mockRestore();
+
+  expect(Math.max(...lengths)).toBeLessThanOrEqual(1000);
+});

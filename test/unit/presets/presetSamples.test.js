@@ -1,11 +1,14 @@
+import {LIMITS} from '../../../src/constants/limits';
 import {createStore} from '../../../src/stores/createStore';
 import {selectPeaks} from '../../../src/stores/selectors';
 import {startInstance} from '../../../src/stores/thunks/instance';
 import {
+  loadAdjacentPreset,
   loadInitPreset,
   loadPreset,
 } from '../../../src/stores/thunks/presets/loading';
 import {savePreset} from '../../../src/stores/thunks/presets/saving';
+import {pickSample} from '../../../src/stores/thunks/sample';
 import {createFakeServices} from '../../fakes/services';
 import {waitUntil} from '../support/startStore';
 import {createPresetWithSample} from './support/documents';
@@ -16,8 +19,7 @@ let preset;
 let sha256;
 let samplePath;
 
-const getPlayingHash = () =>
-  app.audioEngine.getCalls('setSample').at(-1)[0]?.sha256;
+const getPlayingHash = () => app.audioEngine.state.pcm?.sha256;
 const waitForWaveform = () => waitUntil(() => selectPeaks(app.getState()));
 const damageSample = () => app.fileSystem.writeText(samplePath, 'RIFF, cut');
 
@@ -34,7 +36,18 @@ beforeEach(async () => {
   samplePath = app.sampleLibrary.getPath(sha256);
 });
 
-test('Save never replaces a preset with a damaged copy of its sample', async () => {
+test("Save repairs a damaged copy of the preset's own sample", async () => {
+  await damageSample();
+
+  await app.dispatch(savePreset());
+
+  expect(app.getNotice().message).toBe('Saved “Dune”');
+  expect(await app.audioEngine.hashFile(samplePath)).toBe(sha256);
+});
+
+test('Save never replaces a preset with a damaged copy of a new sample', async () => {
+  await app.loadSample(2);
+  samplePath = app.sampleLibrary.getPath(app.getPatch().sample.sha256);
   await damageSample();
 
   await app.dispatch(savePreset());
@@ -44,6 +57,7 @@ test('Save never replaces a preset with a damaged copy of its sample', async () 
 });
 
 test('loading a preset repairs a damaged copy of its sample', async () => {
+  await app.dispatch(loadInitPreset());
   await damageSample();
 
   await app.dispatch(loadPreset(preset));
@@ -51,14 +65,11 @@ test('loading a preset repairs a damaged copy of its sample', async () => {
   expect(await app.audioEngine.hashFile(samplePath)).toBe(sha256);
 });
 
-test('loading a preset again brings back the sample that was missing at launch', async () => {
-  await waitUntilPatchIsStored(preset.id);
+test('a sample that is missing at launch is taken from its preset', async () => {
   await app.fileSystem.remove(samplePath);
+
   app = await restartLibrary(app);
   await waitForWaveform();
-
-  await app.dispatch(loadPreset(preset));
-  await waitUntil(() => selectPeaks(app.getState()).length > 0);
 
   expect(getPlayingHash()).toBe(sha256);
 });
@@ -81,17 +92,53 @@ test('a launch removes unused samples before the user can choose one', async () 
   expect(restoredFlags).toEqual([false]);
 });
 
-test('a preset whose sample was pruned decodes it once', async () => {
-  await app.dispatch(loadInitPreset());
-  await app.fileSystem.remove(samplePath);
-  app = await restartLibrary(app);
+test('a preset load decodes its sample once, which also hashes it', async () => {
   await app.dispatch(loadInitPreset());
   app.audioEngine.clearCalls();
 
   await app.dispatch(loadPreset(preset));
-  await waitForWaveform();
 
-  expect(app.audioEngine.getCalls('decode')).toHaveLength(1);
+  const {getCalls} = app.audioEngine;
+  expect([getCalls('decode').length, getCalls('hashFile').length]).toEqual([
+    1, 0,
+  ]);
+});
+
+test('200 quick taps on Next decode only the last choice', async () => {
+  for (const seed of [2, 3]) {
+    await app.loadSample(seed);
+    await app.saveAs(`Erg ${seed}`);
+  }
+  app.audioEngine.clearCalls();
+
+  await Promise.all(
+    Array.from({length: 200}, () => app.dispatch(loadAdjacentPreset(1))),
+  );
+
+  const {getCalls} = app.audioEngine;
+  expect(app.getPatch().preset.name).toBe('Erg 2');
+  expect([getCalls('decode').length, getCalls('hashFile').length]).toEqual([
+    1, 0,
+  ]);
+});
+
+test('a sample with a file name of 300 letters is saved', async () => {
+  app.filePicker.queueFiles({[`${'a'.repeat(300)}.wav`]: 'tone'});
+  await app.dispatch(pickSample());
+
+  await app.dispatch(savePreset());
+
+  expect(app.getNotice().message).toBe('Saved “Dune”');
+});
+
+test('Save names the size limit when the sample takes the preset past it', async () => {
+  const {getSize} = app.fileSystem;
+  app.fileSystem.getSize = async path =>
+    path === samplePath ? LIMITS.maxPresetBytes * 0.75 : getSize(path);
+
+  await app.dispatch(savePreset());
+
+  expect(app.getNotice().detail).toMatch('128 MB');
 });
 
 test('imported presets that share a sample decode it once', async () => {
@@ -101,4 +148,12 @@ test('imported presets that share a sample decode it once', async () => {
   await app.importFiles({'a.xml': xml, 'b.xml': xml, 'c.xml': xml});
 
   expect(app.audioEngine.getCalls('decode')).toHaveLength(1);
+});
+
+test('an import of several presets keeps no handle but that of the playing sample', async () => {
+  const {xml} = await createPresetWithSample(3);
+
+  await app.importFiles({'a.xml': xml, 'b.xml': xml});
+
+  expect([...app.audioEngine.openHandles]).toEqual([app.audioEngine.state.pcm]);
 });

@@ -107,8 +107,40 @@ describe('saving', () => {
     expect(app.getPatch()).toMatchObject({
       params: {grainRate: 42},
       preset: null,
-      isEdited: true,
     });
+  });
+
+  test('Save works after a restart that follows "Saved" at once', async () => {
+    app.setGrainRate(7);
+    await app.dispatch(savePreset());
+    const restarted = await restartLibrary(app);
+
+    await restarted.dispatch(savePreset());
+
+    expect(restarted.findPreset('Dune').revision).toBe(3);
+  });
+
+  test('a revision is flushed before it is named, and again before the older one is removed', async () => {
+    const steps = [];
+    const recordStep = (service, name) => {
+      const call = service[name];
+      service[name] = (path, ...args) => {
+        steps.push(`${name} ${path.replace(/^.*?\./, '')}`);
+        return call(path, ...args);
+      };
+    };
+    recordStep(app.audioEngine, 'flushFile');
+    recordStep(app.fileSystem, 'move');
+    recordStep(app.fileSystem, 'remove');
+
+    await app.dispatch(savePreset());
+
+    expect(steps).toEqual([
+      'flushFile tmp',
+      'move tmp',
+      'flushFile 2.xml',
+      'remove 1.xml',
+    ]);
   });
 });
 

@@ -105,9 +105,27 @@ test('an edit made while a save is in progress stays unsaved', () => {
   );
 });
 
-test('deleting the open preset leaves its sound as an unsaved patch', () => {
+test("undoing an edit after Save as keeps the new preset as Save's target", () => {
+  const edited = reduceActions([loadPreset({id: 'original'}), setPan(0.5)]);
+  const saved = presetSaved({preset: {id: 'variation'}, patch: edited.current});
+  expect(reduceActions([saved, editUndone()], edited).current).toMatchObject({
+    preset: {id: 'variation'},
+    isEdited: true,
+  });
+});
+
+test('Save as does not change the target of an earlier load', () => {
+  const loaded = reduceActions([loadPreset({id: 'a'}), loadPreset({id: 'a'})]);
+  const saved = presetSaved({preset: {id: 'b'}, patch: loaded.current});
+  expect(reduceActions([saved, editUndone()], loaded).current.preset.id).toBe(
+    'a',
+  );
+});
+
+test('deleting the open preset leaves its edits as an unsaved patch', () => {
   const state = reduceActions([
     loadPreset({id: 'a'}),
+    setPan(0.5),
     presetReplaced({id: 'a', preset: null}),
   ]);
   expect(state.current).toMatchObject({preset: null, isEdited: true});

@@ -1,24 +1,39 @@
+import factoryBank from '../../../src/resource/factoryBank.json';
+import {editUndone} from '../../../src/stores/slices/history';
 import {PLUGIN_VIEW} from '../../../src/constants/theme';
-import {selectParam, selectSample} from '../../../src/stores/selectors';
+import {
+  selectParam,
+  selectRecentEdits,
+  selectSample,
+} from '../../../src/stores/selectors';
 import {paramChanged} from '../../../src/stores/slices/patch';
 import {settingsChanged} from '../../../src/stores/slices/settings';
+import {closeInstance} from '../../../src/stores/thunks/instance';
+import {
+  loadInitPreset,
+  loadPreset,
+} from '../../../src/stores/thunks/presets/loading';
 import {pickSample} from '../../../src/stores/thunks/sample';
 import {createFakeServices} from '../../fakes/services';
 import {startStore, waitUntil} from '../support/startStore';
 
 const ENGINE_WRITES = [
   'setParam',
-  'setPatch',
-  'setSample',
+  'setSound',
   'setSettings',
   'setTuning',
   'setViewState',
 ];
 
+const SAMPLED_PRESET = factoryBank.find(({sample}) => sample);
+
 let services;
 let audioEngine;
 
 const listEngineWrites = () => ENGINE_WRITES.flatMap(audioEngine.getCalls);
+
+const getSavedPresetName = () =>
+  JSON.parse(audioEngine.state.instanceState.viewState).preset.name;
 
 beforeEach(() => {
   services = createFakeServices({isPlugin: true});
@@ -109,4 +124,44 @@ test("a view that cannot read the host's state does not overwrite it", async () 
   audioEngine.getInstanceState = () => Promise.reject(new Error('ENOSPC'));
   await startStore(services);
   expect(listEngineWrites()).toEqual([]);
+});
+
+test('a view that opens leaves the size of its window to the host', async () => {
+  await startStore(services);
+  expect(services.instance.setPreferredViewSize).not.toHaveBeenCalled();
+});
+
+test("the saved state names a preset only once it holds that preset's sound", async () => {
+  const {store} = await startStore(services);
+  await store.dispatch(loadPreset(SAMPLED_PRESET));
+  await store.dispatch(loadInitPreset());
+
+  store.dispatch(editUndone());
+  const nameWhileDecoding = getSavedPresetName();
+  await waitUntil(() => audioEngine.state.pcm);
+
+  expect([nameWhileDecoding, getSavedPresetName()]).toEqual([
+    'Init',
+    SAMPLED_PRESET.name,
+  ]);
+});
+
+test('a load does not reach the engine after its view has closed', async () => {
+  const {store} = await startStore(services);
+  const loading = store.dispatch(loadPreset(SAMPLED_PRESET));
+  store.dispatch(closeInstance());
+  await loading;
+  expect(listEngineWrites()).toEqual([]);
+});
+
+test('recent edits outlast the view', async () => {
+  const {store} = await startStore(services);
+  store.dispatch(paramChanged({path: 'pan', value: 0.5}));
+  await store.dispatch(loadInitPreset());
+
+  const reopened = await startStore(services);
+
+  expect(selectRecentEdits(reopened.store.getState())).toMatchObject([
+    {patch: {params: {pan: 0.5}}},
+  ]);
 });

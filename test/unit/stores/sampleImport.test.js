@@ -9,6 +9,7 @@ import {editUndone} from '../../../src/stores/slices/history';
 import {
   acceptSampleTrim,
   dismissSampleImport,
+  loadSampleFile,
   pickSample,
 } from '../../../src/stores/thunks/sample';
 import {startStore} from '../support/startStore';
@@ -100,4 +101,29 @@ test('overlapping imports end on the last file chosen', async () => {
     importFile('second.wav'),
   ]);
   expect(selectSample(store.getState()).fileName).toBe('second.wav');
+});
+
+test('a picked sample is decoded once, which also hashes it', async () => {
+  await importFile('tone.wav');
+  const {getCalls} = services.audioEngine;
+  expect([getCalls('decode').length, getCalls('hashFile').length]).toEqual([
+    1, 0,
+  ]);
+});
+
+test('Trim does nothing once Close has declined the offer', async () => {
+  await importFile('long.wav');
+  await Promise.all([
+    store.dispatch(dismissSampleImport()),
+    store.dispatch(acceptSampleTrim()),
+  ]);
+  expect(selectFileImport(store.getState()).status).toBe('idle');
+});
+
+test('a file that is not temporary stays in place', async () => {
+  const file = {path: '/documents/take.wav', name: 'take.wav'};
+  await services.fileSystem.writeText(file.path, 'take');
+  await store.dispatch(loadSampleFile(file));
+  expect(selectSample(store.getState()).fileName).toBe('take.wav');
+  expect(await services.fileSystem.exists(file.path)).toBe(true);
 });

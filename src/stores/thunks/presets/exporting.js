@@ -1,12 +1,15 @@
 import {STORAGE_ADVICE} from '../../../constants/messages';
 import {PRESET_MIME_TYPE} from '../../../constants/presets';
 import {createFileStem} from '../../../utils/fileName';
-import {UNTITLED_NAME} from '../../../utils/presetMetadata';
+import {
+  UNTITLED_NAME,
+  removeFactoryCredit,
+} from '../../../utils/presetMetadata';
 import {selectPatch} from '../../selectors';
 import {errorShown, noticeShown} from '../../slices/notice';
 import {dialogOpened} from '../../slices/presets';
 import {runActivity} from './activity';
-import {readDocument} from './loading';
+import {readPresetPatch} from './loading';
 
 const COPY_FAILURE = {
   message: "Can't copy this preset",
@@ -18,11 +21,15 @@ const SHARE_FAILURE = {
 };
 
 /** A null `preset` stands for the current sound, unsaved edits included. */
-const readExportedDocument = preset => (dispatch, getState) => {
-  const patch = selectPatch(getState());
-  return preset
-    ? dispatch(readDocument(preset))
-    : {metadata: patch.preset ?? {name: UNTITLED_NAME}, patch};
+const readExportedDocument = preset => async (dispatch, getState) => {
+  const patch = preset
+    ? await dispatch(readPresetPatch(preset))
+    : selectPatch(getState());
+  const metadata = patch.preset ?? {name: UNTITLED_NAME};
+  return {
+    metadata: patch.isEdited ? removeFactoryCredit(metadata) : metadata,
+    patch,
+  };
 };
 
 /** Android drops a long text with no error, so only reading it back proves the copy. */

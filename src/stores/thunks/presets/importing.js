@@ -18,32 +18,37 @@ const NO_PRESET_MESSAGE = "Clipboard doesn't contain a preset.";
  * `results` has one `{label, preset, warnings}` or `{label, failure}` per input.
  * A preset that arrives alone is loaded, so that it can be played at once.
  */
-const completeImport = results => async dispatch => {
-  const presets = results.flatMap(({preset}) => preset ?? []);
-  const problems = results.filter(
-    ({failure, warnings}) => failure || warnings.length > 0,
-  );
-  if (problems.length > 0) {
-    dispatch(
-      importReportChanged({
-        importedCount: presets.length,
-        totalCount: results.length,
-        problems,
-      }),
+const completeImport =
+  results =>
+  async (dispatch, _, {sampleLibrary}) => {
+    const presets = results.flatMap(({preset}) => preset ?? []);
+    const problems = results.filter(
+      ({failure, warnings}) => failure || warnings.length > 0,
     );
-  } else {
-    const subject =
-      presets.length > 1 ? `${presets.length} presets` : `“${presets[0].name}”`;
-    dispatch(noticeShown({kind: 'success', message: `Imported ${subject}`}));
-  }
-  if (presets.length > 0) {
-    await dispatch(refreshUserBank());
-    dispatch(showUserBank());
-  }
-  if (results.length === 1 && presets.length === 1) {
-    await dispatch(loadPreset(presets[0]));
-  }
-};
+    if (problems.length > 0) {
+      dispatch(
+        importReportChanged({
+          importedCount: presets.length,
+          totalCount: results.length,
+          problems,
+        }),
+      );
+    } else {
+      const subject =
+        presets.length > 1
+          ? `${presets.length} presets`
+          : `“${presets[0].name}”`;
+      dispatch(noticeShown({kind: 'success', message: `Imported ${subject}`}));
+    }
+    if (presets.length > 0) {
+      await dispatch(refreshUserBank());
+      dispatch(showUserBank());
+    }
+    if (results.length === 1 && presets.length === 1) {
+      await dispatch(loadPreset(presets[0]));
+    }
+    sampleLibrary.cache.releaseUnused();
+  };
 
 async function importFile(file, addDocument, presetFiles) {
   try {

@@ -11,11 +11,17 @@ import {loadingPresetChanged} from '../../slices/presets';
 import {recentEditAdded} from '../../slices/recentEdits';
 import {refreshUserBank} from './listing';
 
-/** Returns `{metadata, patch}` for an entry of either bank. */
-export const readDocument =
+// Longer than the interval between the taps of a user who skips through a bank.
+const RAPID_CHOICE_DELAY_MS = 250;
+
+const sleep = durationMs =>
+  new Promise(resolve => setTimeout(resolve, durationMs));
+
+/** Returns the patch of an entry of either bank, without reading its sample. */
+export const readPresetPatch =
   preset =>
   (_dispatch, _getState, {factoryBank, userBank}) =>
-    (preset.bank === 'factory' ? factoryBank : userBank).loadPreset(preset);
+    (preset.bank === 'factory' ? factoryBank : userBank).readPatch(preset);
 
 /** Replaces the patch, and keeps unsaved edits under Recent edits. */
 export const replacePatch = patch => (dispatch, getState) => {
@@ -26,25 +32,45 @@ export const replacePatch = patch => (dispatch, getState) => {
   dispatch(patchLoaded(patch));
 };
 
-export const loadPreset =
-  (preset, {isInitial = false} = {}) =>
-  async (dispatch, getState) => {
-    // The user's last choice wins, whichever file is read last.
-    const isChosen = () => getState().presets.loadingPreset?.id === preset.id;
-    dispatch(loadingPresetChanged(preset));
+/** The patch enters the store only when its sample is decoded. */
+const loadChoice =
+  (choice, options) =>
+  async (dispatch, getState, {patchSamples, sampleLibrary}) => {
+    const isChosen = () => getState().presets.loadingPreset === choice;
     try {
-      const {metadata, patch} = await dispatch(readDocument(preset));
+      const patch = isChosen() && (await dispatch(readPresetPatch(choice)));
+      if (isChosen() && patch.sample) {
+        await patchSamples.decodeSample(patch);
+      }
       if (isChosen()) {
-        dispatch(replacePatch({...patch, preset: metadata, isInitial}));
+        dispatch(replacePatch({...patch, ...options}));
       }
     } catch (error) {
       if (isChosen()) {
         dispatch(loadingPresetChanged(null));
-        const message = `Can't open “${preset.name}”`;
+        const message = `Can't open “${choice.name}”`;
         dispatch(errorShown(error, {message, detail: STORAGE_ADVICE}));
       }
       await dispatch(refreshUserBank());
     }
+    // A waiting choice may have the same sample.
+    if (getState().presets.loadingPreset === null) {
+      sampleLibrary.cache.releaseUnused();
+    }
+  };
+
+/** Of several quick choices, only the last is loaded. `options` is `{isInitial}`. */
+export const loadPreset =
+  (preset, options) =>
+  async (dispatch, getState, {enqueueLoad}) => {
+    const replacesChoice = getState().presets.loadingPreset !== null;
+    // A copy, so that two choices of one preset differ.
+    const choice = {...preset};
+    dispatch(loadingPresetChanged(choice));
+    if (replacesChoice) {
+      await sleep(RAPID_CHOICE_DELAY_MS);
+    }
+    await enqueueLoad(() => dispatch(loadChoice(choice, options)));
   };
 
 /** `offset` is 1 for the next preset and -1 for the previous one. */
@@ -56,8 +82,8 @@ export const loadInitPreset = () =>
 
 /** Does nothing once the user has a stored patch. */
 export const loadFirstLaunchPreset = () => async (dispatch, getState) => {
-  const {preset, isEdited} = selectPatch(getState());
-  if (preset === null && !isEdited) {
+  const {loadId, isEdited} = selectPatch(getState());
+  if (loadId === null && !isEdited) {
     const firstPreset = findFactoryPreset(FIRST_LAUNCH_PRESET_ID);
     await dispatch(loadPreset(firstPreset, {isInitial: true}));
   }

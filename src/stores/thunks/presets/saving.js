@@ -20,11 +20,15 @@ const DELETE_FAILURE = {
   detail: 'It is still in your bank. Try again.',
 };
 
-const completeSave = (preset, patch) => dispatch => {
-  dispatch(presetSaved({preset, patch}));
-  dispatch(noticeShown({kind: 'success', message: `Saved “${preset.name}”`}));
-  return dispatch(refreshUserBank());
-};
+const completeSave =
+  (preset, patch) =>
+  async (dispatch, _, {flushStoredState}) => {
+    dispatch(presetSaved({preset, patch}));
+    // A launch after "Saved" must know of the save, or it would see a conflict.
+    await flushStoredState();
+    dispatch(noticeShown({kind: 'success', message: `Saved “${preset.name}”`}));
+    await dispatch(refreshUserBank());
+  };
 
 const overwritePreset =
   () =>

@@ -3,10 +3,12 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Music from 'lucide-react-native/icons/music';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {PICKER_FAILURE} from '../../../../constants/messages';
 import {ENGINE_SETTINGS} from '../../../../constants/parameters';
 import {useSetting} from '../../../../hooks/useSetting';
+import {selectTuningTable} from '../../../../stores/selectors';
+import {tuningTableChanged} from '../../../../stores/slices/tuning';
 import {pickTuningTable} from '../../../../stores/thunks/tuning';
 import {describeError} from '../../../../utils/UserError';
 import {Button} from '../../../common/Button';
@@ -49,7 +51,7 @@ function ReferencePitch() {
 export function TuningCard() {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const [table, setTable] = useSetting('tuningTable');
+  const table = useSelector(selectTuningTable);
   const [failure, setFailure] = useState(null);
   const tableName = table?.name ?? NO_TABLE_NAME;
 
@@ -61,7 +63,7 @@ export function TuningCard() {
   };
   const clearTable = () => {
     setFailure(null);
-    setTable(null);
+    dispatch(tuningTableChanged(null));
   };
 
   return (

@@ -3,6 +3,7 @@ import {editUndone} from '../../../src/stores/slices/history';
 import {
   modSlotAdded,
   paramChanged,
+  paramsChanged,
   patchLoaded,
   sampleRemoved,
 } from '../../../src/stores/slices/patch';
@@ -63,34 +64,54 @@ test('a setting that only the view uses does not reach the engine', () => {
   expect(audioEngine.getCalls('setSettings')).toEqual([]);
 });
 
-test('a patch with another sample is sent only once that sample is decoded', async () => {
+test('two parameters in one action do not restart held notes', () => {
+  store.dispatch(paramsChanged({values: {pan: 1, volume: 0.1}}));
+  const [[sound]] = audioEngine.getCalls('setSound');
+  expect(sound.params).toMatchObject({pan: 1, volume: 0.1});
+  expect(sound.restartsNotes).toBeFalsy();
+});
+
+test('a patch and its sample arrive in one call that restarts held notes', async () => {
   const patch = await createPatchWithSample('other');
   patch.params.pan = 1;
   store.dispatch(patchLoaded(patch));
-  expect(audioEngine.getCalls('setPatch')).toEqual([]);
   await waitForSample();
-  expect(audioEngine.getCalls('setPatch')[0][0].params.pan).toBe(1);
-});
-
-test('overlapping patch loads play only the last one', async () => {
-  const patches = await Promise.all(['a', 'b', 'c'].map(createPatchWithSample));
-  patches.forEach(patch => store.dispatch(patchLoaded(patch)));
-  await waitForSample();
-  expect(audioEngine.getCalls('setSample').map(([pcm]) => pcm.sha256)).toEqual([
-    patches[2].sample.sha256,
+  expect(audioEngine.getCalls('setSound')).toMatchObject([
+    [
+      {
+        params: {pan: 1},
+        pcm: {sha256: patch.sample.sha256},
+        restartsNotes: true,
+      },
+    ],
   ]);
 });
 
-test('overlapping patch loads release every decoded sample', async () => {
-  const patches = await Promise.all(['a', 'b'].map(createPatchWithSample));
+test('an edit made while the sample decodes arrives with the sample', async () => {
+  store.dispatch(patchLoaded(await createPatchWithSample('other')));
+  store.dispatch(paramChanged({path: 'pan', value: 1}));
+  await waitForSample();
+  expect(audioEngine.getCalls('setParam')).toEqual([]);
+  expect(audioEngine.state.instanceState.params.pan).toBe(1);
+});
+
+test('overlapping patch loads decode only the last one', async () => {
+  const patches = await Promise.all(['a', 'b', 'c'].map(createPatchWithSample));
   patches.forEach(patch => store.dispatch(patchLoaded(patch)));
   await waitForSample();
-  expect(audioEngine.openHandles.size).toBe(0);
+  expect(audioEngine.getCalls('decode')).toHaveLength(1);
+  expect(audioEngine.state.pcm.sha256).toBe(patches[2].sample.sha256);
+});
+
+test('only the sample that plays keeps a handle', async () => {
+  store.dispatch(patchLoaded(await createPatchWithSample('other')));
+  await waitForSample();
+  expect([...audioEngine.openHandles]).toEqual([audioEngine.state.pcm]);
 });
 
 test('removing the sample clears it in the engine', () => {
   store.dispatch(sampleRemoved());
-  expect(audioEngine.getCalls('setSample')[0][0]).toBeNull();
+  expect(audioEngine.state.pcm).toBeNull();
 });
 
 test('a missing sample file is reported', async () => {

@@ -26,11 +26,11 @@ function listEngineCalls(audioEngine, previous, {params, modSlots}) {
   return calls;
 }
 
-/** Sends one change as itself, and several as one atomic patch replacement. */
-export function sendPatchChanges(audioEngine, previous, patch) {
-  const calls = previous && listEngineCalls(audioEngine, previous, patch);
-  if (!calls || calls.length > 1) {
-    audioEngine.setPatch({params: patch.params, modSlots: patch.modSlots});
+/** Sends one change as itself, and several in one call. Held notes continue. */
+export function sendPatchEdits(audioEngine, previous, patch) {
+  const calls = listEngineCalls(audioEngine, previous, patch);
+  if (calls.length > 1) {
+    audioEngine.setSound({params: patch.params, modSlots: patch.modSlots});
   } else {
     calls[0]?.();
   }
