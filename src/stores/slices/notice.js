@@ -1,11 +1,16 @@
-import {createSlice, nanoid} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, nanoid} from '@reduxjs/toolkit';
 import {describeError} from '../../utils/UserError';
+import {editUndone} from './history';
+import {isPatchEdit, patchLoaded} from './patch';
 
 const noticeSlice = createSlice({
   name: 'notice',
   initialState: null,
   reducers: {
-    /** Payload: `{kind: 'info' | 'success' | 'error', message, detail}` */
+    /**
+     * Payload: `{kind: 'info' | 'success' | 'error', message, detail, button}`.
+     * The optional `button`, `{title, action}`, dispatches its action.
+     */
     noticeShown: {
       prepare: notice => ({payload: {id: nanoid(), kind: 'info', ...notice}}),
       reducer: (_, {payload}) => payload,
@@ -13,6 +18,11 @@ const noticeSlice = createSlice({
     noticeHidden: (notice, {payload: id}) =>
       notice?.id === id ? null : notice,
   },
+  // A button acts on the sound as it was when its notice appeared.
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(isPatchEdit, patchLoaded, editUndone), notice =>
+      notice?.button ? null : notice,
+    ),
 });
 
 export const {noticeShown, noticeHidden} = noticeSlice.actions;

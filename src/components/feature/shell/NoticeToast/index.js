@@ -8,6 +8,7 @@ import Toast from 'react-native-toast-message';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTheme} from '../../../../hooks/useTheme';
 import {noticeHidden} from '../../../../stores/slices/notice';
+import {Button} from '../../../common/Button';
 import {Icon} from '../../../common/Icon';
 import {Typography} from '../../../common/Typography';
 import {useStyles} from './style';
@@ -18,13 +19,20 @@ const KINDS = {
   error: {icon: CircleAlert, tone: 'danger', durationMs: 8000},
 };
 
+const BUTTON_DURATION_MS = 8000;
+
 function NoticeCard({notice}) {
   const styles = useStyles();
+  const dispatch = useDispatch();
   const {icon, tone} = KINDS[notice.kind];
+  const pressButton = () => {
+    dispatch(noticeHidden(notice.id));
+    dispatch(notice.button.action);
+  };
   return (
-    <View accessible role="alert" style={styles.card}>
+    <View style={styles.card}>
       <Icon glyph={icon} tone={tone} />
-      <View style={styles.text}>
+      <View accessible role="alert" style={styles.text}>
         <Typography variant="control">{notice.message}</Typography>
         {notice.detail && (
           <Typography variant="detail" tone="textSecondary">
@@ -32,6 +40,9 @@ function NoticeCard({notice}) {
           </Typography>
         )}
       </View>
+      {notice.button && (
+        <Button title={notice.button.title} onPress={pressButton} />
+      )}
     </View>
   );
 }
@@ -54,7 +65,9 @@ function MountedNotice({notice}) {
       type: 'notice',
       props: notice,
       topOffset,
-      visibilityTime: KINDS[notice.kind].durationMs,
+      visibilityTime: notice.button
+        ? BUTTON_DURATION_MS
+        : KINDS[notice.kind].durationMs,
       onHide: () => dispatch(noticeHidden(notice.id)),
     });
     AccessibilityInfo.announceForAccessibility(notice.message);
