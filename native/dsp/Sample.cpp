@@ -16,12 +16,27 @@ size_t getGuardedValueCount(const MipLevel& level) {
   return 2 * static_cast<size_t>(level.frameCount + 2 * kMipGuardFrames);
 }
 
+// Constructs `count` values at `address`, and advances it past them.
+template <typename Value>
+std::span<Value> constructValues(std::byte*& address, size_t count) {
+  const std::span values(reinterpret_cast<Value*>(address), count);
+  std::uninitialized_value_construct(values.begin(), values.end());
+  address += values.size_bytes();
+  return values;
+}
+
 }  // namespace
 
 Sample::Sample(int frameCount) : frameCount_(frameCount) {
   // One point more than the duration needs absorbs rounding at the end of the sample.
-  const auto pointCount = static_cast<size_t>(getDurationSeconds() * kAnalysisRate) + 2;
-  storageSize_ = pointCount * sizeof(AnalysisPoint) + sizeof(SampleSummary);
+  const auto countPoints = [&](double rate) {
+    return static_cast<size_t>(getDurationSeconds() * rate) + 2;
+  };
+  const size_t analysisCount = countPoints(kAnalysisRate);
+  const size_t pitchCount = countPoints(kPitchTrackRate);
+  const size_t maxOnsetCount = countPoints(1 / kMinOnsetIntervalSeconds);
+  storageSize_ = analysisCount * sizeof(AnalysisPoint) + pitchCount * sizeof(PitchPoint) +
+                 maxOnsetCount * sizeof(Onset) + sizeof(SampleSummary);
   for (int index = 0; index < kMipLevelCount; ++index) {
     MipLevel& level = levels_[index];
     level.rate = getLevelRate(index);
@@ -32,10 +47,12 @@ Sample::Sample(int frameCount) : frameCount_(frameCount) {
   storage_.reset(new std::byte[storageSize_]);
 
   // The parts are in descending order of alignment.
-  analysis_ = {reinterpret_cast<AnalysisPoint*>(storage_.get()), pointCount};
-  std::uninitialized_value_construct(analysis_.begin(), analysis_.end());
-  summary_ = new (analysis_.data() + pointCount) SampleSummary;
-  auto* values = reinterpret_cast<int16_t*>(summary_ + 1);
+  std::byte* address = storage_.get();
+  analysis_ = constructValues<AnalysisPoint>(address, analysisCount);
+  pitchTrack_ = constructValues<PitchPoint>(address, pitchCount);
+  onsets_ = constructValues<Onset>(address, maxOnsetCount);
+  summary_ = constructValues<SampleSummary>(address, 1).data();
+  auto* values = reinterpret_cast<int16_t*>(address);
   for (MipLevel& level : levels_) {
     level.frames = values + ptrdiff_t{2} * kMipGuardFrames;
     values += getGuardedValueCount(level);
@@ -64,6 +81,25 @@ double Sample::getSteadyFrequency(double seconds, double radiusSeconds) const {
   const auto median = frequencies.begin() + matchCount / 2;
   std::nth_element(frequencies.begin(), median, frequencies.begin() + matchCount);
   return *median;
+}
+
+double Sample::getCycles(double seconds) const {
+  const size_t index = getPitchIndex(seconds);
+  const PitchPoint& point = pitchTrack_[index];
+  return point.cycles +
+         point.frequencyHz * (seconds - static_cast<double>(index) / kPitchTrackRate);
+}
+
+double Sample::findSecondsAtCycles(double cycles, double nearSeconds) const {
+  size_t index = getPitchIndex(nearSeconds);
+  while (index > 0 && pitchTrack_[index].cycles > cycles) {
+    --index;
+  }
+  while (index + 1 < pitchTrack_.size() && pitchTrack_[index + 1].cycles <= cycles) {
+    ++index;
+  }
+  const PitchPoint& point = pitchTrack_[index];
+  return static_cast<double>(index) / kPitchTrackRate + (cycles - point.cycles) / point.frequencyHz;
 }
 
 }  // namespace sirocco

@@ -1,5 +1,6 @@
 #pragma once
 
+#include <algorithm>
 #include <array>
 #include <cstddef>
 #include <cstdint>
@@ -21,6 +22,13 @@ inline constexpr int kMipGuardFrames = 8;
 inline constexpr float kMipFullScale = 16384;
 // Analysis point i lies at i / kAnalysisRate seconds.
 inline constexpr int kAnalysisRate = 20;
+// Pitch point i lies at i / kPitchTrackRate seconds.
+inline constexpr int kPitchTrackRate = 200;
+inline constexpr double kMinOnsetIntervalSeconds = 0.025;
+inline constexpr int kMaxChordNoteCount = 6;
+
+// In the option order of parameters.json, after `auto`.
+enum class SampleKind : uint8_t { kNote, kChord, kVoice, kLoop, kTexture };
 
 // What the interface shows of a sample.
 struct SampleSummary {
@@ -32,6 +40,10 @@ struct SampleSummary {
   bool hasRoot = false;
   int rootNote = 60;
   float rootCents = 0;
+  SampleKind kind = SampleKind::kTexture;
+  // The measured fundamentals of the notes at the strong position, ascending; 0 where unused.
+  std::array<float, kMaxChordNoteCount> chordFrequenciesHz{};
+  int onsetCount = 0;
 };
 
 // Describes the sample from one analysis point to the next.
@@ -42,6 +54,24 @@ struct AnalysisPoint {
   float phase = 0;
   // The RMS amplitude around the point, relative to the sample's peak.
   float amplitude = 0;
+};
+
+// Describes the fundamental from one point of the pitch track to the next.
+struct PitchPoint {
+  // The unwrapped phase at the point: the integral of frequencyHz. Within a voiced stretch, equal
+  // fractions are equal points of the period.
+  double cycles = 0;
+  // Never 0: an unvoiced stretch is bridged between its voiced neighbors.
+  float frequencyHz = 0;
+  // 0 where the sample is unvoiced, else its periodicity, up to 1.
+  float voicing = 0;
+};
+
+struct Onset {
+  // The start of the attack.
+  double seconds = 0;
+  // The rise in amplitude, 0..1, relative to the sample's strongest onset.
+  float strength = 0;
 };
 
 // One band-limited copy of the sample, oversampled twice, as interleaved stereo.
@@ -77,6 +107,22 @@ class Sample {
   // within `radiusSeconds`, which removes the tracker's jitter.
   double getSteadyFrequency(double seconds, double radiusSeconds) const;
 
+  std::span<const PitchPoint> getPitchTrack() const { return pitchTrack_; }
+
+  // Returns the pitch point at or before `seconds`, or the nearest one outside the sample.
+  const PitchPoint& getPitchPoint(double seconds) const {
+    return pitchTrack_[getPitchIndex(seconds)];
+  }
+
+  // Returns the pitch track's phase at `seconds`. It increases strictly, also outside the sample.
+  double getCycles(double seconds) const;
+
+  // The inverse of getCycles. Its cost grows with the result's distance from `nearSeconds`.
+  double findSecondsAtCycles(double cycles, double nearSeconds) const;
+
+  // In ascending time, at least kMinOnsetIntervalSeconds apart.
+  std::span<const Onset> getOnsets() const { return onsets_.first(summary_->onsetCount); }
+
   // The whole content, free of pointers. Copying it into a Sample of the same frame count clones
   // the sample, also into another WebAssembly instance.
   std::span<const std::byte> getStorage() const { return {storage_.get(), storageSize_}; }
@@ -85,11 +131,18 @@ class Sample {
  private:
   friend class SampleBuilder;
 
+  size_t getPitchIndex(double seconds) const {
+    const auto lastIndex = static_cast<double>(pitchTrack_.size() - 1);
+    return static_cast<size_t>(std::clamp(seconds * kPitchTrackRate, 0.0, lastIndex));
+  }
+
   int frameCount_;
   size_t storageSize_ = 0;
   std::unique_ptr<std::byte[]> storage_;
   // Views into storage_.
   std::span<AnalysisPoint> analysis_;
+  std::span<PitchPoint> pitchTrack_;
+  std::span<Onset> onsets_;
   SampleSummary* summary_ = nullptr;
   std::array<MipLevel, kMipLevelCount> levels_;
 };

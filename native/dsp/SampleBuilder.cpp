@@ -4,8 +4,11 @@
 #include <cmath>
 
 #include "dsp/Mipmap.h"
-#include "dsp/PitchTracker.h"
 #include "dsp/SampleAnalysis.h"
+#include "dsp/analysis/AlignmentTracker.h"
+#include "dsp/analysis/BandPowers.h"
+#include "dsp/analysis/OnsetDetector.h"
+#include "dsp/analysis/PitchTracker.h"
 
 namespace sirocco {
 namespace {
@@ -50,7 +53,11 @@ std::unique_ptr<Sample> SampleBuilder::finish() {
   baseFrames_ = std::vector<float>();
   fillCoarserLevels(sample->levels_);
 
-  trackPitch(sample->levels_[kPitchLevelIndex], sample->analysis_);
+  trackAlignment(*sample, sample->analysis_);
+  trackPitch(*sample, sample->pitchTrack_);
+  const std::vector<Onset> onsets = detectOnsets(measureBandPowers(*sample));
+  std::ranges::copy(onsets, sample->onsets_.begin());
+  summary.onsetCount = static_cast<int>(onsets.size());
   detectRoot(sample->analysis_, sample->getDurationSeconds(), summary);
   return sample;
 }

@@ -1,4 +1,4 @@
-#include "dsp/PitchTracker.h"
+#include "dsp/analysis/AlignmentTracker.h"
 
 #include <algorithm>
 #include <cmath>
@@ -6,13 +6,15 @@
 #include <numbers>
 #include <vector>
 
-#include "dsp/Simd.h"
+#include "dsp/analysis/Signal.h"
 
 // The period search is YIN (de Cheveigné and Kawahara, 2002). Its aperiodicity is 0 at a lag where
 // the signal repeats exactly, and about 1 for noise.
 namespace sirocco {
 namespace {
 
+// 24 kHz, with content up to 5 kHz.
+constexpr int kAlignmentLevelIndex = 4;
 constexpr int kMinPeriodFrames = 4;
 constexpr int kMaxPeriodFrames = 896;
 // The comparison window, plus lags up to one analysis interval and a half period.
@@ -26,18 +28,6 @@ constexpr double kExactAperiodicity = 0.02;
 // A point is not pitched if the level holds less than this share of its amplitude.
 constexpr float kMinBandShare = 0.05f;
 constexpr float kMinPitchedAmplitude = 3e-4f;
-
-struct Dip {
-  double lag;
-  double depth;
-};
-
-// Returns the vertex of the parabola through a local minimum at `lag` and its neighbors.
-Dip interpolateDip(int lag, double before, double center, double after) {
-  const double curvature = before - 2 * center + after;
-  const double offset = curvature > 0 ? 0.5 * (before - after) / curvature : 0;
-  return {lag + offset, center - 0.25 * (before - after) * offset};
-}
 
 // One channel of a level around an analysis point. Its first third is the comparison window.
 class Excerpt {
@@ -97,10 +87,11 @@ class Excerpt {
     const int maxLag = getFrameCount() - windowFrames_ - 1;
     const double maxCount =
         std::min(std::round(spanFrames / period), std::floor(maxLag / period - 0.25));
-    period = descendToDip(period, period / 4, maxLag);
+    const auto measure = [&](int lag) { return measureDifference(lag); };
+    period = descendToDip(period, period / 4 + 1, maxLag, measure);
     for (int count = 1; count < maxCount;) {
       count = std::min(2 * count, static_cast<int>(maxCount));
-      period = descendToDip(count * period, period / 4, maxLag) / count;
+      period = descendToDip(count * period, period / 4 + 1, maxLag, measure) / count;
     }
     return period;
   }
@@ -120,16 +111,7 @@ class Excerpt {
   int getFrameCount() const { return static_cast<int>(values_.size()); }
 
   double measureDifference(int lag) const {
-    const float* values = values_.data();
-    Float4 lowSum{};
-    Float4 highSum{};
-    for (int index = 0; index < windowFrames_; index += 8) {
-      const Float4 low = loadFloat4(values + index) - loadFloat4(values + index + lag);
-      const Float4 high = loadFloat4(values + index + 4) - loadFloat4(values + index + lag + 4);
-      lowSum += low * low;
-      highSum += high * high;
-    }
-    return sumLanes(lowSum + highSum);
+    return sumSquaredDifferences(values_.data(), values_.data() + lag, windowFrames_);
   }
 
   // Returns the local minima of the aperiodicity in ascending lag.
@@ -154,38 +136,15 @@ class Excerpt {
     return dips;
   }
 
-  // Returns the local minimum of the difference within `radius` of `startLag`, else `startLag`.
-  double descendToDip(double startLag, double radius, int maxLag) const {
-    int lag = static_cast<int>(std::lround(startLag));
-    while (std::abs(lag - startLag) <= radius + 1 && lag <= maxLag) {
-      const double before = measureDifference(lag - 1);
-      const double center = measureDifference(lag);
-      const double after = measureDifference(lag + 1);
-      if (center <= before && center <= after) {
-        return interpolateDip(lag, before, center, after).lag;
-      }
-      lag += before < after ? -1 : 1;
-    }
-    return startLag;
-  }
-
   std::vector<float> values_;
   int windowFrames_;
   int centerIndex_ = 0;
 };
 
-// The channels' sum could cancel, so the tracker reads one channel.
-int findLouderChannel(const MipLevel& level) {
-  int64_t balance = 0;
-  for (ptrdiff_t frame = 0; frame < level.frameCount; ++frame) {
-    balance += std::abs(level.frames[2 * frame + 1]) - std::abs(level.frames[2 * frame]);
-  }
-  return balance > 0 ? 1 : 0;
-}
-
 }  // namespace
 
-void trackPitch(const MipLevel& level, std::span<AnalysisPoint> points) {
+void trackAlignment(const Sample& sample, std::span<AnalysisPoint> points) {
+  const MipLevel& level = sample.getLevel(kAlignmentLevelIndex);
   const int channel = findLouderChannel(level);
   const int intervalFrames = static_cast<int>(level.rate) / kAnalysisRate;
   AnalysisPoint previous;
