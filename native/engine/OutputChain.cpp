@@ -9,6 +9,8 @@ constexpr float kSilentOutputLevel = 1e-6f;
 // Keeps kAntiDenormal out of the output.
 constexpr float kFlushedOutputLevel = 1e-12f;
 constexpr double kMeterSeconds = 0.3;
+// The fade of the tails, then the settling of the DC blocker.
+constexpr double kClearingSeconds = 0.04;
 
 Chorus::Params createChorusParams(const ModulatedValues& values) {
   return {values[param::kChorusRateHz], values[param::kChorusDepth]};
@@ -47,6 +49,7 @@ void OutputChain::prepare(double sampleRate) {
 void OutputChain::start(const ModulatedValues& values, const MusicalClock& clock) {
   isRunning_ = true;
   silentFrameCount_ = 0;
+  clearingFrameCount_ = 0;
   drive_.start(values[param::kDrive], sampleRate_);
   chorus_.start(values[param::kChorusMix], createChorusParams(values));
   delay_.start(values[param::kDelayMix], createDelayParams(values, clock));
@@ -66,6 +69,8 @@ void OutputChain::update(const ModulatedValues& values, const MusicalClock& cloc
     meterPeak_ = StereoVector{};
     return;
   }
+  clearingFrameCount_ = std::max(0, clearingFrameCount_ - kTickFrames);
+  dcBlocker_.setFastSettling(clearingFrameCount_ > 0 && !hasInput);
   drive_.update(values[param::kDrive]);
   chorus_.update(values[param::kChorusMix], createChorusParams(values));
   delay_.update(values[param::kDelayMix], createDelayParams(values, clock));
@@ -89,6 +94,8 @@ void OutputChain::process(std::span<StereoVector> frames) {
 }
 
 void OutputChain::clearTails() {
+  clearingFrameCount_ = static_cast<int>(kClearingSeconds * sampleRate_);
+  chorus_.clearTail();
   delay_.clearTail();
   reverb_.clearTail();
 }

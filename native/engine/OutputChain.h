@@ -35,6 +35,7 @@ class OutputChain {
   float meterDecay_ = 0;
   bool isRunning_ = false;
   int silentFrameCount_ = 0;
+  int clearingFrameCount_ = 0;  // Counts down after clearTails.
   StereoVector tickPeak_{};
   StereoVector meterPeak_{};
   Drive drive_;

@@ -31,25 +31,22 @@ class EffectSend {
     wet_.jumpTo(computeGain(mix));
   }
 
-  // Fades out what the effect holds, then empties it.
-  void clearTail() { isClearing_ = isRunning_; }
+  // Fades out what the effect holds, then empties it. A stopped effect too, since modulation may
+  // start it while its input is still fading.
+  void clearTail() { isClearing_ = true; }
 
   // Call once per tick.
   void update(float mix, const Params& params) {
     const bool wasRunning = isRunning_;
     isRunning_ = mix > 0 || wet_.getTarget() > 0 || dry_.getTarget() < 1;
+    const bool hasFadedOut = advanceTailFade();
     if (!isRunning_) {
       return;
     }
-    if (!wasRunning || tailGain_ == 0) {
+    if (!wasRunning || hasFadedOut) {
       // The input fades in, or its abrupt start would come back as a click.
       effect_.start(params);
       send_.jumpTo(0);
-      isClearing_ = false;
-      tailGain_ = 1;
-    }
-    if (isClearing_) {
-      tailGain_ = moveToward(tailGain_, 0, fadeStep_);
     }
     effect_.update(params);
     send_.rampTo(moveToward(send_.getTarget(), 1, fadeStep_));
@@ -77,6 +74,18 @@ class EffectSend {
   static constexpr double kFadeSeconds = 0.01;
 
   static float computeGain(float share) { return std::sin(share * std::numbers::pi_v<float> / 2); }
+
+  // Returns whether the fade ended with the previous tick.
+  bool advanceTailFade() {
+    const bool hasFadedOut = tailGain_ == 0;
+    if (hasFadedOut) {
+      tailGain_ = 1;
+    } else if (isClearing_) {
+      tailGain_ = moveToward(tailGain_, 0, fadeStep_);
+      isClearing_ = tailGain_ > 0;
+    }
+    return hasFadedOut;
+  }
 
   Effect effect_;
   TickBuffer wetFrames_{};
