@@ -25,11 +25,6 @@ WaveWeights getWaveWeights(float shape) {
   return {1 - getProgress(0), getProgress(0) - getProgress(1), getProgress(1), -getProgress(2)};
 }
 
-// Converts cycles to a phase that wraps at 2^32.
-uint32_t toFixedPhase(double cycles) {
-  return static_cast<uint32_t>(static_cast<int64_t>((cycles - std::floor(cycles)) * 0x1p32));
-}
-
 // Interpolates `table` linearly at `phase` and at the three phases that follow by `step`.
 Float4 readWavetable(const Wavetables::Table& table, uint32_t phase, uint32_t step) {
   constexpr int kFractionBits = 32 - Wavetables::kIndexBits;

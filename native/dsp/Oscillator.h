@@ -1,5 +1,6 @@
 #pragma once
 
+#include <cmath>
 #include <cstdint>
 
 namespace sirocco {
@@ -10,6 +11,11 @@ struct Waveform {
   // The fraction of a cycle in which the pulse is high.
   float pulseWidth = 0.5f;
 };
+
+// Converts cycles to a phase that wraps at 2^32. Any thread.
+inline uint32_t toFixedPhase(double cycles) {
+  return static_cast<uint32_t>(static_cast<int64_t>((cycles - std::floor(cycles)) * 0x1p32));
+}
 
 // Adds `frameCount` frames, a multiple of 4, of a band-limited waveform to `output`, morphing from
 // `from` to `to`. `phase` is in cycles. At or above the Nyquist frequency it adds nothing. Audio

@@ -11,6 +11,8 @@ namespace {
 constexpr double kDensityAverageSeconds = 0.4;
 // Grains within 0.5 dB of the coherent level get a gain of exactly 1, and so no modulation.
 constexpr float kCoherentPowerShare = 0.89f;
+// The mean square of a window divided by its mean.
+constexpr float kWindowPowerRatio = 0.75f;
 // Keeps the sums normal and their ratios defined during silence.
 constexpr float kDensityPowerFloor = 1e-15f;
 
@@ -30,19 +32,10 @@ void DensityCompensator::start(double sampleRate) {
   retention_ = static_cast<float>(1 - kGrainRunFrames / (kDensityAverageSeconds * sampleRate));
 }
 
-void DensityCompensator::process(StereoRun& run, float sourcePower) {
-  const auto accumulate = [&](float& energy, float power) {
-    energy = retention_ * energy + power + kDensityPowerFloor;
-  };
-  accumulate(measuredEnergy_, (measurePower(run.left) + measurePower(run.right)) / 2);
-  accumulate(coherentEnergy_, sourcePower * amplitudeSum_ * amplitudeSum_);
-  accumulate(incoherentEnergy_, sourcePower * powerSum_);
-  amplitudeSum_ = 0;
-  powerSum_ = 0;
-
-  // The two predictions bound the gain, so a lone grain or a silent source is never boosted.
-  const float energy = std::max(measuredEnergy_, incoherentEnergy_);
-  const float target = std::sqrt(std::max(1.0f, kCoherentPowerShare * coherentEnergy_ / energy));
+void DensityCompensator::process(StereoRun& run, float sourcePower, float outputGain) {
+  updateCompensation((measurePower(run.left) + measurePower(run.right)) / 2, sourcePower);
+  sums_ = {};
+  const float target = compensation_ * outputGain;
   const float start = gain_ > 0 ? gain_ : target;
   const float step = (target - start) / kGrainRunFrames;
   Float4 gain = start + step * Float4{0, 1, 2, 3};
@@ -52,6 +45,29 @@ void DensityCompensator::process(StereoRun& run, float sourcePower) {
     gain += 4 * step;
   }
   gain_ = target;
+}
+
+void DensityCompensator::updateCompensation(float measuredPower, float sourcePower) {
+  const float coherentPower = sums_.amplitude * sums_.amplitude;
+  const float predictedPower =
+      sums_.coherentAmplitude * sums_.coherentAmplitude +
+      kWindowPowerRatio * sums_.weightedIncoherentAmplitude * sums_.amplitude;
+  const auto accumulate = [&](float& energy, float power) {
+    energy = retention_ * energy + power + kDensityPowerFloor;
+  };
+  accumulate(measuredEnergy_, measuredPower);
+  accumulate(predictedEnergy_, sourcePower * predictedPower);
+  accumulate(incoherentEnergy_, sourcePower * sums_.power);
+  if (predictedPower < kDensityPowerFloor) {
+    return;
+  }
+
+  // Random phases bound the loss, so a lone grain or a silent source is never boosted.
+  const float correction = std::max(measuredEnergy_, incoherentEnergy_) / predictedEnergy_;
+  const float power = std::max({correction * predictedPower,
+                                kWindowPowerRatio * sums_.weightedAmplitude * sums_.amplitude,
+                                sums_.joinedAmplitude * sums_.joinedAmplitude});
+  compensation_ = std::sqrt(std::max(1.0f, kCoherentPowerShare * coherentPower / power));
 }
 
 }  // namespace sirocco

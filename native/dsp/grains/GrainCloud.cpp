@@ -14,11 +14,13 @@ void GrainCloud::prepare(double sampleRate) {
 void GrainCloud::start(const Sample* sample, uint64_t seed) {
   sample_ = sample;
   random_ = Random(seed);
-  playhead_ = {};
+  scanner_ = {};
+  onsetLock_ = {};
+  phase_ = {};
   isFirstRun_ = true;
   scheduler_ = {};
   reader_.start(sampleRate_);
-  grainCount_ = 0;
+  pool_.clear();
   runReadIndex_ = kGrainRunFrames;
 }
 
@@ -40,19 +42,19 @@ int GrainCloud::getMarkers(std::span<GrainMarker> markers) const {
   const double maxId = static_cast<double>(markers.size()) / std::ceil(overlap_);
   const double duration = sample_ == nullptr ? INFINITY : sample_->getDurationSeconds();
   size_t markerCount = 0;
-  for (const Grain& grain : std::span(grains_).first(grainCount_)) {
+  for (const Grain& grain : pool_.getGrains()) {
     if (grain.id > maxId || markerCount == markers.size()) {
       continue;
     }
     const double lengthFrames = grain.window.getLengthFrames();
     const double progress = 1 - grain.window.getRemainingFrames() / lengthFrames;
-    const double position = sample_ == nullptr ? progress : grain.sourceSeconds / duration;
-    const double spanSeconds = lengthFrames / sampleRate_ * playbackRatio_ * grain.pitchFactor;
+    const double position = sample_ == nullptr ? progress : grain.head.seconds / duration;
+    const double spanSeconds = lengthFrames / sampleRate_ * playbackRatio_ * grain.getSpeedFactor();
     markers[markerCount++] = {.position = static_cast<float>(std::clamp(position, 0.0, 1.0)),
                               .pan = grain.pan,
-                              .level = grain.level * grain.window.getValue(0),
+                              .level = grain.level * std::min(grain.window.getValue(0), 1.0f),
                               .length = static_cast<float>(std::min(spanSeconds / duration, 1.0)),
-                              .direction = grain.direction,
+                              .direction = grain.head.direction,
                               .pitch = grainPitch_ + 12 * std::log2(grain.pitchFactor),
                               .id = grain.id,
                               .progress = static_cast<float>(progress)};
@@ -64,76 +66,67 @@ void GrainCloud::renderRun(const GrainParams& params) {
   if (isFirstRun_) {
     injector_.start(params, random_.nextBits());
   }
-  const GrainFactory factory(params, sample_, sampleRate_, playhead_);
-  startGrains(params, factory);
-  isFirstRun_ = false;
-
+  pool_.thinOut(params.grainCount);
   if (sample_ != nullptr) {
-    reader_.renderRun(*sample_, factory.getPlaybackRatio(), getGrains(), run_);
+    renderSampleRun(params);
   } else {
+    const GrainFactory factory(params, nullptr, sampleRate_);
+    startGrains(params, factory);
     run_ = {};
+    playPosition_ = params.position;
   }
-  injector_.addRun(params, getGrains(), run_);
-
-  advanceGrains();
-  playPosition_ = static_cast<float>(factory.getPosition(0));
-  playbackRatio_ = factory.getPlaybackRatio();
+  injector_.addRun(params, pool_.getGrains(), run_);
+  pool_.advanceRun();
   grainPitch_ = params.grainPitch;
-  playhead_ = factory.getPlayhead(kGrainRunFrames / sampleRate_);
+  isFirstRun_ = false;
+}
+
+void GrainCloud::renderSampleRun(const GrainParams& params) {
+  const double runSeconds = kGrainRunFrames / sampleRate_;
+  scanner_.beginRun(params, sample_->getDurationSeconds(), runSeconds);
+  const Transposer transposer(params, *sample_);
+  const PlaybackRun run{params, *sample_, scanner_, transposer, runSeconds};
+  const GrainPlacer placer(run, onsetLock_, phase_);
+  const GrainFactory factory(params, &placer, sampleRate_);
+
+  onsetLock_.beginRun(run, factory.getOverlap(), isFirstRun_);
+  startGrains(params, factory);
+  phase_ = placer.getNextPhase();
+  onsetLock_.steerGrains(run, pool_.getGrains());
+  reader_.renderRun(run, pool_.getGrains(), run_);
+
+  playPosition_ = static_cast<float>(scanner_.getSeconds(0) / sample_->getDurationSeconds());
+  playbackRatio_ = transposer.getPlaybackRatio();
 }
 
 void GrainCloud::startGrains(const GrainParams& params, const GrainFactory& factory) {
-  overlap_ = std::min<double>(factory.getUncappedOverlap(), params.grainCount);
-  const GrainScheduler::Timing timing{sampleRate_ / params.grainRate,
-                                      overlap_ / factory.getUncappedOverlap(), params.rateRandom};
+  overlap_ = factory.getOverlap();
+  const bool isSynced = params.grainIntervalBeats > 0;
+  const GrainScheduler::Timing timing{sampleRate_ / params.getGrainRate(),
+                                      overlap_ / factory.getUncappedOverlap(),
+                                      isSynced ? 0 : params.rateRandom};
+  if (isSynced && params.beatTime.isHostPlaying) {
+    scheduler_.lockToGrid(timing, params.beatTime.position / params.grainIntervalBeats);
+  }
+  const auto startGrain = [&](double onsetFrame) {
+    pool_.add(factory.createGrain(onsetFrame, pool_.getNextId(), random_));
+  };
   if (isFirstRun_) {
     // The grains that would still sound had the note begun earlier, so the attack is the
-    // envelope's.
-    for (int index = static_cast<int>(std::ceil(overlap_)) - 1; index > 0; --index) {
-      const Grain grain =
-          factory.createGrain(-index * timing.intervalFrames / timing.acceptedFraction, random_);
-      if (grain.window.getRemainingFrames() > 0) {
-        addGrain(grain);
-      }
+    // envelope's. Only a host's grid delays the first onset.
+    const double firstOnsetFrame = scheduler_.getNextOnsetFrame(timing);
+    const int earlierCount = static_cast<int>(std::ceil(overlap_)) - (firstOnsetFrame > 0 ? 0 : 1);
+    for (int index = earlierCount; index > 0; --index) {
+      startGrain(firstOnsetFrame - index * timing.intervalFrames / timing.acceptedFraction);
     }
   }
   scheduler_.scheduleRun(timing, random_, [&](double onsetFrame) {
-    const bool isBelowCap = isBelowGrainCap(onsetFrame, params.grainCount);
+    const bool isBelowCap = pool_.isBelowCap(onsetFrame, params.grainCount);
     if (isBelowCap) {
-      addGrain(factory.createGrain(onsetFrame, random_));
+      startGrain(onsetFrame);
     }
     return isBelowCap;
   });
-}
-
-bool GrainCloud::isBelowGrainCap(double frame, int maxGrainCount) const {
-  // A grain that ends on the onset, but for rounding, does not count toward the cap.
-  constexpr double kToleranceFrames = 0.01;
-  const double endFrame = std::min<double>(frame + kToleranceFrames, kGrainRunFrames);
-  const auto isSounding = [&](const Grain& grain) {
-    return grain.window.getRemainingFrames() > endFrame;
-  };
-  return grainCount_ < kGrainCapacity &&
-         std::count_if(grains_.begin(), grains_.begin() + grainCount_, isSounding) < maxGrainCount;
-}
-
-void GrainCloud::addGrain(const Grain& grain) {
-  // The golden ratio's multiples fill an interval most evenly.
-  constexpr uint32_t kIdStep = 0x9e3779b9;
-  grains_[grainCount_] = grain;
-  grains_[grainCount_++].id = static_cast<float>(nextId_) * 0x1p-32f;
-  nextId_ += kIdStep;
-}
-
-void GrainCloud::advanceGrains() {
-  const std::span<Grain> grains = getGrains();
-  for (Grain& grain : grains) {
-    grain.window.advanceRun();
-  }
-  // Removal keeps the order, so that grains at one position read neighboring memory in turn.
-  const auto hasEnded = [](const Grain& grain) { return grain.window.getRemainingFrames() <= 0; };
-  grainCount_ =
-      static_cast<int>(std::remove_if(grains.begin(), grains.end(), hasEnded) - grains.begin());
 }
 
 }  // namespace sirocco

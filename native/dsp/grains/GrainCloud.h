@@ -8,6 +8,7 @@
 #include "dsp/grains/GrainFactory.h"
 #include "dsp/grains/GrainInjector.h"
 #include "dsp/grains/GrainParams.h"
+#include "dsp/grains/GrainPool.h"
 #include "dsp/grains/GrainScheduler.h"
 #include "dsp/grains/SampleReader.h"
 
@@ -37,13 +38,14 @@ class GrainCloud {
   void start(const Sample* sample, uint64_t seed);
 
   // Overwrites `left` and `right` with the next `frameCount` frames (any count), with peaks near 1
-  // at a grainLevel of 1. `params` is read once per kGrainRunFrames. Audio thread.
+  // at a grainLevel of 1 and a sampleGainDb of 0. `params` is read once per kGrainRunFrames. Audio
+  // thread.
   void render(const GrainParams& params, float* left, float* right, int frameCount);
 
   // Audio thread.
-  int getGrainCount() const { return grainCount_; }
+  int getGrainCount() const { return static_cast<int>(pool_.getGrains().size()); }
 
-  // Returns the position with scan, 0..1. Audio thread.
+  // Returns the position with scan, 0..1 in the sample. Audio thread.
   float getPlayPosition() const { return playPosition_; }
 
   // Fills `markers` with an even selection of the grains and returns their count. The selection
@@ -51,34 +53,28 @@ class GrainCloud {
   int getMarkers(std::span<GrainMarker> markers) const;
 
  private:
-  // Grains that end during a run keep their slot until the run is rendered.
-  static constexpr int kGrainCapacity = kMaxGrainCount + 28;
-
   void renderRun(const GrainParams& params);
+  void renderSampleRun(const GrainParams& params);
   void startGrains(const GrainParams& params, const GrainFactory& factory);
-  bool isBelowGrainCap(double frame, int maxGrainCount) const;
-  void addGrain(const Grain& grain);
-  void advanceGrains();
-  std::span<Grain> getGrains() { return std::span(grains_).first(grainCount_); }
 
   double sampleRate_ = 0;
   const Sample* sample_ = nullptr;
   Random random_;
-  Playhead playhead_;
-  float playPosition_ = 0;
-  // The values of the last run, for the markers.
-  double playbackRatio_ = 1;
-  double overlap_ = 0;
-  float grainPitch_ = 0;
-  uint32_t nextId_ = 0;
   bool isFirstRun_ = true;
+  Scanner scanner_;
+  OnsetLock onsetLock_;
+  VoicePhase phase_;
   GrainScheduler scheduler_;
   SampleReader reader_;
   GrainInjector injector_;
-  std::array<Grain, kGrainCapacity> grains_{};
-  int grainCount_ = 0;
+  GrainPool pool_;
   StereoRun run_{};
   int runReadIndex_ = kGrainRunFrames;
+  // The values of the last run, for the display.
+  float playPosition_ = 0;
+  float grainPitch_ = 0;
+  double playbackRatio_ = 1;
+  double overlap_ = 0;
 };
 
 }  // namespace sirocco

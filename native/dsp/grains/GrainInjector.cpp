@@ -101,14 +101,14 @@ void GrainInjector::addOscillator(const GrainParams& params, double cyclesPerFra
       const RunBuffer wave = renderWave(grain.pitchFactor);
       addWindow(grain, &wave, mix);
     }
-    compensator_.addGrain(grain.gain * grain.window.getRunMean());
+    compensator_.addGrain(grain, 1, Coherence::kAligned);
   }
   const RunBuffer unisonWave = renderWave(1);
   for (int frame = 0; frame < kGrainRunFrames; ++frame) {
     mix.left[frame] += unisonWindows.left[frame] * unisonWave[frame];
     mix.right[frame] += unisonWindows.right[frame] * unisonWave[frame];
   }
-  compensator_.process(mix, measurePower(unisonWave));
+  compensator_.process(mix, measurePower(unisonWave), 1);
   addRamped(mix, oscillatorGain_, params.oscToGrain, output);
 }
 

@@ -1,8 +1,10 @@
 #pragma once
 
 #include <cstdint>
+#include <optional>
 
 #include "dsp/Oscillator.h"
+#include "dsp/Sample.h"
 
 namespace sirocco {
 
@@ -10,8 +12,9 @@ inline constexpr int kMaxGrainCount = 100;
 // Grains are rendered in runs of this many frames, counted from GrainCloud::start.
 inline constexpr int kGrainRunFrames = 128;
 
-// Both enums follow the option order of parameters.json.
+// The enums follow the option order of parameters.json.
 enum class GrainDirection : uint8_t { kForward, kReverse, kRandom };
+enum class ScanMode : uint8_t { kLoop, kBounce, kOnce };
 enum class PitchScale : uint8_t {
   kOff,
   kOctaves,
@@ -32,13 +35,30 @@ struct BeatTime {
 
 // One voice's modulated grain controls, in the units and within the ranges of parameters.json.
 struct GrainParams {
+  // Returns the onsets per second.
+  double getGrainRate() const {
+    return grainIntervalBeats > 0 ? beatTime.beatsPerSecond / grainIntervalBeats : grainRate;
+  }
+
   // The note's frequency with tuning, bend and fineTuneCents, without grainPitch or oscPitch.
   double noteFrequencyHz = 440;
   float rootNote = 60;
   float rootCents = 0;
   float grainPitch = 0;
+  float retune = 0;
+
+  float regionStart = 0;
+  float regionEnd = 1;
+  ScanMode scanMode = ScanMode::kLoop;
+  float sampleGainDb = 0;
+  // Replaces the analyzed kind.
+  std::optional<SampleKind> sampleKind;
 
   BeatTime beatTime;
+  // The beats that the region lasts at a scanSpeed of 1; 0 without scanSync.
+  double regionBeats = 0;
+  // The beats from one onset to the next; 0 without grainRateSync.
+  double grainIntervalBeats = 0;
 
   float grainRate = 20;
   float lengthMs = 200;

@@ -2,6 +2,7 @@
 
 #include <algorithm>
 
+#include "dsp/ControlRate.h"
 #include "dsp/grains/GrainParams.h"
 
 namespace sirocco {
@@ -14,7 +15,25 @@ struct WindowSegment {
   float endValue;
 
   float getSlope() const { return (endValue - startValue) / static_cast<float>(frameCount); }
+
+  // Returns the part from `minFrame` up to `endFrame`; its frameCount is below 1 if there is none.
+  WindowSegment clip(int minFrame, int endFrame) const {
+    const int first = std::max(firstFrame, minFrame);
+    const int end = std::min(firstFrame + frameCount, endFrame);
+    const auto getValue = [&](int frame) {
+      return startValue + getSlope() * static_cast<float>(frame - firstFrame);
+    };
+    return {first, end - first, getValue(first), getValue(end)};
+  }
 };
+
+// Returns the time from a grain's onset to its window's peak. Any thread.
+inline double computeAttackSeconds(double lengthSeconds, float shape) {
+  // The shortest attack or decay, unless that would be over a fifth of the grain.
+  constexpr double kMinSlopeSeconds = 0.002;
+  const double minSlope = std::min(kMinSlopeSeconds, lengthSeconds / 5);
+  return minSlope + shape * (lengthSeconds - 2 * minSlope);
+}
 
 // A grain's envelope: a raised cosine up to its peak and another one down, so its mean is 0.5
 // wherever the peak lies. Frames are counted from the start of the current run. Audio thread.
@@ -33,11 +52,13 @@ class GrainWindow {
   double getLengthFrames() const { return attackFrames_ + decayFrames_; }
   double getAttackFrames() const { return attackFrames_; }
   double getRemainingFrames() const { return getLengthFrames() - ageFrames_; }
+  // Returns the factor on the window at the end of this run.
+  float getScale() const { return runEndScale_; }
 
   // Returns the approximate mean over this run.
   float getRunMean() const { return (runStartValue_ + runEndValue_) / 2; }
 
-  // Returns the value, 0..1, at `frame`.
+  // Returns the value at `frame`: 0..1 times the scale.
   float getValue(int frame) const {
     const double age = ageFrames_ + frame;
     const double height =
@@ -46,12 +67,20 @@ class GrainWindow {
     const float x2 = x * x;
     // sin(pi x / 2), within 1e-6.
     const float sine = x * (1.5707910f + x2 * (-0.6458928f + x2 * (0.0794343f - x2 * 0.0043331f)));
-    return sine * sine;
+    const float fraction = static_cast<float>(frame) / kGrainRunFrames;
+    return sine * sine * interpolate(runStartScale_, runEndScale_, fraction);
   }
 
   void advanceRun() {
     ageFrames_ += kGrainRunFrames;
+    runStartScale_ = runEndScale_;
     runStartValue_ = runEndValue_;
+    runEndValue_ = getValue(kGrainRunFrames);
+  }
+
+  // Ramps the factor on the window to `scale` across this run.
+  void rampScale(float scale) {
+    runEndScale_ = scale;
     runEndValue_ = getValue(kGrainRunFrames);
   }
 
@@ -107,6 +136,8 @@ class GrainWindow {
   double ageFrames_ = 0;
   double attackFrames_ = 1;
   double decayFrames_ = 1;
+  float runStartScale_ = 1;
+  float runEndScale_ = 1;
   float runStartValue_ = 0;
   float runEndValue_ = 0;
 };

@@ -29,7 +29,7 @@ int selectLevel(const Sample& sample, const Grain& grain, double secondsPerFrame
 
 void shortenToFit(Grain& grain, double durationSeconds, double secondsPerFrame) {
   const double secondsToEdge =
-      grain.direction > 0 ? durationSeconds - grain.sourceSeconds : grain.sourceSeconds;
+      grain.head.direction > 0 ? durationSeconds - grain.head.seconds : grain.head.seconds;
   // A grain that has not begun was placed for the current speed.
   if (grain.window.hasBegun() &&
       grain.window.getRemainingFrames() * secondsPerFrame > secondsToEdge) {
@@ -38,38 +38,73 @@ void shortenToFit(Grain& grain, double durationSeconds, double secondsPerFrame) 
   }
 }
 
-KernelJob createJob(const MipLevel& level, const Grain& grain, double velocity,
-                    const WindowSegment& segment) {
-  const double scale = level.rate * kFixedPointScale;
-  const double seconds = grain.sourceSeconds + velocity * segment.firstFrame;
+// What a grain reads during one run.
+struct ReadPath {
+  ReadPath(const MipLevel& mipLevel, const ReadHead& head, double secondsPerFrame)
+      : level(mipLevel), startSeconds(head.seconds), velocity(head.direction * secondsPerFrame) {}
+
+  bool isInside(double durationSeconds) const {
+    const double endSeconds = startSeconds + velocity * kGrainRunFrames;
+    return std::min(startSeconds, endSeconds) >= 0 &&
+           std::max(startSeconds, endSeconds) <= durationSeconds;
+  }
+
+  const MipLevel& level;
+  double startSeconds;
+  // In seconds of the sample per frame.
+  double velocity;
+};
+
+KernelJob createJob(const ReadPath& path, const Grain& grain, const WindowSegment& segment) {
+  const double scale = path.level.rate * kFixedPointScale;
+  const double seconds = path.startSeconds + path.velocity * segment.firstFrame;
   const Float4 gain = Float4{grain.leftGain, grain.rightGain, grain.leftGain, grain.rightGain} /
                       (kKernelGain * kMipFullScale);
   return {.gain = gain * segment.startValue,
           .gainStep = gain * segment.getSlope(),
-          .levelFrames = level.frames,
+          .levelFrames = path.level.frames,
           .position = static_cast<int64_t>(seconds * scale),
-          .step = static_cast<int64_t>(velocity * scale),
+          .step = static_cast<int64_t>(path.velocity * scale),
           .firstFrame = segment.firstFrame,
           .frameCount = segment.frameCount};
 }
 
-// Returns `segment` under a fade that rises from 0 to 1 across the run, or falls from 1 to 0.
-WindowSegment applyFade(WindowSegment segment, bool isRising) {
+// Returns `segment` under a gain that ramps from `startGain` to `endGain` across the run.
+WindowSegment applyFade(WindowSegment segment, float startGain, float endGain) {
   const auto getFade = [&](int frame) {
-    return static_cast<float>(isRising ? frame : kGrainRunFrames - frame) / kGrainRunFrames;
+    return interpolate(startGain, endGain, static_cast<float>(frame) / kGrainRunFrames);
   };
   segment.startValue *= getFade(segment.firstFrame);
   segment.endValue *= getFade(segment.firstFrame + segment.frameCount);
   return segment;
 }
 
-// Neighboring levels differ in their top band, so a switch without a crossfade would click.
-void addCrossfade(const MipLevel& from, const MipLevel& to, const Grain& grain, double velocity,
-                  GrainKernel& kernel) {
+// Adds the frames of `path` that lie inside the sample, under a fade.
+void addClippedPath(const ReadPath& path, const Grain& grain, double durationSeconds,
+                    float startGain, float endGain, GrainKernel& kernel) {
+  const auto findFrame = [&](double seconds) {
+    const double frame = std::ceil((seconds - path.startSeconds) / path.velocity);
+    return static_cast<int>(std::clamp<double>(frame, 0, kGrainRunFrames));
+  };
+  const int firstFrame = findFrame(path.velocity > 0 ? 0 : durationSeconds);
+  const int endFrame = findFrame(path.velocity > 0 ? durationSeconds : 0);
   grain.window.forEachSegment([&](const WindowSegment& segment) {
-    kernel.addJob(createJob(from, grain, velocity, applyFade(segment, false)));
-    kernel.addJob(createJob(to, grain, velocity, applyFade(segment, true)));
+    const WindowSegment clipped = segment.clip(firstFrame, endFrame);
+    if (clipped.frameCount > 0) {
+      kernel.addJob(createJob(path, grain, applyFade(clipped, startGain, endGain)));
+    }
   });
+}
+
+// Before its downbeat a loop plays its own end, and any other sample is silent.
+void addFadedPath(const PlaybackRun& run, ReadPath path, const Grain& grain, float startGain,
+                  float endGain, GrainKernel& kernel) {
+  const double durationSeconds = run.sample.getDurationSeconds();
+  addClippedPath(path, grain, durationSeconds, startGain, endGain, kernel);
+  if (path.startSeconds < 0 && run.getKind() == SampleKind::kLoop) {
+    path.startSeconds += durationSeconds;
+    addClippedPath(path, grain, durationSeconds, startGain, endGain, kernel);
+  }
 }
 
 }  // namespace
@@ -83,34 +118,48 @@ void SampleReader::start(double sampleRate) {
   compensator_.start(sampleRate);
 }
 
-void SampleReader::renderRun(const Sample& sample, double playbackRatio, std::span<Grain> grains,
-                             StereoRun& output) {
+void SampleReader::renderRun(const PlaybackRun& run, std::span<Grain> grains, StereoRun& output) {
+  const Sample& sample = run.sample;
   const double durationSeconds = sample.getDurationSeconds();
+  const double voiceSecondsPerFrame = run.transposer.getPlaybackRatio() * secondsPerFrame_;
   GrainKernel kernel;
   for (Grain& grain : grains) {
-    const double secondsPerFrame = playbackRatio * grain.pitchFactor * secondsPerFrame_;
-    const double velocity = grain.direction * secondsPerFrame;
-    shortenToFit(grain, durationSeconds, secondsPerFrame);
+    if (grain.isRetuned) {
+      const double halfRunSeconds =
+          voiceSecondsPerFrame * grain.getSpeedFactor() * kGrainRunFrames / 2;
+      grain.retuneFactor = run.transposer.getRetuneFactor(grain.head.seconds +
+                                                          grain.head.direction * halfRunSeconds);
+    }
+    const double secondsPerFrame = voiceSecondsPerFrame * grain.getSpeedFactor();
+    if (!grain.isSteered) {
+      shortenToFit(grain, durationSeconds, secondsPerFrame);
+    }
     const int levelIndex = selectLevel(sample, grain, secondsPerFrame, maxStep_);
-    const MipLevel& level = sample.getLevel(levelIndex);
+    const ReadPath path(sample.getLevel(levelIndex), grain.head, secondsPerFrame);
 
-    if (grain.levelIndex == levelIndex || grain.levelIndex < 0) {
-      grain.window.forEachSegment([&](const WindowSegment& segment) {
-        kernel.addJob(createJob(level, grain, velocity, segment));
-      });
+    // Neighboring levels differ in their top band, so a change of level is crossfaded like a jump.
+    if (grain.levelIndex >= 0 && (grain.levelIndex != levelIndex || grain.previousHead)) {
+      const ReadPath previousPath(sample.getLevel(grain.levelIndex),
+                                  grain.previousHead.value_or(grain.head), secondsPerFrame);
+      addFadedPath(run, previousPath, grain, 1, 0, kernel);
+      addFadedPath(run, path, grain, 0, 1, kernel);
+    } else if (path.isInside(durationSeconds)) {
+      grain.window.forEachSegment(
+          [&](const WindowSegment& segment) { kernel.addJob(createJob(path, grain, segment)); });
     } else {
-      addCrossfade(sample.getLevel(grain.levelIndex), level, grain, velocity, kernel);
+      addFadedPath(run, path, grain, 1, 1, kernel);
     }
 
-    const double seconds = std::clamp(grain.sourceSeconds, 0.0, durationSeconds);
-    compensator_.addGrain(grain.gain * sample.getAnalysis(seconds).amplitude *
-                          grain.window.getRunMean());
-    grain.sourceSeconds += velocity * kGrainRunFrames;
+    const double seconds = std::clamp(grain.head.seconds, 0.0, durationSeconds);
+    compensator_.addGrain(grain, sample.getAnalysis(seconds).amplitude, grain.coherence);
+    grain.head.seconds += path.velocity * kGrainRunFrames;
+    grain.previousHead.reset();
     grain.levelIndex = levelIndex;
+    grain.isSteered = false;
   }
 
   kernel.finish(output.left.data(), output.right.data());
-  compensator_.process(output, 1);
+  compensator_.process(output, 1, std::pow(10.0f, run.params.sampleGainDb / 20));
 }
 
 }  // namespace sirocco

@@ -2,9 +2,9 @@
 
 #include <span>
 
-#include "dsp/Sample.h"
 #include "dsp/grains/DensityCompensator.h"
 #include "dsp/grains/Grain.h"
+#include "dsp/grains/PlaybackRun.h"
 
 namespace sirocco {
 
@@ -15,8 +15,7 @@ class SampleReader {
 
   // Overwrites `output` with one run and advances the grains' read positions. A grain that bend
   // has sped up is shortened so that its window closes at the end of the sample.
-  void renderRun(const Sample& sample, double playbackRatio, std::span<Grain> grains,
-                 StereoRun& output);
+  void renderRun(const PlaybackRun& run, std::span<Grain> grains, StereoRun& output);
 
  private:
   double secondsPerFrame_ = 0;

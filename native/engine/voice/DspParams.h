@@ -16,6 +16,18 @@ inline GrainParams createGrainParams(const ModulatedValues& values, double noteF
   params.rootNote = values[param::kRootNote];
   params.rootCents = values[param::kRootCents];
   params.grainPitch = values[param::kGrainPitch];
+  params.retune = values[param::kRetune];
+  params.regionStart = values[param::kRegionStart];
+  params.regionEnd = values[param::kRegionEnd];
+  params.scanMode = static_cast<ScanMode>(values.getInteger(param::kScanMode));
+  params.sampleGainDb = values[param::kSampleGainDb];
+  // Option 0 is `auto`.
+  if (const int option = values.getInteger(param::kSampleKind); option > 0) {
+    params.sampleKind = static_cast<SampleKind>(option - 1);
+  }
+  params.regionBeats = values.isOn(param::kScanSync) ? values[param::kBeatCount] : 0;
+  params.grainIntervalBeats =
+      values.isOn(param::kGrainRateSync) ? values.getBeats(param::kGrainRateDivision) : 0;
   params.grainRate = values[param::kGrainRate];
   params.lengthMs = values[param::kLength];
   params.position = values[param::kPosition];
