@@ -1,6 +1,5 @@
 import {useLayoutEffect, useRef, useState} from 'react';
 import App from '../../src/App';
-import {PLUGIN_VIEW} from '../../src/constants/theme';
 import {AutomationLane} from './AutomationLane';
 
 const CHORD_NOTES = [48, 55, 64];
@@ -32,15 +31,16 @@ export function PluginWindow({instance, browserServices}) {
   }));
 
   useLayoutEffect(() => {
-    resizeElement(viewRef.current, PLUGIN_VIEW.width, PLUGIN_VIEW.height);
-    const observer = new ResizeObserver(([{contentRect}]) =>
-      setSizeText(
-        `${Math.round(contentRect.width)} × ${Math.round(contentRect.height)}`,
-      ),
-    );
+    const {viewSize} = instance;
+    resizeElement(viewRef.current, viewSize.width, viewSize.height);
+    const observer = new ResizeObserver(([{contentRect}]) => {
+      viewSize.width = Math.round(contentRect.width);
+      viewSize.height = Math.round(contentRect.height);
+      setSizeText(`${viewSize.width} × ${viewSize.height}`);
+    });
     observer.observe(viewRef.current);
     return () => observer.disconnect();
-  }, []);
+  }, [instance]);
 
   function toggleChord() {
     const sendNote = isChordHeld ? audioEngine.noteOff : audioEngine.noteOn;

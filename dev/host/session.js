@@ -1,5 +1,6 @@
 // A session is an open project: its tempo and its plug-in instances.
 import {Buffer} from 'buffer';
+import {PLUGIN_VIEW} from '../../src/constants/theme';
 import {createId} from '../../src/utils/createId';
 import {createBrowserAudioEngine} from '../engine/browser/createBrowserAudioEngine';
 
@@ -11,7 +12,8 @@ const NEW_PROJECT = {
 const getProjectPath = fileSystem =>
   `${fileSystem.documentDirectory}/host-project.json`;
 
-async function createInstance({runtime, services}, {name, state}) {
+async function createInstance({runtime, services}, track) {
+  const {name, state, viewSize = {...PLUGIN_VIEW}} = track;
   const {fileSystem} = services;
   const audioEngine = await createBrowserAudioEngine({runtime, fileSystem});
   if (state) {
@@ -20,7 +22,7 @@ async function createInstance({runtime, services}, {name, state}) {
     // As io/Instrument does for a plug-in: the Init patch would be silent.
     audioEngine.setHostParameter('oscToGrain', 1);
   }
-  return {id: createId(), name, audioEngine};
+  return {id: createId(), name, audioEngine, viewSize};
 }
 
 /** `environment` is `{runtime, services}`. */
@@ -35,11 +37,12 @@ export function closeSession({instances}) {
   instances.forEach(({audioEngine}) => audioEngine.close());
 }
 
-/** Stores each instance's state blob and nothing else of it, as a host does. */
+/** Stores each instance's state blob and window size, as a host does. */
 export async function saveSession({services}, {tempoBpm, instances}) {
   const tracks = await Promise.all(
-    instances.map(async ({name, audioEngine}) => ({
+    instances.map(async ({name, audioEngine, viewSize}) => ({
       name,
+      viewSize,
       state: Buffer.from(await audioEngine.saveState()).toString('base64'),
     })),
   );

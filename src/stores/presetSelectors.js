@@ -16,6 +16,7 @@ export const findFactoryPreset = id =>
 export const selectUserPresets = state =>
   state.presets.userPresets ?? NO_PRESETS;
 export const selectFilter = state => state.presets.filter;
+export const selectFavouriteIds = state => state.presets.favouriteIds;
 
 /** The preset that is loading, else the loaded one; null for an unsaved sound. */
 export const selectChosenPreset = state =>
@@ -34,29 +35,33 @@ export const selectShownBankPresets = state =>
 export const selectVisiblePresets = createSelector(
   state => selectSearchRecords(state, selectFilter(state).bank),
   selectFilter,
-  searchPresets,
+  state => (selectFilter(state).isFavourite ? selectFavouriteIds(state) : null),
+  (records, {query, tag}, ids) => searchPresets(records, {query, tag, ids}),
 );
 
-export const selectTags = createSelector(selectShownBankPresets, presets =>
+const selectCommonTags = createSelector(selectShownBankPresets, presets =>
   listCommonTags(presets, MAX_TAG_CHIP_COUNT),
 );
 
+/** The chosen tag keeps its chip when it is no longer among the common ones. */
+export const selectTags = createSelector(
+  selectCommonTags,
+  state => selectFilter(state).tag,
+  (tags, tag) => (tag === null || tags.includes(tag) ? tags : [...tags, tag]),
+);
+
 /**
- * Returns the preset `offset` rows from the chosen one, wrapping around: among
- * the search results if it is one of several, otherwise within its bank.
+ * Returns the preset `offset` rows from the chosen one in the list that Presets
+ * shows, wrapping around. An empty list gives way to the chosen preset's bank.
  */
 export function selectAdjacentPreset(state, offset) {
   const chosen = selectChosenPreset(state);
-  const findIndex = presets => presets.findIndex(({id}) => id === chosen?.id);
-  const results = selectVisiblePresets(state);
-  const bank = chosen?.bank ?? selectFilter(state).bank;
-  const candidateLists = [
-    results.length > 1 && findIndex(results) >= 0 ? results : [],
-    searchPresets(selectSearchRecords(state, bank)),
+  const presets = [
+    selectVisiblePresets(state),
+    searchPresets(selectSearchRecords(state, chosen?.bank ?? 'factory')),
     searchPresets(selectSearchRecords(state, 'factory')),
-  ];
-  const presets = candidateLists.find(list => list.length > 0);
-  const index = findIndex(presets);
+  ].find(list => list.length > 0);
+  const index = presets.findIndex(({id}) => id === chosen?.id);
   return index < 0
     ? presets.at(offset > 0 ? 0 : -1)
     : presets.at((index + offset) % presets.length);

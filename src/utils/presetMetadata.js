@@ -23,7 +23,12 @@ export function normalizeMetadata({name, author, tags}) {
 }
 
 /** Names that differ only in case count as the same name. */
-export const getNameKey = name => normalizeText(name).toLowerCase();
+const getNameKey = name => normalizeText(name).toLowerCase();
+
+export function findPresetByName(presets, name) {
+  const key = getNameKey(name);
+  return presets.find(preset => preset.name.toLowerCase() === key);
+}
 
 /**
  * Returns `allocateName(name)`, which adds a numeric suffix to a name that one
@@ -74,11 +79,10 @@ function checkLength(text, maxLength) {
 /** The form's rules: each returns true or the message to show. */
 export const METADATA_VALIDATORS = {
   name(name, otherPresets) {
-    const key = getNameKey(name);
-    if (key === '') {
+    if (getNameKey(name) === '') {
       return 'Enter a name.';
     }
-    return otherPresets.some(preset => preset.name.toLowerCase() === key)
+    return findPresetByName(otherPresets, name)
       ? 'You already have a preset with this name.'
       : checkLength(name, LIMITS.maxPresetNameLength);
   },

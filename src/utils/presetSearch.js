@@ -26,18 +26,26 @@ export function createSearchRecords(presets) {
       return {
         preset,
         sortKey: `${paddedName}\n${preset.id}`,
-        text: `${name} ${foldText(preset.tags.join(' '))}`,
+        text: `${name} ${foldText([preset.author, ...preset.tags].join(' '))}`,
       };
     })
     .sort((record, other) => (record.sortKey < other.sortKey ? -1 : 1));
 }
 
-/** Returns the presets that have `tag`, and each word of `query` in a name or tag. */
-export function searchPresets(records, {query = '', tag = null} = {}) {
+/**
+ * Returns the presets that are among `ids` and have `tag`, and each word of
+ * `query` in their name, author or tags.
+ */
+export function searchPresets(
+  records,
+  {query = '', tag = null, ids = null} = {},
+) {
+  const idSet = new Set(ids);
   const words = foldText(normalizeText(query)).split(/\s+/).filter(Boolean);
   return records
     .filter(
       ({preset, text}) =>
+        (ids === null || idSet.has(preset.id)) &&
         (tag === null || preset.tags.includes(tag)) &&
         words.every(word => text.includes(word)),
     )

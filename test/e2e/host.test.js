@@ -129,3 +129,19 @@ test('Play moves a synced LFO to the start of the song', async () => {
   await page.waitForFunction(({getPhase}) => getPhase() < 0.2, lfo);
   expect(await page.getByLabel('Bar and beat').textContent()).toMatch(/^1 /);
 });
+
+test('a resized window keeps its size when its view and its project reopen', async () => {
+  const {page, windows} = await openHost();
+  const [first] = windows;
+  await first.locator('.view').evaluate(view => {
+    view.style.width = '640px';
+  });
+  await tapButton(first, 'Close view');
+  await tapButton(first, 'Open view');
+  await first.getByRole('tab', {name: 'Synth'}).waitFor();
+
+  await reopenProject(page);
+  await first.getByRole('tab', {name: 'Synth'}).waitFor();
+
+  expect((await first.locator('.view').boundingBox()).width).toBe(640);
+});

@@ -75,6 +75,28 @@ describe('forms', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dune 2');
   });
 
+  test('a conflict offers to replace the newer version', async () => {
+    const app = await openUserPresets('Dune');
+    await app.userBank.updateMetadata(app.findPreset('Dune'), {});
+    await press('Save');
+
+    await press('Replace “Dune”');
+
+    expect(app.getPatch().preset).toMatchObject({name: 'Dune', revision: 3});
+  });
+
+  test('Save as offers to replace the preset that has the typed name', async () => {
+    const app = await openUserPresets('Dune', 'Erg');
+    const {id} = app.findPreset('Dune');
+    await press(/^Current sound/);
+    await press('Save as');
+    typeText('Name', 'dune');
+
+    await press('Replace “Dune”');
+
+    expect(app.getPatch().preset).toMatchObject({id, revision: 2});
+  });
+
   test.each([
     ['Cancel', ['Load Dune']],
     ['Delete', []],
@@ -143,6 +165,23 @@ describe('exchange', () => {
     const report = within(screen.getByLabelText('Imported 1 of 2 files'));
     expect(report.getByText('b.xml')).toBeOnTheScreen();
     expect(report.getByText(/grainRate is “fast”/)).toBeOnTheScreen();
+  });
+
+  test('an import report lists every failure before any warning', async () => {
+    const app = await openUserPresets();
+    const badNames = Array.from({length: 40}, (_, index) => `bad ${index}.xml`);
+
+    await act(() =>
+      app.importFiles({
+        'newer.xml': '<preset version="2"><params pan="0"/></preset>',
+        ...Object.fromEntries(badNames.map(name => [name, 'hello'])),
+      }),
+    );
+
+    const labels = screen
+      .getAllByText(/\.xml$/)
+      .map(({props}) => props.children);
+    expect(labels).toEqual([...badNames, 'newer.xml']);
   });
 
   test('an import of many files shows its progress', async () => {

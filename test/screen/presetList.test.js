@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../fakes/services';
-import {createXml} from '../unit/presets/support/library';
+import {createXml, startPlugin} from '../unit/presets/support/library';
 import {
   expectText,
   failCall,
@@ -59,6 +59,36 @@ describe('the list', () => {
     await press('Pad', 'radio');
 
     expect(listRowLabels()).toEqual(['Load Erg']);
+  });
+
+  test('the Favourites chip shows the rows whose star is on', async () => {
+    await openUserPresets('Dune', 'Erg');
+    await press('Favourite Erg');
+
+    await press('Favourites', 'radio');
+
+    expect(listRowLabels()).toEqual(['Load Erg']);
+  });
+
+  test('a view too short for the title keeps the chips', async () => {
+    await openPresets({size: {width: 320, height: 480}});
+
+    expect(screen.getByRole('radio', {name: 'All'})).toBeOnTheScreen();
+  });
+
+  test('a long name keeps its end in a text of its own', async () => {
+    await openUserPresets('Night wind over the dunes, take 12', 'Erg');
+
+    expectText('take 12');
+  });
+
+  test('opening User lists a preset that another instance saved', async () => {
+    const app = await openPresets();
+    await (await startPlugin(app)).saveAs('Dune');
+
+    await press('User', 'radio');
+
+    expect(listRowLabels()).toEqual(['Load Dune']);
   });
 
   test('a bank of 1,000 presets renders only the rows near the screen', async () => {

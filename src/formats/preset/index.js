@@ -1,5 +1,5 @@
 export {InvalidPresetError, NotPresetError} from './errors';
-export {readPreset} from './readPreset';
+export {findPresetName, readPreset} from './readPreset';
 export {
   SAMPLE_PLACEHOLDER,
   assertBase64,

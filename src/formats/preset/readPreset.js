@@ -107,3 +107,10 @@ export function readPreset(xml) {
     warnings,
   };
 }
+
+/** Returns the name in the start of a damaged file of writePreset's, or ''. */
+export function findPresetName(text) {
+  const [element] = /<name>[^<]*<\/name>/.exec(text) ?? ['<name/>'];
+  const name = getContent(parseXml(element)) ?? '';
+  return normalizeText(name, LIMITS.maxPresetNameLength);
+}

@@ -1,5 +1,6 @@
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {createFactoryBank} from './factoryBank';
+import {createFavourites} from './favourites';
 import {createPatchSamples} from './patchSamples';
 import {createPresetFiles} from './presetFiles';
 import {createUserBank} from './userBank';
@@ -11,6 +12,7 @@ export function createPresetServices(services) {
     presetFiles,
     patchSamples: createPatchSamples(services),
     factoryBank: createFactoryBank(services),
+    favourites: createFavourites(services),
     userBank: createUserBank({...services, presetFiles}),
     /** Sounds load one at a time, so that a replaced choice is never decoded. */
     enqueueLoad: createSerialQueue(),

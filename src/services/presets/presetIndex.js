@@ -1,9 +1,12 @@
+import {findPresetName} from '../../formats/preset';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {getArtworkTraits} from '../../utils/presetArtwork';
 import {UNTITLED_NAME} from '../../utils/presetMetadata';
 import {getFileName} from './presetDirectory';
 
 const STORAGE_KEY = 'presetIndex.1';
+// The name is among the first elements of a file.
+const NAME_SEARCH_BYTE_COUNT = 1024;
 
 /** Returns what the list shows of a user preset, and what identifies its file. */
 export function createEntry({metadata, patch}, {id, revision}) {
@@ -29,7 +32,9 @@ function isValidEntry(entry) {
  * Lists the user bank. The files are the source of truth; the stored index only
  * spares parsing those that have not changed.
  */
-export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
+export function createPresetIndex(services) {
+  const {directory, fileSystem, keyValueStorage, presetFiles} = services;
+  const knownNamesById = new Map();
   const writtenEntries = new Map();
   const enqueue = createSerialQueue();
   let cachedEntries = null;
@@ -59,7 +64,17 @@ export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
     return {...entry, size, modifiedAt};
   }
 
+  /** Returns `{fileName, name}`; `name` is the preset's where that is known. */
+  async function identifyUnreadableFile({id, name: fileName}) {
+    const storedName = await fileSystem
+      .readText(directory.getPath(fileName), {length: NAME_SEARCH_BYTE_COUNT})
+      .then(findPresetName)
+      .catch(() => '');
+    return {fileName, name: storedName || (knownNamesById.get(id) ?? fileName)};
+  }
+
   async function listEntries(previousEntries, onProgress) {
+    previousEntries.forEach(({id, name}) => knownNamesById.set(id, name));
     const files = await directory.listFiles();
     const cache = new Map(
       previousEntries.map(entry => [getFileName(entry), entry]),
@@ -86,7 +101,7 @@ export function createPresetIndex({directory, keyValueStorage, presetFiles}) {
         if (entry) {
           entriesById.set(file.id, entry);
         } else if (await directory.hasFile(file.name)) {
-          unreadableFiles.push(file.name);
+          unreadableFiles.push(await identifyUnreadableFile(file));
         }
       }
     }

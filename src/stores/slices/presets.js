@@ -1,16 +1,22 @@
-import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {hostStateLoaded} from '../hostActions';
 import {instanceClosed} from './audio';
 import {patchLoaded} from './patch';
+
+/** The filter fields that show a whole bank. */
+export const NO_FILTER = {query: '', tag: null, isFavourite: false};
 
 const presetsSlice = createSlice({
   name: 'presets',
   initialState: {
     /** Null until the directory has been listed. */
     userPresets: null,
+    /** `{fileName, name}` */
     unreadableFiles: [],
+    favouriteIds: [],
     hasListingFailed: false,
-    filter: {bank: 'factory', query: '', tag: null},
+    filter: {bank: 'factory', ...NO_FILTER},
     /** The last preset chosen, while it is read and decoded. */
     loadingPreset: null,
     /** Each running operation by name: `{completedCount, totalCount}` or `{}`. */
@@ -25,6 +31,11 @@ const presetsSlice = createSlice({
       presets.userPresets = payload.presets;
       presets.unreadableFiles = payload.unreadableFiles;
       presets.hasListingFailed = false;
+    },
+    favouritesListed(presets, {payload: ids}) {
+      if (!shallowEqual(ids, original(presets).favouriteIds)) {
+        presets.favouriteIds = ids;
+      }
     },
     listingFailed(presets) {
       presets.hasListingFailed = true;
@@ -62,6 +73,7 @@ const presetsSlice = createSlice({
 
 export const {
   userBankListed,
+  favouritesListed,
   listingFailed,
   filterChanged,
   loadingPresetChanged,

@@ -1,11 +1,12 @@
 import {hostParametersChanged} from '../hostActions';
-import {selectUsedSampleHashes} from '../selectors';
+import {selectPreset, selectUsedSampleHashes} from '../selectors';
 import {
   audioStateChanged,
   instanceClosed,
   instanceRestored,
 } from '../slices/audio';
 import {noticeShown} from '../slices/notice';
+import {filterChanged} from '../slices/presets';
 import {settingsChanged} from '../slices/settings';
 import {loadHostState} from './hostState';
 import {refreshUserBank} from './presets/listing';
@@ -76,8 +77,12 @@ const restoreAppState =
 /** Runs once, after the persisted state is read. */
 export const startInstance =
   () =>
-  async (dispatch, _, {instance}) => {
+  async (dispatch, getState, {instance}) => {
     await dispatch(instance.isPlugin ? loadHostState() : restoreAppState());
+    // Previous and Next follow the list, so it starts on the sound's own bank.
+    dispatch(
+      filterChanged({bank: selectPreset(getState())?.bank ?? 'factory'}),
+    );
     dispatch(instanceRestored());
     await Promise.all([dispatch(startAudio()), dispatch(refreshUserBank())]);
   };

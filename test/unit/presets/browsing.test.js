@@ -16,6 +16,7 @@ import {
 import {
   deletePreset,
   savePreset,
+  savePresetAs,
 } from '../../../src/stores/thunks/presets/saving';
 import {createDefaultPatch} from '../../../src/utils/defaultPatch';
 import {waitUntil} from '../support/startStore';
@@ -92,6 +93,12 @@ describe('search', () => {
     expect(search({query: 'warm pa'})).toEqual(['pad 2']);
   });
 
+  test('a query matches the author', async () => {
+    await app.dispatch(savePresetAs({name: 'Erg', author: 'Zoë', tags: []}));
+
+    expect(search({query: 'zoe'})).toEqual(['Erg']);
+  });
+
   test('a tag chip matches the whole tag', () => {
     expect(search({tag: 'warm'})).toEqual(['Été', 'pad 2']);
   });
@@ -109,6 +116,23 @@ describe('previous and next', () => {
   test('previous stays within the search results', async () => {
     app.dispatch(filterChanged({tag: 'pad'}));
     await app.dispatch(loadAdjacentPreset(-1));
+
+    expect(getLoadedName()).toBe('A');
+  });
+
+  test('next goes to the first row when the list lacks the loaded preset', async () => {
+    await app.dispatch(loadPreset(app.findPreset('B')));
+    app.dispatch(filterChanged({tag: 'pad'}));
+
+    await app.dispatch(loadAdjacentPreset(1));
+
+    expect(getLoadedName()).toBe('A');
+  });
+
+  test("next stays in the loaded preset's bank after a restart", async () => {
+    app = await restartLibrary(app);
+
+    await app.dispatch(loadAdjacentPreset(1));
 
     expect(getLoadedName()).toBe('A');
   });

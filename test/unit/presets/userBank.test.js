@@ -1,8 +1,11 @@
+import factoryBank from '../../../src/resource/factoryBank.json';
 import {editUndone} from '../../../src/stores/slices/history';
+import {dialogClosed, dialogOpened} from '../../../src/stores/slices/presets';
 import {refreshUserBank} from '../../../src/stores/thunks/presets/listing';
 import {loadPreset} from '../../../src/stores/thunks/presets/loading';
 import {
   deletePreset,
+  duplicatePreset,
   renamePreset,
   savePreset,
 } from '../../../src/stores/thunks/presets/saving';
@@ -144,6 +147,42 @@ describe('saving', () => {
   });
 });
 
+describe('duplicating', () => {
+  test('the copy has the stored sound under a free name', async () => {
+    app.setGrainRate(7);
+
+    await app.dispatch(duplicatePreset(preset));
+
+    expect(await loadStoredPatch('Dune 2')).toMatchObject({
+      params: {grainRate: 42},
+      sample: app.getPatch().sample,
+    });
+  });
+
+  test('the copy of a factory preset embeds its sample', async () => {
+    const factoryPreset = factoryBank.find(({sample}) => sample);
+
+    await app.dispatch(duplicatePreset(factoryPreset));
+
+    expect((await loadStoredPatch(factoryPreset.name)).sample).toEqual(
+      factoryPreset.sample,
+    );
+  });
+});
+
+test.each([
+  ['Save as', () => app.saveAs('Erg')],
+  ['Rename', () => renameTo(preset, 'Erg')],
+])('Cancel during a slow %s stores nothing', async (_, submitForm) => {
+  app.dispatch(dialogOpened({type: 'saveAs'}));
+  const writing = submitForm();
+
+  app.dispatch(dialogClosed());
+  await writing;
+
+  expect(await app.listFileNames()).toEqual([`${preset.id}.1.xml`]);
+});
+
 describe('another instance', () => {
   test("Save offers Save as and keeps the other instance's version", async () => {
     await saveInPlugin(9);
@@ -227,6 +266,27 @@ describe('the index', () => {
     expect(app.getNotice().message).toBe("A preset file can't be read");
     expect(await app.listFileNames()).toEqual([fileName]);
   });
+
+  test.each([
+    ['its own start', xml => xml.slice(0, 500), true],
+    ['the index', () => '\0', false],
+  ])(
+    'a damaged file takes its name from %s',
+    async (_, damage, clearsIndex) => {
+      const path = app.userBank.getFilePath(`${preset.id}.1.xml`);
+      await app.fileSystem.writeText(
+        path,
+        damage(await app.fileSystem.readText(path)),
+      );
+      if (clearsIndex) {
+        app.keyValueStorage.items.delete(INDEX_KEY);
+      }
+
+      const {presets} = (await restartLibrary(app)).getState();
+
+      expect(presets.unreadableFiles).toMatchObject([{name: 'Dune'}]);
+    },
+  );
 
   test('an older revision stands in for a damaged newer one', async () => {
     await app.fileSystem.writeText(

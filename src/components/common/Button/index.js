@@ -30,7 +30,8 @@ export function Button({
         <Typography
           variant={isLarge ? 'bodyStrong' : 'control'}
           tone={tone}
-          numberOfLines={1}>
+          numberOfLines={1}
+          style={styles.title}>
           {title}
         </Typography>
       </View>

@@ -11,6 +11,7 @@ export const useStyles = createStylesHook(theme => {
       overflow: 'hidden',
       paddingHorizontal: spacing.lg,
     },
+    title: {flexShrink: 1},
     danger: {backgroundColor: colors.dangerSurface, borderColor: colors.danger},
   };
 });

@@ -4,6 +4,7 @@ import {getRadioProps} from '../radioProps';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
+import {useRevealedChip} from './useRevealedChip';
 
 /**
  * One choice among `options` (`{value, label, color?}`). The chips fill the
@@ -11,8 +12,10 @@ import {useStyles} from './style';
  */
 export function ChipGroup({label, options, value, onChange, isDense = false}) {
   const styles = useStyles();
+  const {scrollerProps, getChipProps} = useRevealedChip(value);
   return (
     <ScrollView
+      {...scrollerProps}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -26,6 +29,7 @@ export function ChipGroup({label, options, value, onChange, isDense = false}) {
           <Touchable
             key={option.value}
             {...getRadioProps(option, value, onChange)}
+            {...getChipProps(option.value)}
             style={[styles.target, isDense && styles.denseTarget]}>
             <View
               style={[

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useStableCallback} from '../../../hooks/useStableCallback';
 import {styles} from './style';
+import {usePressGuard} from './usePressGuard';
 
 const MAX_PRESS_MS = 10000;
 
@@ -19,7 +20,10 @@ export function PressArea({
   ...props
 }) {
   const [isPressed, setIsPressed] = useState(false);
-  const handlePress = useStableCallback(() => onPress());
+  const acceptPress = usePressGuard(props['aria-label']);
+  const handlePress = useStableCallback(
+    event => acceptPress(event) && onPress(),
+  );
   const handleLongPress = useStableCallback(() => onLongPress());
   const hasLongPress = onLongPress !== undefined;
   const gesture = useMemo(() => {

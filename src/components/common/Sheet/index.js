@@ -10,6 +10,7 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
+  useRef,
   useState,
 } from 'react';
 import {BackHandler, Platform, View} from 'react-native';
@@ -17,6 +18,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../../../hooks/useServices';
 import {useTheme} from '../../../hooks/useTheme';
 import {IconButton} from '../IconButton';
+import {IsOpenContext} from '../PressArea/usePressGuard';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
 import {useModal} from './useModal';
@@ -61,6 +63,17 @@ function useBackButton(onPress) {
   }, []);
 }
 
+function useIsMountedRef() {
+  const isMounted = useRef(true);
+  useLayoutEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+  return isMounted;
+}
+
 /**
  * Open while mounted. A control opens one with useOpenSheet; a sheet that the
  * store controls is rendered by TabLayout, which no layout change remounts.
@@ -79,6 +92,7 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
     avoidsKeyboard: hasTextField && !instance.isPlugin,
     onClose,
   });
+  const isOpen = useIsMountedRef();
   useBackButton(onClose);
 
   return (
@@ -114,7 +128,7 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
           <SetHasTextFieldContext value={setHasTextField}>
-            {children}
+            <IsOpenContext value={isOpen}>{children}</IsOpenContext>
           </SetHasTextFieldContext>
         </View>
       </BottomSheetScrollView>

@@ -1,6 +1,9 @@
 import {errorShown} from '../../slices/notice';
 import {activityChanged, activityEnded} from '../../slices/presets';
 
+/** Ends an activity with no message. */
+export class CancelledError extends Error {}
+
 /**
  * Runs `operation(reportProgress)` as the activity `name` and returns its
  * result. A repeated tap while it runs does nothing, and an error is shown as
@@ -17,7 +20,9 @@ export const runActivity =
     try {
       return await operation(reportProgress);
     } catch (error) {
-      dispatch(errorShown(error, failure));
+      if (!(error instanceof CancelledError)) {
+        dispatch(errorShown(error, failure));
+      }
       return undefined;
     } finally {
       dispatch(activityEnded(name));

@@ -1,8 +1,11 @@
+import {STORAGE_ADVICE} from '../../../constants/messages';
 import {errorShown, noticeShown} from '../../slices/notice';
 import {
+  NO_FILTER,
   activityChanged,
   activityEnded,
   dialogClosed,
+  favouritesListed,
   filterChanged,
   listingFailed,
   userBankListed,
@@ -12,11 +15,18 @@ import {runActivity} from './activity';
 // Fewer files are read before a progress message could be seen.
 const MIN_FILE_COUNT_FOR_PROGRESS = 10;
 
+const FAVOURITE_FAILURE = {
+  message: "Can't change your favourites",
+  detail: STORAGE_ADVICE,
+};
+
 const reportListing =
   ({unreadableFiles, wasRebuilt}) =>
   (dispatch, getState) => {
-    const knownFiles = getState().presets.unreadableFiles;
-    if (unreadableFiles.some(name => !knownFiles.includes(name))) {
+    const knownNames = getState().presets.unreadableFiles.map(
+      ({fileName}) => fileName,
+    );
+    if (unreadableFiles.some(({fileName}) => !knownNames.includes(fileName))) {
       dispatch(
         noticeShown({
           kind: 'error',
@@ -34,7 +44,7 @@ const reportListing =
 /** Brings the list up to the files, which another instance may have changed. */
 export const refreshUserBank =
   () =>
-  async (dispatch, getState, {userBank}) => {
+  async (dispatch, getState, {favourites, userBank}) => {
     try {
       const listing = await userBank.reconcile(progress => {
         if (progress.totalCount >= MIN_FILE_COUNT_FOR_PROGRESS) {
@@ -43,6 +53,7 @@ export const refreshUserBank =
       });
       dispatch(reportListing(listing));
       dispatch(userBankListed(listing));
+      dispatch(favouritesListed(await favourites.listIds()));
       const {bank, tag} = getState().presets.filter;
       const hasTag = preset => preset.tags.includes(tag);
       if (bank === 'user' && tag !== null && !listing.presets.some(hasTag)) {
@@ -57,8 +68,15 @@ export const refreshUserBank =
   };
 
 /** Shows the whole user bank, so that a new preset is in the list. */
-export const showUserBank = () =>
-  filterChanged({bank: 'user', query: '', tag: null});
+export const showUserBank = () => filterChanged({bank: 'user', ...NO_FILTER});
+
+export const setFavourite =
+  ({id}, isFavourite) =>
+  (dispatch, _, {favourites}) =>
+    favourites.setFavourite(id, isFavourite).then(
+      ids => dispatch(favouritesListed(ids)),
+      error => dispatch(errorShown(error, FAVOURITE_FAILURE)),
+    );
 
 export const deleteUnreadableFile =
   fileName =>

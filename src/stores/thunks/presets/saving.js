@@ -1,11 +1,14 @@
 import {STORAGE_ADVICE} from '../../../constants/messages';
 import {RevisionConflictError} from '../../../services/presets/userBank';
+import {getSaveAsMetadata} from '../../../utils/presetMetadata';
+import {selectUserPresets} from '../../presetSelectors';
 import {selectPatch, selectPreset} from '../../selectors';
 import {presetReplaced, presetSaved} from '../../slices/history';
 import {noticeShown} from '../../slices/notice';
 import {dialogClosed, dialogOpened} from '../../slices/presets';
-import {runActivity} from './activity';
-import {refreshUserBank, showUserBank} from './listing';
+import {CancelledError, runActivity} from './activity';
+import {refreshUserBank, setFavourite, showUserBank} from './listing';
+import {readPresetPatch} from './loading';
 
 const SAVE_FAILURE = {
   message: "Can't save this preset",
@@ -15,10 +18,24 @@ const RENAME_FAILURE = {
   message: "Can't rename this preset",
   detail: STORAGE_ADVICE,
 };
+const DUPLICATE_FAILURE = {
+  message: "Can't duplicate this preset",
+  detail: STORAGE_ADVICE,
+};
 const DELETE_FAILURE = {
   message: "Can't delete this preset",
   detail: 'It is still in your bank. Try again.',
 };
+
+/** Returns a `beforeCommit` that cancels the write once the open form has closed. */
+function createFormCheck(getState) {
+  const {dialog} = getState().presets;
+  return () => {
+    if (getState().presets.dialog !== dialog) {
+      throw new CancelledError('The form was closed before the write ended');
+    }
+  };
+}
 
 const completeSave =
   (preset, patch) =>
@@ -54,16 +71,44 @@ export const savePreset = () => (dispatch, getState) =>
       : dialogOpened({type: 'saveAs'}),
   );
 
-/** `fields` is `{name, author, tags}`. After a failure the form stays open. */
+/**
+ * `fields` is `{name, author, tags}`; `replacedPreset` is the user preset to
+ * overwrite, if any. After a failure the form stays open.
+ */
 export const savePresetAs =
-  fields =>
+  (fields, replacedPreset) =>
   (dispatch, getState, {userBank}) =>
     dispatch(
       runActivity('save', SAVE_FAILURE, async () => {
         const patch = selectPatch(getState());
-        const preset = await userBank.createPreset(fields, patch);
+        const checkForm = createFormCheck(getState);
+        const preset = await (replacedPreset
+          ? userBank.updatePreset(
+              {...replacedPreset, ...fields},
+              patch,
+              checkForm,
+            )
+          : userBank.createPreset(fields, patch, checkForm));
         dispatch(dialogClosed());
         await dispatch(completeSave(preset, patch));
+        dispatch(showUserBank());
+      }),
+    );
+
+/** Copies a preset of either bank into the user bank, without loading it. */
+export const duplicatePreset =
+  preset =>
+  (dispatch, getState, {userBank}) =>
+    dispatch(
+      runActivity('duplicate', DUPLICATE_FAILURE, async () => {
+        const patch = await dispatch(readPresetPatch(preset));
+        const userPresets = selectUserPresets(getState());
+        const fields = getSaveAsMetadata(patch.preset, userPresets);
+        const {name} = await userBank.createPreset(fields, patch);
+        dispatch(
+          noticeShown({kind: 'success', message: `Duplicated as “${name}”`}),
+        );
+        await dispatch(refreshUserBank());
         dispatch(showUserBank());
       }),
     );
@@ -71,10 +116,14 @@ export const savePresetAs =
 /** Rewrites the stored preset only: unsaved edits stay unsaved. */
 export const renamePreset =
   (preset, fields) =>
-  (dispatch, _, {userBank}) =>
+  (dispatch, getState, {userBank}) =>
     dispatch(
       runActivity('rename', RENAME_FAILURE, async () => {
-        const renamed = await userBank.updateMetadata(preset, fields);
+        const renamed = await userBank.updateMetadata(
+          preset,
+          fields,
+          createFormCheck(getState),
+        );
         dispatch(presetReplaced({id: preset.id, preset: renamed}));
         dispatch(dialogClosed());
         await dispatch(refreshUserBank());
@@ -92,5 +141,6 @@ export const deletePreset =
           .finally(() => dispatch(refreshUserBank()));
         dispatch(presetReplaced({id: preset.id, preset: null}));
         dispatch(noticeShown({message: `Deleted “${preset.name}”`}));
+        await dispatch(setFavourite(preset, false));
       }),
     );

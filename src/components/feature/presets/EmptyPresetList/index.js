@@ -1,32 +1,41 @@
 import Library from 'lucide-react-native/icons/library';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useDispatch, useSelector} from 'react-redux';
 import {
   selectFilter,
   selectShownBankPresets,
 } from '../../../../stores/presetSelectors';
-import {filterChanged} from '../../../../stores/slices/presets';
+import {NO_FILTER, filterChanged} from '../../../../stores/slices/presets';
 import {refreshUserBank} from '../../../../stores/thunks/presets/listing';
 import {Button} from '../../../common/Button';
 import {EmptyState} from '../../../common/EmptyState';
 import {useLibraryActions} from '../useLibraryActions';
 
+const NO_MATCH = {
+  icon: SearchX,
+  title: 'No presets match',
+  detail: 'Try another name, author or tag.',
+};
+const NO_FAVOURITES = {
+  icon: Star,
+  title: 'No favourites in this bank',
+  detail: "Tap a preset's star to keep it here.",
+};
+
 function NoResults() {
   const dispatch = useDispatch();
-  const {bank} = useSelector(selectFilter);
+  const {bank, query, isFavourite} = useSelector(selectFilter);
   const [otherBank, otherTitle] =
     bank === 'factory'
       ? ['user', 'Search User']
       : ['factory', 'Search Factory'];
   return (
-    <EmptyState
-      icon={SearchX}
-      title="No presets match"
-      detail="Try another name or tag.">
+    <EmptyState {...(isFavourite && query === '' ? NO_FAVOURITES : NO_MATCH)}>
       <Button
         title="Show all"
-        onPress={() => dispatch(filterChanged({query: '', tag: null}))}
+        onPress={() => dispatch(filterChanged(NO_FILTER))}
       />
       <Button
         title={otherTitle}

@@ -7,7 +7,6 @@ import {Sheet} from '../../../common/Sheet';
 import {Typography} from '../../../common/Typography';
 import {useStyles} from './style';
 
-const MAX_PROBLEM_COUNT = 30;
 const MAX_WARNING_COUNT = 4;
 
 function getTitle(importedCount, totalCount) {
@@ -25,24 +24,39 @@ function limitLines(lines, maxCount) {
     : lines;
 }
 
-function Problem({label, failure, warnings}) {
+/** Returns `{isFailure, lines, labels}` for each cause, failures first. */
+function groupProblems(problems) {
+  const groups = new Map();
+  problems.forEach(({label, failure, warnings}) => {
+    const lines = failure
+      ? [failure.message, failure.detail].filter(Boolean)
+      : limitLines([...new Set(warnings)], MAX_WARNING_COUNT);
+    const key = lines.join('\n');
+    if (!groups.has(key)) {
+      groups.set(key, {isFailure: Boolean(failure), lines, labels: []});
+    }
+    groups.get(key).labels.push(label);
+  });
+  return [...groups.values()].sort(
+    (group, other) => other.isFailure - group.isFailure,
+  );
+}
+
+function ProblemGroup({isFailure, lines, labels}) {
   const styles = useStyles();
-  const lines = failure
-    ? [failure.message, failure.detail].filter(Boolean)
-    : limitLines([...new Set(warnings)], MAX_WARNING_COUNT);
   return (
-    <View accessible style={styles.problem}>
+    <View style={styles.problem}>
       <Icon
-        glyph={failure ? CircleAlert : Info}
-        tone={failure ? 'danger' : 'textActive'}
+        glyph={isFailure ? CircleAlert : Info}
+        tone={isFailure ? 'danger' : 'textActive'}
       />
       <View style={styles.problemText}>
-        <Typography variant="bodyStrong" numberOfLines={1}>
-          {label}
+        <Typography variant="detail" tone={isFailure ? 'danger' : 'textActive'}>
+          {lines.join('\n')}
         </Typography>
-        {lines.map(line => (
-          <Typography key={line} variant="detail" tone="textSecondary">
-            {line}
+        {labels.map((label, index) => (
+          <Typography key={index} variant="bodyStrong">
+            {label}
           </Typography>
         ))}
       </View>
@@ -58,14 +72,9 @@ export function ImportReportSheet({
 }) {
   return (
     <Sheet title={getTitle(importedCount, totalCount)} onClose={onClose}>
-      {problems.slice(0, MAX_PROBLEM_COUNT).map((problem, index) => (
-        <Problem key={index} {...problem} />
+      {groupProblems(problems).map((group, index) => (
+        <ProblemGroup key={index} {...group} />
       ))}
-      {problems.length > MAX_PROBLEM_COUNT && (
-        <Typography tone="textSecondary">
-          {`And ${problems.length - MAX_PROBLEM_COUNT} more files.`}
-        </Typography>
-      )}
       <ButtonRow buttons={[{title: 'Done', onPress: onClose}]} />
     </Sheet>
   );

@@ -11,6 +11,7 @@ import {ListItem} from '../../../common/ListItem';
 import {Sheet} from '../../../common/Sheet';
 import {Typography} from '../../../common/Typography';
 import {PresetArtwork} from '../PresetArtwork';
+import {PresetName} from '../PresetName';
 
 const EXPLANATION =
   'When you load a preset over unsaved edits, the last ten are kept here.';
@@ -27,7 +28,7 @@ function RecentEdit({entry: {id, keptAt, patch}, onRestore}) {
   return (
     <ListItem
       leading={<PresetArtwork preset={artworkSource} />}
-      title={name}
+      title={<PresetName name={name} />}
       detail={patch.sample ? `${time} · ${patch.sample.fileName}` : time}>
       <Button
         title="Restore"

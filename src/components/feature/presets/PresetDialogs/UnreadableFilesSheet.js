@@ -7,28 +7,29 @@ import {IconButton} from '../../../common/IconButton';
 import {ListItem} from '../../../common/ListItem';
 import {Sheet} from '../../../common/Sheet';
 import {Typography} from '../../../common/Typography';
+import {PresetName} from '../PresetName';
 
 export function UnreadableFilesSheet({onClose}) {
   const dispatch = useDispatch();
-  const fileNames = useSelector(state => state.presets.unreadableFiles);
+  const files = useSelector(state => state.presets.unreadableFiles);
   return (
     <Sheet title="Damaged preset files" onClose={onClose}>
       <Typography tone="textSecondary">
         These files stay on this device until you delete them. Share one to
         repair it in a text editor, then import it again.
       </Typography>
-      {fileNames.map(fileName => (
-        <ListItem key={fileName} title={fileName}>
+      {files.map(({fileName, name}) => (
+        <ListItem key={fileName} title={<PresetName name={name} />}>
           <IconButton
             icon={Share}
-            label={`Share ${fileName}`}
+            label={`Share ${name}`}
             onPress={() => dispatch(shareUnreadableFile(fileName))}
           />
           <IconButton
             icon={Trash}
-            label={`Delete ${fileName}`}
+            label={`Delete ${name}`}
             onPress={() =>
-              dispatch(dialogOpened({type: 'deleteFile', fileName}))
+              dispatch(dialogOpened({type: 'deleteFile', fileName, name}))
             }
           />
         </ListItem>

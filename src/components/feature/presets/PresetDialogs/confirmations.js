@@ -18,11 +18,11 @@ export function DeletePresetSheet({preset, onClose}) {
   );
 }
 
-export function DeleteFileSheet({fileName, onClose}) {
+export function DeleteFileSheet({fileName, name, onClose}) {
   const dispatch = useDispatch();
   return (
     <ConfirmSheet
-      title="Delete this file?"
+      title={`Delete the damaged “${name}”?`}
       message="Whatever could be recovered from it will be lost."
       confirmTitle="Delete"
       isDestructive

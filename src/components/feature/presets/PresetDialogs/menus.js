@@ -1,4 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Save from 'lucide-react-native/icons/save';
@@ -12,6 +13,7 @@ import {
   sharePreset,
 } from '../../../../stores/thunks/presets/exporting';
 import {loadPreset} from '../../../../stores/thunks/presets/loading';
+import {duplicatePreset} from '../../../../stores/thunks/presets/saving';
 import {UNTITLED_NAME} from '../../../../utils/presetMetadata';
 import {formatTags} from '../../../../utils/presetSearch';
 import {ListItem} from '../../../common/ListItem';
@@ -50,6 +52,11 @@ export function PresetMenu({preset, onClose}) {
   ];
   const actions = [
     {title: 'Load', icon: Play, onPress: () => dispatch(loadPreset(preset))},
+    {
+      title: 'Duplicate',
+      icon: CopyPlus,
+      onPress: () => dispatch(duplicatePreset(preset)),
+    },
     ...listExportActions(dispatch, preset),
     ...(isUserPreset ? editActions : []),
   ];

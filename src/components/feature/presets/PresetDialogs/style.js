@@ -8,5 +8,5 @@ export const useStyles = createStylesHook(({colors, radii, spacing}) => ({
     backgroundColor: colors.card,
     borderRadius: radii.card,
   },
-  problemText: {flex: 1},
+  problemText: {flex: 1, gap: spacing.xs},
 }));

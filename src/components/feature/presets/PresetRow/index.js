@@ -1,4 +1,3 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import {memo} from 'react';
 import {View} from 'react-native';
@@ -7,11 +6,12 @@ import {selectChosenPreset} from '../../../../stores/presetSelectors';
 import {dialogOpened} from '../../../../stores/slices/presets';
 import {loadPreset} from '../../../../stores/thunks/presets/loading';
 import {formatTags} from '../../../../utils/presetSearch';
-import {Icon} from '../../../common/Icon';
 import {IconButton} from '../../../common/IconButton';
 import {ListItem} from '../../../common/ListItem';
 import {Touchable} from '../../../common/Touchable';
 import {PresetArtwork} from '../PresetArtwork';
+import {PresetName} from '../PresetName';
+import {FavouriteButton} from './FavouriteButton';
 import {useStyles} from './style';
 
 export const PresetRow = memo(function Row({preset, width}) {
@@ -31,11 +31,11 @@ export const PresetRow = memo(function Row({preset, width}) {
         style={styles.loadTarget}>
         <ListItem
           leading={<PresetArtwork preset={preset} />}
-          title={preset.name}
-          detail={formatTags(preset.tags) || preset.author}>
-          {isChosen && <Icon glyph={AudioLines} tone="accent" />}
-        </ListItem>
+          title={<PresetName name={preset.name} />}
+          detail={formatTags(preset.tags) || preset.author}
+        />
       </Touchable>
+      <FavouriteButton preset={preset} />
       <IconButton
         icon={EllipsisVertical}
         label={`Actions for ${preset.name}`}

@@ -11,11 +11,13 @@ import {formatTags} from '../../../../utils/presetSearch';
 import {IconButton} from '../../../common/IconButton';
 import {Touchable} from '../../../common/Touchable';
 import {Typography} from '../../../common/Typography';
+import {PresetName} from '../PresetName';
 import {useStyles} from './style';
 
 const ACTIVITY_LABELS = {
   save: 'Saving',
   rename: 'Renaming',
+  duplicate: 'Duplicating',
   delete: 'Deleting',
   copy: 'Copying',
   paste: 'Pasting',
@@ -76,12 +78,7 @@ export function PresetSelector() {
         style={styles.nameTarget}>
         <View style={styles.text}>
           <View style={styles.nameRow}>
-            <Typography
-              variant="barTitle"
-              numberOfLines={1}
-              style={styles.name}>
-              {name}
-            </Typography>
+            <PresetName name={name} variant="barTitle" />
             {isEdited && <View style={styles.editedDot} />}
           </View>
           <Typography

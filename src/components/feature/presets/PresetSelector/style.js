@@ -29,7 +29,6 @@ export const useStyles = createStylesHook(
       alignItems: 'center',
       gap: spacing.xs,
     },
-    name: {flexShrink: 1},
     editedDot: {
       width: sizes.dot,
       height: sizes.dot,

@@ -18,8 +18,34 @@ const BANKS = [
   {value: 'factory', label: 'Factory'},
   {value: 'user', label: 'User'},
 ];
-// No tag is empty.
-const ALL_TAGS = {value: '', label: 'All'};
+// No tag is empty or has a capital.
+const ALL_CHIP = {value: '', label: 'All'};
+const FAVOURITES_CHIP = {value: 'Favourites', label: 'Favourites'};
+
+function FilterChips() {
+  const dispatch = useDispatch();
+  const {tag, isFavourite} = useSelector(selectFilter);
+  const tags = useSelector(selectTags);
+  const chooseChip = value =>
+    dispatch(
+      filterChanged({
+        tag: tags.includes(value) ? value : null,
+        isFavourite: value === FAVOURITES_CHIP.value,
+      }),
+    );
+  return (
+    <ChipGroup
+      label="Tag"
+      options={[
+        ALL_CHIP,
+        FAVOURITES_CHIP,
+        ...tags.map(value => ({value, label: formatTag(value)})),
+      ]}
+      value={isFavourite ? FAVOURITES_CHIP.value : (tag ?? ALL_CHIP.value)}
+      onChange={chooseChip}
+    />
+  );
+}
 
 function LibraryButtons() {
   const dispatch = useDispatch();
@@ -43,8 +69,7 @@ export function PresetToolbar() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const {layout} = useTheme();
-  const {bank, query, tag} = useSelector(selectFilter);
-  const tags = useSelector(selectTags);
+  const {bank, query} = useSelector(selectFilter);
   // A tablet has the wordmark where the title would be.
   const hasTitle = !layout.isShort && !layout.isTablet;
   const isSearchWide = hasTitle || (layout.isTablet && layout.isLandscape);
@@ -61,23 +86,15 @@ export function PresetToolbar() {
   const searchField = (
     <SearchField
       label="Search presets"
-      placeholder={isSearchWide ? 'Search by name or tag' : 'Search'}
+      placeholder={isSearchWide ? 'Search by name, author or tag' : 'Search'}
       value={query}
       onChange={value => changeFilter({query: value})}
       style={styles.search}
     />
   );
-  const tagChips = tags.length > 0 && (
+  const chips = (
     <View style={styles.tags}>
-      <ChipGroup
-        label="Tag"
-        options={[
-          ALL_TAGS,
-          ...tags.map(value => ({value, label: formatTag(value)})),
-        ]}
-        value={tag ?? ALL_TAGS.value}
-        onChange={value => changeFilter({tag: value || null})}
-      />
+      <FilterChips />
     </View>
   );
 
@@ -92,10 +109,10 @@ export function PresetToolbar() {
       <View style={styles.row}>
         {!hasTitle && bankControl}
         {searchField}
-        {layout.hasTabRail && tagChips}
+        {layout.hasTabRail && chips}
         {!hasTitle && <LibraryButtons />}
       </View>
-      {!layout.isCompact && <View style={styles.row}>{tagChips}</View>}
+      {!layout.hasTabRail && <View style={styles.row}>{chips}</View>}
     </View>
   );
 }

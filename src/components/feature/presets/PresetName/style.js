@@ -1,0 +1,6 @@
+import {StyleSheet} from 'react-native';
+
+export const styles = StyleSheet.create({
+  line: {flexDirection: 'row', flexShrink: 1},
+  start: {flexShrink: 1},
+});

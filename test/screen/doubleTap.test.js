@@ -1,0 +1,54 @@
+import {act, renderHook} from '@testing-library/react-native';
+import {
+  IsOpenContext,
+  usePressGuard,
+} from '../../src/components/common/PressArea/usePressGuard';
+
+// Each test taps a point of its own, since the guard remembers the last press.
+let point = {absoluteX: 0, absoluteY: 0};
+
+const renderGuard = (label, options) =>
+  renderHook(usePressGuard, {initialProps: label, ...options});
+const tap = ({result}) => result.current(point);
+
+beforeEach(() => {
+  point = {absoluteX: point.absoluteX + 100, absoluteY: 0};
+});
+
+test('quick taps on one control all count', () => {
+  const next = renderGuard('Next');
+
+  expect([tap(next), tap(next)]).toEqual([true, true]);
+});
+
+test('the second tap misses a control that moved under the finger', () => {
+  const [firstBin, secondBin] = [renderGuard('Delete'), renderGuard('Delete')];
+
+  expect([tap(firstBin), tap(secondBin)]).toEqual([true, false]);
+});
+
+test('the second tap misses a control that the first one changed', () => {
+  const button = renderGuard('Stop');
+  tap(button);
+
+  button.rerender('Record');
+
+  expect(tap(button)).toBe(false);
+});
+
+test('a later tap reaches the new control', () => {
+  const [firstBin, secondBin] = [renderGuard('Delete'), renderGuard('Delete')];
+  tap(firstBin);
+
+  act(() => jest.advanceTimersByTime(500));
+
+  expect(tap(secondBin)).toBe(true);
+});
+
+test('a closed sheet takes no tap while it slides away', () => {
+  const wrapper = props => (
+    <IsOpenContext value={{current: false}} {...props} />
+  );
+
+  expect(tap(renderGuard('Duplicate', {wrapper}))).toBe(false);
+});
