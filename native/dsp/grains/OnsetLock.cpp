@@ -6,6 +6,8 @@
 namespace sirocco {
 namespace {
 
+// A slower scan is a frozen sound that drifts, and has no rhythm to keep.
+constexpr double kMinLockedScanSpeed = 0.1;
 // Below this the windows leave gaps, which are then the intended sound.
 constexpr double kMinLockedOverlap = 1.5;
 constexpr double kMaxLockedSpreadSeconds = 0.03;
@@ -22,9 +24,9 @@ constexpr double kMaxOnsetDelaySeconds = 0.01;
 
 bool canLockOnsets(const PlaybackRun& run, double overlap) {
   const SampleRange& region = run.scanner.getRegion();
-  return run.scanner.getSpeed() > 0 && run.params.direction == GrainDirection::kForward &&
-         run.params.retune == 0 && overlap >= kMinLockedOverlap &&
-         run.getSpreadSeconds() <= kMaxLockedSpreadSeconds &&
+  return run.scanner.getSpeed() >= kMinLockedScanSpeed &&
+         run.params.direction == GrainDirection::kForward && run.params.retune == 0 &&
+         overlap >= kMinLockedOverlap && run.getSpreadSeconds() <= kMaxLockedSpreadSeconds &&
          run.hasOnsetIn({region.start - kMaxOnsetDelaySeconds, region.end});
 }
 
