@@ -1,8 +1,10 @@
 import {createAudioEngine} from '../../src/services/audioEngine';
-import {interleaveBlocks} from './createRecorder';
-import {createWasmBinding} from './createWasmBinding';
+import {createHost} from './createHost';
 import {instantiateWasm} from './instantiateWasm';
-import {takeEngineEvents} from './takeEngineEvents';
+import {nodeFiles} from './nodeFiles';
+
+// Well within the recorder's ring buffer.
+const HOUSEKEEPING_FRAME_COUNT = 2 ** 17;
 
 /** Returns `events` in order of time, each with the `frame` of its `seconds`. */
 function scheduleEvents(events, sampleRate) {
@@ -14,6 +16,15 @@ function scheduleEvents(events, sampleRate) {
     .sort((first, second) => first.frame - second.frame);
 }
 
+function interleaveChannels({left, right}) {
+  const samples = new Float32Array(2 * left.length);
+  for (let frame = 0; frame < left.length; frame++) {
+    samples[2 * frame] = left[frame];
+    samples[2 * frame + 1] = right[frame];
+  }
+  return samples;
+}
+
 /**
  * Returns the app's `audioEngine` service with no audio device, plus a host's
  * calls: time passes only in `render`.
@@ -23,27 +34,33 @@ export function createOfflineEngine({
   fileSystem,
   sampleRate: initialSampleRate = 48000,
   blockSize: defaultBlockSize = 128,
-  seed = 1,
+  isPlugin,
+  seed,
 }) {
-  const wasm = instantiateWasm(wasmModule);
-  const {runEngineCommand, runFileCommand} = wasm;
-  const {nativeModule, host, recorder, emitEvent, queueEvent} =
-    createWasmBinding({
-      runEngineCommand,
-      runFileCommand,
-      fileSystem,
-    });
+  const {runCommand, render} = instantiateWasm(wasmModule, {
+    files: nodeFiles,
+    samplesDirectory: `${fileSystem.cacheDirectory}/samples`,
+    isPlugin,
+    seed,
+  });
+  const host = createHost(runCommand);
   let sampleRate;
 
+  function runHousekeeping(elapsedFrameCount = 0) {
+    runCommand('runHousekeeping', [elapsedFrameCount / sampleRate]).forEach(
+      host.emitEvent,
+    );
+  }
+
   function setSampleRate(newSampleRate) {
-    runEngineCommand('prepare', {numbers: [newSampleRate]});
+    runCommand('prepare', [newSampleRate]);
     sampleRate = newSampleRate;
-    recorder.interrupt('rateChanged');
+    runHousekeeping();
   }
 
   /**
    * Returns the next `frameCount` frames as `{left, right, sampleRate}`.
-   * Each event (see renderEvents.js) has `seconds` or `frame`, counted from
+   * Each event (see createHost.js) has `seconds` or `frame`, counted from
    * this call; those past its end are dropped. `blockSize` is a number or a
    * function that returns one. `onBlock(seconds)` runs after each block.
    */
@@ -52,55 +69,53 @@ export function createOfflineEngine({
     const pendingEvents = scheduleEvents(events, sampleRate);
     const left = new Float32Array(frameCount);
     const right = new Float32Array(frameCount);
+    let housekeepingFrame = 0;
     for (let start = 0; start < frameCount;) {
       const size = typeof blockSize === 'function' ? blockSize() : blockSize;
       const end = Math.min(frameCount, start + size);
       while (pendingEvents[0]?.frame < end) {
         const event = pendingEvents.shift();
-        queueEvent(event, event.frame - start);
+        host.queueEvent(event, event.frame - start);
       }
-      wasm.render(left.subarray(start, end), right.subarray(start, end));
+      render(left.subarray(start, end), right.subarray(start, end));
       onBlock?.(end / sampleRate);
+      if (
+        end === frameCount ||
+        end - housekeepingFrame >= HOUSEKEEPING_FRAME_COUNT
+      ) {
+        runHousekeeping(end - housekeepingFrame);
+        housekeepingFrame = end;
+      }
       start = end;
     }
-    recorder.append({left, right});
-    takeEngineEvents(wasm).forEach(emitEvent);
     return {left, right, sampleRate};
   }
 
-  wasm.createEngine(seed);
   setSampleRate(initialSampleRate);
 
   return {
     ...createAudioEngine({
-      ...nativeModule,
-      runCommand: runEngineCommand,
+      runCommand,
+      postCommand: async (name, args) => runCommand(name, args),
+      setListener: host.setListener,
       startAudio: async () => {},
-      getMidiInputs: async () => ({permission: 'unsupported', inputs: []}),
-      setDisabledMidiInputs: () => {},
-      startRecording: async path => recorder.start(path, sampleRate),
-      stopRecording: recorder.stop,
     }),
-    ...host,
+    ...host.calls,
+    async restoreState(blob) {
+      runCommand('restoreState', [blob]);
+      runHousekeeping();
+    },
     setSampleRate,
     renderFrames,
     render: (seconds, options) =>
       renderFrames(Math.round(seconds * sampleRate), options),
     /** Ports 1 to 16 stand for hardware devices. */
-    sendDeviceMidi(port, bytes) {
-      runEngineCommand('sendDeviceMidi', {
-        numbers: [port],
-        bytes: Uint8Array.from(bytes),
-      });
-    },
-    closeMidiPort(port) {
-      runEngineCommand('closeMidiPort', {numbers: [port]});
-    },
+    sendDeviceMidi: (port, bytes) =>
+      runCommand('sendDeviceMidi', [port, Array.from(bytes)]),
+    closeMidiPort: port => runCommand('closeMidiPort', [port]),
     /** Returns the bytes of a stereo float WAV file. */
     encodeWav: audio =>
-      runFileCommand('encodeWav', {
-        numbers: [audio.sampleRate],
-        bytes: interleaveBlocks([audio]),
-      }).bytes,
+      runCommand('encodeWav', [audio.sampleRate, interleaveChannels(audio)])
+        .bytes,
   };
 }

@@ -2,16 +2,20 @@
 // percent-encoding of UTF-8 that the language itself provides.
 
 export function encodeUtf8(text) {
-  const tokens = encodeURIComponent(text).match(/%..|./g) ?? [];
-  return tokens.map(token =>
-    token.length === 1 ? token.charCodeAt(0) : parseInt(token.slice(1), 16),
-  );
+  const byteText = unescape(encodeURIComponent(text));
+  const bytes = new Uint8Array(byteText.length);
+  for (let index = 0; index < bytes.length; index++) {
+    bytes[index] = byteText.charCodeAt(index);
+  }
+  return bytes;
 }
 
 export function decodeUtf8(bytes) {
-  const tokens = Array.from(
-    bytes,
-    byte => `%${byte.toString(16).padStart(2, '0')}`,
-  );
-  return decodeURIComponent(tokens.join(''));
+  let byteText = '';
+  let isAscii = true;
+  for (let index = 0; index < bytes.length; index++) {
+    byteText += String.fromCharCode(bytes[index]);
+    isAscii &&= bytes[index] < 0x80;
+  }
+  return isAscii ? byteText : decodeURIComponent(escape(byteText));
 }

@@ -24,8 +24,8 @@ export function AutomationLane({audioEngine}) {
       ]);
       mergeValues(Object.fromEntries(entries));
     });
-    const timer = setInterval(async () => {
-      const changes = await audioEngine.takeViewParameterChanges();
+    const timer = setInterval(() => {
+      const changes = audioEngine.takeViewParameterChanges();
       if (Object.keys(changes).length > 0) {
         mergeValues(changes);
         setViewEditCount(count => count + 1);

@@ -15,12 +15,13 @@ const getProjectPath = fileSystem =>
 async function createInstance({runtime, services}, track) {
   const {name, state, viewSize = {...PLUGIN_VIEW}} = track;
   const {fileSystem} = services;
-  const audioEngine = await createBrowserAudioEngine({runtime, fileSystem});
+  const audioEngine = await createBrowserAudioEngine({
+    runtime,
+    fileSystem,
+    isPlugin: true,
+  });
   if (state) {
     await audioEngine.restoreState(Buffer.from(state, 'base64'));
-  } else {
-    // As io/Instrument does for a plug-in: the Init patch would be silent.
-    audioEngine.setHostParameter('oscToGrain', 1);
   }
   return {id: createId(), name, audioEngine, viewSize};
 }

@@ -62,7 +62,7 @@ export function createBrowserFileSystem() {
   const records = createRecordStore();
   return {
     ...createFileSystem(createBlobStorage(records), fetchBundledBytes),
-    /** Resolves with a Blob, of which the decoder reads only what it needs. */
-    openBytes: async path => (await records.get(path)).blob,
+    /** Resolves with a file's Blob, which is read on demand, or with undefined. */
+    findBlob: async path => (await records.get(path))?.blob,
   };
 }

@@ -1,131 +1,115 @@
-#include "binding/EngineCommands.h"
-
-#include <array>
+// The commands that edit and play the engine.
 #include <cstdint>
-#include <functional>
-#include <optional>
-#include <string>
-#include <vector>
 
-#include "binding/PatchMessages.h"
-#include "binding/StatusMessages.h"
+#include "binding/Command.h"
+#include "binding/Replies.h"
+#include "binding/StateEncoding.h"
 
 namespace sirocco {
+namespace command {
 namespace {
 
-// A command whose arguments have been read. It runs only if they were complete.
-using Command = std::function<Result(AudioEngine&)>;
-
-Command readEdit(std::string_view name, MessageReader& reader) {
-  if (name == "setParam") {
-    return [path = reader.readString(), value = reader.readNumber()](AudioEngine& engine) {
-      return engine.setParam(path, value);
-    };
-  }
-  if (name == "setEnvelope") {
-    const int index = reader.readInt();
-    return [index, envelope = readEnvelope(reader)](AudioEngine& engine) {
-      return engine.setEnvelope(index, envelope);
-    };
-  }
-  if (name == "setModSlots") {
-    return
-        [slots = readModSlots(reader)](AudioEngine& engine) { return engine.setModSlots(slots); };
-  }
-  if (name == "setPatch") {
-    return [patch = readPatch(reader)](AudioEngine& engine) { return engine.setPatch(patch); };
-  }
-  if (name == "setSettings") {
-    return [settings = readSettings(reader)](AudioEngine& engine) {
-      return engine.setSettings(settings);
-    };
-  }
-  if (name == "setTuning") {
-    return [cents = reader.readList()](AudioEngine& engine) { return engine.setTuning(cents); };
-  }
-  if (name == "setViewState") {
-    return [viewState = reader.readString()](AudioEngine& engine) {
-      engine.setViewState(viewState);
-      return Result::success();
-    };
-  }
-  return nullptr;
+CommandResult setParam(CommandCall& call) {
+  const std::string path = call["path"].readString();
+  const std::optional<int> address = findParameterAddress(path);
+  const float value =
+      address ? call.getArgumentAs("value", path).readValue(kParameters[*address]) : 0;
+  return call.withEngine([&](AudioEngine& engine) { return engine.setParam(path, value); });
 }
 
-Command readPerformance(std::string_view name, MessageReader& reader) {
-  if (name == "noteOn" || name == "noteOff") {
-    const int note = reader.readInt();
-    const int channel = reader.readInt();
-    const int velocity = reader.readInt();
-    return [=, isNoteOn = name == "noteOn"](AudioEngine& engine) {
-      return isNoteOn ? engine.noteOn(note, channel, velocity)
-                      : engine.noteOff(note, channel, velocity);
-    };
-  }
-  if (name == "sendMidi") {
-    std::vector<std::uint8_t> bytes(reader.readLength());
-    for (std::uint8_t& byte : bytes) {
-      byte = static_cast<std::uint8_t>(reader.readInt());
-    }
-    return [bytes](AudioEngine& engine) {
-      engine.sendMidi(kControlMidiPort, bytes);
-      return Result::success();
-    };
-  }
-  if (name == "panic") {
-    return [](AudioEngine& engine) {
-      engine.panic();
-      return Result::success();
-    };
-  }
-  return nullptr;
+CommandResult setEnvelope(CommandCall& call) {
+  const int index = call["index"].readInteger();
+  const EnvelopeShape shape = readEnvelopeShape(call["envelope"]);
+  const bool isSynced = call["envelope"]["sync"].readBool();
+  return call.withEngine([&](AudioEngine& engine) {
+    const Result result = engine.setEnvelope(index, shape);
+    return result.isOk()
+               ? engine.setParam(kParameters[kEnvelopeAddresses[index].sync].path, isSynced ? 1 : 0)
+               : result;
+  });
 }
 
-std::optional<Message> readSnapshot(std::string_view name, AudioEngine& engine) {
-  if (name == "getStatus") {
-    return describeStatus(engine.getStatus());
-  }
-  if (name == "getGrains") {
-    return describeGrains(engine.getGrains());
-  }
-  if (name == "getState") {
-    return describeState(engine.getState());
-  }
-  return std::nullopt;
+CommandResult setModSlots(CommandCall& call) {
+  const std::vector<ModSlot> modSlots = readModSlots(call["modSlots"]);
+  return call.withEngine([&](AudioEngine& engine) { return engine.setModSlots(modSlots); });
 }
 
-Result computeLfoShape(MessageReader& reader, Message& reply) {
-  const auto [phase, shape, skew, warp] =
-      std::array{reader.readFloat(), reader.readFloat(), reader.readFloat(), reader.readFloat()};
-  std::vector<float> points;
-  Result result = getLfoShape(phase, shape, skew, warp, reader.readInt(), points);
-  reply.numbers.assign(points.begin(), points.end());
-  return result;
+CommandResult setSettings(CommandCall& call) {
+  const Settings settings = readSettings(call["settings"]);
+  return call.withEngine([&](AudioEngine& engine) { return engine.setSettings(settings); });
+}
+
+CommandResult setTuning(CommandCall& call) {
+  std::vector<double> cents;
+  if (!call["cents"].isNull()) {
+    cents = call["cents"].readArray([](const Argument& offset) { return offset.readNumber(); });
+  }
+  return call.withEngine([&](AudioEngine& engine) { return engine.setTuning(cents); });
+}
+
+CommandResult setViewState(CommandCall& call) {
+  const std::string viewState = call["viewState"].readString();
+  return call.withEngine([&](AudioEngine& engine) { engine.setViewState(viewState); });
+}
+
+CommandResult sendNote(CommandCall& call, decltype(&AudioEngine::noteOn) send) {
+  const int note = call["note"].readInteger();
+  const int channel = call["channel"].readInteger();
+  const int velocity = call["velocity"].readInteger();
+  return call.withEngine(
+      [&](AudioEngine& engine) { return (engine.*send)(note, channel, velocity); });
+}
+
+CommandResult noteOn(CommandCall& call) { return sendNote(call, &AudioEngine::noteOn); }
+CommandResult noteOff(CommandCall& call) { return sendNote(call, &AudioEngine::noteOff); }
+
+CommandResult sendMidi(CommandCall& call) {
+  const std::vector<std::uint8_t> bytes = call["bytes"].readBytes();
+  return call.withEngine([&](AudioEngine& engine) { engine.sendMidi(kControlMidiPort, bytes); });
+}
+
+CommandResult panic(CommandCall& call) {
+  return call.withEngine([](AudioEngine& engine) { engine.panic(); });
+}
+
+CommandResult getGrains(CommandCall& call) {
+  return call.withEngine([](AudioEngine& engine) { return encodeGrains(engine.getGrains()); });
+}
+
+CommandResult getLfoShape(CommandCall& call) {
+  const auto readControl = [&](const char* name) {
+    return static_cast<float>(call["lfo"][name].readNumber(0, 1));
+  };
+  const std::array controls = {readControl("phase"), readControl("shape"), readControl("skew"),
+                               readControl("warp")};
+  const int pointCount = call["pointCount"].readInteger();
+  return call.ifValid([&]() -> CommandResult {
+    std::vector<float> points;
+    const Result result = sirocco::getLfoShape(controls[0], controls[1], controls[2], controls[3],
+                                               pointCount, points);
+    return result.isOk() ? CommandResult(Dynamic::createArray(points)) : result;
+  });
 }
 
 }  // namespace
+}  // namespace command
 
-Result runEngineCommand(AudioEngine& engine, std::string_view name, const Message& arguments,
-                        Message& reply) {
-  if (std::optional<Message> snapshot = readSnapshot(name, engine)) {
-    reply = std::move(*snapshot);
-    return Result::success();
-  }
-  MessageReader reader(arguments);
-  if (name == "getLfoShape") {
-    return computeLfoShape(reader, reply);
-  }
-  Command command = readEdit(name, reader);
-  if (!command) {
-    command = readPerformance(name, reader);
-  }
-  if (!command) {
-    return Result::failure("Unknown engine command: " + std::string(name));
-  }
-  if (!reader.isComplete()) {
-    return Result::failure("The arguments of " + std::string(name) + " have the wrong length");
-  }
-  return command(engine);
+std::span<const Command> getEngineCommands() {
+  static const std::vector<Command> commands = {
+      {"setParam", {"path", "value"}, command::setParam},
+      {"setEnvelope", {"index", "envelope"}, command::setEnvelope},
+      {"setModSlots", {"modSlots"}, command::setModSlots},
+      {"setSettings", {"settings"}, command::setSettings},
+      {"setTuning", {"cents"}, command::setTuning},
+      {"setViewState", {"viewState"}, command::setViewState},
+      {"noteOn", {"note", "channel", "velocity"}, command::noteOn},
+      {"noteOff", {"note", "channel", "velocity"}, command::noteOff},
+      {"sendMidi", {"bytes"}, command::sendMidi},
+      {"panic", {}, command::panic},
+      {"getGrains", {}, command::getGrains},
+      {"getLfoShape", {"lfo", "pointCount"}, command::getLfoShape},
+  };
+  return commands;
 }
 
 }  // namespace sirocco

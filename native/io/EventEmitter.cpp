@@ -1,5 +1,7 @@
 #include "io/EventEmitter.h"
 
+#include <utility>
+
 namespace sirocco {
 
 int EventEmitter::addListener(Listener listener) {
@@ -20,6 +22,20 @@ void EventEmitter::emit(const InstrumentEvent& event) {
     if (listeners_.contains(listenerId)) {
       listener(event);
     }
+  }
+}
+
+void EventEmitter::enqueue(InstrumentEvent event) {
+  const std::lock_guard lock(queueMutex_);
+  queue_.push_back(std::move(event));
+}
+
+void EventEmitter::emitEnqueued() {
+  std::unique_lock lock(queueMutex_);
+  const std::vector<InstrumentEvent> events = std::exchange(queue_, {});
+  lock.unlock();
+  for (const InstrumentEvent& event : events) {
+    emit(event);
   }
 }
 

@@ -3,6 +3,7 @@
 #include <functional>
 #include <map>
 #include <mutex>
+#include <vector>
 
 #include "io/InstrumentEvent.h"
 
@@ -21,11 +22,18 @@ class EventEmitter {
 
   void emit(const InstrumentEvent& event);
 
+  // Keeps the event for emitEnqueued, so the caller may hold a lock that listeners take.
+  void enqueue(InstrumentEvent event);
+  void emitEnqueued();
+
  private:
   // Recursive, so that a listener may add and remove listeners.
   std::recursive_mutex mutex_;
   std::map<int, Listener> listeners_;
   int nextListenerId_ = 1;
+
+  std::mutex queueMutex_;
+  std::vector<InstrumentEvent> queue_;
 };
 
 }  // namespace sirocco

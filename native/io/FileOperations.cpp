@@ -1,7 +1,5 @@
 #include "io/FileOperations.h"
 
-#include <cstdio>
-#include <mutex>
 #include <random>
 
 #include "io/FileStream.h"
@@ -18,7 +16,7 @@ template <typename Operation>
 auto readFile(const std::string& path, Operation operation) -> decltype(operation(nullptr)) {
   const std::shared_ptr<const ByteSource> source = FileSource::open(path);
   if (!source) {
-    return createUnreadableError("The file couldn't be opened.");
+    return createOpenError();
   }
   return operation(source);
 }
@@ -32,7 +30,7 @@ FileResult<Value> replaceFile(const std::string& path, Operation operation) {
     return createWriteError();
   }
   FileResult<Value> result = operation(*sink);
-  if (result.isOk() && std::rename(temporaryPath.c_str(), path.c_str()) != 0) {
+  if (result.isOk() && !renameFile(temporaryPath, path)) {
     result = createWriteError();
   }
   if (!result.isOk()) {
@@ -44,23 +42,6 @@ FileResult<Value> replaceFile(const std::string& path, Operation operation) {
 using SourcePointer = const std::shared_ptr<const ByteSource>&;
 
 }  // namespace
-
-FileResult<std::shared_ptr<const LoadedSample>> loadSample(
-    std::shared_ptr<const ByteSource> source) {
-  // Plug-in instances share one memory limit, and a host restores them all at once.
-  static std::mutex loadMutex;
-  const std::lock_guard lock(loadMutex);
-  FileResult<DecodedSample> decoded = decodeSample(*source);
-  if (!decoded.isOk()) {
-    return decoded.getError();
-  }
-  return std::make_shared<const LoadedSample>(
-      LoadedSample{std::move(decoded.getValue()), std::move(source)});
-}
-
-FileResult<std::shared_ptr<const LoadedSample>> loadSampleFile(const std::string& path) {
-  return readFile(path, loadSample);
-}
 
 FileResult<> convertFileToWav(const std::string& path, const std::string& wavPath) {
   return readFile(path, [&](SourcePointer source) {

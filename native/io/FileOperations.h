@@ -9,15 +9,6 @@
 // operation leaves no partial output.
 namespace sirocco {
 
-struct LoadedSample {
-  DecodedSample decoded;
-  // The encoded file. It stays readable after its path is moved or deleted.
-  std::shared_ptr<const ByteSource> source;
-};
-
-FileResult<std::shared_ptr<const LoadedSample>> loadSample(
-    std::shared_ptr<const ByteSource> source);
-FileResult<std::shared_ptr<const LoadedSample>> loadSampleFile(const std::string& path);
 FileResult<> convertFileToWav(const std::string& path, const std::string& wavPath);
 FileResult<std::string> hashFile(const std::string& path);
 FileResult<> appendFileAsBase64(const std::string& sourcePath, const std::string& targetPath);

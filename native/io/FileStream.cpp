@@ -6,6 +6,7 @@
 
 #include <algorithm>
 #include <cerrno>
+#include <cstdio>
 #include <filesystem>
 #include <optional>
 
@@ -47,6 +48,26 @@ size_t transferAll(Transfer transfer, int descriptor, uint64_t offset, std::span
   return total;
 }
 
+bool flushDescriptor(int descriptor) {
+#ifdef __APPLE__
+  // Apple's fsync leaves the data in the drive's cache. Not every file system has F_FULLFSYNC.
+  if (fcntl(descriptor, F_FULLFSYNC) == 0) {
+    return true;
+  }
+#endif
+  return fsync(descriptor) == 0;
+}
+
+bool flushFileOrDirectory(const std::filesystem::path& path) {
+  const int descriptor = ::open(path.c_str(), O_RDONLY | O_CLOEXEC | O_NONBLOCK);
+  if (descriptor < 0) {
+    return false;
+  }
+  const bool isFlushed = flushDescriptor(descriptor);
+  close(descriptor);
+  return isFlushed;
+}
+
 }  // namespace
 
 std::unique_ptr<FileSource> FileSource::open(const std::string& path) {
@@ -65,13 +86,15 @@ size_t FileSource::read(uint64_t offset, std::span<uint8_t> output) const {
 std::unique_ptr<FileSink> FileSink::createNew(const std::string& path) {
   std::error_code ignoredError;
   std::filesystem::create_directories(std::filesystem::path(path).parent_path(), ignoredError);
-  return open(path, O_EXCL);
+  return open(path, true);
 }
 
-std::unique_ptr<FileSink> FileSink::openForAppend(const std::string& path) { return open(path, 0); }
+std::unique_ptr<FileSink> FileSink::openForAppend(const std::string& path) {
+  return open(path, false);
+}
 
-std::unique_ptr<FileSink> FileSink::open(const std::string& path, int flags) {
-  const auto file = openRegularFile(path, flags | O_WRONLY | O_CREAT);
+std::unique_ptr<FileSink> FileSink::open(const std::string& path, bool mustBeNew) {
+  const auto file = openRegularFile(path, O_WRONLY | O_CREAT | (mustBeNew ? O_EXCL : 0));
   return std::unique_ptr<FileSink>(file ? new FileSink(file->descriptor, file->size) : nullptr);
 }
 
@@ -91,5 +114,14 @@ void FileSink::truncate(uint64_t size) {
 }
 
 void removeFile(const std::string& path) { unlink(path.c_str()); }
+
+bool renameFile(const std::string& path, const std::string& newPath) {
+  return std::rename(path.c_str(), newPath.c_str()) == 0;
+}
+
+bool flushToStorage(const std::string& path) {
+  return flushFileOrDirectory(path) &&
+         flushFileOrDirectory(std::filesystem::path(path).parent_path() / ".");
+}
 
 }  // namespace sirocco

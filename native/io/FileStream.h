@@ -46,12 +46,16 @@ class FileSink final : public ByteSink {
  private:
   FileSink(int descriptor, uint64_t size) : descriptor_(descriptor), size_(size) {}
 
-  static std::unique_ptr<FileSink> open(const std::string& path, int flags);
+  static std::unique_ptr<FileSink> open(const std::string& path, bool mustBeNew);
 
   int descriptor_;
   uint64_t size_;
 };
 
 void removeFile(const std::string& path);
+// Replaces any file at `newPath`.
+bool renameFile(const std::string& path, const std::string& newPath);
+// Makes the file's content and its name survive a power failure.
+bool flushToStorage(const std::string& path);
 
 }  // namespace sirocco

@@ -1,19 +1,10 @@
 #include "react/JsPromise.h"
 
-#include <string>
 #include <utility>
 
+#include "react/JsValues.h"
+
 namespace sirocco {
-namespace {
-
-jsi::Object createJsError(jsi::Runtime& runtime, const std::string& message) {
-  return runtime.global()
-      .getPropertyAsFunction(runtime, "Error")
-      .callAsConstructor(runtime, jsi::String::createFromUtf8(runtime, message))
-      .asObject(runtime);
-}
-
-}  // namespace
 
 jsi::Value JsPromise::create(jsi::Runtime& runtime, const JsInvoker& invoker,
                              const std::function<void(Pointer)>& start) {
@@ -34,33 +25,22 @@ JsPromise::JsPromise(jsi::Runtime& runtime, jsi::Function resolve, jsi::Function
     : resolve_(runtime, std::move(resolve), invoker),
       reject_(runtime, std::move(reject), invoker) {}
 
-JsPromise::~JsPromise() { reject("The instrument does not exist or has been destroyed"); }
-
-void JsPromise::resolve() const {
-  resolve([](jsi::Runtime&) { return jsi::Value::undefined(); });
+JsPromise::~JsPromise() {
+  settle(Result::failure("The instrument does not exist or has been destroyed"));
 }
 
-void JsPromise::resolve(ValueFactory createValue) const {
-  settle(resolve_, std::move(createValue));
-}
-
-void JsPromise::reject(const char* message) const {
-  settle(reject_, [message](jsi::Runtime& runtime) { return createJsError(runtime, message); });
-}
-
-void JsPromise::reject(const FileError& error) const {
-  settle(reject_, [error](jsi::Runtime& runtime) {
-    jsi::Object object = createJsError(runtime, error.getMessage());
-    object.setProperty(runtime, "code", error.getCodeName());
-    object.setProperty(runtime, "detail", jsi::String::createFromUtf8(runtime, error.detail));
-    return object;
-  });
-}
-
-// React Native orders tasks by timestamp alone, so a second outcome could overtake the first.
-void JsPromise::settle(const JsCallback& callback, ValueFactory createArgument) const {
-  if (!isSettled_.exchange(true)) {
-    callback.call(std::move(createArgument));
+void JsPromise::settle(CommandResult result) const {
+  // React Native orders tasks by timestamp alone, so a second outcome could overtake the first.
+  if (isSettled_.exchange(true)) {
+    return;
+  }
+  if (result.error) {
+    reject_.call(
+        [error = *result.error](jsi::Runtime& runtime) { return createJsError(runtime, error); });
+  } else {
+    resolve_.call([value = std::move(result.value)](jsi::Runtime& runtime) {
+      return createJsValue(runtime, value);
+    });
   }
 }
 

@@ -4,7 +4,7 @@
 #include <functional>
 #include <memory>
 
-#include "io/bytes/FileResult.h"
+#include "binding/Command.h"
 #include "react/JsCallback.h"
 
 namespace sirocco {
@@ -23,14 +23,9 @@ class JsPromise {
   // Rejects if still pending, as when a closing instrument discards its waiting tasks.
   ~JsPromise();
 
-  void resolve() const;
-  void resolve(ValueFactory createValue) const;
-  void reject(const char* message) const;
-  void reject(const FileError& error) const;
+  void settle(CommandResult result) const;
 
  private:
-  void settle(const JsCallback& callback, ValueFactory createArgument) const;
-
   JsCallback resolve_;
   JsCallback reject_;
   mutable std::atomic<bool> isSettled_ = false;

@@ -1,34 +1,19 @@
 #pragma once
 
 #include <string>
-#include <utility>
-#include <vector>
 
-#include "binding/Message.h"
-#include "io/Instrument.h"
+#include "binding/Command.h"
 #include "react/JsCallback.h"
 
-// Conversions between JSI values and the instrument's types. JavaScript thread.
+// Conversions to and from JSI values. JavaScript thread.
 namespace sirocco {
 
-// These throw, into JavaScript, for a value of another type.
+// Throws, into JavaScript, for a value of another type.
 std::string readJsString(jsi::Runtime& runtime, const jsi::Value& value);
-std::vector<std::string> readJsStrings(jsi::Runtime& runtime, const jsi::Value& value);
-Message readJsMessage(jsi::Runtime& runtime, const jsi::Value& value);
+// Throws, into JavaScript, for a value that contains itself.
+Dynamic readJsValue(jsi::Runtime& runtime, const jsi::Value& value, int depth = 0);
 
-jsi::Value toJsValue(jsi::Runtime& runtime, double number);
-jsi::Value toJsValue(jsi::Runtime& runtime, const std::string& text);
-jsi::Value toJsValue(jsi::Runtime& runtime, const Message& message);
-jsi::Value toJsValue(jsi::Runtime& runtime, const MidiInput& input);
-jsi::Value toJsValue(jsi::Runtime& runtime, const MidiInputList& list);
-jsi::Value toJsValue(jsi::Runtime& runtime, const InstanceState& state);
-jsi::Value toJsValue(jsi::Runtime& runtime, const InstrumentEvent& event);
-
-struct JsProperty {
-  const char* name;
-  jsi::Value value;
-};
-
-jsi::Value createJsObject(jsi::Runtime& runtime, std::initializer_list<JsProperty> properties);
+jsi::Value createJsValue(jsi::Runtime& runtime, const Dynamic& value);
+jsi::Value createJsError(jsi::Runtime& runtime, const CommandError& error);
 
 }  // namespace sirocco

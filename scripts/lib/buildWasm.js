@@ -30,8 +30,11 @@ const SOURCE_DIRECTORIES_BY_UNIT = {
   codec: ['native/io/bytes', 'native/io/codec'],
   dsp: ['native/dsp'],
   engine: ['native/engine'],
-  binding: ['native/binding', 'dev/engine/wasm'],
+  binding: ['native/io', 'native/binding', 'dev/engine/wasm'],
 };
+// These need threads, a device, a plug-in host or POSIX files.
+const PHONE_ONLY_SOURCE =
+  /^native\/io\/(device\/|host\/|Instrument\.cpp|WorkerThread|FileStream)/;
 
 const resolvePath = filePath => path.join(PROJECT_DIRECTORY, filePath);
 
@@ -59,9 +62,23 @@ function addWithIncludes(files, filePath, content) {
   return files;
 }
 
-function describeUnit([name, directories]) {
+/** A source belongs to the first unit that names one of its directories. */
+function findUnitName(sourcePath) {
+  return Object.keys(SOURCE_DIRECTORIES_BY_UNIT).find(name =>
+    SOURCE_DIRECTORIES_BY_UNIT[name].some(directory =>
+      sourcePath.startsWith(`${directory}/`),
+    ),
+  );
+}
+
+function createUnit([name, directories]) {
   const unitySource = directories
     .flatMap(listSources)
+    .filter(
+      sourcePath =>
+        findUnitName(sourcePath) === name &&
+        !PHONE_ONLY_SOURCE.test(sourcePath),
+    )
     .map(sourcePath => `#include "${sourcePath}"\n`)
     .join('');
   const command = {
@@ -101,7 +118,7 @@ async function compileAndLink(units, log) {
 
 /** Builds the engine unless it is cached, and resolves with the .wasm file's path. */
 function buildWasm({log = console.error} = {}) {
-  const units = Object.entries(SOURCE_DIRECTORIES_BY_UNIT).map(describeUnit);
+  const units = Object.entries(SOURCE_DIRECTORIES_BY_UNIT).map(createUnit);
   const objectNames = units.map(unit => path.basename(unit.objectPath));
   const wasmPath = getCachePath('engine.wasm', [LINK_FLAGS, objectNames]);
   return ensureCachedFile(wasmPath, () => compileAndLink(units, log));

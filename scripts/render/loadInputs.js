@@ -1,19 +1,33 @@
+import {readFileSync} from 'node:fs';
 import {basename, parse} from 'node:path';
 import {LIMITS} from '../../src/constants/limits';
-import {DEFAULT_ENGINE_SETTINGS} from '../../src/constants/parameters';
-import {encodeParam} from '../../src/services/audioEngine/patchMessages';
+import {findParameter} from '../../src/constants/parameters';
 import {readTuningTable} from '../../src/services/readTuningTable';
 import {createSampleReference} from '../../src/services/sampleLibrary';
 import {createDefaultPatch} from '../../src/utils/defaultPatch';
 import {getAtPath, setAtPath} from '../../src/utils/objectPath';
 import {getSampleParams} from '../../src/utils/sampleParams';
 
-async function readDocument({presetFiles}, {presetPath, savedPresetPath}) {
-  if (presetPath) {
-    return presetFiles.readFile(presetPath);
+/** Resolves with what the engine holds before the other options apply. */
+async function restoreState({audioEngine}, {statePath}) {
+  if (statePath) {
+    await audioEngine.restoreState(readFileSync(statePath));
   }
-  const {name} = parse(savedPresetPath ?? '');
-  return {metadata: {name}, patch: createDefaultPatch(), warnings: []};
+  return audioEngine.getInstanceState();
+}
+
+async function readDocument({presetFiles, sampleLibrary}, options, state) {
+  if (options.presetPath) {
+    return presetFiles.readFile(options.presetPath);
+  }
+  const {params, modSlots, sample} = state;
+  const patch = {...createDefaultPatch(), params, modSlots};
+  if (sample) {
+    await sampleLibrary.addCopy(sample.path);
+    patch.sample = createSampleReference(sample, 'Sample');
+  }
+  const {name} = parse(options.savedPresetPath ?? '');
+  return {metadata: {name}, patch, warnings: []};
 }
 
 /** Resolves with the decode results of the stored sample and of its source. */
@@ -59,28 +73,37 @@ async function readTuningCents({fileSystem}, {tuningPaths}) {
     : null;
 }
 
-/** Writes each assignment to `params` or to the returned settings. */
-function applyAssignments(assignments, params) {
-  const settings = {...DEFAULT_ENGINE_SETTINGS};
+/** Writes each assignment to `params` or `settings`. The engine checks the values. */
+function applyAssignments(assignments, params, settings) {
   for (const {path, value} of assignments) {
     if (Object.hasOwn(settings, path)) {
       settings[path] = value;
       continue;
     }
-    encodeParam(path, value);
+    if (!findParameter(path)) {
+      throw new RangeError(`Unknown parameter path: ${path}`);
+    }
     if (getAtPath(params, path) === undefined) {
       throw new RangeError(`${path} names a step that the patch lacks`);
     }
     setAtPath(params, path, value);
   }
-  return settings;
 }
 
 /** Reads the options' files with the app's own services. */
 export async function loadInputs(services, options) {
-  const document = await readDocument(services, options);
+  const state = await restoreState(services, options);
+  const document = await readDocument(services, options, state);
   const sample = await loadSample(services, options, document.patch);
-  const tuningCents = await readTuningCents(services, options);
-  const settings = applyAssignments(options.assignments, document.patch.params);
-  return {document, sample, tuningCents, settings};
+  const tuningCents =
+    (await readTuningCents(services, options)) ?? state.tuningCents;
+  const {settings} = state;
+  applyAssignments(options.assignments, document.patch.params, settings);
+  // A view state names the preset that its sound came from.
+  const isStateSound =
+    !options.presetPath &&
+    !options.samplePath &&
+    options.assignments.length === 0;
+  const viewState = isStateSound ? state.viewState : '';
+  return {document, sample, tuningCents, settings, viewState};
 }

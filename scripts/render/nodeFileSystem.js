@@ -48,11 +48,6 @@ export function createNodeFileSystem({rootDirectory, getBundledPath}) {
     writeBase64: (path, base64) => files.writeFile(path, base64, 'base64'),
     readBytes: files.readFile,
     writeBytes: files.writeFile,
-    /** Resolves with a view that reads on demand, so a long file costs no memory. */
-    openBytes: async path => ({
-      length: await getSize(path),
-      subarray: (start, end) => readRange(path, start, end),
-    }),
     copy,
     async move(from, to) {
       await copy(from, to);

@@ -1,10 +1,11 @@
 import {readFileSync} from 'node:fs';
 import {parseArgs} from 'node:util';
-import {encodeValue} from '../../src/services/audioEngine/values';
+import {isValidValue} from '../../src/utils/validation';
 
 const DEFAULT_EVENTS = [[0, 0x90, 60, 100]];
 
 const OPTIONS = {
+  state: {type: 'string'},
   preset: {type: 'string'},
   sample: {type: 'string'},
   trim: {type: 'boolean', default: false},
@@ -18,6 +19,7 @@ const OPTIONS = {
   seed: {type: 'string', default: '1'},
   'output-file': {type: 'string'},
   'save-preset': {type: 'string'},
+  'save-state': {type: 'string'},
 };
 
 /** Returns a number, a boolean or null where `text` spells one, else the text. */
@@ -69,9 +71,18 @@ function readEvents(path) {
 
 export function parseOptions(args) {
   const {values} = parseArgs({args, options: OPTIONS});
-  const readNumber = (name, type, min, max) =>
-    encodeValue({type, min, max}, parseValue(values[name]), `--${name}`);
+  function readNumber(name, type, min, max) {
+    const value = parseValue(values[name]);
+    if (!isValidValue({type, min, max}, value)) {
+      const kind = type === 'int' ? 'an integer' : 'a number';
+      throw new RangeError(
+        `--${name} must be ${kind} from ${min} to ${max}; got ${values[name]}`,
+      );
+    }
+    return value;
+  }
   return {
+    statePath: values.state,
     presetPath: values.preset,
     samplePath: values.sample,
     shouldTrim: values.trim,
@@ -84,5 +95,6 @@ export function parseOptions(args) {
     seed: readNumber('seed', 'int', 0, 2 ** 32 - 1),
     outputPath: values['output-file'],
     savedPresetPath: values['save-preset'],
+    savedStatePath: values['save-state'],
   };
 }

@@ -30,21 +30,24 @@ function renderAudio(audioEngine, {durationSeconds, events}) {
   return {audio, maxGrainCountPerVoice};
 }
 
-function describeSource({format, rate, channels, frames, rms}) {
+function createSourceReport({format, rate, channels, frames, rms}) {
   return {format, sampleRate: rate, channels, frames, rms};
 }
 
 async function renderToFiles(services, options) {
   const {audioEngine, presetFiles} = services;
-  const {document, sample, tuningCents, settings} = await loadInputs(
+  const {document, sample, tuningCents, settings, viewState} = await loadInputs(
     services,
     options,
   );
   document.warnings.forEach(warning => console.error(warning));
   audioEngine.setSettings(settings);
   audioEngine.setTuning(tuningCents);
-  audioEngine.setPatch(document.patch);
-  audioEngine.setSample(sample?.stored.pcm ?? null, sample?.stored.rate);
+  audioEngine.setSound({
+    ...document.patch,
+    pcm: sample?.stored.pcm ?? null,
+    viewState,
+  });
 
   const {audio, maxGrainCountPerVoice} = renderAudio(audioEngine, options);
   if (options.outputPath) {
@@ -53,9 +56,12 @@ async function renderToFiles(services, options) {
   if (options.savedPresetPath) {
     await presetFiles.writeFile(options.savedPresetPath, document);
   }
+  if (options.savedStatePath) {
+    fs.writeFileSync(options.savedStatePath, await audioEngine.saveState());
+  }
   const activeNotes = audioEngine.getStatus().voices.map(voice => voice.note);
   return {
-    sample: sample && describeSource(sample.source),
+    sample: sample && createSourceReport(sample.source),
     tableCents: tuningCents ?? Array(MIDI_NOTE_COUNT).fill(0),
     activeNotes: activeNotes.sort((first, second) => first - second),
     maxGrainCountPerVoice,

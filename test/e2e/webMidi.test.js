@@ -7,7 +7,7 @@ const getInputs = page =>
 async function openWithHeldNote() {
   const {page} = await openApp();
   await page.evaluate(() => {
-    const input = {id: 'keys', name: 'Keys', state: 'connected'};
+    const input = {id: 'keys', name: 'Keys', type: 'input', state: 'connected'};
     window.midiAccess = {inputs: new Map([[input.id, input]])};
     navigator.requestMIDIAccess = () => Promise.resolve(window.midiAccess);
   });
@@ -31,8 +31,9 @@ function waitForHeldNotes(page, notes) {
 test('unplugging a Web MIDI input releases its notes', async () => {
   const page = await openWithHeldNote();
   await page.evaluate(() => {
-    window.midiAccess.inputs.get('keys').state = 'disconnected';
-    window.midiAccess.onstatechange();
+    const port = window.midiAccess.inputs.get('keys');
+    port.state = 'disconnected';
+    window.midiAccess.onstatechange({port});
   });
   await waitForHeldNotes(page, []);
   expect(await getInputs(page)).toEqual({permission: 'granted', inputs: []});

@@ -82,27 +82,27 @@ describe('the engine returns what JavaScript sent', () => {
 });
 
 test.each([
-  ['setParam', ['grainRat', 1], 'Unknown parameter path "grainRat"'],
-  [
-    'setParam',
-    ['grainRate', 201],
-    'grainRate must be a number from 0.5 to 200',
-  ],
-  ['setParam', ['grainRate', NaN], 'got NaN'],
-  ['setParam', ['grainRate', '20'], 'got "20"'],
+  ['setParam', ['grainRat', 1], 'Unknown parameter path: grainRat'],
+  ['setParam', ['grainRate', 201], 'grainRate must be from 0.5 to 200'],
+  ['setParam', ['grainRate', NaN], 'but is NaN'],
+  ['setParam', ['grainRate', '20'], 'must be a number, but is "20"'],
   ['setParam', ['grainCount', 1.5], 'grainCount must be an integer'],
   ['setParam', ['direction', 'up'], 'direction must be one of its options'],
   ['setParam', ['grainAlign', 1], 'grainAlign must be true or false'],
   ['setEnvelope', [4, ENVELOPE], 'index must be'],
   ['setEnvelope', [0, {...ENVELOPE, steps: []}], 'steps.length must be'],
   ['setEnvelope', [0, {...ENVELOPE, loopStart: 0}], 'loopEnd must be'],
-  ['setModSlots', [[{...SLOT, destination: 'direction'}]], 'destination must'],
+  [
+    'setModSlots',
+    [[{...SLOT, destination: 'direction'}]],
+    'cannot be modulated',
+  ],
   ['setModSlots', [Array(129).fill(SLOT)], 'modSlots.length must be'],
   ['setSettings', [{...SETTINGS, aRefHz: 399}], 'aRefHz must be'],
-  ['setTuning', [Array(127).fill(0)], 'cents must be 128 finite numbers'],
-  ['noteOn', [60, 0, 100], 'channel must be an integer from 1 to 16'],
+  ['setTuning', [Array(127).fill(0)], 'cents.length must be 128'],
+  ['noteOn', [60, 0, 100], 'channel must be from 1 to 16'],
   ['sendMidi', [[0x90, 256]], 'bytes.1 must be'],
-  ['setSample', [7], 'not a live sample handle'],
+  ['setSample', [7], 'pcm must be a live sample handle'],
 ])(
   'invalid %s (case %#) throws and changes nothing',
   async (name, args, message) => {

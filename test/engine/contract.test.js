@@ -48,7 +48,7 @@ test('the fake’s status has the engine’s fields', () => {
 });
 
 describe.each([
-  ['the real engine', () => createOfflineEngine({params: {oscToGrain: 1}})],
+  ['the real engine', () => createOfflineEngine({isPlugin: true})],
   ['the fake', () => ({...createFake(), render() {}})],
 ])('%s', (_, createEngine) => {
   let engine;

@@ -74,7 +74,7 @@ describe('a damaged state blob gets a clear error and changes no sound', () => {
     const blob = damage(await createToneEngine().saveState());
 
     await expectRejection(engine => engine.restoreState(blob), {
-      detail: expect.stringMatching(cause),
+      message: expect.stringMatching(cause),
     });
   });
 });

@@ -134,9 +134,41 @@ test('a preset from --save-preset renders the same audio', async () => {
   expect(measureMaxDifference(reloaded.left, original.left)).toBe(0);
 });
 
+describe('a state from --save-state', () => {
+  async function saveState() {
+    const statePath = createTemporaryPath();
+    const audio = await renderAudio(
+      ...['--sample', writeSine(330), '--set', 'aRefHz=432'],
+      ...['--set', 'envelopes.0.steps.1.level=0.5', '--save-state', statePath],
+    );
+    return {statePath, audio};
+  }
+
+  test('renders the same audio through --state', async () => {
+    const {statePath, audio} = await saveState();
+    const restored = await renderAudio('--state', statePath);
+    expect(measurePeak(audio.left)).toBeGreaterThan(0.05);
+    expect(measureMaxDifference(restored.left, audio.left)).toBe(0);
+  });
+
+  test('is saved again unchanged', async () => {
+    const {statePath} = await saveState();
+    const copyPath = createTemporaryPath();
+    await runRender('--state', statePath, '--save-state', copyPath);
+    expect(readFileSync(copyPath).equals(readFileSync(statePath))).toBe(true);
+  });
+
+  test('yields to --set', async () => {
+    const {statePath} = await saveState();
+    const {left} = await renderAudio('--state', statePath, '--set', 'volume=0');
+    expect(measurePeak(left)).toBe(0);
+  });
+});
+
 test.each([
+  [['--state', writeTemporaryFile('text')], 'has no Sirocco header'],
   [['--set', 'volume'], '--set must be PATH=VALUE'],
-  [['--set', 'volume=2'], 'volume must be a number from 0 to 1'],
+  [['--set', 'volume=2'], 'volume must be from 0 to 1'],
   [['--set', 'envelopes.0.steps.9.level=1'], 'a step that the patch lacks'],
   [['--block-size', '0'], '--block-size must be an integer'],
   [['--events', writeEvents([[0, 60, 100]])], '--events entry 0 must be'],

@@ -10,7 +10,6 @@ const RECORDED_ONLY_CALLS = [
   'setParam',
   'setEnvelope',
   'setModSlots',
-  'setPatch',
   'setSettings',
   'setTuning',
   'setDisabledMidiInputs',
@@ -70,7 +69,7 @@ export function createFakeAudioEngine({fileSystem}) {
     startAudio: async () => {},
     setSound({params, modSlots, pcm = state.pcm, viewState}) {
       if (pcm !== null && pcm !== state.pcm && !openHandles.has(pcm)) {
-        throw new Error('pcm is not a live sample handle');
+        throw new Error('pcm must be a live sample handle');
       }
       state.pcm = pcm;
       state.instanceState = {

@@ -1,17 +1,19 @@
 import {createAudioEngine} from '../../../src/services/audioEngine';
-import {createWasmBinding} from '../createWasmBinding';
-import {createWebMidiInputs} from './createWebMidiInputs';
+import {createHost} from '../createHost';
+import {connectWebMidi} from './connectWebMidi';
+import {createLoader} from './createLoader';
 import {connectCalls} from './remoteCalls';
 
 const POLL_INTERVAL_MS = 25;
 const ANALYSER_FRAME_COUNT = 32768;
 
-function createEngineNode({audioContext, wasmModule}) {
+function createEngineNode({audioContext, wasmModule}, options) {
   const [seed] = crypto.getRandomValues(new Uint32Array(1));
+  const {sampleRate} = audioContext;
   return new AudioWorkletNode(audioContext, 'sirocco', {
     numberOfInputs: 0,
     outputChannelCount: [2],
-    processorOptions: {wasmModule, sampleRate: audioContext.sampleRate, seed},
+    processorOptions: {wasmModule, sampleRate, seed, ...options},
   });
 }
 
@@ -19,31 +21,33 @@ function createEngineNode({audioContext, wasmModule}) {
  * Resolves with the app's `audioEngine` service, playing in an AudioWorklet,
  * plus a plug-in host's calls. `runtime` comes from loadAudioRuntime.
  */
-export async function createBrowserAudioEngine({runtime, fileSystem}) {
-  const {audioContext, runFileCommand} = runtime;
-  const node = createEngineNode(runtime);
+export async function createBrowserAudioEngine({
+  runtime,
+  fileSystem,
+  isPlugin,
+}) {
+  const {audioContext, runInWorker} = runtime;
+  const samplesDirectory = `${fileSystem.cacheDirectory}/samples`;
+  const node = createEngineNode(runtime, {samplesDirectory, isPlugin});
   const analyser = new AnalyserNode(audioContext, {
     fftSize: ANALYSER_FRAME_COUNT,
   });
   node.connect(analyser).connect(audioContext.destination);
 
   const callWorklet = connectCalls(node.port);
-  const runEngineCommand = (name, message) =>
-    callWorklet('runEngineCommand', name, message);
-  const {nativeModule, host, recorder, emitEvent} = createWasmBinding({
-    runEngineCommand,
-    runFileCommand,
-    fileSystem,
-  });
+  const loader = await createLoader({callWorklet, runInWorker, fileSystem});
+  const host = createHost(loader.runInWorklet);
+  const requestMidiAccess = connectWebMidi(loader.runInWorklet);
 
   // Replies by command name: getStatus and getGrains must answer at once.
   let snapshots;
   async function pollWorklet() {
-    const isRecording = recorder.getIsRecording();
-    const reply = await callWorklet('poll', {isRecording});
+    const reply = await callWorklet('poll', [POLL_INTERVAL_MS / 1000]);
     snapshots = reply.snapshots;
-    reply.recordedBlocks.forEach(recorder.append);
-    reply.events.forEach(emitEvent);
+    if (reply.writtenFiles.length > 0) {
+      await loader.storeFiles(reply.writtenFiles);
+    }
+    reply.value.forEach(host.emitEvent);
   }
   await pollWorklet();
   const pollTimer = setInterval(pollWorklet, POLL_INTERVAL_MS);
@@ -51,15 +55,20 @@ export async function createBrowserAudioEngine({runtime, fileSystem}) {
   let hasFailed = false;
   node.onprocessorerror = () => {
     hasFailed = true;
-    emitEvent({type: 'audioState', state: 'failed'});
+    host.emitEvent({type: 'audioState', state: 'failed'});
   };
 
   return {
     ...createAudioEngine({
-      ...nativeModule,
-      ...createWebMidiInputs({runEngineCommand, emitEvent}),
-      runCommand: (name, message) =>
-        snapshots[name] ?? runEngineCommand(name, message),
+      runCommand: (name, args) =>
+        snapshots[name] ?? loader.runInWorklet(name, args),
+      postCommand(name, args) {
+        if (name === 'getMidiInputs') {
+          requestMidiAccess();
+        }
+        return loader.postCommand(name, args);
+      },
+      setListener: host.setListener,
       // Resolves while the context still waits for the first touch, which
       // would otherwise fall on an inactive keyboard.
       async startAudio() {
@@ -67,16 +76,12 @@ export async function createBrowserAudioEngine({runtime, fileSystem}) {
           throw new Error('The AudioWorklet has stopped: reload the page');
         }
       },
-      async startRecording(path) {
-        recorder.start(path, audioContext.sampleRate);
-        await pollWorklet();
-      },
-      async stopRecording() {
-        await pollWorklet();
-        return recorder.stop();
-      },
     }),
-    ...host,
+    ...host.calls,
+    async restoreState(blob) {
+      await loader.postCommand('restoreState', [blob]);
+      await pollWorklet();
+    },
     /** Returns the latest output, mixed to mono, for the end-to-end tests. */
     readOutput() {
       const samples = new Float32Array(ANALYSER_FRAME_COUNT);

@@ -17,7 +17,6 @@ export async function loadAudioRuntime() {
   return {
     audioContext,
     wasmModule,
-    runFileCommand: (name, message) =>
-      callWorker('runFileCommand', wasmModule, name, message),
+    runInWorker: (...args) => callWorker('runWithFiles', [wasmModule, ...args]),
   };
 }

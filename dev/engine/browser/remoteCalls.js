@@ -1,17 +1,26 @@
 // Function calls over a MessagePort or Worker, answered in the order made.
 
+/** A copy of a large buffer would interrupt the audio thread. */
+function listReplyBuffers({value, writtenFiles = []} = {}) {
+  const arrays = [
+    value?.bytes ?? [],
+    writtenFiles.map(file => file.parts),
+  ].flat(2);
+  return arrays.map(array => array.buffer);
+}
+
 export function serveCalls(port, functions) {
   port.onmessage = ({data: {name, args}}) => {
     try {
       const result = functions[name](...args);
-      port.postMessage({result}, result?.bytes ? [result.bytes.buffer] : []);
+      port.postMessage({result}, listReplyBuffers(result));
     } catch ({message, code, detail}) {
       port.postMessage({error: {message, code, detail}});
     }
   };
 }
 
-/** Returns `call(name, ...args)`, which resolves with the remote result. */
+/** Returns `call(name, args, transferredBuffers)`, which resolves with the remote result. */
 export function connectCalls(port) {
   const pendingCalls = [];
   port.onmessage = ({data: {result, error}}) => {
@@ -22,9 +31,9 @@ export function connectCalls(port) {
       resolve(result);
     }
   };
-  return (name, ...args) =>
+  return (name, args = [], transferredBuffers = []) =>
     new Promise((resolve, reject) => {
-      port.postMessage({name, args});
+      port.postMessage({name, args}, transferredBuffers);
       pendingCalls.push({resolve, reject});
     });
 }

@@ -1,42 +1,33 @@
 /* global AudioWorkletProcessor, registerProcessor */
-import {instantiateWasm} from '../instantiateWasm';
-import {takeEngineEvents} from '../takeEngineEvents';
+import {createRemoteInstrument} from './createRemoteInstrument';
 import {serveCalls} from './remoteCalls';
 
 class EngineProcessor extends AudioWorkletProcessor {
-  recordedBlocks = [];
-  isRecording = false;
   isOpen = true;
 
-  constructor({processorOptions: {wasmModule, sampleRate, seed}}) {
+  constructor({processorOptions: {wasmModule, sampleRate, ...options}}) {
     super();
-    this.wasm = instantiateWasm(wasmModule);
-    this.wasm.createEngine(seed);
-    this.wasm.runEngineCommand('prepare', {numbers: [sampleRate]});
+    this.instrument = createRemoteInstrument(wasmModule, options);
+    const {runCommand, runWithFiles} = this.instrument;
+    runCommand('prepare', [sampleRate]);
     serveCalls(this.port, {
-      runEngineCommand: this.wasm.runEngineCommand,
-      poll: options => this.poll(options),
-      close: () => (this.isOpen = false),
+      runCommand: (name, args) => ({value: runCommand(name, args)}),
+      runWithFiles,
+      poll: elapsedSeconds => ({
+        ...runWithFiles('runHousekeeping', [elapsedSeconds]),
+        snapshots: {
+          getStatus: runCommand('getStatus'),
+          getGrains: runCommand('getGrains'),
+        },
+      }),
+      close: () => {
+        this.isOpen = false;
+      },
     });
   }
 
-  poll({isRecording}) {
-    this.isRecording = isRecording;
-    return {
-      snapshots: {
-        getStatus: this.wasm.runEngineCommand('getStatus'),
-        getGrains: this.wasm.runEngineCommand('getGrains'),
-      },
-      events: takeEngineEvents(this.wasm),
-      recordedBlocks: this.recordedBlocks.splice(0),
-    };
-  }
-
   process(_inputs, [[left, right]]) {
-    this.wasm.render(left, right);
-    if (this.isRecording) {
-      this.recordedBlocks.push({left: left.slice(), right: right.slice()});
-    }
+    this.instrument.render(left, right);
     return this.isOpen;
   }
 }

@@ -8,12 +8,6 @@
 namespace sirocco {
 namespace {
 
-std::string formatValidatedNumber(double value) {
-  std::array<char, 32> text{};
-  std::snprintf(text.data(), text.size(), "%g", value);
-  return std::isnan(value) ? "NaN" : text.data();
-}
-
 Result rejectValue(std::string_view name, const std::string& requirement, double value) {
   return Result::failure(std::string(name) + " must be " + requirement + ", but is " +
                          formatValidatedNumber(value));
@@ -70,6 +64,12 @@ Result validateModSlot(const ModSlot& slot) {
 }
 
 }  // namespace
+
+std::string formatValidatedNumber(double value) {
+  std::array<char, 32> text{};
+  std::snprintf(text.data(), text.size(), "%g", value);
+  return std::isnan(value) ? "NaN" : text.data();
+}
 
 Result combineResults(std::initializer_list<Result> results) {
   for (const Result& result : results) {

@@ -20,6 +20,9 @@ Result validateSettings(const SettingValues& values);
 Result validateTuning(std::span<const double> cents);
 Result validateState(const EngineState& state);
 
+// Writes a number as the failure messages do.
+std::string formatValidatedNumber(double value);
+
 // Returns the first failure, or success.
 Result combineResults(std::initializer_list<Result> results);
 

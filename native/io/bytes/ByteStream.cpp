@@ -11,10 +11,14 @@ std::vector<uint8_t> ByteSource::readRange(uint64_t offset, size_t maxSize) cons
 }
 
 size_t MemorySource::read(uint64_t offset, std::span<uint8_t> output) const {
+  return SpanSource(bytes_).read(offset, output);
+}
+
+size_t SpanSource::read(uint64_t offset, std::span<uint8_t> output) const {
   if (offset >= bytes_.size()) {
     return 0;
   }
-  const auto available = std::span(bytes_).subspan(static_cast<size_t>(offset));
+  const auto available = bytes_.subspan(static_cast<size_t>(offset));
   const size_t byteCount = std::min(available.size(), output.size());
   std::copy_n(available.begin(), byteCount, output.begin());
   return byteCount;

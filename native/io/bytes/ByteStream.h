@@ -39,6 +39,18 @@ class ByteSink {
   bool append(std::span<const uint8_t> bytes) { return write(getSize(), bytes); }
 };
 
+// Bytes that must outlive it.
+class SpanSource final : public ByteSource {
+ public:
+  explicit SpanSource(std::span<const uint8_t> bytes) : bytes_(bytes) {}
+
+  uint64_t getSize() const override { return bytes_.size(); }
+  size_t read(uint64_t offset, std::span<uint8_t> output) const override;
+
+ private:
+  std::span<const uint8_t> bytes_;
+};
+
 class MemorySource final : public ByteSource {
  public:
   explicit MemorySource(std::vector<uint8_t> bytes) : bytes_(std::move(bytes)) {}

@@ -8,6 +8,8 @@ const char* FileError::getCodeName() const {
       return "tooLong";
     case FileErrorCode::kWriteFailed:
       return "writeFailed";
+    case FileErrorCode::kOutOfMemory:
+      return "outOfMemory";
     default:
       return "unreadable";
   }
@@ -19,6 +21,8 @@ const char* FileError::getMessage() const {
       return "This file is longer than 60 seconds";
     case FileErrorCode::kWriteFailed:
       return "Can't save this file";
+    case FileErrorCode::kOutOfMemory:
+      return "Not enough memory for this sample";
     default:
       return "Can't read this file";
   }
@@ -34,6 +38,14 @@ FileError createDamagedError() {
 
 FileError createUnsupportedError(const std::string& kind) {
   return createUnreadableError(kind + " isn't supported. Export it as a standard WAV file.");
+}
+
+FileError createOpenError() { return createUnreadableError("The file couldn't be opened."); }
+
+FileError createOutOfMemoryError() {
+  return {
+      FileErrorCode::kOutOfMemory,
+      "Every Sirocco in a project shares one memory limit. Remove one, or use shorter samples."};
 }
 
 FileError createWriteError() {

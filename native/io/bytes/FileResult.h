@@ -6,14 +6,14 @@
 
 namespace sirocco {
 
-enum class FileErrorCode { kUnreadable, kTooLong, kWriteFailed };
+enum class FileErrorCode { kUnreadable, kTooLong, kWriteFailed, kOutOfMemory };
 
 struct FileError {
   FileErrorCode code = FileErrorCode::kUnreadable;
   // The cause, in the user's words.
   std::string detail;
 
-  // The `code` of the JavaScript error: "unreadable", "tooLong" or "writeFailed".
+  // The `code` of the JavaScript error: "unreadable", "tooLong", "writeFailed" or "outOfMemory".
   const char* getCodeName() const;
   // The headline above `detail`, in the user's words.
   const char* getMessage() const;
@@ -23,7 +23,9 @@ FileError createUnreadableError(std::string detail);
 FileError createDamagedError();
 // `kind` completes the sentence "… isn't supported", such as "Opus audio".
 FileError createUnsupportedError(const std::string& kind);
+FileError createOpenError();
 FileError createWriteError();
+FileError createOutOfMemoryError();
 
 // A value, or the error that prevented it.
 template <typename Value = std::monostate>

@@ -3,10 +3,21 @@
 #include <optional>
 
 #include "dsp/SampleBuilder.h"
-#include "io/bytes/Sha256.h"
 #include "io/codec/Decoders.h"
 
 namespace sirocco {
+namespace {
+
+SampleFileInfo getFileInfo(const StereoStream& stream) {
+  return {.format = stream.containerName,
+          .sha256 = "",
+          .sampleRate = static_cast<double>(stream.getFormat().sampleRate),
+          .channelCount = stream.getFormat().channelCount,
+          .frameCount = stream.getFrameCount(),
+          .rms = stream.getRms()};
+}
+
+}  // namespace
 
 FileResult<DecodedSample> decodeSample(const ByteSource& source) {
   std::optional<SampleBuilder> builder;
@@ -19,17 +30,15 @@ FileResult<DecodedSample> decodeSample(const ByteSource& source) {
   if (const FileResult<> result = decodeAudio(source, stream); !result.isOk()) {
     return result.getError();
   }
-  FileResult<std::string> sha256 = computeSha256(source);
-  if (!sha256.isOk()) {
-    return sha256.getError();
+  return DecodedSample{builder->finish(), getFileInfo(stream)};
+}
+
+FileResult<SampleFileInfo> inspectSample(const ByteSource& source) {
+  StereoStream stream(StereoStream::Purpose::kWholeFile, [](std::span<const float>) {});
+  if (const FileResult<> result = decodeAudio(source, stream); !result.isOk()) {
+    return result.getError();
   }
-  return DecodedSample{builder->finish(),
-                       {.format = stream.containerName,
-                        .sha256 = sha256.getValue(),
-                        .sampleRate = static_cast<double>(stream.getFormat().sampleRate),
-                        .channelCount = stream.getFormat().channelCount,
-                        .frameCount = stream.getFrameCount(),
-                        .rms = stream.getRms()}};
+  return getFileInfo(stream);
 }
 
 }  // namespace sirocco

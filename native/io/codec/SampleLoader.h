@@ -14,6 +14,7 @@ namespace sirocco {
 struct SampleFileInfo {
   // "aiff", "wav", "bwf", "flac", "mp3" or "ogg".
   std::string format;
+  // Empty until SampleCache, which may know it already, sets it.
   std::string sha256;
   double sampleRate = 0;
   uint32_t channelCount = 0;
@@ -29,5 +30,8 @@ struct DecodedSample {
 
 // Fails with kTooLong above 60 s, else with kUnreadable. Not on the audio thread.
 FileResult<DecodedSample> decodeSample(const ByteSource& source);
+
+// The same, but keeps no audio.
+FileResult<SampleFileInfo> inspectSample(const ByteSource& source);
 
 }  // namespace sirocco

@@ -1,8 +1,37 @@
+import {setAtPath} from '../../utils/objectPath';
 import {UserError} from '../../utils/UserError';
-import {createEngineCommands} from './createEngineCommands';
-import {decodeState} from './patchMessages';
-import {decodeHostParameters, decodeSampleDescription} from './statusMessages';
-import {encodeInteger} from './values';
+
+// native/binding validates and runs these; docs/audio-engine-api.md describes them.
+const SYNCHRONOUS_COMMANDS = [
+  'setSound',
+  'setParam',
+  'setEnvelope',
+  'setModSlots',
+  'setSettings',
+  'setTuning',
+  'setViewState',
+  'setSample',
+  'releaseSample',
+  'setDisabledMidiInputs',
+  'noteOn',
+  'noteOff',
+  'panic',
+  'getStatus',
+  'getGrains',
+];
+
+// They run one at a time, on the loader thread.
+const ASYNCHRONOUS_COMMANDS = [
+  'decode',
+  'convertToWav',
+  'hashFile',
+  'flushFile',
+  'appendBase64',
+  'extractBase64',
+  'getMidiInputs',
+  'startRecording',
+  'stopRecording',
+];
 
 /** A native error that has a `code` is worded for the user. */
 function rethrowAsUserError(error) {
@@ -13,82 +42,41 @@ function rethrowAsUserError(error) {
   throw Object.assign(userError, {code: error.code});
 }
 
-function decodeEvent(event) {
-  return event.type === 'hostParameters'
-    ? {type: event.type, values: decodeHostParameters(event.message)}
-    : event;
+function createCalls(names, sendCommand) {
+  return Object.fromEntries(
+    names.map(name => [name, (...args) => sendCommand(name, args)]),
+  );
+}
+
+function nestParams({valuesByPath, envelopeShapes, ...state}) {
+  const params = {envelopes: envelopeShapes};
+  Object.entries(valuesByPath).forEach(entry => setAtPath(params, ...entry));
+  return {params, ...state};
 }
 
 /**
  * Returns the `audioEngine` service over one instance of the TurboModule or of
- * the WebAssembly binding. docs/audio-engine-api.md describes both interfaces.
+ * the WebAssembly binding.
  */
 export function createAudioEngine(nativeModule) {
   const listeners = new Set();
+  const runCommand = (name, args = []) => nativeModule.runCommand(name, args);
+  const postCommand = async (name, args = []) =>
+    nativeModule.postCommand(name, args).catch(rethrowAsUserError);
 
-  async function request(methodName, ...args) {
-    return nativeModule[methodName](...args).catch(rethrowAsUserError);
-  }
-
-  function dispatchEvent(nativeEvent) {
-    const event = decodeEvent(nativeEvent);
+  function dispatchEvent(event) {
     [...listeners].forEach(listener => listener(event));
   }
 
-  const commands = createEngineCommands(nativeModule);
-
   return {
-    ...commands,
-    setSound({params, modSlots, pcm, viewState}) {
-      commands.setPatch({params, modSlots});
-      if (pcm !== undefined) {
-        nativeModule.setSample(pcm);
-      }
-      if (viewState !== undefined) {
-        commands.setViewState(viewState);
-      }
-    },
-    async flushFile(path) {
-      await request('hashFile', path);
-    },
-
-    startAudio: () => request('startAudio'),
-
-    async decode(path) {
-      const {pcm, description} = await request('decode', path);
-      return {pcm, ...decodeSampleDescription(description)};
-    },
-    // The spec's second argument, `rate`, is already part of the handle.
-    setSample: pcm => nativeModule.setSample(pcm),
-    releaseSample: pcm => nativeModule.releaseSample(pcm),
-
-    convertToWav: (path, wavPath) => request('convertToWav', path, wavPath),
-    hashFile: path => request('hashFile', path),
-    appendBase64: (sourcePath, targetPath) =>
-      request('appendBase64', sourcePath, targetPath),
-    extractBase64: async (sourcePath, byteOffset, targetPath) =>
-      request(
-        'extractBase64',
-        sourcePath,
-        encodeInteger('byteOffset', byteOffset, 0, Number.MAX_SAFE_INTEGER),
-        targetPath,
-      ),
-
-    getMidiInputs: () => request('getMidiInputs'),
-    setDisabledMidiInputs: ids => nativeModule.setDisabledMidiInputs(ids),
-    startRecording: path => request('startRecording', path),
-    stopRecording: () => request('stopRecording'),
-
-    async getInstanceState() {
-      const {state, sample} = await request('getInstanceState');
-      return {
-        ...decodeState(state),
-        sample: sample && {
-          path: sample.path,
-          ...decodeSampleDescription(sample.description),
-        },
-      };
-    },
+    ...createCalls(SYNCHRONOUS_COMMANDS, runCommand),
+    ...createCalls(ASYNCHRONOUS_COMMANDS, postCommand),
+    sendMidi: bytes => runCommand('sendMidi', [Array.from(bytes)]),
+    startAudio: () => nativeModule.startAudio(),
+    getLoad: () => runCommand('getStatus').load,
+    // Not on the loader thread, where it would wait for a decode.
+    getLfoShape: async (...args) => runCommand('getLfoShape', args),
+    getInstanceState: () => postCommand('getInstanceState').then(nestParams),
 
     // The native module holds a listener only while there is a subscriber, so
     // a closed plug-in view leaves nothing behind.

@@ -6,13 +6,13 @@ import {
   PARAMETERS,
 } from '../../constants/parameters';
 import {VIEW_SETTINGS} from '../../constants/viewSettings';
-import {
-  encodePatch,
-  isValidModSlot,
-} from '../../services/audioEngine/patchMessages';
-import {isValidValue} from '../../services/audioEngine/values';
 import {createDefaultParams} from '../../utils/defaultPatch';
 import {getAtPath, setAtPath} from '../../utils/objectPath';
+import {
+  hasValidStructure,
+  isValidModSlot,
+  isValidValue,
+} from '../../utils/validation';
 
 const getValidValue = (definition, value) =>
   isValidValue(definition, value) ? value : definition.default;
@@ -55,8 +55,12 @@ export function restorePatch(stored) {
     params: restoreParams(stored.params),
     modSlots: stored.modSlots.filter(isValidModSlot),
   };
-  // Throws here what the engine would throw at each launch.
-  encodePatch(patch);
+  // The engine would throw at each launch.
+  if (!hasValidStructure(patch)) {
+    throw new RangeError(
+      'The stored patch has an invalid step count, loop or slot count',
+    );
+  }
   return patch;
 }
 

@@ -34,7 +34,7 @@ export function getRecordingPath(name) {
 
 /**
  * Returns the real engine (see dev/engine/createOfflineEngine.js) with helpers
- * for tests. Options: `sampleRate`, `blockSize`, `seed`, and `params`, an
+ * for tests. Options: `sampleRate`, `blockSize`, `seed`, `isPlugin`, and `params`, an
  * object of values by path.
  */
 export function createOfflineEngine({params = {}, ...options} = {}) {
@@ -61,6 +61,9 @@ export function createOfflineEngine({params = {}, ...options} = {}) {
     return loadFile(wavPath, {useRoot});
   }
 
+  /** As when a preset is loaded, but the sample stays. */
+  const setPatch = patch => engine.setSound({...patch, restartsNotes: true});
+
   setParams(params);
-  return {...engine, setParams, loadFile, loadSignal};
+  return {...engine, setParams, setPatch, loadFile, loadSignal};
 }

@@ -2,6 +2,7 @@
 
 #include <csignal>
 
+#include "io/SampleCache.h"
 #include "support/TestFiles.h"
 
 namespace sirocco {

@@ -15,10 +15,10 @@ struct ModuleFixture : PluginFixture {
   ModuleFixture() {
     directory.writeFile("sine.wav", createSineWav());
     const std::string path = directory.getPath("");
-    REQUIRE(run("engine = connect('plugin'); directory = '" + path + "';") == "null");
+    REQUIRE(runScript("engine = connect('plugin'); directory = '" + path + "';") == "null");
   }
 
-  std::string run(const std::string& body) { return host->run(body); }
+  std::string runScript(const std::string& body) { return host->run(body); }
 
   // The standalone app's instrument; by default on miniaudio's null back end.
   std::shared_ptr<Instrument> createApp(
@@ -27,7 +27,7 @@ struct ModuleFixture : PluginFixture {
                                    .samplesDirectory = directory.getPath("samples"),
                                    .audioSession = std::make_shared<FakeAudioSession>(),
                                    .audioOutput = std::move(output)});
-    run("engine = connect('app');");
+    runScript("engine = connect('app');");
     return app;
   }
 
@@ -43,7 +43,7 @@ struct ModuleFixture : PluginFixture {
 
 TEST_CASE_FIXTURE(ModuleFixture, "a decoded sample sounds through the audio device") {
   const auto app = createApp();
-  REQUIRE(run(R"(await engine.startAudio();
+  REQUIRE(runScript(R"(await engine.startAudio();
                  const {pcm, rate} = await engine.decode(directory + 'sine.wav');
                  engine.setSample(pcm, rate);
                  engine.releaseSample(pcm);
@@ -56,37 +56,40 @@ TEST_CASE_FIXTURE(ModuleFixture, "startAudio rejects when the device cannot star
   auto output = std::make_unique<FakeAudioOutput>();
   output->canStart = false;
   const auto app = createApp(std::move(output));
-  CHECK(run("await engine.startAudio();") == "error: The audio device cannot start");
+  CHECK(runScript("await engine.startAudio();") == "error: The audio device cannot start");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "an interruption reaches the listener") {
   const auto app = createApp();
-  run("await engine.startAudio(); engine.addListener(event => globalThis.state = event.state);");
+  runScript(
+      "await engine.startAudio(); engine.addListener(event => globalThis.state = event.state);");
   app->handleSessionEvent(AudioSessionEvent::kInterruptionBegan);
   CHECK(host->waitUntil("globalThis.state === 'interrupted'"));
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "decode describes the file") {
-  CHECK(run(R"(const {format, rate, channels, frames, peaks, root} =
+  CHECK(runScript(R"(const {format, rate, channels, frames, peaks, root} =
                    await engine.decode(directory + 'sine.wav');
                return [format, rate, channels, frames, peaks.length, root.note];)") ==
         R"(["wav",48000,2,9600,512,69])");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a failed decode rejects with its code and cause") {
-  CHECK(run(R"(const error = await engine.decode(directory + 'missing').catch(error => error);
+  CHECK(runScript(R"(const error = await engine.decode(directory + 'missing').catch(error => error);
                return [error.code, error.message, error.detail];)") ==
         R"(["unreadable","Can't read this file","The file couldn't be opened."])");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a released handle cannot be played") {
-  CHECK(run(R"(const {pcm, rate} = await engine.decode(directory + 'sine.wav');
+  CHECK(runScript(R"(const {pcm, rate} = await engine.decode(directory + 'sine.wav');
                engine.releaseSample(pcm);
-               engine.setSample(pcm, rate);)") == "error: pcm is not a live sample handle");
+               engine.setSample(pcm, rate);)") ==
+        "error: pcm must be a live sample handle, but is 1");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a converted file survives a round trip through base64") {
-  CHECK(run(R"(const [wav, text, copy] = ['wav', 'text', 'copy'].map(name => directory + name);
+  CHECK(
+      runScript(R"(const [wav, text, copy] = ['wav', 'text', 'copy'].map(name => directory + name);
                await engine.convertToWav(directory + 'sine.wav', wav);
                await engine.appendBase64(wav, text);
                await engine.extractBase64(text, 0, copy);
@@ -94,67 +97,73 @@ TEST_CASE_FIXTURE(ModuleFixture, "a converted file survives a round trip through
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "the engine's own rejection is thrown into JavaScript") {
-  CHECK(run("engine.setParam('envelopes.0.steps.7.level', 1);").starts_with("error: "));
+  CHECK(runScript("engine.noteOn(60, 17, 100);") ==
+        "error: channel must be from 1 to 16, but is 17");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a malformed command throws and changes nothing") {
-  CHECK(run(R"(nativeModuleProxy.AudioEngine.connect('plugin')
-                   .runCommand('setParam', {numbers: [], strings: ['volume']});)") ==
-        "error: The arguments of setParam have the wrong length");
+  CHECK(runScript("engine.setParam('volume');") ==
+        "error: volume must be a number, but is undefined");
   CHECK(plugin->getEngine().getParameter(param::kVolume) == 0.8f);
+}
+
+TEST_CASE_FIXTURE(ModuleFixture, "an argument that contains itself throws") {
+  CHECK(runScript("const slots = []; slots.push(slots); engine.setModSlots(slots);") ==
+        "error: An argument is nested more than 16 levels deep");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "one runtime serves each instance separately") {
   const auto otherPlugin = createPlugin("other");
-  run("engine.setParam('volume', 0.25); connect('other').setParam('volume', 0.5);");
+  runScript("engine.setParam('volume', 0.25); connect('other').setParam('volume', 0.5);");
   CHECK(plugin->getEngine().getParameter(param::kVolume) == 0.25f);
   CHECK(otherPlugin->getEngine().getParameter(param::kVolume) == 0.5f);
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "host automation reaches the listener, and setParam does not") {
-  run("nextEvent = waitForEvent(engine, 'hostParameters'); engine.setParam('pan', 1);");
+  runScript("nextEvent = waitForEvent(engine, 'hostParameters'); engine.setParam('pan', 1);");
   plugin->getEngine().setHostParameter(param::kVolume, 0.3f);
-  CHECK(run("return (await nextEvent).values;") == R"({"volume":0.3})");
+  CHECK(runScript("return (await nextEvent).values;") == R"({"volume":0.3})");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a view reads the state that was restored before it opened") {
-  run(R"(engine.setPatch({...createDefaultPatch(),
+  runScript(R"(engine.setSound({...createDefaultPatch(),
                           modSlots: [{source: 'cc7', destination: 'pan', amount: -20}]});
          engine.setViewState('Ærø 🎹');
          engine.setSample((await engine.decode(directory + 'sine.wav')).pcm);)");
   const auto restoredPlugin = createPlugin("restored");
   REQUIRE(restoredPlugin->restoreState(plugin->saveState()).isOk());
-  CHECK(run(R"(const {modSlots, viewState, sample} = await connect('restored').getInstanceState();
+  CHECK(runScript(
+            R"(const {modSlots, viewState, sample} = await connect('restored').getInstanceState();
                return [modSlots, viewState, await engine.hashFile(sample.path) === sample.sha256];
             )") == R"([[{"source":"cc7","destination":"pan","amount":-20}],"Ærø 🎹",true])");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a plugged-in MIDI input is announced and can be disabled") {
   plugin->getMidiInputs().setPermission(MidiPermission::kGranted);
-  run("nextEvent = waitForEvent(engine, 'midiInputsChanged');");
+  runScript("nextEvent = waitForEvent(engine, 'midiInputsChanged');");
   plugin->getMidiInputs().addInput("usb-1", "Keys");
-  CHECK(run(R"(await nextEvent;
+  CHECK(runScript(R"(await nextEvent;
                engine.setDisabledMidiInputs(['usb-1']);
                return engine.getMidiInputs();)") ==
         R"({"permission":"granted","inputs":[{"id":"usb-1","name":"Keys","isEnabled":false}]})");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a recording reports its duration") {
-  run("await engine.startRecording(directory + 'take.wav');");
+  runScript("await engine.startRecording(directory + 'take.wav');");
   renderHeldNote(*plugin, 60, 4800);
   CHECK(host->waitUntil("engine.getStatus().recordedSeconds === 0.1"));
-  CHECK(run("return engine.stopRecording();") == R"({"durationSeconds":0.1})");
+  CHECK(runScript("return engine.stopRecording();") == R"({"durationSeconds":0.1})");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a view that outlives its instrument keeps running") {
-  run("engine.addListener(() => {});");
+  runScript("engine.addListener(() => {});");
   plugin.reset();
-  CHECK(run("engine.noteOn(60, 1, 100); return engine.getStatus().voices;") == "[]");
+  CHECK(runScript("engine.noteOn(60, 1, 100); return engine.getStatus().voices;") == "[]");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture,
                   "no rejection follows a resolution, so their order cannot matter") {
-  CHECK(run(R"(let errorCount = 0;
+  CHECK(runScript(R"(let errorCount = 0;
                Error = function () { errorCount++; };
                await engine.getMidiInputs();
                await engine.getMidiInputs();
@@ -162,19 +171,19 @@ TEST_CASE_FIXTURE(ModuleFixture,
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a promise rejects when its instrument does not exist") {
-  CHECK(run("await connect('unknown').startAudio();") ==
+  CHECK(runScript("await connect('unknown').startAudio();") ==
         "error: The instrument does not exist or has been destroyed");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "the runtime may shut down with a decode and a listener pending") {
   {
     const std::promise<void> release = blockLoaderThread();
-    run("engine.addListener(() => {}); engine.decode(directory + 'sine.wav');");
+    runScript("engine.addListener(() => {}); engine.decode(directory + 'sine.wav');");
     host.reset();
   }
   plugin->getEngine().setHostParameter(param::kVolume, 0.3f);
   host.emplace();
-  CHECK(run("return (await connect('plugin').getInstanceState()).params.volume;") == "0.3");
+  CHECK(runScript("return (await connect('plugin').getInstanceState()).params.volume;") == "0.3");
 }
 
 }  // namespace

@@ -1,0 +1,84 @@
+// Small enough that an AudioWorklet copies one chunk well within a block.
+const CHUNK_BYTE_COUNT = 256 * 1024;
+
+/**
+ * Stands for a phone's loader thread: runs asynchronous commands one at a time.
+ * Those that need the instrument run in the worklet, and the rest in the Worker.
+ */
+export async function createLoader({callWorklet, runInWorker, fileSystem}) {
+  const runInWorklet = async (name, args) =>
+    (await callWorklet('runCommand', [name, args])).value;
+  const fileCommandNames = await runInWorklet('listFileCommands');
+  let lastCommand = Promise.resolve();
+
+  /** Resolves with `{path, content}` for each argument that names a file. */
+  async function openInputFiles(args) {
+    const paths = args.filter(argument => typeof argument === 'string');
+    const files = await Promise.all(
+      paths.map(async path => ({
+        path,
+        content: await fileSystem.findBlob(path),
+      })),
+    );
+    return files.filter(file => file.content);
+  }
+
+  async function storeFiles(writtenFiles) {
+    for (const {path, parts} of writtenFiles) {
+      await fileSystem.makeDirectory(path.slice(0, path.lastIndexOf('/')));
+      await fileSystem.writeBytes(path, new Blob(parts));
+    }
+  }
+
+  /** An AudioWorklet cannot read a Blob. */
+  async function runInWorkletWithFiles(name, args, inputFiles) {
+    const files = await Promise.all(
+      inputFiles.map(async ({path, content}) => ({
+        path,
+        content: new Uint8Array(await content.arrayBuffer()),
+      })),
+    );
+    const buffers = files.map(file => file.content.buffer);
+    return callWorklet('runWithFiles', [name, args, files], buffers);
+  }
+
+  async function decode(path, inputFiles) {
+    const {value} = await runInWorker('exportSample', [path], inputFiles);
+    const {description, frameCount, bytes} = value;
+    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+      const chunk = bytes.slice(offset, offset + CHUNK_BYTE_COUNT);
+      await runInWorklet('importSampleChunk', [frameCount, offset, chunk]);
+    }
+    const reply = await runInWorkletWithFiles(
+      'finishSampleImport',
+      [path, description],
+      inputFiles,
+    );
+    return {...reply, value: {...description, pcm: reply.value}};
+  }
+
+  async function runWithFiles(name, args) {
+    const inputFiles = await openInputFiles(args);
+    const runRemotely = fileCommandNames.includes(name)
+      ? runInWorker
+      : runInWorkletWithFiles;
+    const {value, writtenFiles} = await (name === 'decode'
+      ? decode(args[0], inputFiles)
+      : runRemotely(name, args, inputFiles));
+    await storeFiles(writtenFiles);
+    return value;
+  }
+
+  function enqueueTask(task) {
+    const result = lastCommand.then(task);
+    lastCommand = result.catch(() => {});
+    return result;
+  }
+
+  return {
+    runInWorklet,
+    postCommand: (name, args) => enqueueTask(() => runWithFiles(name, args)),
+    /** For files that the worklet finished by itself, such as a recording. */
+    storeFiles: writtenFiles => enqueueTask(() => storeFiles(writtenFiles)),
+  };
+}

@@ -1,0 +1,236 @@
+#include "Shell.h"
+
+#include <algorithm>
+#include <cstring>
+#include <optional>
+#include <utility>
+
+#include "Imports.h"
+#include "binding/Replies.h"
+#include "io/FileStream.h"
+#include "io/codec/WavWriter.h"
+
+namespace sirocco::wasm {
+namespace {
+
+std::unique_ptr<Shell> shell;
+
+// JavaScript's Uint8Array arrives as a string.
+std::span<const uint8_t> viewBytes(const std::string& text) {
+  return {reinterpret_cast<const uint8_t*>(text.data()), text.size()};
+}
+
+Dynamic replyWithBytes(std::span<const std::byte> bytes, Dynamic reply = Dynamic::createObject()) {
+  setReplyBytes(bytes.data(), bytes.size());
+  return reply;
+}
+
+ParameterChange readParameterChange(CommandCall& call) {
+  const std::string path = call["path"].readString();
+  const std::optional<int> address = findParameterAddress(path);
+  if (!address) {
+    call["path"].reject("a host parameter");
+    return {};
+  }
+  return {*address, call.getArgumentAs("value", path).readValue(kParameters[*address])};
+}
+
+CommandResult queueEvent(CommandCall& call, const RenderEvent& event) {
+  return call.ifValid([&] { shell->renderEvents.push_back(event); });
+}
+
+CommandResult queueMidi(CommandCall& call) {
+  const std::vector<uint8_t> bytes = call["bytes"].readBytes();
+  const int frameOffset = call["frameOffset"].readInteger();
+  return call.ifValid([&] {
+    std::array<uint8_t, 3> chunk{};
+    for (size_t start = 0; start < bytes.size(); start += chunk.size()) {
+      const auto byteCount = static_cast<int>(std::min(chunk.size(), bytes.size() - start));
+      std::copy_n(&bytes[start], byteCount, chunk.begin());
+      shell->renderEvents.push_back(RenderEvent::createMidi(frameOffset, chunk, byteCount));
+    }
+  });
+}
+
+CommandResult queueParameter(CommandCall& call) {
+  const auto [address, value] = readParameterChange(call);
+  return queueEvent(
+      call, RenderEvent::createParameter(call["frameOffset"].readInteger(), address, value));
+}
+
+CommandResult queueTransport(CommandCall& call) {
+  const Argument transport = call["transport"];
+  return queueEvent(call, RenderEvent::createTransport(call["frameOffset"].readInteger(),
+                                                       {transport["tempoBpm"].readNumber(),
+                                                        transport["beatPosition"].readNumber(),
+                                                        transport["isPlaying"].readBool()}));
+}
+
+CommandResult setHostParameter(CommandCall& call) {
+  const ParameterChange change = readParameterChange(call);
+  return call.withEngine(
+      [&](AudioEngine& engine) { engine.setHostParameter(change.address, change.value); });
+}
+
+CommandResult prepare(CommandCall& call) {
+  const double sampleRate = call["sampleRate"].readNumber();
+  return call.ifValid([&] { return shell->instrument.prepare(sampleRate); });
+}
+
+CommandResult runHousekeeping(CommandCall& call) {
+  const double elapsedSeconds = call["elapsedSeconds"].readNumber();
+  return call.ifValid([&] {
+    shell->instrument.runHousekeeping(elapsedSeconds);
+    return std::exchange(shell->events, Dynamic::createArray());
+  });
+}
+
+CommandResult saveState(CommandCall&) {
+  const std::vector<uint8_t> blob = shell->instrument.saveState();
+  return replyWithBytes(std::as_bytes(std::span(blob)));
+}
+
+CommandResult restoreState(CommandCall& call) {
+  const std::string blob = call["blob"].readString();
+  return call.ifValid([&] { return shell->instrument.restoreState(viewBytes(blob)); });
+}
+
+CommandResult sendDeviceMidi(CommandCall& call) {
+  const int port = call["port"].readInteger();
+  const std::vector<uint8_t> bytes = call["bytes"].readBytes();
+  return call.withEngine([&](AudioEngine& engine) { engine.sendMidi(port, bytes); });
+}
+
+CommandResult closeMidiPort(CommandCall& call) {
+  const int port = call["port"].readInteger();
+  return call.withEngine([&](AudioEngine& engine) { engine.closeMidiPort(port); });
+}
+
+CommandResult setMidiPermission(CommandCall& call) {
+  const auto permission =
+      call["isGranted"].readBool() ? MidiPermission::kGranted : MidiPermission::kDenied;
+  return call.ifValid([&] { shell->instrument.getMidiInputs().setPermission(permission); });
+}
+
+CommandResult addMidiInput(CommandCall& call) {
+  const std::string id = call["id"].readString();
+  const std::string name = call["name"].readString();
+  return call.ifValid([&] { shell->instrument.getMidiInputs().addInput(id, name); });
+}
+
+CommandResult removeMidiInput(CommandCall& call) {
+  const std::string id = call["id"].readString();
+  return call.ifValid([&] { shell->instrument.getMidiInputs().removeInput(id); });
+}
+
+CommandResult receiveMidi(CommandCall& call) {
+  const std::string id = call["id"].readString();
+  const std::vector<uint8_t> bytes = call["bytes"].readBytes();
+  return call.ifValid([&] { shell->instrument.getMidiInputs().receive(id, bytes); });
+}
+
+// `frames` is interleaved stereo floats.
+CommandResult encodeWav(CommandCall& call) {
+  const auto sampleRate = static_cast<uint32_t>(call["sampleRate"].readNumber(1, UINT32_MAX));
+  const std::string bytes = call["frames"].readString();
+  return call.ifValid([&]() -> CommandResult {
+    const std::span frames(reinterpret_cast<const float*>(bytes.data()),
+                           bytes.size() / sizeof(float));
+    MemorySink sink;
+    if (!WavWriter(sink, {sampleRate}).appendFrames(frames)) {
+      return createWriteError();
+    }
+    return replyWithBytes(std::as_bytes(std::span(sink.getBytes())));
+  });
+}
+
+CommandResult listFileCommands(CommandCall&) {
+  return Dynamic::createArray(getFileCommands(),
+                              [](const Command& command) { return std::string(command.name); });
+}
+
+// An AudioWorklet cannot wait for a decoder, so a Worker's instance exports the sample.
+CommandResult exportSample(CommandCall& call) {
+  FileResult<SamplePointer> result = loadSampleFile(call["path"].readString());
+  if (!result.isOk()) {
+    return result.getError();
+  }
+  const DecodedSample& decoded = result.getValue()->decoded;
+  return replyWithBytes(decoded.sample->getStorage(),
+                        Dynamic::createObject({{"description", encodeSample(decoded)},
+                                               {"frameCount", decoded.sample->getFrameCount()}}));
+}
+
+CommandResult importSampleChunk(CommandCall& call) {
+  const int frameCount = call["frameCount"].readInteger(1);
+  const size_t offset = call["offset"].readInteger(0);
+  const std::string bytes = call["bytes"].readString();
+  return call.ifValid([&] {
+    if (offset == 0) {
+      shell->importedSample = std::make_shared<Sample>(frameCount);
+    }
+    const std::span<std::byte> storage = shell->importedSample->getStorage();
+    if (offset + bytes.size() > storage.size()) {
+      return Result::failure("offset and bytes exceed the sample's storage");
+    }
+    std::memcpy(&storage[offset], bytes.data(), bytes.size());
+    return Result::success();
+  });
+}
+
+// Returns the handle of the imported sample, whose encoded file is at `path`.
+CommandResult finishSampleImport(CommandCall& call) {
+  const Argument description = call["description"];
+  const SampleFileInfo info = {
+      .format = description["format"].readString(),
+      .sha256 = description["sha256"].readString(),
+      .sampleRate = description["rate"].readNumber(),
+      .channelCount = static_cast<uint32_t>(description["channels"].readInteger(0)),
+      .frameCount = static_cast<uint64_t>(description["frames"].readInteger(0)),
+      .rms = {description["rms"].getElement(0).readNumber(),
+              description["rms"].getElement(1).readNumber()}};
+  const std::string path = call["path"].readString();
+  return call.ifValid([&] {
+    return Dynamic(shell->samples.add(std::make_shared<const LoadedSample>(
+        LoadedSample{{std::move(shell->importedSample), info}, FileSource::open(path)})));
+  });
+}
+
+}  // namespace
+
+Shell::Shell(InstrumentCoreOptions options) : instrument(std::move(options)) {
+  instrument.getEvents().addListener(
+      [this](const InstrumentEvent& event) { events.append(encodeEvent(event)); });
+}
+
+void createShell(InstrumentCoreOptions options) {
+  shell = std::make_unique<Shell>(std::move(options));
+}
+Shell& getShell() { return *shell; }
+
+std::span<const Command> getShellCommands() {
+  static const std::vector<Command> commands = {
+      {"queueMidi", {"bytes", "frameOffset"}, queueMidi},
+      {"queueParameter", {"path", "value", "frameOffset"}, queueParameter},
+      {"queueTransport", {"transport", "frameOffset"}, queueTransport},
+      {"setHostParameter", {"path", "value"}, setHostParameter},
+      {"prepare", {"sampleRate"}, prepare},
+      {"runHousekeeping", {"elapsedSeconds"}, runHousekeeping},
+      {"saveState", {}, saveState},
+      {"restoreState", {"blob"}, restoreState},
+      {"sendDeviceMidi", {"port", "bytes"}, sendDeviceMidi},
+      {"closeMidiPort", {"port"}, closeMidiPort},
+      {"setMidiPermission", {"isGranted"}, setMidiPermission},
+      {"addMidiInput", {"id", "name"}, addMidiInput},
+      {"removeMidiInput", {"id"}, removeMidiInput},
+      {"receiveMidi", {"id", "bytes"}, receiveMidi},
+      {"encodeWav", {"sampleRate", "frames"}, encodeWav},
+      {"listFileCommands", {}, listFileCommands},
+      {"exportSample", {"path"}, exportSample},
+      {"importSampleChunk", {"frameCount", "offset", "bytes"}, importSampleChunk},
+      {"finishSampleImport", {"path", "description"}, finishSampleImport},
+  };
+  return commands;
+}
+
+}  // namespace sirocco::wasm

@@ -1,0 +1,58 @@
+// The commands that read and write files, and use no instrument.
+#include <cstdint>
+
+#include "binding/Command.h"
+#include "io/FileOperations.h"
+#include "io/FileStream.h"
+
+namespace sirocco {
+namespace command {
+namespace {
+
+// JavaScript's Number.MAX_SAFE_INTEGER.
+constexpr double kMaxByteOffset = 9007199254740991;
+
+CommandResult convertToWav(CommandCall& call) {
+  const std::string path = call["path"].readString();
+  const std::string wavPath = call["wavPath"].readString();
+  return call.ifValid([&] { return convertFileToWav(path, wavPath); });
+}
+
+CommandResult hashFile(CommandCall& call) {
+  const std::string path = call["path"].readString();
+  return call.ifValid([&] { return sirocco::hashFile(path); });
+}
+
+CommandResult flushFile(CommandCall& call) {
+  const std::string path = call["path"].readString();
+  return call.ifValid([&] { return flushToStorage(path) ? FileResult<>() : createWriteError(); });
+}
+
+CommandResult appendBase64(CommandCall& call) {
+  const std::string sourcePath = call["sourcePath"].readString();
+  const std::string targetPath = call["targetPath"].readString();
+  return call.ifValid([&] { return appendFileAsBase64(sourcePath, targetPath); });
+}
+
+CommandResult extractBase64(CommandCall& call) {
+  const std::string sourcePath = call["sourcePath"].readString();
+  const auto offset = static_cast<uint64_t>(call["byteOffset"].readNumber(0, kMaxByteOffset));
+  const std::string targetPath = call["targetPath"].readString();
+  return call.ifValid([&] { return extractBase64ToFile(sourcePath, offset, targetPath); });
+}
+
+}  // namespace
+}  // namespace command
+
+std::span<const Command> getFileCommands() {
+  static const std::vector<Command> commands = {
+      {"convertToWav", {"path", "wavPath"}, command::convertToWav},
+      {"hashFile", {"path"}, command::hashFile},
+      {"flushFile", {"path"}, command::flushFile},
+      {"appendBase64", {"sourcePath", "targetPath"}, command::appendBase64},
+      {"extractBase64", {"sourcePath", "byteOffset", "targetPath"}, command::extractBase64},
+  };
+  return commands;
+}
+
+}  // namespace sirocco
