@@ -89,7 +89,10 @@ export function readParams(element, warnings) {
   }
   PARAMETERS.forEach((definition, index) => {
     const {path} = definition;
-    setAtPath(params, path, readValue(definition, texts[index], path));
+    const value = readValue(definition, texts[index], path);
+    if (value !== definition.default) {
+      setAtPath(params, path, value);
+    }
   });
   shapes.forEach((shape, index) =>
     Object.assign(params.envelopes[index], shape),

@@ -22,11 +22,13 @@ function createNode(value, name) {
   if (typeof value !== 'object') {
     return value;
   }
-  return Object.fromEntries(
-    Object.entries(value)
-      .filter(([, field]) => field !== null && field !== undefined)
-      .map(([key, field]) => [key, createNode(field, key)]),
-  );
+  const node = {};
+  for (const key in value) {
+    if (value[key] !== null && value[key] !== undefined) {
+      node[key] = createNode(value[key], key);
+    }
+  }
+  return node;
 }
 
 function createSampleNode(sample) {

@@ -4,6 +4,8 @@ import {NotPresetError} from './errors';
 
 const TEXT_KEY = '#text';
 const ATTRIBUTES_KEY = ':@';
+// It would be half of the text nodes, which the parser is slow to build.
+const INDENTATION = />\r?\n[ \t]*</g;
 
 const parser = new XMLParser({
   preserveOrder: true,
@@ -16,23 +18,26 @@ const parser = new XMLParser({
   trimValues: false,
   // Also enables numeric character references.
   htmlEntities: true,
+  // Spares building a path string for each node.
+  jPath: false,
   // The option counts an element's ancestors.
   maxNestedTags: LIMITS.maxXmlDepth - 1,
 });
 
-function createElement(node) {
-  const name = Object.keys(node).find(key => key !== ATTRIBUTES_KEY);
-  const childNodes = node[name];
-  return {
-    name,
-    attributes: new Map(Object.entries(node[ATTRIBUTES_KEY] ?? {})),
-    children: listElements(childNodes),
-    text: childNodes.map(child => child[TEXT_KEY] ?? '').join(''),
-  };
-}
-
-function listElements(nodes) {
-  return nodes.filter(node => !(TEXT_KEY in node)).map(createElement);
+function createElement(name, childNodes, attributes = {}) {
+  const element = {name, attributes, children: [], text: ''};
+  for (const node of childNodes) {
+    if (TEXT_KEY in node) {
+      element.text += node[TEXT_KEY];
+    } else {
+      // The name is the first key, before that of any attributes.
+      const childName = Object.keys(node)[0];
+      element.children.push(
+        createElement(childName, node[childName], node[ATTRIBUTES_KEY]),
+      );
+    }
+  }
+  return element;
 }
 
 function parseNodes(xml) {
@@ -50,7 +55,7 @@ function parseNodes(xml) {
 /** Returns the root element as `{name, attributes, children, text}`. */
 export function parseXml(text) {
   // Also drops a byte order mark.
-  const xml = text.trim();
+  const xml = text.trim().replace(INDENTATION, '><');
   if (!xml.startsWith('<')) {
     throw new NotPresetError(xml === '' ? 'It is empty.' : "It isn't XML.");
   }
@@ -61,7 +66,7 @@ export function parseXml(text) {
   if (syntaxError) {
     throw new NotPresetError("It isn't valid XML, or a part of it is missing.");
   }
-  const roots = listElements(parseNodes(xml));
+  const roots = createElement('', parseNodes(xml)).children;
   if (roots.length !== 1) {
     throw new NotPresetError("It isn't valid XML.");
   }
@@ -87,6 +92,6 @@ export function getContent(element) {
 export function getField(element, name) {
   return (
     getContent(findChild(element, name)) ??
-    (element?.attributes.get(name)?.trim() || undefined)
+    (element?.attributes[name]?.trim() || undefined)
   );
 }

@@ -26,26 +26,29 @@ export function ChipGroup({label, options, value, onChange, isDense = false}) {
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <View
             key={option.value}
-            {...getRadioProps(option, value, onChange)}
             {...getChipProps(option.value)}
-            style={[styles.target, isDense && styles.denseTarget]}>
-            <View
-              style={[
-                styles.chip,
-                isDense && styles.denseChip,
-                isSelected && styles.selectedChip,
-                isSelected && option.color && {backgroundColor: option.color},
-              ]}>
-              <Typography
-                variant={isDense ? 'smallValue' : 'control'}
-                tone={isSelected ? 'textOnAccent' : 'textSecondary'}
-                numberOfLines={1}>
-                {option.label}
-              </Typography>
-            </View>
-          </Touchable>
+            style={styles.cell}>
+            <Touchable
+              {...getRadioProps(option, value, onChange)}
+              style={isDense && styles.denseTarget}>
+              <View
+                style={[
+                  styles.chip,
+                  isDense && styles.denseChip,
+                  isSelected && styles.selectedChip,
+                  isSelected && option.color && {backgroundColor: option.color},
+                ]}>
+                <Typography
+                  variant={isDense ? 'smallValue' : 'control'}
+                  tone={isSelected ? 'textOnAccent' : 'textSecondary'}
+                  numberOfLines={1}>
+                  {option.label}
+                </Typography>
+              </View>
+            </Touchable>
+          </View>
         );
       })}
     </ScrollView>

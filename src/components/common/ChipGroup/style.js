@@ -6,7 +6,7 @@ export const useStyles = createStylesHook(theme => {
   return {
     scroller: {flexGrow: 0, flexShrink: 0},
     row: {flexGrow: 1, gap: spacing.xs},
-    target: {flexGrow: 1},
+    cell: {flexGrow: 1},
     chip: {
       ...getPillStyle(theme),
       paddingHorizontal: spacing.sm,

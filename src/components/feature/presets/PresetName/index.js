@@ -27,7 +27,7 @@ export function PresetName({name, variant = 'bodyStrong'}) {
         {start}
       </Typography>
       {end && (
-        <Typography variant={variant} numberOfLines={1}>
+        <Typography variant={variant} numberOfLines={1} style={styles.end}>
           {end}
         </Typography>
       )}
