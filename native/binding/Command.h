@@ -94,6 +94,7 @@ class CommandCall {
 
 // The parts of the command table. A file command uses only its arguments, which are paths.
 std::span<const Command> getEngineCommands();
+std::span<const Command> getTouchCommands();
 std::span<const Command> getInstrumentCommands();
 std::span<const Command> getFileCommands();
 

@@ -8,12 +8,20 @@
 namespace sirocco {
 namespace {
 
+template <typename Number>
+Dynamic encodeOptional(std::optional<Number> number) {
+  return number ? Dynamic(*number) : Dynamic(nullptr);
+}
+
 Dynamic encodeVoice(const VoiceStatus& voice) {
   return Dynamic::createObject({
       {"note", voice.note},
       {"channel", voice.channel},
+      {"touchId", encodeOptional(voice.touchId)},
+      {"position", encodeOptional(voice.position)},
       {"grainCount", voice.grainCount},
       {"isReleased", voice.isReleased},
+      {"isLatched", voice.isLatched},
   });
 }
 
@@ -129,6 +137,10 @@ Dynamic encodeStatus(const InstrumentStatus& status) {
       {"playPosition", engine.playPosition},
       {"lastController", Dynamic::createObject({{"number", engine.lastController.number},
                                                 {"eventCount", engine.lastController.eventCount}})},
+      {"isHoldOn", engine.isHoldOn},
+      {"modWheel", engine.modWheel},
+      {"tempoBpm", engine.tempoBpm},
+      {"isMidiClockFollowed", engine.isMidiClockFollowed},
       {"recordedSeconds", status.recordedSeconds},
   });
 }

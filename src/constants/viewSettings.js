@@ -1,4 +1,5 @@
 import {LIMITS} from './limits';
+import {ENGINE_SETTINGS} from './parameters';
 import {SCALES} from './scales';
 
 const DISPLAY_OPTIONS = [
@@ -21,6 +22,8 @@ const DEFINITIONS = [
     options: DISPLAY_OPTIONS,
     default: 'wave',
   },
+  // What `pbOverride` returns to when it is switched on again.
+  {...ENGINE_SETTINGS.pbOverride, path: 'lastPbOverride'},
   {path: 'isPlayViewOpen', type: 'bool', default: false},
   {path: 'isGlideOn', type: 'bool', default: false},
   {path: 'hasWideKeys', type: 'bool', default: false},

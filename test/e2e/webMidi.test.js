@@ -1,3 +1,4 @@
+import {openTab} from '../../scripts/lib/previewPage';
 import {openApp} from './support/app';
 
 const getInputs = page =>
@@ -27,6 +28,23 @@ function waitForHeldNotes(page, notes) {
     return heldVoices.map(voice => voice.note).join() === expectedText;
   }, notes.join());
 }
+
+test('a Web MIDI clock reaches the Clock card', async () => {
+  const page = await openWithHeldNote();
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', {name: 'Follow MIDI clock'}).click();
+
+  await page.evaluate(() => {
+    const input = window.midiAccess.inputs.get('keys');
+    setInterval(
+      () => input.onmidimessage({target: input, data: Uint8Array.of(0xf8)}),
+      25,
+    );
+  });
+
+  await page.getByText('Set by the MIDI clock.').waitFor();
+  expect(await page.getByRole('button', {name: 'Tap tempo'}).count()).toBe(0);
+});
 
 test('unplugging a Web MIDI input releases its notes', async () => {
   const page = await openWithHeldNote();

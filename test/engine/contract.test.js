@@ -79,6 +79,56 @@ describe.each([
     expect(getHeldNotes()).toEqual([60]);
   });
 
+  describe('a touch', () => {
+    function getVoices() {
+      engine.render(0.05);
+      return engine.getStatus().voices.filter(voice => !voice.isReleased);
+    }
+
+    beforeEach(() => engine.startTouch(7, {note: 60, position: 0.25}));
+
+    test('keeps its voice as it moves', () => {
+      engine.moveTouch(7, {note: 61.5, position: 0.5});
+      expect(getVoices()).toEqual([
+        {
+          touchId: 7,
+          note: 61.5,
+          position: 0.5,
+          channel: 1,
+          grainCount: expect.any(Number),
+          isReleased: false,
+          isLatched: false,
+        },
+      ]);
+    });
+
+    test('is released when it ends', () => {
+      engine.endTouch(7);
+      expect(getVoices()).toEqual([]);
+    });
+
+    test('is latched when it ends under Hold', () => {
+      engine.setHold(true);
+      engine.endTouch(7);
+      expect(getVoices()).toMatchObject([{touchId: 7, isLatched: true}]);
+    });
+
+    test('is released when it is cancelled, even if latched', () => {
+      engine.setHold(true);
+      engine.endTouch(7);
+      engine.cancelTouch(7);
+      expect(getVoices()).toEqual([]);
+    });
+
+    test('is ended by cancelAllTouches, unless it is latched', () => {
+      engine.setHold(true);
+      engine.startTouch(8, {note: 64});
+      engine.endTouch(8);
+      engine.cancelAllTouches();
+      expect(getVoices()).toMatchObject([{touchId: 8}]);
+    });
+  });
+
   test('ends every note on panic', () => {
     engine.noteOn(60, 1, 100);
     engine.render(0.01);

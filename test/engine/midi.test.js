@@ -17,18 +17,15 @@ import {
   findAudibleNotes,
   findLevel,
   findPitch,
+  playNotes,
   playSpectrum,
   traceNote,
 } from './support/toneEngine';
 
-const NOTES = [72, 76, 79];
 const PRESSURE_TO_VOLUME = {
   params: {volume: 0.25},
   slots: [['pressure', 'volume', 50]],
 };
-
-const playNotes = (engine, ...messages) =>
-  findAudibleNotes(playSpectrum(engine, ...messages), NOTES);
 
 describe('the byte stream', () => {
   test.each([
@@ -194,6 +191,21 @@ describe('pitch bend', () => {
 
     const pitch = findPitch(playSpectrum(engine, noteOn(1, 72)));
     expect(pitch - 72).toBeCloseTo(expectedSemitones, 2);
+  });
+
+  test("returns to the preset's range when the device that set RPN 0 is unplugged", () => {
+    const engine = createToneEngine();
+    engine.sendDeviceMidi(1, createBendRangeRpn(1, 24));
+    engine.closeMidiPort(1);
+    engine.render(0.01);
+
+    const spectrum = playSpectrum(
+      engine,
+      noteOn(1, 72),
+      createPitchBend(1, BEND_MAX),
+    );
+
+    expect(findPitch(spectrum)).toBeCloseTo(74, 2);
   });
 
   test('returns to the center after a queue overflow', () => {

@@ -110,3 +110,58 @@ test("the view's echo of the setting keeps the configured zone", () => {
   );
   expect(findPitch(spectrum)).toBeCloseTo(72 + PRESET_SHIFT, 2);
 });
+
+describe('a restored state', () => {
+  async function restoreAfter(setup, settings) {
+    const engine = createMpeEngine(settings);
+    playSpectrum(engine, setup);
+    const restoredEngine = createMpeEngine({mpe: false});
+    await restoredEngine.restoreState(await engine.saveState());
+    return restoredEngine;
+  }
+
+  function measureFullBend(engine, channel) {
+    const spectrum = playSpectrum(
+      engine,
+      createPitchBend(channel, BEND_MAX),
+      noteOn(channel, 57),
+    );
+    return findPitch(spectrum) - 57;
+  }
+
+  test('keeps the members’ bend range', async () => {
+    const engine = await restoreAfter(createBendRangeRpn(2, 24));
+
+    expect(measureFullBend(engine, 3)).toBeCloseTo(24, 2);
+  });
+
+  test('keeps the bend range without MPE', async () => {
+    const engine = await restoreAfter(createBendRangeRpn(1, 12), {mpe: false});
+
+    expect(measureFullBend(engine, 1)).toBeCloseTo(12, 2);
+  });
+
+  test('keeps the zones', async () => {
+    const engine = await restoreAfter(createUpperZone(2));
+
+    expect(measureFullBend(engine, 16)).toBeCloseTo(2, 1);
+  });
+
+  test('keeps them when it is saved again before any audio', async () => {
+    const engine = await restoreAfter(createBendRangeRpn(2, 24));
+
+    await engine.restoreState(await engine.saveState());
+
+    expect(measureFullBend(engine, 3)).toBeCloseTo(24, 2);
+  });
+
+  test('replaces the range that the engine had', async () => {
+    const engine = createMpeEngine();
+    const state = await engine.saveState();
+    playSpectrum(engine, createBendRangeRpn(2, 24));
+
+    await engine.restoreState(state);
+
+    expect(measureFullBend(engine, 3)).toBeCloseTo(48, 2);
+  });
+});

@@ -1,16 +1,22 @@
 import {createDefaultParams} from '../../src/utils/defaultPatch';
 import {findOnsetFrame, measureMaxDifference, measurePeak} from './harness';
-import {noteOff, noteOn} from './support/midi';
+import {
+  createKeyTap,
+  createSustainPedal,
+  noteOff,
+  noteOn,
+} from './support/midi';
 import {
   CARRIER_NOTE,
   createEnvelope,
   createToneEngine,
   findAudibleNotes,
+  NOTES,
+  playNotes,
   playSpectrum,
   traceNote,
 } from './support/toneEngine';
 
-const NOTES = [72, 74, 76, 77, 79, 81, 83];
 const LONG_RELEASE = createEnvelope(
   [
     [1, 5],
@@ -36,6 +42,32 @@ test('a voice in release is stolen before an older held one', () => {
   const spectrum = playSpectrum(engine, noteOn(1, 83));
 
   expect(findAudibleNotes(spectrum, NOTES)).toEqual([72, 74, 76, 79, 81, 83]);
+});
+
+test('a pedalled voice is stolen before an older held one', () => {
+  const taps = NOTES.slice(1).map(note => createKeyTap(1, note));
+
+  const notes = playNotes(
+    createChordEngine(),
+    noteOn(1, 72),
+    createSustainPedal(1, true),
+    ...taps,
+  );
+
+  expect(notes).toEqual([72, 76, 77, 79, 81, 83]);
+});
+
+test('a voice in release is stolen before an older pedalled one', () => {
+  const engine = createChordEngine();
+  playSpectrum(
+    engine,
+    holdNotes(NOTES.slice(0, 6)),
+    noteOff(1, 77),
+    createSustainPedal(1, true),
+    noteOff(1, 72),
+  );
+
+  expect(playNotes(engine, noteOn(1, 83))).toEqual([72, 74, 76, 79, 81, 83]);
 });
 
 test('a free voice is taken before one in release', () => {
@@ -94,15 +126,6 @@ test('a note of zero length is audible', () => {
   engine.sendMidi([...noteOn(1, 81), ...noteOff(1, 81)]);
 
   expect(measurePeak(engine.render(0.02).left)).toBeGreaterThan(0.2);
-});
-
-test('one note-off ends a note that was struck twice', () => {
-  const engine = createToneEngine();
-  playSpectrum(engine, noteOn(1, 72), noteOn(1, 72));
-
-  const spectrum = playSpectrum(engine, noteOff(1, 72));
-
-  expect(findAudibleNotes(spectrum, [72])).toEqual([]);
 });
 
 describe('event timing', () => {

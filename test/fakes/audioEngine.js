@@ -1,8 +1,8 @@
-import {LIMITS} from '../../src/constants/limits';
 import {DEFAULT_ENGINE_SETTINGS} from '../../src/constants/parameters';
 import {createDefaultParams} from '../../src/utils/defaultPatch';
 import {writeToneFile} from './audioCapture';
 import {createFakeAudioFiles} from './audioFiles';
+import {createFakeVoices} from './voices';
 
 const FIXED_LOAD = 0.2;
 
@@ -29,6 +29,10 @@ function createInitialState() {
       sampleHoldValue: 0,
       playPosition: -1,
       lastController: {number: 0, eventCount: 0},
+      isHoldOn: false,
+      modWheel: 0,
+      tempoBpm: 120,
+      isMidiClockFollowed: false,
       recordedSeconds: 0,
     },
     grains: [],
@@ -55,14 +59,6 @@ export function createFakeAudioEngine({fileSystem}) {
   const listeners = new Set();
   const openHandles = new Set();
 
-  const setVoices = voices => {
-    state.status = {...state.status, voices: voices.slice(-LIMITS.voiceCount)};
-  };
-  const listOtherVoices = (note, channel) =>
-    state.status.voices.filter(
-      voice => voice.note !== note || voice.channel !== channel,
-    );
-
   const methods = {
     ...Object.fromEntries(RECORDED_ONLY_CALLS.map(name => [name, () => {}])),
     ...createFakeAudioFiles(fileSystem, openHandles),
@@ -85,13 +81,7 @@ export function createFakeAudioEngine({fileSystem}) {
     setSample(pcm) {
       state.pcm = pcm;
     },
-    noteOn: (note, channel) =>
-      setVoices([
-        ...listOtherVoices(note, channel),
-        {note, channel, grainCount: 4, isReleased: false},
-      ]),
-    noteOff: (note, channel) => setVoices(listOtherVoices(note, channel)),
-    panic: () => setVoices([]),
+    ...createFakeVoices(state),
     releaseSample: pcm => openHandles.delete(pcm),
     getLoad: () => state.status.load,
     getStatus: () => state.status,

@@ -57,11 +57,55 @@ describe('engine settings', () => {
     });
   });
 
+  test('the bend override keeps its value while it is off', async () => {
+    const {getLastArgument} = await renderSettings();
+    await pressControl('switch', 'Pitch bend override');
+    performAction(getSlider('Pitch bend range'), 'increment');
+    await pressControl('switch', 'Pitch bend override');
+    await pressControl('switch', 'Pitch bend override');
+    expect(getLastArgument('setSettings').pbOverride).toBe(3);
+  });
+
+  test('a MIDI channel can be chosen', async () => {
+    const {getLastArgument} = await renderSettings();
+    await pressControl('button', 'MIDI channel: All');
+    await pressControl('radio', '10');
+    expect(getLastArgument('setSettings').midiChannel).toBe(10);
+  });
+
   test('the bend override turns off again', async () => {
     const {getLastArgument} = await renderSettings();
     await pressControl('switch', 'Pitch bend override');
     await pressControl('switch', 'Pitch bend override');
     expect(getLastArgument('setSettings').pbOverride).toBeNull();
+  });
+});
+
+describe('the clock', () => {
+  test('two taps set the tempo', async () => {
+    const {getLastArgument} = await renderSettings();
+    const readTimeMs = jest.spyOn(performance, 'now').mockReturnValue(1000);
+    await pressControl('button', 'Tap tempo');
+    readTimeMs.mockReturnValue(1750);
+    await pressControl('button', 'Tap tempo');
+    readTimeMs.mockRestore();
+    expect(getLastArgument('setSettings').tempoBpm).toBe(80);
+  });
+
+  test('keeps its slider while it waits for a MIDI clock', async () => {
+    const {getLastArgument} = await renderSettings();
+    await pressControl('switch', 'Follow MIDI clock');
+    expect(getLastArgument('setSettings').followMidiClock).toBe(true);
+    expect(screen.getByText(/Waiting for a clock/)).toBeOnTheScreen();
+    expect(getSlider('Tempo')).toBeOnTheScreen();
+  });
+
+  test('shows the tempo of a MIDI clock in place of its slider', async () => {
+    const {services} = await renderSettings();
+    await pressControl('switch', 'Follow MIDI clock');
+    await reportStatus(services, {isMidiClockFollowed: true, tempoBpm: 90});
+    expect(screen.getByText('90 BPM')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Tempo')).toBeNull();
   });
 });
 

@@ -214,7 +214,7 @@ float Modulators::readSampleHoldInput(const RenderContext& context) const {
 
 // Without a playing host or MIDI clock there is no audible beat, so the clock counts from note-on.
 bool Modulators::isSampleHoldOnBeat(const RenderContext& context) const {
-  return values_.isOn(param::kShSync) && context.clock.isHostPlaying();
+  return values_.isOn(param::kShSync) && context.clock.isTransportPlaying();
 }
 
 // Returns the clock's position at the end of the next tick.

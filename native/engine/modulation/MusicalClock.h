@@ -61,7 +61,7 @@ class MusicalClock {
   }
 
   // True while a host or a MIDI clock gives the beat position.
-  bool isHostPlaying() const { return isHostPlaying_ || isMidiPlaying_; }
+  bool isTransportPlaying() const { return isHostPlaying_ || isMidiPlaying_; }
   bool hasMidiTempo() const { return hostTempoBpm_ == 0 && midiTempoBpm_ > 0; }
 
   double getTempoBpm() const {

@@ -44,7 +44,7 @@ class VoiceSound {
         // Grains latch their values, so they take those of the tick's start; the rest ramps to
         // the values of its end.
         renderGrains({clock.getBeatPosition(static_cast<int>(offset)), clock.getBeatsPerSecond(),
-                      clock.isHostPlaying()});
+                      clock.isTransportPlaying()});
         updateParams(params_);
         finishTick();
       }

@@ -15,6 +15,14 @@ const SYNCHRONOUS_COMMANDS = [
   'setDisabledMidiInputs',
   'noteOn',
   'noteOff',
+  'startTouch',
+  'moveTouch',
+  'endTouch',
+  'cancelTouch',
+  'cancelAllTouches',
+  'setHold',
+  'setPitchWheel',
+  'setModWheel',
   'panic',
   'getStatus',
   'getGrains',
@@ -79,7 +87,7 @@ export function createAudioEngine(nativeModule) {
     getInstanceState: () => postCommand('getInstanceState').then(nestParams),
 
     // The native module holds a listener only while there is a subscriber, so
-    // a closed plug-in view leaves nothing behind.
+    // a closed plug-in view leaves nothing behind, and nothing sounding.
     addListener(listener) {
       if (listeners.size === 0) {
         nativeModule.setListener(dispatchEvent);
@@ -88,6 +96,7 @@ export function createAudioEngine(nativeModule) {
       return () => {
         if (listeners.delete(listener) && listeners.size === 0) {
           nativeModule.setListener(null);
+          runCommand('releaseViewControls');
         }
       };
     },

@@ -4,10 +4,14 @@ const getStatusByte = (type, channel) => type + channel - 1;
 export const CONTROLLERS = {
   modWheel: 1,
   dataEntry: 6,
+  volume: 7,
+  expression: 11,
   dataEntryFine: 38,
   sustain: 64,
+  sostenuto: 66,
   timbre: 74,
   nrpnLsb: 98,
+  nrpnMsb: 99,
   rpnLsb: 100,
   rpnMsb: 101,
   allSoundOff: 120,
@@ -48,6 +52,18 @@ export const createPitchBend = (channel, value) => [
 ];
 export const createSustainPedal = (channel, isDown) =>
   createControlChange(channel, CONTROLLERS.sustain, isDown ? 127 : 0);
+
+export const createSostenutoPedal = (channel, isDown) =>
+  createControlChange(channel, CONTROLLERS.sostenuto, isDown ? 127 : 0);
+/** A controller from 0 to 31 with its LSB; `value` is 0 to 16383. */
+export const create14BitControlChange = (channel, controller, value) => [
+  ...createControlChange(channel, controller, Math.floor(value / 128)),
+  ...createControlChange(channel, controller + 32, value % 128),
+];
+export const createKeyTap = (channel, note) => [
+  ...noteOn(channel, note),
+  ...noteOff(channel, note),
+];
 
 const createRpn = (channel, number, value) => [
   ...createControlChange(channel, CONTROLLERS.rpnMsb, 0),

@@ -15,6 +15,9 @@ export const VOICE_AMPLITUDE = 0.25;
 /** High enough that traceLevel resolves a fraction of a millisecond. */
 export const CARRIER_NOTE = 105;
 
+/** Seven notes, one more than there are voices. */
+export const NOTES = [72, 74, 76, 77, 79, 81, 83];
+
 export const TONE_PARAMS = {
   oscLevel: 1,
   volume: 1,
@@ -101,6 +104,11 @@ export function findLevel(spectrum, note) {
 /** Returns those of `notes` that are audible. */
 export function findAudibleNotes(spectrum, notes) {
   return notes.filter(note => findLevel(spectrum, note) > 0.01);
+}
+
+/** Sends the messages, and returns those of NOTES that are then audible. */
+export function playNotes(engine, ...messages) {
+  return findAudibleNotes(playSpectrum(engine, ...messages), NOTES);
 }
 
 /**

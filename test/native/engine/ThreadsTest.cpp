@@ -66,6 +66,7 @@ TEST_CASE("parameters, state, samples and MIDI change from other threads during 
       CHECK(engine.setState(state).isOk());
       engine.setSample(createSineSample(440, 0.01));
       CHECK(engine.noteOn(60, 1, 100).isOk());
+      CHECK(engine.startTouch({.id = count}).isOk());
       CHECK(engine.getStatus().voiceCount <= limits::kVoiceCount);
       CHECK(engine.getGrains().grainCount <= limits::kMaxGrainMarkers);
       waitForNextBlock(engine);

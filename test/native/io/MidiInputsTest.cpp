@@ -7,6 +7,16 @@
 namespace sirocco {
 namespace {
 
+using MidiMessageList = std::vector<std::vector<uint8_t>>;
+
+MidiMessageList collectMidi1Messages(std::span<const uint32_t> words) {
+  MidiMessageList messages;
+  forEachMidi1Message(words, [&](std::span<const uint8_t> bytes) {
+    messages.emplace_back(bytes.begin(), bytes.end());
+  });
+  return messages;
+}
+
 struct MidiFixture : MidiInputsClient {
   void sendMidiToPort(int port, std::span<const uint8_t> /*bytes*/,
                       double /*delaySeconds*/) override {
@@ -111,13 +121,14 @@ TEST_CASE("a MIDI event received while the stream is stopped is due when it rest
 TEST_CASE("universal packets yield their MIDI 1.0 messages and skip other types whole") {
   // Note-on; system exclusive, whose second word looks like a note-on; channel pressure.
   const std::array<uint32_t, 4> words = {0x20903C64, 0x30060102, 0x20904000, 0x21D24000};
-  std::vector<std::vector<uint8_t>> messages;
 
-  forEachMidi1Message(words, [&](std::span<const uint8_t> bytes) {
-    messages.emplace_back(bytes.begin(), bytes.end());
-  });
+  CHECK(collectMidi1Messages(words) == MidiMessageList{{0x90, 60, 100}, {0xD2, 64}});
+}
 
-  CHECK(messages == std::vector<std::vector<uint8_t>>{{0x90, 60, 100}, {0xD2, 64}});
+TEST_CASE("universal packets yield clock, start and song position, but not time code") {
+  const std::array<uint32_t, 4> words = {0x10F80000, 0x10FA0000, 0x10F21001, 0x10F12300};
+
+  CHECK(collectMidi1Messages(words) == MidiMessageList{{0xF8}, {0xFA}, {0xF2, 0x10, 0x01}});
 }
 
 }  // namespace sirocco

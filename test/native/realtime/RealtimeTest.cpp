@@ -52,6 +52,20 @@ TEST_CASE("rendering never blocks under notes, automation and transport") {
   }
 }
 
+TEST_CASE("rendering never blocks under more touches than there are keys") {
+  AudioEngine engine;
+  playFullPatch(engine);
+  engine.setHold(true);
+
+  for (int id = 0; id < 100; ++id) {
+    requireOk(engine.startTouch({.id = id, .note = 60.5f, .position = 0.5f}));
+    requireOk(engine.moveTouch({.id = id, .note = 62, .pressure = 1}));
+  }
+  engine.cancelAllTouches();
+
+  CHECK(countBlockingCallsInRender(engine) == 0);
+}
+
 TEST_CASE("rendering never blocks during sample, patch and tuning swaps") {
   AudioEngine engine;
   playFullPatch(engine);

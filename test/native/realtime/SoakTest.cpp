@@ -23,7 +23,7 @@ class Performer {
       heldKeys_.push_back({fuzzer_.drawIndex(kMidiNoteCount), 1 + fuzzer_.drawIndex(16)});
       requireOk(engine_.noteOn(heldKeys_.back().note, heldKeys_.back().channel, 100));
     } else if (choice < 45) {
-      liftOldestKey();
+      releaseOldestKey();
     } else if (choice < 48) {
       setPedal(fuzzer_.drawIndex(3) == 0);
     } else if (choice < 80) {
@@ -43,9 +43,9 @@ class Performer {
     }
   }
 
-  void liftEverything() {
+  void releaseKeysAndPedal() {
     while (!heldKeys_.empty()) {
-      liftOldestKey();
+      releaseOldestKey();
     }
     heldKeys_.shrink_to_fit();
     setPedal(false);
@@ -57,7 +57,7 @@ class Performer {
     int channel;
   };
 
-  void liftOldestKey() {
+  void releaseOldestKey() {
     if (!heldKeys_.empty()) {
       requireOk(engine_.noteOff(heldKeys_.front().note, heldKeys_.front().channel, 64));
       heldKeys_.erase(heldKeys_.begin());
@@ -102,7 +102,7 @@ TEST_CASE("thirty minutes of random use give valid output, no stuck note and fla
       peak = std::max(peak, measurePeakLevel(audio.left));
     }
     REQUIRE(peak > 0.01f);
-    performer.liftEverything();
+    performer.releaseKeysAndPedal();
     returnToInit(engine);
     REQUIRE(engine.getStatus().voiceCount == 0);
     liveByteCounts[minute] = getLiveByteCount();

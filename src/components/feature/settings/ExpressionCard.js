@@ -17,7 +17,17 @@ export function ExpressionCard() {
   const [isMpeOn, setIsMpeOn] = useSetting('mpe');
   const [smoothingMs, setSmoothingMs] = useSetting('atSmoothingMs');
   const [bendRange, setBendRange] = useSetting('pbOverride');
-  const initialBendRange = isMpeOn ? MPE_BEND_RANGE : STANDARD_BEND_RANGE;
+  const [lastBendRange, setLastBendRange] = useSetting('lastPbOverride');
+  const setIsOverrideOn = isOn => {
+    if (isOn) {
+      setBendRange(
+        lastBendRange ?? (isMpeOn ? MPE_BEND_RANGE : STANDARD_BEND_RANGE),
+      );
+    } else {
+      setLastBendRange(bendRange);
+      setBendRange(null);
+    }
+  };
   return (
     <Card title="Expression" icon={Hand}>
       <SwitchRow
@@ -34,9 +44,13 @@ export function ExpressionCard() {
       />
       <SwitchRow
         label={ENGINE_SETTINGS.pbOverride.label}
-        detail="One bend range for every preset"
+        detail={
+          isMpeOn
+            ? 'One range for each note’s bend and the on-screen wheel'
+            : 'One bend range for every preset'
+        }
         isOn={bendRange !== null}
-        onChange={isOn => setBendRange(isOn ? initialBendRange : null)}
+        onChange={setIsOverrideOn}
       />
       {bendRange !== null && (
         <SettingSlider

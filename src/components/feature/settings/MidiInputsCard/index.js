@@ -3,12 +3,13 @@ import KeyboardMusic from 'lucide-react-native/icons/keyboard-music';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import Unplug from 'lucide-react-native/icons/unplug';
-import {useMidiInputs} from '../../../hooks/useMidiInputs';
-import {useServices} from '../../../hooks/useServices';
-import {useSetting} from '../../../hooks/useSetting';
-import {Card} from '../../common/Card';
-import {SwitchRow} from '../../common/SwitchRow';
-import {SettingNote} from './SettingNote';
+import {useMidiInputs} from '../../../../hooks/useMidiInputs';
+import {useServices} from '../../../../hooks/useServices';
+import {useSetting} from '../../../../hooks/useSetting';
+import {Card} from '../../../common/Card';
+import {SwitchRow} from '../../../common/SwitchRow';
+import {SettingNote} from '../SettingNote';
+import {ChannelRow} from './ChannelRow';
 
 // Keyed by the engine's `permission`.
 const NO_INPUT_NOTES = {
@@ -69,6 +70,7 @@ export function MidiInputsCard() {
       ) : (
         <InputList />
       )}
+      <ChannelRow />
     </Card>
   );
 }
