@@ -38,6 +38,14 @@ Argument CommandCall::getArgumentAs(std::string_view parameterName, std::string 
   return {arguments_.getItem(index), std::move(name), status_};
 }
 
+std::optional<ByteRange> readByteRange(const Argument& range) {
+  if (range.isUndefined() || range.isNull()) {
+    return std::nullopt;
+  }
+  return ByteRange{static_cast<uint64_t>(range["offset"].readInteger(0)),
+                   static_cast<uint64_t>(range["length"].readInteger(0))};
+}
+
 CommandResult runCommand(std::string_view name, const Dynamic& arguments,
                          InstrumentCore& instrument, SampleHandles& samples) {
   static const auto table = createCommandTable();

@@ -40,6 +40,9 @@ struct CommandResult {
   std::optional<CommandError> error;
 };
 
+// Reads `{offset, length}`, or nothing from an omitted argument.
+std::optional<ByteRange> readByteRange(const Argument& range);
+
 class CommandCall;
 
 struct Command {

@@ -37,8 +37,9 @@ CommandResult setSound(CommandCall& call) {
 
 CommandResult decode(CommandCall& call) {
   const std::string path = call["path"].readString();
+  const std::optional<ByteRange> base64Range = readByteRange(call["base64Range"]);
   return call.ifValid([&]() -> CommandResult {
-    FileResult<SamplePointer> sample = call.getInstrument().loadSampleFile(path);
+    FileResult<SamplePointer> sample = call.getInstrument().loadSampleFile(path, base64Range);
     if (!sample.isOk()) {
       return sample.getError();
     }
@@ -92,7 +93,7 @@ CommandResult stopRecording(CommandCall& call) {
 std::span<const Command> getInstrumentCommands() {
   static const std::vector<Command> commands = {
       {"setSound", {"sound"}, command::setSound},
-      {"decode", {"path"}, command::decode},
+      {"decode", {"path", "base64Range"}, command::decode},
       {"setSample", {"pcm"}, command::setSample},
       {"releaseSample", {"pcm"}, command::releaseSample},
       {"getStatus", {}, command::getStatus},

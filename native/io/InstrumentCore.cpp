@@ -31,8 +31,9 @@ InstrumentStatus InstrumentCore::getStatus() {
   return {.engine = engine_.getStatus(), .recordedSeconds = recorder_.getRecordedSeconds()};
 }
 
-FileResult<SamplePointer> InstrumentCore::loadSampleFile(const std::string& path) const {
-  return sirocco::loadSampleFile(path, options_.readAvailableMemory);
+FileResult<SamplePointer> InstrumentCore::loadSampleFile(
+    const std::string& path, const std::optional<ByteRange>& base64Range) const {
+  return sirocco::loadSampleFile(path, base64Range, options_.readAvailableMemory);
 }
 
 void InstrumentCore::setSample(SamplePointer sample) {

@@ -72,7 +72,8 @@ class InstrumentCore : private MidiInputsClient {
   InstrumentStatus getStatus();
 
   // Blocks while the sample decodes.
-  FileResult<SamplePointer> loadSampleFile(const std::string& path) const;
+  FileResult<SamplePointer> loadSampleFile(const std::string& path,
+                                           const std::optional<ByteRange>& base64Range) const;
   // Null removes the sample.
   void setSample(SamplePointer sample);
   // A state that is saved at any moment has all of `sound` or none of it.

@@ -5,6 +5,7 @@
 
 #include "engine/state/ParameterTable.h"
 #include "io/FileStream.h"
+#include "io/bytes/Base64.h"
 #include "io/bytes/Sha256.h"
 
 namespace sirocco {
@@ -104,9 +105,19 @@ FileResult<SamplePointer> loadSample(const ByteSource& source, const SourceRetai
   return sample;
 }
 
+std::shared_ptr<const ByteSource> openSampleFile(const std::string& path,
+                                                 const std::optional<ByteRange>& base64Range) {
+  std::shared_ptr<const ByteSource> file = FileSource::open(path);
+  if (file && base64Range) {
+    return std::make_shared<Base64Source>(std::move(file), *base64Range);
+  }
+  return file;
+}
+
 FileResult<SamplePointer> loadSampleFile(const std::string& path,
+                                         const std::optional<ByteRange>& base64Range,
                                          const AvailableMemoryReader& readAvailableMemory) {
-  std::shared_ptr<const ByteSource> source = FileSource::open(path);
+  std::shared_ptr<const ByteSource> source = openSampleFile(path, base64Range);
   if (!source) {
     return createOpenError();
   }

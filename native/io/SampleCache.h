@@ -3,6 +3,7 @@
 #include <cstdint>
 #include <functional>
 #include <memory>
+#include <optional>
 #include <string>
 
 #include "io/codec/SampleLoader.h"
@@ -34,7 +35,12 @@ using SourceRetainer = std::function<std::shared_ptr<const ByteSource>(const std
 FileResult<SamplePointer> loadSample(const ByteSource& source, const SourceRetainer& retainSource,
                                      const AvailableMemoryReader& readAvailableMemory);
 
+// With `base64Range`, the audio file is that base64 text of the file at `path`. Null on failure.
+std::shared_ptr<const ByteSource> openSampleFile(const std::string& path,
+                                                 const std::optional<ByteRange>& base64Range);
+
 FileResult<SamplePointer> loadSampleFile(const std::string& path,
+                                         const std::optional<ByteRange>& base64Range = {},
                                          const AvailableMemoryReader& readAvailableMemory = {});
 
 // Returns a sample that has its file and description but no audio, and so takes no memory.

@@ -180,6 +180,20 @@ describe.each([
     expect(readFileSync(targetPath, 'utf8')).toBe('grain');
   });
 
+  test.each([0, 1, 2])(
+    'decodes base64 in place, with %d more bytes in its last group',
+    async byteCount => {
+      const bytes = Buffer.concat([SINE_FILE, Buffer.alloc(byteCount)]);
+      const base64 = bytes.toString('base64');
+      const path = writeTemporaryFile(`<sample>${base64}</sample>`);
+      const {sha256} = await engine.decode(path, {
+        offset: 8,
+        length: base64.length,
+      });
+      expect(sha256).toBe(createHash('sha256').update(bytes).digest('hex'));
+    },
+  );
+
   test('returns one LFO cycle with both of its ends', async () => {
     const sine = {phase: 0, shape: 0, skew: 0.5, warp: 0.5};
     expect(await engine.getLfoShape(sine, 5)).toEqual(

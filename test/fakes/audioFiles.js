@@ -17,18 +17,27 @@ export function createFakeAudioFiles(fileSystem, openHandles) {
   const readBuffer = async path =>
     Buffer.from(await fileSystem.readBytes(path));
 
-  async function hashFile(path) {
-    const digest = await crypto.subtle.digest(
-      'SHA-256',
-      await readBuffer(path),
+  async function readSampleFile(path, base64Range) {
+    const bytes = await readBuffer(path);
+    if (!base64Range) {
+      return bytes;
+    }
+    const {offset, length} = base64Range;
+    return Buffer.from(
+      bytes.toString('latin1', offset, offset + length),
+      'base64',
     );
-    return Buffer.from(digest).toString('hex');
   }
 
-  async function decode(path) {
+  const hashBytes = async bytes =>
+    Buffer.from(await crypto.subtle.digest('SHA-256', bytes)).toString('hex');
+  const hashFile = path => readBuffer(path).then(hashBytes);
+
+  async function decode(path, base64Range) {
+    const bytes = await readSampleFile(path, base64Range);
     const labels = [
       path.split('/').pop().split('.')[0],
-      await fileSystem.readText(path, {length: 4}),
+      bytes.toString('utf8', 0, 4),
     ];
     if (labels.includes('bad')) {
       throw createDecodeError('unreadable', "Can't read this file");
@@ -36,7 +45,7 @@ export function createFakeAudioFiles(fileSystem, openHandles) {
     if (labels.includes('long')) {
       throw createDecodeError('tooLong', 'Sample is longer than 60 s');
     }
-    const pcm = {frequencyHz: SINE_HZ, sha256: await hashFile(path)};
+    const pcm = {frequencyHz: SINE_HZ, sha256: await hashBytes(bytes)};
     openHandles.add(pcm);
     return {
       pcm,

@@ -42,8 +42,12 @@ export async function createLoader({callWorklet, runInWorker, fileSystem}) {
     return callWorklet('runWithFiles', [name, args, files], buffers);
   }
 
-  async function decode(path, inputFiles) {
-    const {value} = await runInWorker('exportSample', [path], inputFiles);
+  async function decode([path, base64Range], inputFiles) {
+    const {value} = await runInWorker(
+      'exportSample',
+      [path, base64Range],
+      inputFiles,
+    );
     const {description, frameCount, bytes} = value;
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
       const chunk = bytes.slice(offset, offset + CHUNK_BYTE_COUNT);
@@ -51,7 +55,7 @@ export async function createLoader({callWorklet, runInWorker, fileSystem}) {
     }
     const reply = await runInWorkletWithFiles(
       'finishSampleImport',
-      [path, description],
+      [path, base64Range, description],
       inputFiles,
     );
     return {...reply, value: {...description, pcm: reply.value}};
@@ -63,7 +67,7 @@ export async function createLoader({callWorklet, runInWorker, fileSystem}) {
       ? runInWorker
       : runInWorkletWithFiles;
     const {value, writtenFiles} = await (name === 'decode'
-      ? decode(args[0], inputFiles)
+      ? decode(args, inputFiles)
       : runRemotely(name, args, inputFiles));
     await storeFiles(writtenFiles);
     return value;

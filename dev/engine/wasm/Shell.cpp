@@ -7,7 +7,6 @@
 
 #include "Imports.h"
 #include "binding/Replies.h"
-#include "io/FileStream.h"
 #include "io/codec/WavWriter.h"
 
 namespace sirocco::wasm {
@@ -151,7 +150,8 @@ CommandResult listFileCommands(CommandCall&) {
 
 // An AudioWorklet cannot wait for a decoder, so a Worker's instance exports the sample.
 CommandResult exportSample(CommandCall& call) {
-  FileResult<SamplePointer> result = loadSampleFile(call["path"].readString());
+  FileResult<SamplePointer> result =
+      loadSampleFile(call["path"].readString(), readByteRange(call["base64Range"]));
   if (!result.isOk()) {
     return result.getError();
   }
@@ -190,9 +190,10 @@ CommandResult finishSampleImport(CommandCall& call) {
       .rms = {description["rms"].getElement(0).readNumber(),
               description["rms"].getElement(1).readNumber()}};
   const std::string path = call["path"].readString();
+  const std::optional<ByteRange> base64Range = readByteRange(call["base64Range"]);
   return call.ifValid([&] {
-    return Dynamic(shell->samples.add(std::make_shared<const LoadedSample>(
-        LoadedSample{{std::move(shell->importedSample), info}, FileSource::open(path)})));
+    return Dynamic(shell->samples.add(std::make_shared<const LoadedSample>(LoadedSample{
+        {std::move(shell->importedSample), info}, openSampleFile(path, base64Range)})));
   });
 }
 
@@ -226,9 +227,9 @@ std::span<const Command> getShellCommands() {
       {"receiveMidi", {"id", "bytes"}, receiveMidi},
       {"encodeWav", {"sampleRate", "frames"}, encodeWav},
       {"listFileCommands", {}, listFileCommands},
-      {"exportSample", {"path"}, exportSample},
+      {"exportSample", {"path", "base64Range"}, exportSample},
       {"importSampleChunk", {"frameCount", "offset", "bytes"}, importSampleChunk},
-      {"finishSampleImport", {"path", "description"}, finishSampleImport},
+      {"finishSampleImport", {"path", "base64Range", "description"}, finishSampleImport},
   };
   return commands;
 }

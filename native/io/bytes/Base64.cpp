@@ -1,5 +1,6 @@
 #include "io/bytes/Base64.h"
 
+#include <algorithm>
 #include <array>
 #include <string_view>
 
@@ -124,6 +125,31 @@ FileResult<uint64_t> extractBase64(const ByteSource& source, uint64_t offset, By
     return createDamagedError();
   }
   return offset;
+}
+
+Base64Source::Base64Source(std::shared_ptr<const ByteSource> text, ByteRange range)
+    : text_(std::move(text)), line_(*text_, range.offset, range.length) {
+  if (const uint64_t groupCount = line_.getSize() / 4; groupCount > 0) {
+    size_ = groupCount * 3 - std::ranges::count(line_.readRange(groupCount * 4 - 2, 2), '=');
+  }
+}
+
+size_t Base64Source::read(uint64_t offset, std::span<uint8_t> output) const {
+  if (offset >= size_) {
+    return 0;
+  }
+  const auto requestedCount =
+      static_cast<size_t>(std::min<uint64_t>(output.size(), size_ - offset));
+  const size_t skippedCount = offset % 3;
+  const size_t groupCount = (skippedCount + requestedCount + 2) / 3;
+  std::vector<uint8_t> bytes;
+  Base64Decoder().decode(line_.readRange(offset / 3 * 4, groupCount * 4), bytes);
+  if (bytes.size() <= skippedCount) {
+    return 0;
+  }
+  const size_t count = std::min(requestedCount, bytes.size() - skippedCount);
+  std::copy_n(&bytes[skippedCount], count, output.begin());
+  return count;
 }
 
 }  // namespace sirocco

@@ -8,6 +8,11 @@
 
 namespace sirocco {
 
+struct ByteRange {
+  uint64_t offset = 0;
+  uint64_t length = 0;
+};
+
 // Immutable random-access bytes: a file on phones, memory in WebAssembly. Any thread.
 class ByteSource {
  public:

@@ -7,6 +7,9 @@ const ATTRIBUTES_KEY = ':@';
 // It would be half of the text nodes, which the parser is slow to build.
 const INDENTATION = />\r?\n[ \t]*</g;
 
+// Well-formed by this pattern alone, which spares the slow validator most of a preset.
+const PLAIN_ELEMENT = /<([A-Za-z]+)>[^<&]*<\/\1>(?=<)/g;
+
 const parser = new XMLParser({
   preserveOrder: true,
   ignoreAttributes: false,
@@ -62,7 +65,9 @@ export function parseXml(text) {
   if (/<!DOCTYPE/i.test(xml)) {
     throw new NotPresetError("A preset can't have a DOCTYPE.");
   }
-  const {err: syntaxError} = XMLValidator.validate(xml);
+  const {err: syntaxError} = XMLValidator.validate(
+    xml.replace(PLAIN_ELEMENT, ''),
+  );
   if (syntaxError) {
     throw new NotPresetError("It isn't valid XML, or a part of it is missing.");
   }

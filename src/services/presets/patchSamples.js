@@ -1,3 +1,4 @@
+import {SAMPLE_TAIL} from '../../formats/preset';
 import FACTORY_PRESETS from '../../resource/factoryBank.json';
 import {UserError} from '../../utils/UserError';
 import {readFactoryPreset} from './factoryBank';
@@ -28,16 +29,21 @@ export function createPatchSamples(services) {
       return null;
     }
     const path = directory.getPath(fileName);
-    const {dataOffset} = await inspectFile(fileSystem, path);
+    const {dataOffset, size} = await inspectFile(fileSystem, path);
     if (dataOffset < 0) {
       return null;
     }
     const writeFile = target =>
       audioEngine.extractBase64(path, dataOffset, target);
-    return {
-      writeFile,
-      decode: () => sampleLibrary.addDecodedSample(writeFile),
-    };
+    // With the disk full, the sample plays straight from the preset's file.
+    const length = size - SAMPLE_TAIL.length - dataOffset;
+    const decodeInPlace = () =>
+      audioEngine
+        .decode(path, {offset: dataOffset, length})
+        .then(sampleLibrary.cache.addSample);
+    const decode = () =>
+      sampleLibrary.addDecodedSample(writeFile).catch(decodeInPlace);
+    return {writeFile, decode};
   }
 
   async function findBundledOriginal({sha256}) {

@@ -1,4 +1,7 @@
-import {loadPreset} from '../../../src/stores/thunks/presets/loading';
+import {
+  loadInitPreset,
+  loadPreset,
+} from '../../../src/stores/thunks/presets/loading';
 import {
   deletePreset,
   renamePreset,
@@ -131,13 +134,17 @@ describe.each(Object.entries(FAILURES))('%s at each step', (_, shouldFail) => {
   );
 });
 
-test('a preset whose sample is at hand opens on a full disk', async () => {
+test('a preset whose working sample was pruned opens on a full disk', async () => {
   const app = await prepareApp();
+  const {sha256} = app.getPatch().sample;
+  await app.dispatch(loadInitPreset());
+  await app.fileSystem.remove(app.sampleLibrary.getPath(sha256));
   injectFailure(app.fileSystem, 0, FAILURES['a full disk']);
 
   await app.dispatch(loadPreset(app.findPreset('Dune')));
 
-  expect(app.getPatch().params.grainRate).toBe(42);
+  expect(app.getPatch().preset.name).toBe('Dune');
+  expect(app.audioEngine.state.pcm.sha256).toBe(sha256);
 });
 
 test('a write that is cut short without an error does not replace the preset', async () => {
