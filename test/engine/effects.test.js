@@ -6,6 +6,7 @@ import {
   measureRms,
   sliceSeconds,
   toDecibels,
+  removeLatency,
 } from './harness';
 import {noteOn} from './support/midi';
 import {
@@ -36,7 +37,7 @@ function renderBurst(params, seconds, options) {
 describe('the delay', () => {
   test('echoes after its time', () => {
     const {left} = renderBurst({delayMix: 1, delayTimeMs: 250}, 0.3);
-    expect(findOnsetFrame(left)).toBe(12000);
+    expect(findOnsetFrame(removeLatency(left))).toBe(12000);
   });
 
   test.each([
@@ -47,7 +48,7 @@ describe('the delay', () => {
     const {left} = renderBurst(params, seconds + 0.1, {
       settings: {tempoBpm: 100},
     });
-    expect(findOnsetFrame(left) / 48000).toBeCloseTo(seconds, 4);
+    expect(findOnsetFrame(removeLatency(left)) / 48000).toBeCloseTo(seconds, 4);
   });
 
   test('repeats at the feedback gain, on the other side', () => {

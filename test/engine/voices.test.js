@@ -1,5 +1,10 @@
 import {createDefaultParams} from '../../src/utils/defaultPatch';
-import {findOnsetFrame, measureMaxDifference, measurePeak} from './harness';
+import {
+  findOnsetFrame,
+  measureMaxDifference,
+  measurePeak,
+  removeLatency,
+} from './harness';
 import {
   createKeyTap,
   createSustainPedal,
@@ -138,7 +143,7 @@ describe('event timing', () => {
   test.each([1, 77, 300])('a note at frame %i starts on that frame', frame => {
     const left = renderNoteAt(frame);
 
-    expect(findOnsetFrame(left)).toBe(frame);
+    expect(findOnsetFrame(removeLatency(left))).toBe(frame);
     expect(measureMaxDifference(left.subarray(frame), renderNoteAt(0))).toBe(0);
   });
 
@@ -152,7 +157,9 @@ describe('event timing', () => {
 
     const automated = render([{frame: 1000, path: 'volume', value: 0}]);
 
-    const change = automated.map((value, index) => value - plain[index]);
+    const change = removeLatency(
+      automated.map((value, index) => value - plain[index]),
+    );
     expect(findOnsetFrame(change)).toBeGreaterThanOrEqual(1000);
     expect(findOnsetFrame(change)).toBeLessThan(1032);
   });

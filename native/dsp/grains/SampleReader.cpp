@@ -11,6 +11,8 @@ namespace {
 constexpr double kAudibleBandHz = 20000;
 constexpr double kMaxOutputBandHz = 28000;
 constexpr double kFixedPointScale = 0x1p32;
+// Grains in silence count too, so that the gain is already right when a hit follows.
+constexpr float kMinSourceAmplitude = 1e-5f;
 
 // Returns the finest level that `grain` can read at `secondsPerFrame`.
 int selectLevel(const Sample& sample, const Grain& grain, double secondsPerFrame, double maxStep) {
@@ -151,7 +153,8 @@ void SampleReader::renderRun(const PlaybackRun& run, std::span<Grain> grains, St
     }
 
     const double seconds = std::clamp(grain.head.seconds, 0.0, durationSeconds);
-    compensator_.addGrain(grain, sample.getAnalysis(seconds).amplitude, grain.coherence);
+    compensator_.addGrain(grain, sample.getAnalysis(seconds).amplitude + kMinSourceAmplitude,
+                          grain.coherence);
     grain.head.seconds += path.velocity * kGrainRunFrames;
     grain.previousHead.reset();
     grain.levelIndex = levelIndex;

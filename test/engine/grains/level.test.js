@@ -5,11 +5,13 @@ import {
   measurePeak,
   measureRms,
   measureRmsEnvelope,
+  sliceSeconds,
   toDecibels,
 } from '../harness';
 import {
   SPARSE_GRAINS,
   createGrainEngine,
+  getLargestMagnitude,
   getSpread,
   measureLevelDb,
   playNote,
@@ -52,6 +54,51 @@ describe('from 3 to 100 overlapping grains, the level stays within 2 dB', () => 
     await engine.loadFile(getRecordingPath(name));
     expect(measureDensitySpread(engine)).toBeLessThan(2);
   });
+});
+
+describe.each([
+  ['a sine', SINE, {}],
+  ['noise', NOISE, {}],
+  ['the oscillator', null, {oscToGrain: 1}],
+])('on %s, the level stays within 2.5 dB while', (_, signal, sourceParams) => {
+  test.each([
+    ['grainCount', 100, 20, {length: 1000, grainRate: 100}],
+    ['grainCount', 100, 10, {length: 1000, grainRate: 100}],
+    ['grainCount', 20, 100, {length: 1000, grainRate: 100}],
+    ['pitchRandom', 12, 0, {length: 500, grainRate: 200}],
+    ['pitchRandom', 0, 12, {length: 500, grainRate: 200}],
+    ['grainRate', 200, 10, {length: 500}],
+  ])('%s goes from %i to %i', async (path, from, to, grainParams) => {
+    const params = {...sourceParams, ...grainParams, [path]: from};
+    const engine = await createGrainEngine({signal, params});
+    const events = [{seconds: 1, path, value: to}];
+
+    const {left} = playNote(engine, {seconds: 3, events});
+
+    const referenceRms = measureRms(sliceSeconds(left, 0, 1));
+    const errorsDb = measureRmsEnvelope(sliceSeconds(left, 1), 0.1).map(rms =>
+      toDecibels(rms / referenceRms),
+    );
+    expect(getLargestMagnitude(errorsDb)).toBeLessThan(2.5);
+  });
+});
+
+test('sampleGainDb scales the sample', async () => {
+  const engine = await createGrainEngine({signal: SINE});
+  const [plainDb, raisedDb] = [0, 9].map(sampleGainDb =>
+    measureLevelDb(playNote(engine, {params: {sampleGainDb}}).left),
+  );
+  expect(raisedDb - plainDb).toBeCloseTo(9, 1);
+});
+
+test('sampleGainDb leaves the injected oscillator alone', async () => {
+  const params = {oscToGrain: 1};
+  const signal = new Float32Array(48000);
+  const engine = await createGrainEngine({signal, params});
+  const [plainDb, raisedDb] = [0, 9].map(sampleGainDb =>
+    measureLevelDb(playNote(engine, {params: {sampleGainDb}}).left),
+  );
+  expect(raisedDb).toBeCloseTo(plainDb, 1);
 });
 
 test('aligned grains at random positions give a sine a steady level', async () => {

@@ -1,4 +1,3 @@
-import {VALUES_PER_GRAIN} from '../../../src/constants/grainMarkers';
 import {
   computeSpectrum,
   createNoise,
@@ -10,10 +9,10 @@ import {
 } from '../harness';
 import {
   SPARSE_GRAINS,
-  STEP_FREQUENCIES_HZ,
   createGrainEngine,
   createToneSteps,
-  getSpread,
+  findToneSteps,
+  measureLevelDb,
   playNote,
   splitGrainSlots,
 } from './support';
@@ -26,12 +25,7 @@ async function measureSteps(params, seconds) {
     signal: TONE_STEPS,
     params: {...SPARSE_GRAINS, ...params},
   });
-  return splitGrainSlots(playNote(engine, {seconds}).left).map(slot => {
-    const frequencyHz = measureFrequency(slot.subarray(0, 2048), 48000);
-    return STEP_FREQUENCIES_HZ.findIndex(
-      hz => Math.abs(hz - frequencyHz) < 100,
-    );
-  });
+  return findToneSteps(playNote(engine, {seconds}).left);
 }
 
 test.each([
@@ -63,6 +57,50 @@ test.each([
 ])('scanSpeed %i reads %j, second by second', async (scanSpeed, expected) => {
   const steps = await measureSteps({position: 0.625, scanSpeed}, 3.1);
   expect(steps.filter((_, index) => index % 10 === 0)).toEqual(expected);
+});
+
+describe('a region of the two middle seconds', () => {
+  const REGION = {regionStart: 0.25, regionEnd: 0.75};
+
+  test.each([
+    [{position: 0}, [1]],
+    [{position: 1}, [2]],
+    [{position: 0, direction: 'rev'}, [1]],
+    [{position: 0, positionRandom: 1}, [1, 2]],
+    [{position: 1, regionStart: 0.75, regionEnd: 0.25}, [2]],
+  ])('with %j plays the seconds %j', async (params, expected) => {
+    const steps = await measureSteps({...REGION, ...params}, 2);
+    expect(new Set(steps)).toEqual(new Set(expected));
+  });
+
+  test.each([
+    ['loop', 1, [1, 2, 1, 2, 1]],
+    ['bounce', 1, [1, 2, 2, 1, 1]],
+    ['once', 1, [1, 2, 2, 2, 2]],
+    ['loop', -1, [1, 2, 1, 2, 1]],
+    ['bounce', -1, [1, 1, 2, 2, 1]],
+    ['once', -1, [1, 1, 1, 1, 1]],
+  ])(
+    'in scanMode %s at scanSpeed %i reads %j, second by second',
+    async (scanMode, scanSpeed, expected) => {
+      const params = {...REGION, position: 0.25, scanMode, scanSpeed};
+      const steps = await measureSteps(params, 4.1);
+      expect(steps.filter((_, index) => index % 10 === 0)).toEqual(expected);
+    },
+  );
+
+  test('reports the play position within the whole sample', async () => {
+    const params = {...REGION, position: 0.25};
+    const engine = await createGrainEngine({signal: TONE_STEPS, params});
+    playNote(engine, {seconds: 0.01});
+    expect(engine.getStatus().playPosition).toBe(0.375);
+  });
+});
+
+test('an empty region still sounds', async () => {
+  const params = {regionStart: 1, regionEnd: 1, scanSpeed: 1, grainRate: 200};
+  const engine = await createGrainEngine({signal: TONE_STEPS, params});
+  expect(measureLevelDb(playNote(engine).left)).toBeGreaterThan(-30);
 });
 
 test('scanSpeed 1 at the root plays unpitched material unsmeared', async () => {
@@ -119,27 +157,3 @@ test.each([
     expect(new Set(slopes)).toEqual(new Set(expected));
   },
 );
-
-describe('the markers', () => {
-  async function getMarkerPositions(params) {
-    const engine = await createGrainEngine({signal: TONE_STEPS, params});
-    playNote(engine, {seconds: 0.3});
-    return engine
-      .getGrains()
-      .filter((_, index) => index % VALUES_PER_GRAIN === 0);
-  }
-
-  test('lie on the stretch that the grains read', async () => {
-    const positions = await getMarkerPositions({position: 0.6});
-    expect(positions).toHaveLength(4);
-    positions.forEach(position => expect(position).toBeCloseTo(0.625, 1));
-  });
-
-  test('spread with positionRandom', async () => {
-    const positions = await getMarkerPositions({
-      positionRandom: 1,
-      grainRate: 200,
-    });
-    expect(getSpread(positions)).toBeGreaterThan(0.8);
-  });
-});

@@ -58,6 +58,13 @@ describe('the grain cap', () => {
     expect(getSpread(levelsDb)).toBeLessThan(0.5);
   });
 
+  test('acts at once when it is lowered', async () => {
+    const engine = await createGrainEngine({signal: SINE, params: OVERLOAD});
+    const events = [{seconds: 0.1, path: 'grainCount', value: 20}];
+    playNote(engine, {seconds: 0.2, events});
+    expect(engine.getStatus().voices[0].grainCount).toBeLessThanOrEqual(20);
+  });
+
   test('skips an onset instead of delaying it', async () => {
     const left = await renderNote({grainCount: 1, grainRate: 10, length: 150});
     const intervalsMs = getIntervalsMs(findBursts(left));

@@ -3,3 +3,4 @@ export * from './measurements';
 export * from './signals';
 export * from './spectrum';
 export * from './loudness';
+export * from './latency';

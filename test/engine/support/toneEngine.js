@@ -2,9 +2,11 @@
 // level can be read from the output.
 import {DEFAULT_ENGINE_SETTINGS} from '../../../src/constants/parameters';
 import {
+  LATENCY_FRAMES,
   computeSpectrum,
   createOfflineEngine,
   getNoteFrequency,
+  removeLatency,
   sliceSeconds,
 } from '../harness';
 
@@ -118,8 +120,8 @@ export function playNotes(engine, ...messages) {
 export function traceLevel({left, sampleRate}) {
   const step = (2 * PI * getNoteFrequency(CARRIER_NOTE)) / sampleRate;
   const scale = VOICE_AMPLITUDE * sin(step);
-  const levels = left.map((value, index) => {
-    const energy = value ** 2 - left[index - 1] * left[index + 1];
+  const levels = removeLatency(left).map((value, index, samples) => {
+    const energy = value ** 2 - samples[index - 1] * samples[index + 1];
     return sqrt(abs(energy || 0)) / scale;
   });
   levels[levels.length - 1] = levels[levels.length - 2];
@@ -144,7 +146,7 @@ export function traceLevel({left, sampleRate}) {
 /** Holds CARRIER_NOTE from the next frame, and traces its level. */
 export function traceNote(engine, seconds, events) {
   engine.noteOn(CARRIER_NOTE, 1, 127);
-  return traceLevel(engine.render(seconds, {events}));
+  return traceLevel(engine.render(seconds + LATENCY_FRAMES / 48000, {events}));
 }
 
 export function expectTimesWithin1Ms(times, expectedTimes) {
