@@ -26,8 +26,8 @@ struct InstrumentCoreOptions {
 // What a view publishes in one step. A part without a value stays as it is.
 struct Sound {
   Patch patch;
-  std::optional<SamplePointer> sample;
-  std::optional<std::string> viewState;
+  std::optional<SamplePointer> sample = std::nullopt;
+  std::optional<std::string> viewState = std::nullopt;
   bool restartsNotes = false;
 };
 

@@ -167,6 +167,25 @@ describe.each([
     );
   });
 
+  test('flushes a file', async () => {
+    await expect(
+      engine.flushFile(writeTemporaryFile('preset')),
+    ).resolves.toBeUndefined();
+  });
+
+  test('cannot flush a missing file', async () => {
+    await expect(engine.flushFile(createTemporaryPath())).rejects.toMatchObject(
+      {code: 'writeFailed'},
+    );
+  });
+
+  test('refuses a sound whose handle was released', async () => {
+    const {pcm} = await engine.decode(writeTemporaryFile(SINE_FILE));
+    engine.releaseSample(pcm);
+    const sound = {params: createDefaultParams(), modSlots: [], pcm};
+    expect(() => engine.setSound(sound)).toThrow('a live sample handle');
+  });
+
   test('appends base64 after a file’s contents', async () => {
     const targetPath = writeTemporaryFile('<sample>');
     await engine.appendBase64(writeTemporaryFile('grain'), targetPath);

@@ -52,6 +52,9 @@ export const loadHostState =
       return;
     }
     dispatch(hostStateLoaded(readInstanceState(instanceState)));
+    if (instanceState.sample?.error) {
+      dispatch(noticeShown({kind: 'error', ...instanceState.sample.error}));
+    }
     await storeSample(sampleLibrary, instanceState.sample).catch(error =>
       dispatch(errorShown(error, SAMPLE_FAILURE)),
     );

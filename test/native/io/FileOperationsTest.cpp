@@ -117,4 +117,11 @@ TEST_CASE_FIXTURE(TemporaryDirectory, "a file appended as base64 is extracted un
   CHECK(readFileBytes(getPath("copy")) == original);
 }
 
+TEST_CASE("flushing succeeds for a file, and fails for a missing one") {
+  const TemporaryDirectory directory;
+
+  CHECK(flushToStorage(directory.writeFile("preset.xml", {1, 2, 3})));
+  CHECK_FALSE(flushToStorage(directory.getPath("missing.xml")));
+}
+
 }  // namespace sirocco

@@ -157,4 +157,32 @@ TEST_CASE_FIXTURE(EditedPluginFixture, "state is saved and restored while two th
   hostThread.join();
 }
 
+TEST_CASE_FIXTURE(EditedPluginFixture,
+                  "a state that is saved at any moment holds one whole sound") {
+  std::array<Sound, 2> sounds;
+  sounds[0] = {.patch = {}, .sample = SamplePointer(), .viewState = "without sample"};
+  sounds[1] = {.patch = {},
+               .sample = plugin->getInstanceState().getValue().sample,
+               .viewState = "with sample"};
+  sounds[1].patch.values[param::kPan] = 1;
+  std::vector<std::vector<uint8_t>> wholeBlobs;
+  for (const Sound& sound : sounds) {
+    REQUIRE(plugin->setSound(sound).isOk());
+    wholeBlobs.push_back(plugin->saveState());
+  }
+  std::atomic<bool> isDone = false;
+  std::thread viewThread([&] {
+    for (size_t count = 0; !isDone; ++count) {
+      std::ignore = plugin->setSound(sounds[count % 2]);
+      std::this_thread::yield();
+    }
+  });
+
+  for (int saveCount = 0; saveCount < 50; ++saveCount) {
+    CHECK(std::ranges::count(wholeBlobs, plugin->saveState()) == 1);
+  }
+  isDone = true;
+  viewThread.join();
+}
+
 }  // namespace sirocco

@@ -4,6 +4,7 @@
 #include <optional>
 
 #include "JsHost.h"
+#include "engine/state/StateBlob.h"
 #include "support/FakeAudio.h"
 #include "support/InstrumentFixture.h"
 
@@ -136,6 +137,16 @@ TEST_CASE_FIXTURE(ModuleFixture, "a view reads the state that was restored befor
             R"(const {modSlots, viewState, sample} = await connect('restored').getInstanceState();
                return [modSlots, viewState, await engine.hashFile(sample.path) === sample.sha256];
             )") == R"([[{"source":"cc7","destination":"pan","amount":-20}],"Ærø 🎹",true])");
+}
+
+TEST_CASE_FIXTURE(ModuleFixture, "a view is told why a restored sample is silent") {
+  const auto full = Instrument::create({.instanceId = "full",
+                                        .samplesDirectory = directory.getPath("samples"),
+                                        .readAvailableMemory = [] { return 1; }});
+  REQUIRE(full->restoreState(encodeState({}, createSineWav())).isOk());
+  CHECK(runScript(R"(const {sample} = await connect('full').getInstanceState();
+                     return [sample.frames, sample.error.message];)") ==
+        R"([9600,"Not enough memory for this sample"])");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a plugged-in MIDI input is announced and can be disabled") {

@@ -52,6 +52,19 @@ test('a view that opens writes nothing to the engine', async () => {
   expect(listEngineWrites()).toEqual([]);
 });
 
+test('a view says why the engine refused its sample', async () => {
+  const path = `${services.fileSystem.cacheDirectory}/sample`;
+  await services.fileSystem.writeText(path, 'RIFF');
+  const error = {message: 'Not enough memory', detail: 'Remove an instance.'};
+  audioEngine.state.instanceState.sample = {
+    ...(await audioEngine.decode(path)),
+    path,
+    error,
+  };
+  const {store} = await startStore(services);
+  expect(store.getState().notice).toMatchObject({kind: 'error', ...error});
+});
+
 test('host automation reaches the store without an echo', async () => {
   const {store} = await startStore(services);
   audioEngine.emit({type: 'hostParameters', values: {pan: 0.5}});
