@@ -20,7 +20,7 @@ function createRecordStore() {
 
 // A stored Blob is read lazily, so listing a directory loads no contents.
 function createBlobStorage(records) {
-  const describeRecord = (path, {blob, modifiedAt}) => ({
+  const createEntry = (path, {blob, modifiedAt}) => ({
     path,
     size: blob.size,
     modifiedAt,
@@ -28,10 +28,10 @@ function createBlobStorage(records) {
   return {
     async getEntry(path) {
       const record = await records.get(path);
-      return record && describeRecord(path, record);
+      return record && createEntry(path, record);
     },
     async listEntries() {
-      return (await records.list()).map(entry => describeRecord(...entry));
+      return (await records.list()).map(entry => createEntry(...entry));
     },
     async readBytes(path) {
       const {blob} = await records.get(path);

@@ -21,7 +21,7 @@ int countBlockingCallsInRender(AudioEngine& engine, std::span<const RenderEvent>
 TEST_CASE("the detector fires when the engine allocates") {
   AudioEngine engine;
 
-  CHECK(countBlockingCalls([&] { engine.setSample(nullptr); }) > 0);
+  CHECK(countBlockingCalls([&] { requireOk(engine.setModSlots({})); }) > 0);
 }
 
 TEST_CASE("the detector fires on a deallocation") {
