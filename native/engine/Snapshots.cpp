@@ -7,7 +7,7 @@
 namespace sirocco {
 namespace {
 
-void describeVoices(std::span<const Voice> voices, Status& status) {
+void writeVoices(std::span<const Voice> voices, Status& status) {
   for (const Voice& voice : voices) {
     if (!voice.isActive()) {
       continue;
@@ -27,16 +27,16 @@ void describeVoices(std::span<const Voice> voices, Status& status) {
   }
 }
 
-void describePositions(const ModMatrix& matrix, const ModulatedValues& values, Status& status) {
+void writePositions(const ModMatrix& matrix, const ModulatedValues& values, Status& status) {
   for (const ModRoute& route : matrix.routes) {
     status.modulatedPositions[route.destination] = values.getPosition(route.destination);
   }
   status.isModulated |= matrix.destinations;
 }
 
-void describeNewestVoice(const RenderContext& context, const Voice& voice, Status& status) {
+void writeNewestVoice(const RenderContext& context, const Voice& voice, Status& status) {
   const Modulators& modulators = voice.modulators;
-  describePositions(context.compiledPatch->voiceMatrix, modulators.getValues(), status);
+  writePositions(context.compiledPatch->voiceMatrix, modulators.getValues(), status);
   for (int index = 0; index < limits::kEnvelopeCount; ++index) {
     status.envelopePositions[index] = modulators.getEnvelopePosition(index);
   }
@@ -58,15 +58,15 @@ Status createVoiceStatus(const RenderContext& context, const VoicePool& voices,
   status.modWheel = context.midi.getModWheel();
   status.tempoBpm = static_cast<float>(context.clock.getTempoBpm());
   status.isMidiClockFollowed = context.clock.hasMidiTempo();
-  describePositions(context.compiledPatch->globalMatrix, globalValues, status);
+  writePositions(context.compiledPatch->globalMatrix, globalValues, status);
   for (int index = 0; index < limits::kLfoCount; ++index) {
     if (isLfoFree(context, index)) {
       status.lfoPhases[index] = static_cast<float>(context.freeLfos[index].cycles);
     }
   }
-  describeVoices(voices.getVoices(), status);
+  writeVoices(voices.getVoices(), status);
   if (status.voiceCount > 0) {
-    describeNewestVoice(context, voices.findNewestVoice(), status);
+    writeNewestVoice(context, voices.findNewestVoice(), status);
   }
   return status;
 }

@@ -19,7 +19,7 @@ struct ModuleFixture : PluginFixture {
     REQUIRE(runScript("engine = connect('plugin'); directory = '" + path + "';") == "null");
   }
 
-  std::string runScript(const std::string& body) { return host->run(body); }
+  std::string runScript(const std::string& body) { return host->runScript(body); }
 
   // The standalone app's instrument; by default on miniaudio's null back end.
   std::shared_ptr<Instrument> createApp(

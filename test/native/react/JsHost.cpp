@@ -63,7 +63,7 @@ JsHost::JsHost()
 
 JsHost::~JsHost() { invoker_->close(); }
 
-std::string JsHost::run(const std::string& body) {
+std::string JsHost::runScript(const std::string& body) {
   evaluate("outcome = undefined; (async () => {" + body + R"(})().then(
       result => outcome = JSON.stringify(result ?? null),
       error => outcome = 'error: ' + error.message);)");

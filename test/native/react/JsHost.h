@@ -18,7 +18,7 @@ class JsHost {
 
   // Runs the body of an async function to its end. Returns its result as JSON, or the message
   // of its error after "error: ".
-  std::string run(const std::string& body);
+  std::string runScript(const std::string& body);
 
   // Evaluates `expression` until it is true. Returns false after a timeout.
   bool waitUntil(const std::string& expression);
