@@ -5,6 +5,9 @@
 namespace sirocco {
 namespace {
 
+static_assert(limits::kMaxDelaySeconds == Delay::kMaxSeconds,
+              "The interface offers the divisions that fit the delay line");
+
 constexpr float kSilentOutputLevel = 1e-6f;
 // Keeps kAntiDenormal out of the output.
 constexpr float kFlushedOutputLevel = 1e-12f;

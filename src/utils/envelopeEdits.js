@@ -1,5 +1,7 @@
 import {LIMITS} from '../constants/limits';
-import {clamp} from './parameterScale';
+import {ENVELOPE_STEP_FIELDS} from '../constants/parameters';
+import {findNearestDivision, getDivisionMs} from './divisions';
+import {clamp, clampToRange} from './parameterScale';
 
 // An edit that changes nothing returns the same envelope.
 
@@ -20,16 +22,25 @@ function shiftLoopPoints({loopStart, loopEnd}, index, offset) {
     : {loopStart: shiftPoint(loopStart), loopEnd: shiftPoint(loopEnd)};
 }
 
-/** Adds a step after `index`, with its timing, halfway to the next level. */
+/**
+ * Adds a step after `index`, with its timing, halfway to the next level. After a
+ * loop's last step it joins the loop; after a sustain it starts the release.
+ */
 export function addStepAfter(envelope, index) {
   if (!canAddStep(envelope)) {
     return envelope;
   }
   const steps = [...envelope.steps];
   const step = steps[index];
-  const nextLevel = (steps[index + 1] ?? step).level;
+  const {loopStart, loopEnd} = envelope;
+  const extendsLoop = index === loopEnd && loopEnd > loopStart;
+  const nextLevel = (steps[extendsLoop ? loopStart : index + 1] ?? step).level;
   steps.splice(index + 1, 0, {...step, level: (step.level + nextLevel) / 2});
-  return {...envelope, steps, ...shiftLoopPoints(envelope, index, 1)};
+  return {
+    ...envelope,
+    steps,
+    ...shiftLoopPoints(envelope, extendsLoop ? index - 1 : index, 1),
+  };
 }
 
 /** Clears the loop if one of its points is on the removed step. */
@@ -54,6 +65,44 @@ export function setStepField(envelope, index, field, value) {
   const steps = [...envelope.steps];
   steps[index] = {...step, [field]: value};
   return {...envelope, steps};
+}
+
+/** `levels` is `{[index]: level}`. */
+export function setLevels(envelope, levels) {
+  return Object.entries(levels).reduce(
+    (edited, [index, level]) => setStepField(edited, index, 'level', level),
+    envelope,
+  );
+}
+
+/** Gives every step the time of the step at `index`. */
+export function copyStepTime(envelope, index) {
+  const {durationMs, division} = envelope.steps[index];
+  return {
+    ...envelope,
+    steps: envelope.steps.map(step => ({...step, durationMs, division})),
+  };
+}
+
+function matchStepTime(step, isSynced, tempoBpm) {
+  const division = findNearestDivision(step.durationMs, tempoBpm);
+  if (isSynced || division === step.division) {
+    return {...step, division};
+  }
+  const durationMs = getDivisionMs(step.division, tempoBpm);
+  return {
+    ...step,
+    durationMs: clampToRange(ENVELOPE_STEP_FIELDS.durationMs, durationMs),
+  };
+}
+
+/** Keeps each step about as long as it was. Switching back restores an unedited time exactly. */
+export function setSync(envelope, sync, tempoBpm) {
+  return {
+    ...envelope,
+    sync,
+    steps: envelope.steps.map(step => matchStepTime(step, sync, tempoBpm)),
+  };
 }
 
 export function setLoop(envelope, {loopStart, loopEnd}) {
@@ -83,13 +132,18 @@ export function hasSustain({steps, loopStart, loopEnd}) {
   return heldSteps.some(step => step.level > 0);
 }
 
+/** Whether any step plays after the key is released. */
+export function hasRelease({steps, loopEnd}) {
+  return loopEnd !== null && loopEnd < steps.length - 1;
+}
+
 export function formatLoopSteps({loopStart, loopEnd}) {
   return loopStart === loopEnd
     ? `${loopStart + 1}`
     : `${loopStart + 1}–${loopEnd + 1}`;
 }
 
-export function describeLoop(envelope) {
+export function formatLoop(envelope) {
   if (envelope.loopStart === null) {
     return 'No loop';
   }

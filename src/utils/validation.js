@@ -2,6 +2,7 @@
 // where the engine would throw.
 import {LIMITS} from '../constants/limits';
 import {findModulationSource, findParameter} from '../constants/parameters';
+import {AMOUNT_DEFINITION} from './modSlots';
 
 /** `definition` has the form of an entry in parameters.json. */
 export function isValidValue({type, min, max, options}, value) {
@@ -20,10 +21,9 @@ const isIntegerInRange = (value, min, max) =>
   isValidValue({type: 'int', min, max}, value);
 
 export function isValidModSlot({source, destination, amount}) {
-  const max = LIMITS.maxModAmount;
   return (
     findModulationSource(source) !== undefined &&
-    isValidValue({type: 'float', min: -max, max}, amount) &&
+    isValidValue(AMOUNT_DEFINITION, amount) &&
     Boolean(findParameter(destination)?.isDestination)
   );
 }

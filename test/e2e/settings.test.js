@@ -25,13 +25,13 @@ function loadTuning(page, name, text) {
   return pickFiles(button, [{name, buffer: Buffer.from(text)}]);
 }
 
-test('Acceptance check 6: Global tuning', async () => {
+test('Acceptance check 6: with A at 432 Hz and no table, A4 measures 432 Hz', async () => {
   const session = await openSettings();
   await getControl(session.page, 'radio', '432').tap();
   expect(Math.abs((await measureA4(session)) - 432)).toBeLessThan(0.5);
 });
 
-test('Acceptance check 7: Bad TUN file', async () => {
+test('Acceptance check 7: a malformed TUN file names its line and the old table plays on', async () => {
   const session = await openSettings();
   const {page} = session;
   await loadTuning(page, 'Quarter tone.tun', QUARTER_TONE_TUN);
@@ -43,7 +43,7 @@ test('Acceptance check 7: Bad TUN file', async () => {
   expect(await measureA4(session)).toBeCloseTo(QUARTER_TONE_HZ, 0);
 });
 
-test('Acceptance check 10: MPE pressure', async () => {
+test('Acceptance check 10: MPE pressure moves only the note on its channel', async () => {
   // Full pressure raises a note by 50 of the destination's 200 cents.
   const {page} = await openSettings({
     modSlots: [
@@ -100,4 +100,26 @@ test('the UI scale slider stays under the finger until it is released', async ()
     () => slider.boundingBox(),
     box => box?.height === initialBox.height / 2,
   );
+});
+
+test('on a tablet, the UI scale slider is still under the finger at 200%', async () => {
+  const {page, touchscreen} = await openSettings();
+  await page.setViewportSize({width: 820, height: 1180});
+  const slider = getControl(page, 'slider', 'UI scale');
+  await waitUntil(
+    () => slider.boundingBox(),
+    box => box?.width < 410,
+  );
+  await slider.scrollIntoViewIfNeeded();
+  const start = await getPoint(slider, 0.34);
+  await touchscreen.press(1, start);
+  await touchscreen.move(1, await getPoint(slider, 1));
+  await touchscreen.release(1);
+
+  const box = await waitUntil(
+    () => slider.boundingBox(),
+    scaled => scaled?.height === 88 && Math.abs(scaled.y + 44 - start.y) < 44,
+  );
+
+  expect(box.y).toBeGreaterThan(0);
 });

@@ -16,6 +16,7 @@ inline constexpr int kLfoCount = 2;
 inline constexpr int kMaxEnvelopeSteps = 99;
 inline constexpr int kMaxModSlots = 128;
 inline constexpr int kControllerSourceCount = 120;
+inline constexpr int kMaxDelaySeconds = 4;
 inline constexpr int kMaxSampleSeconds = 60;
 inline constexpr std::int64_t kMaxSampleFileBytes = 2147483648;
 inline constexpr int kMaxRecordingSeconds = 1800;

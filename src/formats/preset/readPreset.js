@@ -1,6 +1,7 @@
 import {LIMITS} from '../../constants/limits';
 import {DESTINATIONS, MODULATION_SOURCES} from '../../constants/parameters';
 import {createId} from '../../utils/createId';
+import {AMOUNT_DEFINITION} from '../../utils/modSlots';
 import {normalizeMetadata, splitTags} from '../../utils/presetMetadata';
 import {normalizeText} from '../../utils/text';
 import {InvalidPresetError} from './errors';
@@ -10,12 +11,6 @@ import {ITEM_NAMES, PRESET_VERSION} from './schema';
 import {findChild, getContent, getField, listItems, parseXml} from './xml';
 
 const DESTINATION_OPTIONS = DESTINATIONS.map(({path}) => ({value: path}));
-const AMOUNT = {
-  type: 'int',
-  min: -LIMITS.maxModAmount,
-  max: LIMITS.maxModAmount,
-  default: 0,
-};
 
 function readDate(text) {
   const time = /^\d{4}-\d\d-\d\d/.test(text) ? Date.parse(text) : NaN;
@@ -55,7 +50,11 @@ function readModSlots(root, warnings) {
       return [];
     }
     const path = `modSlots.${index}.amount`;
-    const amount = readValue(AMOUNT, getField(element, 'amount'), path);
+    const amount = readValue(
+      AMOUNT_DEFINITION,
+      getField(element, 'amount'),
+      path,
+    );
     return {id: createId(), source, destination, amount};
   });
 }

@@ -54,7 +54,7 @@ export function MatrixScreen({navigation, route}) {
           title="Add slot"
           icon={Plus}
           isDisabled={isFull}
-          onPress={() => addSlot(createBlankSlot())}
+          onPress={() => addSlot(createBlankSlot(destination))}
         />
       </ScreenHeader>
       {isFull && (

@@ -12,6 +12,7 @@ import {TuningCard} from '../../components/feature/settings/TuningCard';
 import {useTheme} from '../../hooks/useTheme';
 import {getColumns} from '../../utils/columns';
 import {useStyles} from './Settings.style';
+import {useScrollAnchor} from './useScrollAnchor';
 
 const CARDS = {
   tuning: TuningCard,
@@ -24,23 +25,19 @@ const CARDS = {
   about: AboutCard,
 };
 
-// Arranged so that the columns end about level. About is taller on a tablet.
+// Arranged so that the columns end about level.
 const TWO_COLUMNS = [
   ['tuning', 'clock', 'display', 'recordings'],
   ['expression', 'midiInputs', 'cpu', 'about'],
 ];
-const TWO_TABLET_COLUMNS = [
-  ['tuning', 'clock', 'display', 'cpu', 'recordings'],
-  ['expression', 'midiInputs', 'about'],
-];
 const THREE_COLUMNS = [
-  ['tuning', 'clock', 'cpu'],
-  ['expression', 'midiInputs', 'recordings'],
-  ['display', 'about'],
+  ['tuning', 'clock'],
+  ['expression', 'midiInputs'],
+  ['display', 'cpu', 'recordings', 'about'],
 ];
 
 function arrangeCards(theme) {
-  const {width, height, isLandscape, isTablet} = theme.layout;
+  const {width, height, isLandscape} = theme.layout;
   const {count} = getColumns(width, theme);
   // Columns would leave half of a very tall view empty.
   const isVeryTall =
@@ -48,28 +45,35 @@ function arrangeCards(theme) {
   if (count === 1 || isVeryTall) {
     return [Object.keys(CARDS)];
   }
-  if (count === 2) {
-    return isTablet ? TWO_TABLET_COLUMNS : TWO_COLUMNS;
-  }
-  return THREE_COLUMNS;
+  return count === 2 ? TWO_COLUMNS : THREE_COLUMNS;
 }
 
 export function SettingsScreen() {
   const styles = useStyles();
   const columns = arrangeCards(useTheme());
+  const {viewportRef, scrollRef, contentRef, anchor, restore} =
+    useScrollAnchor();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
-      <ScreenHeader title="Settings" />
-      <View style={styles.columns}>
-        {columns.map((names, index) => (
-          <View key={index} style={styles.column}>
-            {names.map(name => {
-              const SettingsCard = CARDS[name];
-              return <SettingsCard key={name} />;
-            })}
+    <View ref={viewportRef} collapsable={false} style={styles.screen}>
+      {' '}
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={restore}>
+        <View ref={contentRef} collapsable={false}>
+          <ScreenHeader title="Settings" />
+          <View style={styles.columns}>
+            {columns.map((names, index) => (
+              <View key={index} style={styles.column}>
+                {names.map(name => {
+                  const SettingsCard = CARDS[name];
+                  return <SettingsCard key={name} anchor={anchor} />;
+                })}
+              </View>
+            ))}
           </View>
-        ))}
-      </View>
-    </ScrollView>
+        </View>
+      </ScrollView>
+    </View>
   );
 }

@@ -1,8 +1,10 @@
 import {
   addStepAfter,
+  copyStepTime,
   hasSustain,
   moveLoopPoint,
   removeStep,
+  setSync,
 } from '../../../src/utils/envelopeEdits';
 
 function createEnvelope(levels, loopStart = null, loopEnd = null) {
@@ -20,7 +22,7 @@ test('a new step lies halfway between its neighbours', () => {
 test.each([
   ['before', 0, [2, 4]],
   ['inside', 1, [1, 4]],
-  ['after', 3, [1, 3]],
+  ['after', 4, [1, 3]],
 ])(
   'a step added %s the loop leaves its points on their steps',
   (_, index, loop) => {
@@ -41,6 +43,52 @@ test.each([
 
 test.each([1, 3])('removing step %d, a loop point, clears the loop', index => {
   expect(getLoop(removeStep(LOOPED, index))).toEqual([null, null]);
+});
+
+test("a step added after a loop's last step extends the loop", () => {
+  expect(getLoop(addStepAfter(LOOPED, 3))).toEqual([1, 4]);
+});
+
+test('a step added after a sustain leaves it a sustain', () => {
+  expect(getLoop(addStepAfter(createEnvelope([1, 1, 0], 1, 1), 1))).toEqual([
+    1, 1,
+  ]);
+});
+
+describe('step times', () => {
+  const timed = {
+    steps: [1000, 1100, 2000].map(durationMs => ({
+      durationMs,
+      division: '1/64',
+    })),
+  };
+  const listField = ({steps}, field) => steps.map(step => step[field]);
+
+  test.each([
+    [120, ['1/2', '1/2', '1/1']],
+    [60, ['1/4', '1/4', '1/2']],
+  ])('Sync at %i BPM chooses the nearest divisions', (tempoBpm, expected) => {
+    expect(listField(setSync(timed, true, tempoBpm), 'division')).toEqual(
+      expected,
+    );
+  });
+
+  test('Sync on and off again restores them exactly', () => {
+    const restored = setSync(setSync(timed, true, 120), false, 120);
+    expect(listField(restored, 'durationMs')).toEqual([1000, 1100, 2000]);
+  });
+
+  test('Sync off keeps the length of an edited division', () => {
+    expect(listField(setSync(timed, false, 125), 'durationMs')).toEqual([
+      30, 30, 30,
+    ]);
+  });
+
+  test("one step's time can be given to all", () => {
+    expect(listField(copyStepTime(timed, 1), 'durationMs')).toEqual([
+      1100, 1100, 1100,
+    ]);
+  });
 });
 
 test('the only step cannot be removed', () => {

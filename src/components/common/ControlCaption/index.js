@@ -6,10 +6,10 @@ import {useStyles} from './style';
  * The name and value under a round control. Screen readers get both, and the
  * `onPress` action, from the control itself.
  */
-export function ControlCaption({name, valueText, isActive, isDense, onPress}) {
+export function ControlCaption({name, valueText, isActive, isDense, ...props}) {
   const styles = useStyles();
   return (
-    <PressArea onPress={onPress} style={styles.caption}>
+    <PressArea style={styles.caption} {...props}>
       <Typography
         variant={isDense ? 'caption' : 'label'}
         tone="textSecondary"

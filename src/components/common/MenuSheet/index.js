@@ -6,7 +6,7 @@ import {Typography} from '../Typography';
 import {useStyles} from './style';
 
 /**
- * A sheet of `actions` (`{title, icon, onPress, isDestructive?}`), which closes
+ * A sheet of `actions` (`{title, icon, onPress, detail?, isDestructive?}`), which closes
  * before the chosen one runs. `children` go above them.
  */
 export function MenuSheet({title, actions, onClose, children}) {
@@ -23,17 +23,23 @@ export function MenuSheet({title, actions, onClose, children}) {
           <Touchable
             key={action.title}
             label={action.title}
+            accessibilityHint={action.detail}
             onPress={() => runAction(action)}
             style={[styles.action, index > 0 && styles.followingAction]}>
             <Icon
               glyph={action.icon}
               tone={action.isDestructive ? 'danger' : 'textActive'}
             />
-            <Typography
-              tone={action.isDestructive ? 'danger' : 'text'}
-              style={styles.title}>
-              {action.title}
-            </Typography>
+            <View style={styles.title}>
+              <Typography tone={action.isDestructive ? 'danger' : 'text'}>
+                {action.title}
+              </Typography>
+              {action.detail && (
+                <Typography variant="label" tone="textSecondary">
+                  {action.detail}
+                </Typography>
+              )}
+            </View>
           </Touchable>
         ))}
       </View>

@@ -1,12 +1,14 @@
 import {View} from 'react-native';
 import {useSingleCall} from '../../../hooks/useSingleCall';
 import {Sheet} from '../Sheet';
+import {useRevealedRef} from '../Sheet/useReveal';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
 
 function Option({option, isSelected, isInGrid, onPress}) {
   const styles = useStyles();
+  const revealedRef = useRevealedRef();
   return (
     <Touchable
       role="radio"
@@ -15,6 +17,7 @@ function Option({option, isSelected, isInGrid, onPress}) {
       style={isInGrid && styles.gridCell}
       onPress={onPress}>
       <View
+        ref={isSelected ? revealedRef : undefined}
         style={[
           styles.option,
           isInGrid && styles.gridOption,

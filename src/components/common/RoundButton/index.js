@@ -40,6 +40,7 @@ export function RoundButton({
           name={name}
           valueText={valueText}
           isDense={isDense}
+          isDisabled={props.isDisabled}
           onPress={onCaptionPress}
         />
       </View>

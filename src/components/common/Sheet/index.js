@@ -22,6 +22,7 @@ import {IsOpenContext} from '../PressArea/usePressGuard';
 import {Typography} from '../Typography';
 import {useStyles} from './style';
 import {useModal} from './useModal';
+import {RevealedRefContext, useReveal} from './useReveal';
 
 const ANIMATION = {duration: 220};
 
@@ -82,7 +83,7 @@ function useIsMountedRef() {
  */
 export function Sheet({title, onClose, isPersistent = false, children}) {
   const styles = useStyles();
-  const {spacing} = useTheme();
+  const {layout, spacing} = useTheme();
   const insets = useSafeAreaInsets();
   const {instance} = useServices();
   const [hasTextField, setHasTextField] = useState(false);
@@ -93,6 +94,7 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
     onClose,
   });
   const isOpen = useIsMountedRef();
+  const {scrollRef, contentRef, revealedRef, reveal} = useReveal(layout.height);
   useBackButton(onClose);
 
   return (
@@ -109,9 +111,13 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
       backdropComponent={isPersistent ? PersistentBackdrop : Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      style={styles.sheet}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      style={styles.sheet}
+      onChange={reveal}>
+      <BottomSheetScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled">
         <View
+          ref={contentRef}
           role="dialog"
           aria-label={title}
           aria-modal
@@ -128,7 +134,12 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
           <SetHasTextFieldContext value={setHasTextField}>
-            <IsOpenContext value={isOpen}>{children}</IsOpenContext>
+            <IsOpenContext value={isOpen}>
+              {' '}
+              <RevealedRefContext value={revealedRef}>
+                {children}
+              </RevealedRefContext>
+            </IsOpenContext>
           </SetHasTextFieldContext>
         </View>
       </BottomSheetScrollView>

@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useDispatch} from 'react-redux';
 import {modSlotRemoved} from '../../../stores/slices/patch';
-import {describeSlot} from '../../../utils/modSlots';
+import {formatRoute} from '../../../utils/modSlots';
 import {IconButton} from '../../common/IconButton';
 
 export function DeleteSlotButton({slot}) {
@@ -9,7 +9,7 @@ export function DeleteSlotButton({slot}) {
   return (
     <IconButton
       icon={Trash2}
-      label={`Delete ${describeSlot(slot)}`}
+      label={`Delete ${formatRoute(slot)}`}
       isPlain
       onPress={() => dispatch(modSlotRemoved({id: slot.id}))}
     />

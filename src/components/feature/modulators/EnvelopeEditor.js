@@ -1,18 +1,55 @@
+import Equal from 'lucide-react-native/icons/equal';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useEnvelopeEditor} from '../../../hooks/useEnvelopeEditor';
-import {hasSustain} from '../../../utils/envelopeEdits';
+import {
+  canAddStep,
+  canRemoveStep,
+  hasRelease,
+  hasSustain,
+} from '../../../utils/envelopeEdits';
 import {MeasuredView} from '../../common/MeasuredView';
 import {ModulatorKnobs} from './ModulatorKnobs';
 import {ModulatorLayout} from './ModulatorLayout';
+import {formatReleaseRule} from './releaseRule';
 import {StepGraph} from './StepGraph';
 import {StepToolbar} from './StepToolbar';
 
-function describeEnvelope(index, envelope) {
-  if (index > 0) {
-    return {title: `Envelope ${index + 1}`, detail: 'Drag a bar or a ring'};
+function getHeaderTexts(index, envelope) {
+  const isAmplitude = index === 0;
+  const title = isAmplitude ? 'Amplitude' : `Envelope ${index + 1}`;
+  if (!hasRelease(envelope)) {
+    return {title, warning: formatReleaseRule(envelope)};
   }
-  return hasSustain(envelope)
-    ? {title: 'Amplitude', detail: "Each note's volume"}
-    : {title: 'Amplitude', warning: 'No sustain: notes fade out'};
+  return isAmplitude && !hasSustain(envelope)
+    ? {title, warning: 'No sustain: notes fade out'}
+    : {title, detail: 'Drag a bar, or draw across them'};
+}
+
+function listStepActions({envelope, copyStepTime, addStep, removeStep}) {
+  return [
+    {
+      name: 'Time',
+      valueText: 'to all',
+      icon: Equal,
+      isDisabled: envelope.steps.length === 1,
+      onPress: copyStepTime,
+    },
+    {
+      name: 'Add',
+      valueText: 'step',
+      icon: Plus,
+      isDisabled: !canAddStep(envelope),
+      onPress: addStep,
+    },
+    {
+      name: 'Remove',
+      valueText: 'step',
+      icon: Trash2,
+      isDisabled: !canRemoveStep(envelope),
+      onPress: removeStep,
+    },
+  ];
 }
 
 export function EnvelopeEditor({source, index}) {
@@ -23,11 +60,12 @@ export function EnvelopeEditor({source, index}) {
   return (
     <ModulatorLayout
       source={source}
-      {...describeEnvelope(index, editor.envelope)}
+      {...getHeaderTexts(index, editor.envelope)}
       controls={
         <ModulatorKnobs
           source={source}
           paths={knobPaths}
+          actions={listStepActions(editor)}
           toolbar={<StepToolbar editor={editor} />}
         />
       }>

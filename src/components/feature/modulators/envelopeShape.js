@@ -1,4 +1,4 @@
-import {DIVISIONS} from '../../../constants/parameters';
+import {getDivisionBeats} from '../../../utils/divisions';
 import {clamp} from '../../../utils/parameterScale';
 
 // The engine's envelope uses the same constant.
@@ -22,16 +22,25 @@ export function getCurveFromMidpoint(progress) {
   return clamp(steepness / CURVE_STEEPNESS, -1, 1);
 }
 
-export function getStartLevel(steps, index) {
+function isRepeatedStart({loopStart, loopEnd}, index) {
   'worklet';
-  return index === 0 ? 0 : steps[index - 1].level;
+  return index === loopStart && loopEnd > loopStart;
+}
+
+/** A loop's first step starts, on every repeat, from the loop's last level. */
+export function getStartLevel(envelope, index) {
+  'worklet';
+  const previousIndex = isRepeatedStart(envelope, index)
+    ? envelope.loopEnd
+    : index - 1;
+  return previousIndex < 0 ? 0 : envelope.steps[previousIndex].level;
 }
 
 /** Returns the level at `time` (0 to 1) into the step at `index`. */
-export function getStepLevel(steps, index, time) {
+export function getStepLevel(envelope, index, time) {
   'worklet';
-  const {level, curve} = steps[index];
-  const startLevel = getStartLevel(steps, index);
+  const {level, curve} = envelope.steps[index];
+  const startLevel = getStartLevel(envelope, index);
   return startLevel + (level - startLevel) * getCurveProgress(curve, time);
 }
 
@@ -51,9 +60,7 @@ export function splitPosition(position, stepCount) {
  */
 export function getStepEdges({steps, sync}) {
   const weights = steps.map(({durationMs, division}) =>
-    Math.sqrt(
-      sync ? DIVISIONS.find(({value}) => value === division).beats : durationMs,
-    ),
+    Math.sqrt(sync ? getDivisionBeats(division) : durationMs),
   );
   const edges = [0];
   weights.forEach((weight, index) => edges.push(edges[index] + weight));
@@ -61,10 +68,10 @@ export function getStepEdges({steps, sync}) {
 }
 
 /** Returns points `[x, y]` along one step, mapped by `getX` and `getY`. */
-export function getStepPoints(steps, index, {getX, getY, segmentCount}) {
-  const count = steps[index].curve === 0 ? 1 : segmentCount;
+export function getStepPoints(envelope, index, {getX, getY, segmentCount}) {
+  const count = envelope.steps[index].curve === 0 ? 1 : segmentCount;
   return Array.from({length: count + 1}, (_, pointIndex) => {
     const time = pointIndex / count;
-    return [getX(index, time), getY(getStepLevel(steps, index, time))];
+    return [getX(index, time), getY(getStepLevel(envelope, index, time))];
   });
 }

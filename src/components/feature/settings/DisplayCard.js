@@ -1,6 +1,7 @@
 import Scaling from 'lucide-react-native/icons/scaling';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import {useState} from 'react';
+import {View} from 'react-native';
 import {LIMITS} from '../../../constants/limits';
 import {useSetting} from '../../../hooks/useSetting';
 import {useTheme} from '../../../hooks/useTheme';
@@ -20,19 +21,22 @@ const UI_SCALE = {
 };
 const SCALE_STEP = 0.05;
 
-export function DisplayCard() {
+/** `anchor` is from useScrollAnchor, which keeps the slider under the finger. */
+export function DisplayCard({anchor}) {
   const appliedScale = useTheme().scale;
   const [uiScale, setUiScale] = useSetting('uiScale');
   // Applied on release, or the slider would move from under the finger.
   const [draftScale, setDraftScale] = useState(null);
   const applyScale = scale => {
     setDraftScale(null);
+    anchor.requestRestore();
     setUiScale(scale);
   };
   return (
     <Card
       title="Display"
       icon={ZoomIn}
+      onTouchStart={anchor.recordTouch}
       accessory={
         uiScale !== UI_SCALE.default && (
           <Button
@@ -42,14 +46,6 @@ export function DisplayCard() {
           />
         )
       }>
-      <SettingSlider
-        definition={UI_SCALE}
-        value={draftScale ?? uiScale}
-        step={SCALE_STEP}
-        origin={UI_SCALE.default}
-        onChange={setDraftScale}
-        onComplete={applyScale}
-      />
       {appliedScale < uiScale && (
         <SettingNote
           icon={Scaling}
@@ -57,6 +53,16 @@ export function DisplayCard() {
           detail="That is the most this view can hold. A larger view uses your setting."
         />
       )}
+      <View ref={anchor.ref} collapsable={false}>
+        <SettingSlider
+          definition={UI_SCALE}
+          value={draftScale ?? uiScale}
+          step={SCALE_STEP}
+          origin={UI_SCALE.default}
+          onChange={setDraftScale}
+          onComplete={applyScale}
+        />
+      </View>
     </Card>
   );
 }

@@ -2,19 +2,18 @@ import {useDispatch} from 'react-redux';
 import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {useTheme} from '../../../../hooks/useTheme';
 import {modSlotChanged} from '../../../../stores/slices/patch';
-import {
-  AMOUNT_DEFINITION,
-  describeSlot,
-  formatAmount,
-} from '../../../../utils/modSlots';
+import {formatRoute} from '../../../../utils/modSlots';
 import {getSourceColor} from '../../../../utils/modulation';
 import {Touchable} from '../../../common/Touchable';
 import {Typography} from '../../../common/Typography';
 import {ValueSheet} from '../../../common/ValueSheet';
 import {ValueSlider} from '../../../common/ValueSlider';
+import {createAmountScale, formatAmount} from '../routeAmount';
+import {useRouteEffect} from '../useRouteEffect';
 import {useStyles} from './style';
 
-const ADJUST_STEP = 5;
+// Per screen-reader step.
+const ADJUST_STEPS = {amount: 5, semitones: 1};
 
 /** A slot's slider and its number, for a parent that lays out a row. */
 export function AmountControl({slot}) {
@@ -22,34 +21,55 @@ export function AmountControl({slot}) {
   const {colors} = useTheme();
   const dispatch = useDispatch();
   const openSheet = useOpenSheet();
-  const label = `${describeSlot(slot)} amount`;
-  const valueText = formatAmount(slot.amount);
-  const setAmount = (amount, gestureId) =>
-    dispatch(modSlotChanged({id: slot.id, changes: {amount}, gestureId}));
+  const label = `${formatRoute(slot)} amount`;
+  const {definition, toValue, toAmount} = createAmountScale(slot.destination);
+  const {effectText, inactiveReason} = useRouteEffect(slot);
+  const detailText = inactiveReason ?? formatAmount(slot.amount);
+  const value = toValue(slot.amount);
+  const setValue = (nextValue, gestureId) =>
+    dispatch(
+      modSlotChanged({
+        id: slot.id,
+        changes: {amount: toAmount(nextValue)},
+        gestureId,
+      }),
+    );
   return (
     <>
       <ValueSlider
         label={label}
-        value={slot.amount}
-        valueText={valueText}
-        min={AMOUNT_DEFINITION.min}
-        max={AMOUNT_DEFINITION.max}
+        value={value}
+        valueText={`${effectText}, ${detailText}`}
+        min={definition.min}
+        max={definition.max}
         origin={0}
-        adjustStep={ADJUST_STEP}
-        color={getSourceColor(colors, slot.source)}
-        onChange={setAmount}
+        adjustStep={ADJUST_STEPS[definition.unit]}
+        color={
+          inactiveReason
+            ? colors.sliderTrack
+            : getSourceColor(colors, slot.source)
+        }
+        onChange={setValue}
       />
       <Touchable
         label={`Type ${label}`}
         style={styles.amount}
         onPress={() =>
           openSheet(ValueSheet, {
-            definition: AMOUNT_DEFINITION,
-            value: slot.amount,
-            onChange: setAmount,
+            definition,
+            value,
+            onChange: setValue,
           })
         }>
-        <Typography variant="value">{valueText}</Typography>
+        <Typography variant="smallValue" numberOfLines={1}>
+          {effectText}
+        </Typography>
+        <Typography
+          variant="caption"
+          tone={inactiveReason ? 'textActive' : 'textSecondary'}
+          numberOfLines={1}>
+          {detailText}
+        </Typography>
       </Touchable>
     </>
   );

@@ -2,7 +2,7 @@ import {createStylesHook} from '../../../../hooks/useTheme';
 
 export const useStyles = createStylesHook(({sizes, spacing}) => ({
   amount: {
-    width: sizes.touchTarget,
+    width: sizes.amountWidth,
     alignItems: 'center',
     marginLeft: spacing.xs,
   },

@@ -9,7 +9,7 @@ import {
 import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {useTheme} from '../../../../hooks/useTheme';
 import {modSlotChanged} from '../../../../stores/slices/patch';
-import {describeSlot} from '../../../../utils/modSlots';
+import {formatRoute} from '../../../../utils/modSlots';
 import {getSourceColor} from '../../../../utils/modulation';
 import {Card} from '../../../common/Card';
 import {Icon} from '../../../common/Icon';
@@ -24,11 +24,9 @@ const SHEETS = {source: SourceSheet, destination: DestinationSheet};
 
 export const SlotRow = memo(function SlotRow({slot, width, isHighlighted}) {
   const styles = useStyles();
-  const {colors, sizes} = useTheme();
+  const {colors} = useTheme();
   const dispatch = useDispatch();
   const openSheet = useOpenSheet();
-  // A narrow row needs its whole first line for the two names.
-  const isNarrow = width < sizes.minColumnWidth;
   const editField = field =>
     openSheet(SHEETS[field], {
       value: slot[field],
@@ -38,31 +36,28 @@ export const SlotRow = memo(function SlotRow({slot, width, isHighlighted}) {
   return (
     <Card
       role="listitem"
-      aria-label={describeSlot(slot)}
+      aria-label={formatRoute(slot)}
       aria-selected={isHighlighted}
       isHighlighted={isHighlighted}
       style={[styles.card, {width}]}>
-      <View style={styles.line}>
-        <View style={styles.route}>
-          <SelectButton
-            label="Source"
-            title={findModulationSource(slot.source).label}
-            color={getSourceColor(colors, slot.source)}
-            onPress={() => editField('source')}
-          />
-          <Icon glyph={ArrowRight} size="iconSmall" tone="textSecondary" />
-          <SelectButton
-            label="Destination"
-            title={findParameter(slot.destination).label}
-            style={styles.destination}
-            onPress={() => editField('destination')}
-          />
-        </View>
-        {!isNarrow && <DeleteSlotButton slot={slot} />}
+      <View style={styles.route}>
+        <SelectButton
+          label="Source"
+          title={findModulationSource(slot.source).label}
+          color={getSourceColor(colors, slot.source)}
+          onPress={() => editField('source')}
+        />
+        <Icon glyph={ArrowRight} size="iconSmall" tone="textSecondary" />
+        <SelectButton
+          label="Destination"
+          title={findParameter(slot.destination).label}
+          style={styles.destination}
+          onPress={() => editField('destination')}
+        />
       </View>
       <View style={styles.line}>
         <AmountControl slot={slot} />
-        {isNarrow && <DeleteSlotButton slot={slot} />}
+        <DeleteSlotButton slot={slot} />
       </View>
     </Card>
   );

@@ -10,7 +10,6 @@ export const useStyles = createStylesHook(({sizes, spacing}) => ({
   },
   line: {flexDirection: 'row'},
   route: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs + spacing.xxs,

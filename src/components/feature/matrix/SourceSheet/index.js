@@ -54,7 +54,13 @@ function LearnPrompt({onLearn}) {
 }
 
 /** Picks a modulation source, from its list or by moving a controller. */
-export function SourceSheet({title = 'Source', value, onChange, onClose}) {
+export function SourceSheet({
+  title = 'Source',
+  value,
+  excludedSource,
+  onChange,
+  onClose,
+}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const [isLearning, setIsLearning] = useState(false);
@@ -67,12 +73,12 @@ export function SourceSheet({title = 'Source', value, onChange, onClose}) {
   const groups = page.groups.map(group => ({
     title: GROUP_TITLES[group],
     isGrid: group === 'controller',
-    options: MODULATION_SOURCES.filter(source => source.group === group).map(
-      source => ({
-        ...source,
-        color: group === 'controller' ? undefined : colors.modulation[group],
-      }),
-    ),
+    options: MODULATION_SOURCES.filter(
+      source => source.group === group && source.value !== excludedSource,
+    ).map(source => ({
+      ...source,
+      color: group === 'controller' ? undefined : colors.modulation[group],
+    })),
   }));
   const selectLearnedSource = useSingleCall(source => {
     onChange(source);

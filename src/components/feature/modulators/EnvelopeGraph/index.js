@@ -10,6 +10,7 @@ import {
 } from '../envelopeShape';
 import {CurvePlot} from '../../../common/CurvePlot';
 import {MeasuredView} from '../../../common/MeasuredView';
+import {FirstPassLine} from '../FirstPassLine';
 import {GraphGrid} from '../GraphGrid';
 import {Playhead} from '../Playhead';
 
@@ -61,7 +62,7 @@ function EnvelopePlot({index, size, isThumbnail}) {
     return (
       position && {
         x: getX(position.index, position.time),
-        y: getY(getStepLevel(steps, position.index, position.time)),
+        y: getY(getStepLevel(envelope, position.index, position.time)),
       }
     );
   };
@@ -69,8 +70,9 @@ function EnvelopePlot({index, size, isThumbnail}) {
     MAX_SEGMENTS_PER_STEP,
     Math.ceil(MAX_SEGMENT_COUNT / steps.length),
   );
+  const pointOptions = {getX, getY, segmentCount};
   const points = steps.flatMap((_, stepIndex) =>
-    getStepPoints(steps, stepIndex, {getX, getY, segmentCount}),
+    getStepPoints(envelope, stepIndex, pointOptions),
   );
   return (
     <>
@@ -86,6 +88,9 @@ function EnvelopePlot({index, size, isThumbnail}) {
             right={xs[loopEnd + 1]}
             height={height}
           />
+        )}
+        {!isThumbnail && (
+          <FirstPassLine envelope={envelope} {...pointOptions} />
         )}
       </CurvePlot>
       {!isThumbnail && <Playhead getPoint={getPoint} />}

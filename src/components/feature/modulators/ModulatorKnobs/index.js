@@ -1,6 +1,8 @@
 import {View} from 'react-native';
 import {useTheme} from '../../../../hooks/useTheme';
 import {getSourceColor} from '../../../../utils/modulation';
+import {Icon} from '../../../common/Icon';
+import {RoundButton} from '../../../common/RoundButton';
 import {ParameterKnob} from '../../parameters/ParameterKnob';
 import {hasNarrowControls} from '../layoutRules';
 import {useStyles} from './style';
@@ -10,16 +12,17 @@ function getKnobSize(theme) {
   if (layout.isTablet) {
     return sizes.modulatorKnob;
   }
-  const hasRoom = layout.isWide
+  const isTall = layout.isWide
     ? layout.height >= sizes.modulatorKnobMinViewHeight
     : !layout.isShort;
-  return hasRoom && !hasNarrowControls(theme) ? sizes.knob : sizes.knobMin;
+  return isTall && !hasNarrowControls(theme) ? sizes.knob : sizes.knobMin;
 }
 
-/** A row of knobs in the colour of `source`, below an optional `toolbar`. */
-export function ModulatorKnobs({source, paths, toolbar}) {
+/** A row of knobs in the colour of `source`, below an optional `toolbar`. `actions` are RoundButtons' props, with an `icon`. */
+export function ModulatorKnobs({source, paths, actions = [], toolbar}) {
   const styles = useStyles();
   const theme = useTheme();
+  const size = getKnobSize(theme);
   return (
     <View style={styles.controls}>
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
@@ -28,10 +31,20 @@ export function ModulatorKnobs({source, paths, toolbar}) {
           <ParameterKnob
             key={path}
             path={path}
-            size={getKnobSize(theme)}
+            size={size}
             color={getSourceColor(theme.colors, source)}
             style={styles.knob}
           />
+        ))}
+        {actions.map(({icon, ...props}) => (
+          <RoundButton
+            key={props.name}
+            label={`${props.name} ${props.valueText}`}
+            size={size}
+            style={styles.knob}
+            {...props}>
+            <Icon glyph={icon} size="iconSmall" />
+          </RoundButton>
         ))}
       </View>
     </View>

@@ -12,20 +12,20 @@ import {useStyles} from './style';
 
 const AMPLITUDE_SOURCE = 'env1';
 
-function Display({source, title, detail, warning, children}) {
+function Display({title, detail, warning, children}) {
   const styles = useStyles();
   const {layout, sizes} = useTheme();
-  // Only the amplitude envelope's header says more than its chip does.
-  const hasHeader =
-    source === AMPLITUDE_SOURCE ||
-    layout.height >= sizes.modulatorHeaderMinViewHeight;
+  // In a short view, only a warning says more than the modulator's chip does.
+  const hasTitle = layout.height >= sizes.modulatorHeaderMinViewHeight;
   return (
     <View style={styles.display}>
-      {hasHeader && (
+      {(hasTitle || warning) && (
         <View style={styles.displayHeader}>
-          <Typography role="heading" variant="control">
-            {title}
-          </Typography>
+          {hasTitle && (
+            <Typography role="heading" variant="control">
+              {title}
+            </Typography>
+          )}
           <Typography
             variant="label"
             tone={warning ? 'textActive' : 'textSecondary'}
@@ -44,7 +44,7 @@ function Display({source, title, detail, warning, children}) {
 export function ModulatorLayout({source, controls, ...displayProps}) {
   const styles = useStyles();
   const theme = useTheme();
-  const display = <Display source={source} {...displayProps} />;
+  const display = <Display {...displayProps} />;
   const controlCard = <Card style={styles.controls}>{controls}</Card>;
   const routeProps = {
     source,
@@ -55,11 +55,11 @@ export function ModulatorLayout({source, controls, ...displayProps}) {
   if (theme.layout.isTablet) {
     return (
       <View style={styles.tablet}>
-        {display}
-        <View style={styles.tabletControls}>
+        <View style={styles.tabletEditor}>
+          {display}
           {controlCard}
-          <RouteCard {...routeProps} />
         </View>
+        <RouteCard {...routeProps} />
       </View>
     );
   }
@@ -72,7 +72,7 @@ export function ModulatorLayout({source, controls, ...displayProps}) {
           style={styles.sidebar}
           contentContainerStyle={styles.sidebarContent}>
           {controlCard}
-          <RouteStrip {...routeProps} />
+          <RouteStrip {...routeProps} hasAddButton={false} />
         </ScrollView>
       </View>
     );

@@ -14,14 +14,12 @@ export const useStyles = createStylesHook(theme => {
         : sizes.modulatorControlsWidth,
     },
     sidebarContent: {flexGrow: 1},
-    tablet: {flex: 1, gap: spacing.sm},
-    tabletControls: {
+    tablet: {
+      flex: 1,
       flexDirection: layout.isLandscape ? 'row' : 'column',
       gap: spacing.sm,
-      ...(layout.isLandscape
-        ? {height: sizes.routeCardHeight}
-        : {flex: 1, maxHeight: sizes.stackedModulatorControlsHeight}),
     },
+    tabletEditor: {flex: 2, gap: spacing.sm},
     display: {
       flex: 1,
       minHeight: isSideBySide(theme) ? 0 : sizes.graphMinHeight,
@@ -45,8 +43,7 @@ export const useStyles = createStylesHook(theme => {
     detail: {flex: 1, textAlign: 'right'},
     controls: {
       paddingHorizontal: layout.isShort ? spacing.sm : spacing.md,
-      ...(isSideBySide(theme) && {flexGrow: 1}),
-      ...(layout.isTablet && layout.isLandscape && {flexBasis: 0}),
+      ...(isSideBySide(theme) && !layout.isTablet && {flexGrow: 1}),
     },
   };
 });

@@ -56,7 +56,7 @@ export const RouteCard = memo(function RouteCard({source, emptyText}) {
   const slots = useSourceSlots(source);
   return (
     <Card
-      title="Destinations"
+      title={slots.length > 1 ? `${slots.length} destinations` : 'Destinations'}
       accessory={<AddRouteButton source={source} />}
       style={styles.card}>
       {slots.length === 0 ? (
@@ -64,6 +64,7 @@ export const RouteCard = memo(function RouteCard({source, emptyText}) {
       ) : (
         <FlatList
           data={slots}
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           style={styles.list}
           renderItem={({item}) => <RouteRow slot={item} />}

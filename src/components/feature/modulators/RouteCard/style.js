@@ -1,7 +1,7 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 
-export const useStyles = createStylesHook(({sizes, spacing}) => ({
-  card: {flex: 1},
+export const useStyles = createStylesHook(({layout, sizes, spacing}) => ({
+  card: layout.isLandscape ? {width: sizes.routeCardWidth} : {flex: 1},
   list: {flex: 1, marginRight: -spacing.sm},
   row: {flexDirection: 'row', alignItems: 'center'},
   name: {width: sizes.routeNameWidth, paddingRight: spacing.sm},
@@ -11,5 +11,11 @@ export const useStyles = createStylesHook(({sizes, spacing}) => ({
     justifyContent: 'center',
     paddingBottom: spacing.sm,
   },
-  suggestions: {flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs},
+  suggestions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
 }));

@@ -7,35 +7,52 @@ import {useSourceSlots} from '../../../../hooks/useSourceSlots';
 import {useTheme} from '../../../../hooks/useTheme';
 import {ROUTE_NAMES} from '../../../../navigator/config/routeNames';
 import {createId} from '../../../../utils/createId';
-import {formatAmount} from '../../../../utils/modSlots';
 import {getSourceColor} from '../../../../utils/modulation';
 import {SelectButton} from '../../../common/SelectButton';
 import {Typography} from '../../../common/Typography';
+import {useRouteEffect} from '../../matrix/useRouteEffect';
 import {AddRouteButton} from '../AddRouteButton';
 import {useStyles} from './style';
 
-/** One line of a modulator's destinations; each opens its Matrix row. */
-export const RouteStrip = memo(function RouteStrip({source, emptyText}) {
-  const styles = useStyles();
+function RouteChip({slot}) {
   const {colors} = useTheme();
   const navigation = useNavigation();
+  const {effectText, inactiveReason} = useRouteEffect(slot);
+  return (
+    <SelectButton
+      label="Show in Matrix"
+      title={`${findParameter(slot.destination).label} · ${effectText}`}
+      color={
+        inactiveReason
+          ? colors.textSecondary
+          : getSourceColor(colors, slot.source)
+      }
+      onPress={() =>
+        navigation.navigate(ROUTE_NAMES.matrix, {
+          slotId: slot.id,
+          requestId: createId(),
+        })
+      }
+    />
+  );
+}
+
+/** One line of a modulator's destinations; each opens its Matrix row. */
+export const RouteStrip = memo(function RouteStrip({
+  source,
+  emptyText,
+  hasAddButton = true,
+}) {
+  const styles = useStyles();
   const slots = useSourceSlots(source);
-  const showSlot = slotId =>
-    navigation.navigate(ROUTE_NAMES.matrix, {slotId, requestId: createId()});
   return (
     <View style={styles.strip}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.routes}>
-        {slots.map(({id, destination, amount}) => (
-          <SelectButton
-            key={id}
-            label="Show in Matrix"
-            title={`${findParameter(destination).label} ${formatAmount(amount)}`}
-            color={getSourceColor(colors, source)}
-            onPress={() => showSlot(id)}
-          />
+        {slots.map(slot => (
+          <RouteChip key={slot.id} slot={slot} />
         ))}
         {slots.length === 0 && (
           <Typography variant="detail" tone="textSecondary">
@@ -43,7 +60,9 @@ export const RouteStrip = memo(function RouteStrip({source, emptyText}) {
           </Typography>
         )}
       </ScrollView>
-      <AddRouteButton source={source} isIconOnly={slots.length > 1} />
+      {hasAddButton && (
+        <AddRouteButton source={source} isIconOnly={slots.length > 1} />
+      )}
     </View>
   );
 });

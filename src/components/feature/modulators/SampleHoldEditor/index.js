@@ -28,6 +28,7 @@ function SourcePicker() {
           openSheet(SourceSheet, {
             title: definition.label,
             value,
+            excludedSource: 'sh',
             onChange: setValue,
           })
         }

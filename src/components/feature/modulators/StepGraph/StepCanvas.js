@@ -3,6 +3,7 @@ import {useTheme} from '../../../../hooks/useTheme';
 import {getStepLevel, getStepPoints, splitPosition} from '../envelopeShape';
 import {getLevelY, getPositionX} from './stepGeometry';
 import {CurvePlot} from '../../../common/CurvePlot';
+import {FirstPassLine} from '../FirstPassLine';
 import {GraphGrid} from '../GraphGrid';
 import {Playhead} from '../Playhead';
 import {BarFills} from './BarFills';
@@ -18,6 +19,7 @@ function LoopRegion({geometry, envelope: {loopStart, loopEnd}}) {
   const frame = {
     left: getPositionX(geometry, loopStart),
     width: (loopEnd + 1 - loopStart) * geometry.stepWidth,
+    height: getLevelY(geometry, 0),
   };
   return <View style={[styles.loopRegion, frame]} />;
 }
@@ -32,12 +34,13 @@ export function StepCanvas({size, geometry, editor}) {
     (_, offset) => geometry.firstIndex + offset,
   );
   const getY = level => getLevelY(geometry, level);
+  const pointOptions = {
+    getX: (index, time) => getPositionX(geometry, index + time),
+    getY,
+    segmentCount: SEGMENT_COUNT,
+  };
   const points = indexes.flatMap(index =>
-    getStepPoints(steps, index, {
-      getX: (_, time) => getPositionX(geometry, index + time),
-      getY,
-      segmentCount: SEGMENT_COUNT,
-    }),
+    getStepPoints(envelope, index, pointOptions),
   );
   const getPlayheadPoint = ({envelopePositions}) => {
     'worklet';
@@ -45,7 +48,7 @@ export function StepCanvas({size, geometry, editor}) {
     return (
       split && {
         x: getPositionX(geometry, split.index + split.time),
-        y: getLevelY(geometry, getStepLevel(steps, split.index, split.time)),
+        y: getLevelY(geometry, getStepLevel(envelope, split.index, split.time)),
       }
     );
   };
@@ -75,12 +78,13 @@ export function StepCanvas({size, geometry, editor}) {
           indexes={indexes}
           selectedIndex={selectedIndex}
         />
+        <FirstPassLine envelope={envelope} {...pointOptions} />
       </CurvePlot>
       {indexes.map(index => (
         <StepHandles
           key={index}
           geometry={geometry}
-          steps={steps}
+          envelope={envelope}
           index={index}
           isSelected={index === selectedIndex}
         />

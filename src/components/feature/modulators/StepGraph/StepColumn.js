@@ -9,7 +9,7 @@ import {useStyles} from './style';
 
 const LEVEL = ENVELOPE_STEP_FIELDS.level;
 
-/** A step's number and time, and its level for screen readers. */
+/** A step's number, its level for screen readers, and its time unless the curve handle is there. */
 export function StepColumn({
   geometry,
   index,
@@ -47,9 +47,17 @@ export function StepColumn({
       <Typography variant="caption" tone={tone}>
         {index + 1}
       </Typography>
-      <Typography variant="caption" tone={tone} numberOfLines={1}>
-        {timeText}
-      </Typography>
+      {!isSelected && (
+        <View
+          style={[
+            styles.time,
+            {height: geometry.footerHeight - geometry.barMargin / 2},
+          ]}>
+          <Typography variant="caption" tone={tone} numberOfLines={1}>
+            {timeText}
+          </Typography>
+        </View>
+      )}
     </View>
   );
 }

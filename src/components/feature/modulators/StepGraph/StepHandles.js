@@ -1,28 +1,37 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Spline from 'lucide-react-native/icons/spline';
 import {View} from 'react-native';
-import {getHandlePoints, isFlatStep} from './stepGeometry';
+import {Icon} from '../../../common/Icon';
+import {getLevelY, getPositionX, isFlatStep} from './stepGeometry';
 import {useStyles} from './style';
 
-export function StepHandles({geometry, steps, index, isSelected}) {
+/** A step's level handle and, below the selected step's bar, its curve handle. */
+export function StepHandles({geometry, envelope, index, isSelected}) {
   const styles = useStyles();
-  const {level, curve} = getHandlePoints(geometry, steps, index);
+  const left = getPositionX(geometry, index + 0.5);
+  const footerTop = getLevelY(geometry, 0) + geometry.barMargin / 2;
   return (
     <>
       <View
-        testID={`Step ${index + 1} curve handle`}
-        style={[
-          styles.curveHandle,
-          isSelected && styles.selectedCurveHandle,
-          isFlatStep(steps, index) && styles.inactiveHandle,
-          {left: curve.x, top: curve.y},
-        ]}
-      />
-      <View
         testID={`Step ${index + 1} level handle`}
         style={[
-          isSelected ? styles.selectedLevelHandle : styles.levelHandle,
-          {left: level.x, top: level.y},
+          styles.levelHandle,
+          isSelected && styles.selectedLevelHandle,
+          {left, top: getLevelY(geometry, envelope.steps[index].level)},
         ]}
       />
+      {isSelected && (
+        <View
+          testID="curve handle"
+          style={[
+            styles.curveHandle,
+            isFlatStep(envelope, index) && styles.inactiveHandle,
+            {left, top: (footerTop + geometry.canvasHeight) / 2},
+          ]}>
+          <Icon glyph={Spline} size="iconSmall" />
+          <Icon glyph={ChevronsUpDown} size="iconSmall" tone="textSecondary" />
+        </View>
+      )}
     </>
   );
 }

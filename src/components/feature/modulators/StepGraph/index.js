@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useTheme} from '../../../../hooks/useTheme';
@@ -6,33 +6,26 @@ import {createStepGeometry, getRevealingScrollX} from './stepGeometry';
 import {StepOverview} from '../StepOverview';
 import {StepCanvas} from './StepCanvas';
 import {useStyles} from './style';
+import {useMomentumScroll} from './useMomentumScroll';
 import {useStepGesture} from './useStepGesture';
 
 /** The draggable steps of `editor` (from useEnvelopeEditor), in `size`. */
 export function StepGraph({size, editor}) {
   const styles = useStyles();
   const {sizes} = useTheme();
-  const [scrollX, setScrollX] = useState(0);
+  const scroll = useMomentumScroll();
   const {envelope, selectedIndex} = editor;
-  const layout = {sizes, stepCount: envelope.steps.length, scrollX};
-  // A graph too short for an overview still scrolls by dragging.
-  const hasOverview =
-    createStepGeometry({...layout, size}).maxScrollX > 0 &&
-    size.height >= sizes.graphMinHeight + sizes.touchTarget;
-  const canvasSize = {
-    width: size.width,
-    height: size.height - (hasOverview ? sizes.touchTarget : 0),
-  };
-  const geometry = createStepGeometry({...layout, size: canvasSize});
-  const gesture = useStepGesture({
-    geometry,
-    envelope,
-    editor,
-    onScroll: setScrollX,
+  const geometry = createStepGeometry({
+    size,
+    sizes,
+    stepCount: envelope.steps.length,
+    scrollX: scroll.offset,
   });
+  const canvasSize = {width: size.width, height: geometry.canvasHeight};
+  const gesture = useStepGesture({geometry, editor, scroll});
 
   const revealStep = useEffectEvent(index =>
-    setScrollX(getRevealingScrollX(geometry, index)),
+    scroll.scrollTo(getRevealingScrollX(geometry, index)),
   );
   useEffect(() => revealStep(selectedIndex), [selectedIndex]);
 
@@ -43,11 +36,11 @@ export function StepGraph({size, editor}) {
           <StepCanvas size={canvasSize} geometry={geometry} editor={editor} />
         </View>
       </GestureDetector>
-      {hasOverview && (
+      {geometry.maxScrollX > 0 && (
         <StepOverview
           envelope={envelope}
           geometry={geometry}
-          onScroll={setScrollX}
+          onScroll={scroll.scrollTo}
         />
       )}
     </>

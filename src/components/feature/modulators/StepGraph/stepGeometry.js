@@ -3,7 +3,6 @@ import {
   getCurveFromMidpoint,
   getCurveProgress,
   getStartLevel,
-  getStepLevel,
 } from '../envelopeShape';
 import {clamp} from '../../../../utils/parameterScale';
 
@@ -11,7 +10,8 @@ const roundToHundredths = value => Math.round(value * 100) / 100;
 
 /**
  * Lays equal steps out in a view of `size`, scrolled by `scrollX` where they
- * overflow. The result holds only numbers, so a worklet can capture it.
+ * overflow. From the top: the numbers and loop flags, the bars, the times and
+ * the curve handle, and an overview if the steps overflow. The result holds only numbers, so a worklet can capture it.
  */
 export function createStepGeometry({size, sizes, stepCount, scrollX}) {
   const viewportWidth = size.width - 2 * sizes.graphInset;
@@ -20,7 +20,15 @@ export function createStepGeometry({size, sizes, stepCount, scrollX}) {
   const maxScrollX = Math.max(0, overflowWidth);
   const offset = clamp(scrollX, 0, maxScrollX);
   const left = sizes.graphInset - offset;
-  const top = sizes.stepHeaderHeight;
+  const isTall = size.height >= sizes.tallStepGraphHeight;
+  const top = isTall ? sizes.stepHeaderHeight : sizes.shortStepHeaderHeight;
+  const footerHeight = isTall
+    ? sizes.stepFooterHeight
+    : sizes.shortStepFooterHeight;
+  const overviewHeight = isTall
+    ? sizes.overviewTargetHeight
+    : sizes.shortOverviewHeight;
+  const canvasHeight = size.height - (maxScrollX > 0 ? overviewHeight : 0);
   return {
     viewportWidth,
     stepWidth,
@@ -28,7 +36,11 @@ export function createStepGeometry({size, sizes, stepCount, scrollX}) {
     maxScrollX,
     left,
     top,
-    height: Math.max(1, size.height - top - sizes.stepFooterHeight),
+    height: Math.max(1, canvasHeight - top - footerHeight),
+    footerHeight,
+    canvasHeight,
+    overviewHeight,
+    barMargin: sizes.levelHandle / 2,
     touchRadius: sizes.touchTarget / 2,
     firstIndex: Math.max(0, Math.floor(-left / stepWidth)),
     lastIndex: Math.min(
@@ -49,17 +61,9 @@ export function getLevelY({top, height}, level) {
   return top + (1 - level) * height;
 }
 
-export function getHandlePoints(geometry, steps, index) {
-  const getPoint = time => ({
-    x: getPositionX(geometry, index + time),
-    y: getLevelY(geometry, getStepLevel(steps, index, time)),
-  });
-  return {level: getPoint(1), curve: getPoint(0.5)};
-}
-
 /** A flat step looks and sounds the same with any curve. */
-export function isFlatStep(steps, index) {
-  return steps[index].level === getStartLevel(steps, index);
+export function isFlatStep(envelope, index) {
+  return envelope.steps[index].level === getStartLevel(envelope, index);
 }
 
 /** Returns the nearest scroll offset that shows the whole step at `index`. */
@@ -69,55 +73,67 @@ export function getRevealingScrollX(geometry, index) {
   return clamp(scrollX, stepLeft + stepWidth - viewportWidth, stepLeft);
 }
 
-function findNearest(candidates, maxDistance) {
-  return candidates
-    .filter(({distance}) => distance <= maxDistance)
-    .sort((first, second) => first.distance - second.distance)[0];
+export function findStepIndex({left, stepWidth}, stepCount, x) {
+  return clamp(Math.floor((x - left) / stepWidth), 0, stepCount - 1);
 }
 
-/** Returns the `{index, field}` that a touch edits: a handle, else its bar. */
-export function findStepTarget(geometry, steps, {x, y}) {
-  const position = (x - geometry.left) / geometry.stepWidth;
-  const barIndex = clamp(Math.floor(position), 0, steps.length - 1);
-  const handles = [
-    {index: barIndex, field: 'level'},
-    {index: Math.max(0, barIndex - 1), field: 'level'},
-    ...(isFlatStep(steps, barIndex) ? [] : [{index: barIndex, field: 'curve'}]),
-  ].map(target => {
-    const point = getHandlePoints(geometry, steps, target.index)[target.field];
-    return {target, distance: Math.hypot(point.x - x, point.y - y)};
-  });
-  return (findNearest(handles, geometry.touchRadius) ?? handles[0]).target;
+/** Returns 'header', 'bars' or 'footer'. The bars include their level handles. */
+export function findLane({top, height, barMargin}, y) {
+  if (y < top - barMargin) {
+    return 'header';
+  }
+  return y > top + height + barMargin ? 'footer' : 'bars';
 }
 
-/** Returns the loop point ('loopStart' or 'loopEnd') at a touch, if any. */
+/** Returns the loop point ('loopStart' or 'loopEnd') whose flag is at a touch, if any. */
 export function findLoopTarget(geometry, {loopStart, loopEnd}, {x, y}) {
-  // Below the flags, a sideways drag scrolls a graph that overflows.
-  const isScroll = geometry.maxScrollX > 0 && y > 2 * geometry.touchRadius;
-  if (loopStart === null || isScroll) {
+  if (loopStart === null || y >= geometry.top) {
     return undefined;
   }
-  const markers = Object.entries({loopStart, loopEnd: loopEnd + 1}).map(
-    ([point, position]) => ({
-      point,
-      distance: Math.abs(getPositionX(geometry, position) - x),
-    }),
+  const [startDistance, endDistance] = [loopStart, loopEnd + 1].map(position =>
+    Math.abs(getPositionX(geometry, position) - x),
   );
-  return findNearest(markers, geometry.touchRadius)?.point;
+  if (Math.min(startDistance, endDistance) > geometry.touchRadius) {
+    return undefined;
+  }
+  return startDistance <= endDistance ? 'loopStart' : 'loopEnd';
 }
 
-/** Returns the target field's value after a drag of `distanceY` downwards. */
-export function dragStepField(geometry, steps, {index, field}, distanceY) {
-  const {level, curve} = steps[index];
-  if (field === 'level') {
-    return roundToHundredths(clamp(level - distanceY / geometry.height, 0, 1));
-  }
-  const rise = (level - getStartLevel(steps, index)) * geometry.height;
+const roundLevel = level => roundToHundredths(clamp(level, 0, 1));
+
+/** Returns the level of the step at `index` after a drag of `distanceY` downwards. */
+export function dragLevel(geometry, {steps}, index, distanceY) {
+  return roundLevel(steps[index].level - distanceY / geometry.height);
+}
+
+/** Returns its curve after such a drag: the middle of its line moves with the finger. */
+export function dragCurve(geometry, envelope, index, distanceY) {
+  const {level, curve} = envelope.steps[index];
+  const rise = (level - getStartLevel(envelope, index)) * geometry.height;
   // A shallow step would otherwise cross its whole range in a few points.
   const travel = Math.max(Math.abs(rise), 4 * geometry.touchRadius);
   const progress =
     getCurveProgress(curve, 0.5) - (Math.sign(rise) * distanceY) / travel;
   return roundToHundredths(getCurveFromMidpoint(progress));
+}
+
+/** Returns `{[index]: level}` for the steps that the line between two points crosses. */
+export function drawLevels(geometry, stepCount, from, to) {
+  const [fromIndex, toIndex] = [from, to].map(({x}) =>
+    findStepIndex(geometry, stepCount, x),
+  );
+  const levels = {};
+  for (
+    let index = Math.min(fromIndex, toIndex);
+    index <= Math.max(fromIndex, toIndex);
+    index++
+  ) {
+    const fraction =
+      index === toIndex ? 1 : (index - fromIndex) / (toIndex - fromIndex);
+    const y = from.y + fraction * (to.y - from.y);
+    levels[index] = roundLevel(1 - (y - geometry.top) / geometry.height);
+  }
+  return levels;
 }
 
 /** Returns the loop after `point` is dragged `distanceX` to the right. */

@@ -3,12 +3,12 @@ import {createStylesHook} from '../../../../hooks/useTheme';
 export const useStyles = createStylesHook(
   ({colors, opacity, radii, sizes, spacing}) => {
     const color = colors.modulation.envelope;
-    const getHandleStyle = (diameter, backgroundColor) => ({
+    const getHandleStyle = (width, height, backgroundColor) => ({
       position: 'absolute',
-      width: diameter,
-      height: diameter,
-      marginTop: -diameter / 2,
-      marginLeft: -diameter / 2,
+      width,
+      height,
+      marginTop: -height / 2,
+      marginLeft: -width / 2,
       backgroundColor,
       borderRadius: radii.pill,
       pointerEvents: 'none',
@@ -21,27 +21,29 @@ export const useStyles = createStylesHook(
         bottom: 0,
         alignItems: 'center',
         justifyContent: 'space-between',
-        paddingVertical: spacing.xxs,
+        paddingTop: spacing.xxs,
       },
+      time: {justifyContent: 'center'},
       loopRegion: {
         position: 'absolute',
         top: 0,
-        bottom: sizes.stepFooterHeight,
         opacity: opacity.loopRegion,
         backgroundColor: colors.accent,
       },
       marker: {position: 'absolute', top: 0},
-      levelHandle: getHandleStyle(sizes.levelHandle, color),
+      levelHandle: getHandleStyle(sizes.levelHandle, spacing.xs, color),
       selectedLevelHandle: {
-        ...getHandleStyle(sizes.selectedLevelHandle, colors.text),
+        ...getHandleStyle(sizes.curveHandle, sizes.dot, colors.text),
         boxShadow: `0 0 ${spacing.md}px ${color}`,
       },
       curveHandle: {
-        ...getHandleStyle(sizes.curveHandle, colors.display),
+        ...getHandleStyle(sizes.touchTarget, sizes.curveHandle, colors.raised),
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
         borderColor: color,
-        borderWidth: sizes.graphLine,
+        borderWidth: sizes.border,
       },
-      selectedCurveHandle: {borderColor: colors.text},
       inactiveHandle: {opacity: opacity.disabled},
     };
   },

@@ -13,7 +13,13 @@ export function StepOverview({envelope, geometry, onScroll}) {
   const {colors, sizes, spacing} = useTheme();
   const {steps, loopStart, loopEnd} = envelope;
   const {viewportWidth, stepWidth, scrollX, firstIndex, lastIndex} = geometry;
-  const size = {width: viewportWidth, height: sizes.overviewHeight};
+  const size = {
+    width: viewportWidth,
+    height: Math.min(
+      sizes.overviewHeight,
+      geometry.overviewHeight - spacing.xs,
+    ),
+  };
   const pitch = viewportWidth / steps.length;
   const zoom = stepWidth / pitch;
   const points = [{level: 0}, ...steps].map(({level}, index) => [
@@ -39,7 +45,7 @@ export function StepOverview({envelope, geometry, onScroll}) {
     <GestureDetector gesture={gesture}>
       <View
         collapsable={false}
-        style={styles.target}
+        style={[styles.target, {height: geometry.overviewHeight}]}
         {...getAdjustableProps({
           label: 'Visible steps',
           valueText: `${firstIndex + 1} to ${lastIndex + 1} of ${steps.length}`,

@@ -4,11 +4,7 @@ export const useStyles = createStylesHook(
   ({colors, opacity, sizes, spacing}) => {
     const band = {position: 'absolute', top: 0, bottom: 0};
     return {
-      target: {
-        height: sizes.touchTarget,
-        alignItems: 'center',
-        justifyContent: 'center',
-      },
+      target: {alignItems: 'center'},
       strip: {backgroundColor: colors.card, borderRadius: spacing.xs},
       loop: {
         ...band,

@@ -1,47 +1,53 @@
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import MoveRight from 'lucide-react-native/icons/move-right';
+import Pause from 'lucide-react-native/icons/pause';
+import Repeat from 'lucide-react-native/icons/repeat';
 import {
   NO_LOOP,
-  describeLoop,
+  formatLoop,
   moveLoopPoint,
 } from '../../../../utils/envelopeEdits';
-import {ButtonRow} from '../../../common/ButtonRow';
-import {Sheet} from '../../../common/Sheet';
+import {MenuSheet} from '../../../common/MenuSheet';
 import {Typography} from '../../../common/Typography';
+import {formatReleaseRule} from '../releaseRule';
 
-/** Places the loop at the selected step, however far its markers are. */
+/** Sets the loop at the selected step, however far its markers are. */
 export function LoopSheet({editor, onClose}) {
   const {envelope, selectedIndex: index} = editor;
   const number = index + 1;
-  const createButtons = loopsByTitle =>
-    Object.entries(loopsByTitle).map(([title, loop]) => ({
-      title,
-      onPress() {
-        editor.setLoop(loop);
-        onClose();
-      },
-    }));
+  const createAction = (title, icon, loop) => ({
+    title,
+    icon,
+    detail: formatReleaseRule({...envelope, ...loop}),
+    onPress: () => editor.setLoop(loop),
+  });
+  const actions = [
+    createAction(`Sustain step ${number}`, Pause, {
+      loopStart: index,
+      loopEnd: index,
+    }),
+    createAction(
+      `Start at step ${number}`,
+      ArrowLeftToLine,
+      moveLoopPoint(envelope, 'loopStart', index),
+    ),
+    createAction(
+      `End at step ${number}`,
+      ArrowRightToLine,
+      moveLoopPoint(envelope, 'loopEnd', index),
+    ),
+    createAction('Loop all', Repeat, {
+      loopStart: 0,
+      loopEnd: envelope.steps.length - 1,
+    }),
+    createAction('No loop', MoveRight, NO_LOOP),
+  ];
   return (
-    <Sheet title={describeLoop(envelope)} onClose={onClose}>
+    <MenuSheet title={formatLoop(envelope)} actions={actions} onClose={onClose}>
       <Typography variant="detail" tone="textSecondary">
         A loop repeats while you hold a key, and a sustain waits on one step.
-        The steps after it play when you let go.
       </Typography>
-      <ButtonRow
-        buttons={createButtons({
-          [`Start at step ${number}`]: moveLoopPoint(
-            envelope,
-            'loopStart',
-            index,
-          ),
-          [`End at step ${number}`]: moveLoopPoint(envelope, 'loopEnd', index),
-        })}
-      />
-      <ButtonRow
-        buttons={createButtons({
-          [`Sustain step ${number}`]: {loopStart: index, loopEnd: index},
-          'Loop all': {loopStart: 0, loopEnd: envelope.steps.length - 1},
-          'No loop': NO_LOOP,
-        })}
-      />
-    </Sheet>
+    </MenuSheet>
   );
 }

@@ -1,16 +1,11 @@
-import Minus from 'lucide-react-native/icons/minus';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
-import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {View} from 'react-native';
 import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {useTheme} from '../../../../hooks/useTheme';
-import {
-  canAddStep,
-  canRemoveStep,
-  describeLoop,
-  formatLoopSteps,
-} from '../../../../utils/envelopeEdits';
+import {formatLoop, formatLoopSteps} from '../../../../utils/envelopeEdits';
 import {getAdjustableProps} from '../../../common/adjustableProps';
 import {Button} from '../../../common/Button';
 import {IconButton} from '../../../common/IconButton';
@@ -22,7 +17,7 @@ import {useStyles} from './style';
 
 function getLoopButtonContent(envelope, isNarrow) {
   if (!isNarrow || envelope.loopStart === null) {
-    return {title: describeLoop(envelope)};
+    return {title: formatLoop(envelope)};
   }
   const icon = envelope.loopStart === envelope.loopEnd ? Pause : Repeat;
   return {icon, title: formatLoopSteps(envelope)};
@@ -38,10 +33,10 @@ export function StepToolbar({editor}) {
     <>
       <View style={styles.stepper}>
         <IconButton
-          icon={Minus}
-          label="Remove step"
-          isDisabled={!canRemoveStep(envelope)}
-          onPress={editor.removeStep}
+          icon={ChevronLeft}
+          label="Previous step"
+          isDisabled={selectedIndex === 0}
+          onPress={() => editor.selectStep(selectedIndex - 1)}
         />
         <View
           style={styles.selection}
@@ -58,19 +53,22 @@ export function StepToolbar({editor}) {
           </Typography>
         </View>
         <IconButton
-          icon={Plus}
-          label="Add step"
-          isDisabled={!canAddStep(envelope)}
-          onPress={editor.addStep}
+          icon={ChevronRight}
+          label="Next step"
+          isDisabled={selectedIndex === envelope.steps.length - 1}
+          onPress={() => editor.selectStep(selectedIndex + 1)}
         />
       </View>
       <Button
         {...getLoopButtonContent(envelope, isNarrow)}
-        label={`Loop: ${describeLoop(envelope)}`}
+        label={`Loop: ${formatLoop(envelope)}`}
         style={styles.loopButton}
         onPress={() => openSheet(LoopSheet, {editor})}
       />
-      <ParameterToggle path={`envelopes.${envelopeIndex}.sync`} />
+      <ParameterToggle
+        path={`envelopes.${envelopeIndex}.sync`}
+        onChange={editor.setSync}
+      />
     </>
   );
 }

@@ -1,9 +1,6 @@
 import Power from 'lucide-react-native/icons/power';
 import {useSelector} from 'react-redux';
-import {
-  DEFAULT_ENVELOPE,
-  findParameter,
-} from '../../../../constants/parameters';
+import {findParameter} from '../../../../constants/parameters';
 import {useParameter} from '../../../../hooks/useParameter';
 import {useTheme} from '../../../../hooks/useTheme';
 import {selectParam, selectParams} from '../../../../stores/selectors';
@@ -11,13 +8,23 @@ import {formatValue} from '../../../../utils/formatValue';
 import {Icon} from '../../../common/Icon';
 import {RoundButton} from '../../../common/RoundButton';
 import {ParameterKnob} from '../../parameters/ParameterKnob';
+import {AmplitudeKnob} from './AmplitudeKnob';
+import {DelayDivisionKnob} from './DelayDivisionKnob';
 import {OptionButton} from './OptionButton';
 
 const FILTER_PATH = /^filters\.(\d)\./;
 const OPTION_BUTTON_PATH = /(\.type|\.poles|^scanMode|^voiceMode)$/;
 const SYNCABLE_PARAMETERS = {
-  delayTimeMs: {syncPath: 'delaySync', divisionPath: 'delayDivision'},
-  grainRate: {syncPath: 'grainRateSync', divisionPath: 'grainRateDivision'},
+  delayTimeMs: {
+    syncPath: 'delaySync',
+    divisionPath: 'delayDivision',
+    DivisionKnob: DelayDivisionKnob,
+  },
+  grainRate: {
+    syncPath: 'grainRateSync',
+    divisionPath: 'grainRateDivision',
+    DivisionKnob: ParameterKnob,
+  },
 };
 
 function SwitchCell({path, size, isDense, style}) {
@@ -43,32 +50,13 @@ function SwitchCell({path, size, isDense, style}) {
   );
 }
 
-/** Attack is the time of Envelope 1's first step, and Release of its last. */
-function AmplitudeKnob({path, ...props}) {
-  const isAttack = path === 'attack';
-  const stepIndex = useSelector(state =>
-    isAttack ? 0 : selectParams(state).envelopes[0].steps.length - 1,
-  );
-  const isSynced = useSelector(state => selectParam(state, 'envelopes.0.sync'));
-  const field = isSynced ? 'division' : 'durationMs';
-  const label = isAttack ? 'Attack' : 'Release';
-  return (
-    <ParameterKnob
-      path={`envelopes.0.steps.${stepIndex}.${field}`}
-      label={label}
-      name={label}
-      defaultValue={DEFAULT_ENVELOPE.steps.at(isAttack ? 0 : -1)[field]}
-      {...props}
-    />
-  );
-}
-
 /** Turns through divisions in place of its own value while it is synced. */
 function SyncableKnob({path, ...props}) {
-  const {syncPath, divisionPath} = SYNCABLE_PARAMETERS[path];
+  const {syncPath, divisionPath, DivisionKnob} = SYNCABLE_PARAMETERS[path];
   const isSynced = useSelector(state => selectParam(state, syncPath));
+  const Control = isSynced ? DivisionKnob : ParameterKnob;
   return (
-    <ParameterKnob
+    <Control
       path={isSynced ? divisionPath : path}
       name={findParameter(path).shortLabel}
       {...props}

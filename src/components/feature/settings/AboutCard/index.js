@@ -2,7 +2,6 @@ import Info from 'lucide-react-native/icons/info';
 import {View} from 'react-native';
 import packageInfo from '../../../../../package.json';
 import {useOpenSheet} from '../../../../hooks/useOpenSheet';
-import {useTheme} from '../../../../hooks/useTheme';
 import {Button} from '../../../common/Button';
 import {Card} from '../../../common/Card';
 import {Sheet} from '../../../common/Sheet';
@@ -49,33 +48,26 @@ function Credits() {
   ));
 }
 
-/** A tablet has room for the credits; elsewhere they open in a sheet. */
 export function AboutCard() {
   const styles = useStyles();
-  const {isTablet} = useTheme().layout;
   const openSheet = useOpenSheet();
   return (
     <Card
       title="About"
       icon={Info}
       accessory={
-        !isTablet && (
-          <Button
-            title="Credits"
-            onPress={() =>
-              openSheet(Sheet, {title: 'Credits', children: <Credits />})
-            }
-          />
-        )
+        <Button
+          title="Credits"
+          onPress={() =>
+            openSheet(Sheet, {title: 'Credits', children: <Credits />})
+          }
+        />
       }>
-      <View style={styles.content}>
-        <View accessible>
-          <Typography>Sirocco {packageInfo.version}</Typography>
-          <Typography variant="label" tone="textSecondary">
-            A six-voice granular synthesizer that works offline
-          </Typography>
-        </View>
-        {isTablet && <Credits />}
+      <View accessible style={styles.content}>
+        <Typography>Sirocco {packageInfo.version}</Typography>
+        <Typography variant="label" tone="textSecondary">
+          A six-voice granular synthesizer that works offline
+        </Typography>
       </View>
     </Card>
   );

@@ -1,5 +1,5 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 
 export const useStyles = createStylesHook(({spacing}) => ({
-  content: {gap: spacing.sm, marginBottom: spacing.sm},
+  content: {marginBottom: spacing.sm},
 }));
