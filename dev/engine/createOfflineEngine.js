@@ -1,6 +1,7 @@
 import {createAudioEngine} from '../../src/services/audioEngine';
 import {createHost} from './createHost';
 import {instantiateWasm} from './instantiateWasm';
+import {interleaveChannels} from './interleaveChannels';
 import {nodeFiles} from './nodeFiles';
 
 // Well within the recorder's ring buffer.
@@ -14,15 +15,6 @@ function scheduleEvents(events, sampleRate) {
       frame: event.frame ?? Math.round((event.seconds ?? 0) * sampleRate),
     }))
     .sort((first, second) => first.frame - second.frame);
-}
-
-function interleaveChannels({left, right}) {
-  const samples = new Float32Array(2 * left.length);
-  for (let frame = 0; frame < left.length; frame++) {
-    samples[2 * frame] = left[frame];
-    samples[2 * frame + 1] = right[frame];
-  }
-  return samples;
 }
 
 /**

@@ -1,6 +1,7 @@
 import {appState} from '../../src/services/device/appState';
 import {createBrowserFilePicker, createBrowserShare} from './browserFiles';
 import {createBrowserFileSystem} from './browserFileSystem';
+import {browserMicrophonePermission} from './browserMicrophonePermission';
 
 const HAPTIC_TICK_MS = 10;
 
@@ -11,6 +12,7 @@ export function createBrowserServices() {
     appState,
     fileSystem,
     filePicker: createBrowserFilePicker(fileSystem),
+    microphonePermission: browserMicrophonePermission,
     share: createBrowserShare(fileSystem),
     clipboard: {
       getText: () => navigator.clipboard.readText(),

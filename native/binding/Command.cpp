@@ -8,8 +8,8 @@ namespace {
 
 std::map<std::string_view, const Command*> createCommandTable() {
   std::map<std::string_view, const Command*> table;
-  for (const auto commands :
-       {getEngineCommands(), getTouchCommands(), getInstrumentCommands(), getFileCommands()}) {
+  for (const auto commands : {getEngineCommands(), getTouchCommands(), getInstrumentCommands(),
+                              getCaptureCommands(), getFileCommands()}) {
     for (const Command& command : commands) {
       table[command.name] = &command;
     }

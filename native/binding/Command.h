@@ -99,7 +99,11 @@ class CommandCall {
 std::span<const Command> getEngineCommands();
 std::span<const Command> getTouchCommands();
 std::span<const Command> getInstrumentCommands();
+std::span<const Command> getCaptureCommands();
 std::span<const Command> getFileCommands();
+
+// Reads the arguments `startSeconds` and `durationSeconds`.
+AudioSection readAudioSection(CommandCall& call);
 
 // `arguments` is an array. An unknown name or an invalid argument fails and changes nothing.
 CommandResult runCommand(std::string_view name, const Dynamic& arguments,

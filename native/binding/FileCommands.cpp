@@ -18,6 +18,11 @@ CommandResult convertToWav(CommandCall& call) {
   return call.ifValid([&] { return convertFileToWav(path, wavPath); });
 }
 
+CommandResult trimTake(CommandCall& call) {
+  const std::string path = call["path"].readString();
+  return call.ifValid([&] { return trimTakeFile(path); });
+}
+
 CommandResult hashFile(CommandCall& call) {
   const std::string path = call["path"].readString();
   return call.ifValid([&] { return sirocco::hashFile(path); });
@@ -47,6 +52,7 @@ CommandResult extractBase64(CommandCall& call) {
 std::span<const Command> getFileCommands() {
   static const std::vector<Command> commands = {
       {"convertToWav", {"path", "wavPath"}, command::convertToWav},
+      {"trimTake", {"path"}, command::trimTake},
       {"hashFile", {"path"}, command::hashFile},
       {"flushFile", {"path"}, command::flushFile},
       {"appendBase64", {"sourcePath", "targetPath"}, command::appendBase64},

@@ -141,6 +141,8 @@ Dynamic encodeStatus(const InstrumentStatus& status) {
       {"modWheel", engine.modWheel},
       {"tempoBpm", engine.tempoBpm},
       {"isMidiClockFollowed", engine.isMidiClockFollowed},
+      {"auditionId", status.audition.playbackId},
+      {"auditionSeconds", status.audition.seconds},
       {"recordedSeconds", status.recordedSeconds},
   });
 }

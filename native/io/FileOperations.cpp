@@ -6,6 +6,7 @@
 #include "io/bytes/Base64.h"
 #include "io/bytes/ForEachChunk.h"
 #include "io/bytes/Sha256.h"
+#include "io/capture/TakeTrimmer.h"
 #include "io/codec/Conversion.h"
 
 namespace sirocco {
@@ -47,6 +48,20 @@ FileResult<> convertFileToWav(const std::string& path, const std::string& wavPat
   return readFile(path, [&](SourcePointer source) {
     return replaceFile<std::monostate>(wavPath,
                                        [&](ByteSink& sink) { return convertToWav(*source, sink); });
+  });
+}
+
+FileResult<> trimTakeFile(const std::string& path) {
+  return readFile(path, [&](SourcePointer source) {
+    return replaceFile<std::monostate>(path,
+                                       [&](ByteSink& sink) { return trimTake(*source, sink); });
+  });
+}
+
+FileResult<AuditionSegment> decodeFileSegment(const std::string& path, AudioSection section,
+                                              int sampleRate) {
+  return readFile(path, [&](SourcePointer source) {
+    return decodeAuditionSegment(*source, section, sampleRate);
   });
 }
 

@@ -1,5 +1,6 @@
 #include "io/Instrument.h"
 
+#include <future>
 #include <map>
 #include <mutex>
 
@@ -50,11 +51,16 @@ Instrument::Instrument(InstrumentOptions options)
                         static_cast<AudioDeviceClient&>(*this), options.audioSession,
                         std::move(options.audioOutput), options.backgroundSilenceTimeoutSeconds)
                   : nullptr),
+      inputDevice_(options.audioSession
+                       ? std::make_unique<InputDevice>(getCapture(), options.audioSession,
+                                                       std::move(options.audioInput))
+                       : nullptr),
       controlThread_([this] { runControlTick(); }, kHousekeepingPeriod) {}
 
 Instrument::~Instrument() {
   loaderThread_.stop();
   controlThread_.stop();
+  inputDevice_.reset();
   device_.reset();
 }
 
@@ -65,7 +71,29 @@ void Instrument::startAudio(std::function<void(bool)> onResult) {
 
 void Instrument::handleSessionEvent(AudioSessionEvent event) {
   if (device_) {
-    controlThread_.post([this, event] { device_->handleEvent(event); });
+    controlThread_.post([this, event] {
+      device_->handleEvent(event);
+      inputDevice_->handleEvent(event);
+    });
+  }
+}
+
+void Instrument::openInput() {
+  if (!inputDevice_) {
+    InstrumentCore::openInput();
+    return;
+  }
+  // A task that is discarded breaks its promise, which also ends the wait.
+  auto task = std::make_shared<std::packaged_task<void()>>([this] { inputDevice_->open(); });
+  const std::future<void> completion = task->get_future();
+  controlThread_.post([task = std::move(task)] { (*task)(); });
+  completion.wait();
+}
+
+// iOS is slow to switch its session, and the take's decode must not wait for that.
+void Instrument::closeInput() {
+  if (inputDevice_) {
+    controlThread_.post([this] { inputDevice_->close(); });
   }
 }
 
@@ -75,6 +103,7 @@ void Instrument::runControlTick() {
       device_->wake();
     }
     device_->update(kHousekeepingSeconds);
+    inputDevice_->update(kHousekeepingSeconds);
   }
   runHousekeeping(kHousekeepingSeconds);
 }

@@ -9,6 +9,7 @@
 #include "io/InstrumentCore.h"
 #include "io/WorkerThread.h"
 #include "io/device/AudioDevice.h"
+#include "io/device/InputDevice.h"
 #include "io/midi/FrameClock.h"
 
 namespace sirocco {
@@ -20,6 +21,7 @@ struct InstrumentOptions {
   // Set by the standalone app. Without it the instrument is a plug-in, which the host renders.
   std::shared_ptr<AudioSession> audioSession = nullptr;
   std::unique_ptr<AudioOutput> audioOutput = createMiniaudioOutput();
+  std::unique_ptr<AudioInput> audioInput = createMiniaudioInput();
   // After this long in the background with no sound or MIDI, the app closes its stream.
   double backgroundSilenceTimeoutSeconds = 120;
   uint32_t seed = std::random_device()();
@@ -47,6 +49,10 @@ class Instrument final : public InstrumentCore, private AudioDeviceClient {
   void startAudio(std::function<void(bool)> onResult);
   void handleSessionEvent(AudioSessionEvent event);
 
+  // Waits for the control thread.
+  void openInput() override;
+  void closeInput() override;
+
  private:
   explicit Instrument(InstrumentOptions options);
 
@@ -64,6 +70,7 @@ class Instrument final : public InstrumentCore, private AudioDeviceClient {
   std::atomic<bool> hasReceivedMidi_ = false;
   // Null in a plug-in. Control thread only.
   std::unique_ptr<AudioDevice> device_;
+  std::unique_ptr<InputDevice> inputDevice_;
   // Last, so that the threads start after everything that they use.
   WorkerThread loaderThread_;
   WorkerThread controlThread_;

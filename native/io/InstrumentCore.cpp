@@ -15,6 +15,20 @@ std::vector<ParameterChange> listChanges(const AudioEngine& engine, const Parame
   return changes;
 }
 
+// Calls `start(sink)` with a new file, which is removed if that fails.
+template <typename Start>
+FileResult<> startNewFile(const std::string& path, Start start) {
+  auto sink = FileSink::createNew(path);
+  if (!sink) {
+    return createWriteError();
+  }
+  FileResult<> result = start(std::move(sink));
+  if (!result.isOk()) {
+    removeFile(path);
+  }
+  return result;
+}
+
 }  // namespace
 
 InstrumentCore::InstrumentCore(InstrumentCoreOptions options)
@@ -28,7 +42,9 @@ InstrumentCore::InstrumentCore(InstrumentCoreOptions options)
 
 InstrumentStatus InstrumentCore::getStatus() {
   const std::lock_guard lock(engineMutex_);
-  return {.engine = engine_.getStatus(), .recordedSeconds = recorder_.getRecordedSeconds()};
+  return {.engine = engine_.getStatus(),
+          .recordedSeconds = recorder_.getRecordedSeconds(),
+          .audition = audition_.getStatus()};
 }
 
 FileResult<SamplePointer> InstrumentCore::loadSampleFile(
@@ -67,20 +83,20 @@ void InstrumentCore::render(float* left, float* right, int frameCount,
                             std::span<const RenderEvent> events) {
   engine_.render(left, right, frameCount, events);
   recorder_.capture(left, right, frameCount);
+  audition_.addToOutput(left, right, frameCount, engine_.getSampleRate());
 }
 
 FileResult<> InstrumentCore::startRecording(const std::string& path) {
-  auto sink = FileSink::createNew(path);
-  if (!sink) {
-    return createWriteError();
-  }
-  // The lock keeps the rate from changing before the recorder has it.
-  const std::lock_guard lock(engineMutex_);
-  FileResult<> result = recorder_.start(std::move(sink), engine_.getSampleRate());
-  if (!result.isOk()) {
-    removeFile(path);
-  }
-  return result;
+  return startNewFile(path, [this](std::unique_ptr<ByteSink> sink) {
+    // The lock keeps the rate from changing before the recorder has it.
+    const std::lock_guard lock(engineMutex_);
+    return recorder_.start(std::move(sink), engine_.getSampleRate());
+  });
+}
+
+FileResult<> InstrumentCore::startTake(const std::string& path) {
+  return startNewFile(
+      path, [this](std::unique_ptr<ByteSink> sink) { return capture_.startTake(std::move(sink)); });
 }
 
 void InstrumentCore::runHousekeeping(double elapsedSeconds) {
@@ -88,6 +104,8 @@ void InstrumentCore::runHousekeeping(double elapsedSeconds) {
   if (const auto reason = recorder_.flush()) {
     events_.emit(RecordingStoppedEvent{*reason});
   }
+  capture_.update();
+  audition_.releasePlayedSegments();
   emitEngineChanges(elapsedSeconds);
 }
 

@@ -10,6 +10,8 @@
 #include "io/EventEmitter.h"
 #include "io/Recorder.h"
 #include "io/SampleCache.h"
+#include "io/audition/AuditionPlayer.h"
+#include "io/capture/InputCapture.h"
 #include "io/host/GestureTracker.h"
 #include "io/midi/MidiInputs.h"
 
@@ -44,9 +46,10 @@ struct InstrumentStatus {
   Status engine;
   // 0 unless recording.
   double recordedSeconds = 0;
+  AuditionStatus audition;
 };
 
-// One instance of the synthesizer: its engine, sample file, MIDI inputs and recorder. It starts no
+// One instance of the synthesizer: its engine, sample file, MIDI inputs and recorders. It starts no
 // thread, so WebAssembly runs it as it is; on a phone, Instrument adds threads and a device.
 // Functions run on any thread but the audio thread, unless they say otherwise.
 class InstrumentCore : private MidiInputsClient {
@@ -69,6 +72,8 @@ class InstrumentCore : private MidiInputsClient {
   // Listeners run inside runHousekeeping, and must not own the instrument.
   EventEmitter& getEvents() { return events_; }
   MidiInputs& getMidiInputs() { return midiInputs_; }
+  InputCapture& getCapture() { return capture_; }
+  AuditionPlayer& getAudition() { return audition_; }
   InstrumentStatus getStatus();
 
   // Blocks while the sample decodes.
@@ -99,6 +104,12 @@ class InstrumentCore : private MidiInputsClient {
   // Returns the duration in seconds, also of a recording that has already ended by itself.
   double stopRecording() { return recorder_.stop(); }
 
+  // Feeds the microphone to the capture, until closeInput. Without a device it is unavailable.
+  virtual void openInput() { capture_.endStream(InputState::kUnavailable); }
+  virtual void closeInput() { capture_.endStream(InputState::kClosed); }
+  // Fails when `path` exists.
+  FileResult<> startTake(const std::string& path);
+
  protected:
   const Recorder& getRecorder() const { return recorder_; }
 
@@ -119,6 +130,8 @@ class InstrumentCore : private MidiInputsClient {
   SamplePointer sample_;
   EventEmitter events_;
   Recorder recorder_;
+  InputCapture capture_;
+  AuditionPlayer audition_;
   MidiInputs midiInputs_{*this};
   // Used only by runHousekeeping.
   GestureTracker gestureTracker_;

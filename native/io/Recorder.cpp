@@ -6,11 +6,13 @@
 
 namespace sirocco {
 
-FileResult<> Recorder::start(std::unique_ptr<ByteSink> sink, double sampleRate, double maxSeconds) {
+FileResult<> Recorder::start(std::unique_ptr<ByteSink> sink, double sampleRate, double maxSeconds,
+                             uint32_t bitDepth) {
   const std::lock_guard lock(mutex_);
   finish();
   sink_ = std::move(sink);
-  writer_.emplace(*sink_, WavWriter::Format{static_cast<uint32_t>(std::lround(sampleRate))});
+  writer_.emplace(*sink_,
+                  WavWriter::Format{static_cast<uint32_t>(std::lround(sampleRate)), 2, bitDepth});
   if (!writer_->appendFrames({})) {
     closeFile();
     return createWriteError();

@@ -14,13 +14,13 @@ namespace sirocco {
 
 enum class RecordingStopReason { kLimit, kWriteFailed, kRateChanged };
 
-// Records the output to WAV through a lock-free ring buffer. Except for `capture`, functions run
-// on any thread but the audio thread.
+// Records a stream to stereo WAV through a lock-free ring buffer. Except for `capture`, functions
+// run on any thread but the audio thread.
 class Recorder {
  public:
   // Ends any recording in progress, then records to the empty `sink`.
   FileResult<> start(std::unique_ptr<ByteSink> sink, double sampleRate,
-                     double maxSeconds = limits::kMaxRecordingSeconds);
+                     double maxSeconds = limits::kMaxRecordingSeconds, uint32_t bitDepth = 32);
 
   // Returns the duration in seconds of this recording, or of the last if it has ended.
   double stop();

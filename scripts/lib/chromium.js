@@ -28,10 +28,18 @@ function findChromium() {
   return executablePath;
 }
 
-function launchChromium() {
+/** The microphone loops the WAV file at `microphonePath`, and grants itself when asked. */
+function launchChromium({microphonePath} = {}) {
+  const microphoneArguments = microphonePath
+    ? [
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        `--use-file-for-fake-audio-capture=${microphonePath}`,
+      ]
+    : [];
   return chromium.launch({
     executablePath: findChromium(),
-    args: LAUNCH_ARGUMENTS,
+    args: [...LAUNCH_ARGUMENTS, ...microphoneArguments],
   });
 }
 

@@ -19,7 +19,7 @@ async function openPreviewPage(
       cookies: [],
       origins: [{origin: new URL(url).origin, localStorage}],
     },
-    permissions: ['clipboard-read', 'clipboard-write'],
+    permissions: ['clipboard-read', 'clipboard-write', 'microphone'],
   });
   const page = await context.newPage();
   const consoleMessages = [];

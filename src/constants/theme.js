@@ -87,6 +87,7 @@ const FONTS = {
 };
 
 const TEXT_STYLES = {
+  timer: {font: 'heading', size: 36, lineHeight: 42, isTabular: true},
   title: {font: 'heading', size: 24, lineHeight: 30, tracking: -0.6},
   heading: {font: 'heading', size: 17, lineHeight: 22, tracking: -0.3},
   barTitle: {font: 'heading', size: 15, lineHeight: 19, tracking: -0.25},
@@ -135,6 +136,10 @@ const SIZES = {
   searchField: 38,
   progressLine: 2,
   recordMark: 12,
+  liveWaveformHeight: 148,
+  inputMeterHeight: 6,
+  takeButton: 76,
+  takeButtonRing: 3,
   // Knobs, the Panel and the keyboard.
   knobMin: 44,
   knob: 58,

@@ -12,6 +12,7 @@ import presets from './slices/presets';
 import recentEdits from './slices/recentEdits';
 import recordings from './slices/recordings';
 import sample from './slices/sample';
+import sampleRecorder from './slices/sampleRecorder';
 import settings from './slices/settings';
 import tuning from './slices/tuning';
 
@@ -23,6 +24,7 @@ const REDUCERS = {
   recentEdits,
   recordings,
   sample,
+  sampleRecorder,
   settings,
   tuning,
 };

@@ -1,6 +1,6 @@
 import {DEFAULT_ENGINE_SETTINGS} from '../../src/constants/parameters';
 import {createDefaultParams} from '../../src/utils/defaultPatch';
-import {writeToneFile} from './audioCapture';
+import {createFakeAudioCapture, writeToneFile} from './audioCapture';
 import {createFakeAudioFiles} from './audioFiles';
 import {createFakeVoices} from './voices';
 
@@ -34,6 +34,8 @@ function createInitialState() {
       tempoBpm: 120,
       isMidiClockFollowed: false,
       recordedSeconds: 0,
+      auditionId: 0,
+      auditionSeconds: -1,
     },
     grains: [],
     pcm: null,
@@ -62,6 +64,7 @@ export function createFakeAudioEngine({fileSystem}) {
   const methods = {
     ...Object.fromEntries(RECORDED_ONLY_CALLS.map(name => [name, () => {}])),
     ...createFakeAudioFiles(fileSystem, openHandles),
+    ...createFakeAudioCapture(fileSystem, state),
     startAudio: async () => {},
     setSound({params, modSlots, pcm = state.pcm, viewState}) {
       if (pcm !== null && pcm !== state.pcm && !openHandles.has(pcm)) {

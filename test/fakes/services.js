@@ -61,6 +61,18 @@ function createFakeAppState() {
   };
 }
 
+/** `answer` is what the user chooses when asked. */
+function createFakeMicrophonePermission() {
+  const permission = {
+    status: 'granted',
+    answer: 'granted',
+    getStatus: async () => permission.status,
+    request: async () => (permission.status = permission.answer),
+    openSettings: jest.fn(async () => {}),
+  };
+  return permission;
+}
+
 /** Passing an earlier `fileSystem` and `keyValueStorage` simulates a restart. */
 export function createFakeServices({
   isPlugin = false,
@@ -80,6 +92,7 @@ export function createFakeServices({
     keyValueStorage,
     filePicker: createFakeFilePicker(fileSystem),
     clipboard: createFakeClipboard(),
+    ...(!isPlugin && {microphonePermission: createFakeMicrophonePermission()}),
     share: {shareFile: jest.fn(async () => {})},
     haptics: {tick: jest.fn()},
   };

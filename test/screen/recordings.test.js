@@ -1,8 +1,9 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {selectSample} from '../../src/stores/selectors';
 import {createFakeServices} from '../fakes/services';
 import {expectText, failCall, press, typeText} from './support/presets';
 import {addRecording, listRecordingFiles} from './support/recordings';
-import {VIEW_SIZES, advanceTime, renderApp} from './support/renderApp';
+import {VIEW_SIZES, advanceTime, openTab, renderApp} from './support/renderApp';
 
 describe('recording the output', () => {
   async function startRecording() {
@@ -53,8 +54,7 @@ describe('recording the output', () => {
   test('Record works again after a stop', async () => {
     const {fileSystem} = await startRecording();
     await press('Stop recording');
-    await advanceTime(500);
-    await press('Done');
+    await press('Close');
 
     await press('Record');
 
@@ -129,6 +129,47 @@ describe('the list of recordings', () => {
     expect(await listRecordingFiles(fileSystem)).toEqual(['Wind.wav']);
     expect(screen.queryByText('Rain')).toBeNull();
   });
+
+  test('Listen plays one recording at a time', async () => {
+    const {state} = (await openList()).services.audioEngine;
+
+    await press('Listen to Rain');
+    await press('Listen to Wind');
+
+    expect(state.audition.source.path).toBe('/documents/recordings/Wind.wav');
+    expect(screen.getByLabelText('Listen to Rain')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a second tap', () => press('Stop listening to Rain')],
+    ['leaving the app', ({appState}) => act(() => appState.setActive(false))],
+    ['leaving the tab', () => openTab('Synth')],
+  ])('Listen ends with %s', async (_, endPlayback) => {
+    const {services} = await openList();
+    await press('Listen to Rain');
+
+    await endPlayback(services);
+
+    expect(services.audioEngine.state.audition).toBeNull();
+  });
+
+  test.each([
+    ['the app', false],
+    ['a plug-in', true],
+  ])(
+    '%s uses a recording as its sample, and keeps the file',
+    async (_, isPlugin) => {
+      const {store, services} = await openList({isPlugin});
+
+      await chooseAction('Rain', 'Use as sample');
+      await waitFor(() =>
+        expect(selectSample(store.getState())).not.toBeNull(),
+      );
+
+      expect(selectSample(store.getState()).fileName).toBe('Rain');
+      expect(await listRecordingFiles(services.fileSystem)).toHaveLength(2);
+    },
+  );
 
   test('a rename changes the row and the file', async () => {
     const {fileSystem} = (await openList()).services;

@@ -1,17 +1,19 @@
 import {createAudioEngine} from '../../../src/services/audioEngine';
 import {createHost} from '../createHost';
 import {connectWebMidi} from './connectWebMidi';
+import {createBrowserInput} from './createBrowserInput';
 import {createLoader} from './createLoader';
 import {connectCalls} from './remoteCalls';
 
 const POLL_INTERVAL_MS = 25;
 const ANALYSER_FRAME_COUNT = 32768;
+// Their callers read the input's status next.
+const INPUT_COMMAND_NAMES = ['openInput', 'startTake'];
 
 function createEngineNode({audioContext, wasmModule}, options) {
   const [seed] = crypto.getRandomValues(new Uint32Array(1));
   const {sampleRate} = audioContext;
   return new AudioWorkletNode(audioContext, 'sirocco', {
-    numberOfInputs: 0,
     outputChannelCount: [2],
     processorOptions: {wasmModule, sampleRate, seed, ...options},
   });
@@ -35,11 +37,17 @@ export async function createBrowserAudioEngine({
   node.connect(analyser).connect(audioContext.destination);
 
   const callWorklet = connectCalls(node.port);
-  const loader = await createLoader({callWorklet, runInWorker, fileSystem});
+  const loader = await createLoader({
+    callWorklet,
+    runInWorker,
+    fileSystem,
+    sampleRate: audioContext.sampleRate,
+  });
+  const input = createBrowserInput({node, runInWorklet: loader.runInWorklet});
   const host = createHost(loader.runInWorklet);
   const requestMidiAccess = connectWebMidi(loader.runInWorklet);
 
-  // Replies by command name: getStatus and getGrains must answer at once.
+  // Replies by command name: the status calls must answer at once.
   let snapshots;
   async function pollWorklet() {
     const reply = await callWorklet('poll', [POLL_INTERVAL_MS / 1000]);
@@ -62,11 +70,15 @@ export async function createBrowserAudioEngine({
     ...createAudioEngine({
       runCommand: (name, args) =>
         snapshots[name] ?? loader.runInWorklet(name, args),
-      postCommand(name, args) {
+      async postCommand(name, args) {
         if (name === 'getMidiInputs') {
           requestMidiAccess();
         }
-        return loader.postCommand(name, args);
+        const value = await (input[name]?.() ?? loader.postCommand(name, args));
+        if (INPUT_COMMAND_NAMES.includes(name)) {
+          await pollWorklet();
+        }
+        return value;
       },
       setListener: host.setListener,
       // Resolves while the context still waits for the first touch, which

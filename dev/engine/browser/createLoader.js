@@ -1,11 +1,18 @@
 // Small enough that an AudioWorklet copies one chunk well within a block.
 const CHUNK_BYTE_COUNT = 256 * 1024;
+const TAKE_STORE_INTERVAL_MS = 1000;
+const WAV_HEADER_BYTE_COUNT = 58;
 
 /**
  * Stands for a phone's loader thread: runs asynchronous commands one at a time.
  * Those that need the instrument run in the worklet, and the rest in the Worker.
  */
-export async function createLoader({callWorklet, runInWorker, fileSystem}) {
+export async function createLoader({
+  callWorklet,
+  runInWorker,
+  fileSystem,
+  sampleRate,
+}) {
   const runInWorklet = async (name, args) =>
     (await callWorklet('runCommand', [name, args])).value;
   const fileCommandNames = await runInWorklet('listFileCommands');
@@ -42,7 +49,7 @@ export async function createLoader({callWorklet, runInWorker, fileSystem}) {
     return callWorklet('runWithFiles', [name, args, files], buffers);
   }
 
-  async function decode([path, base64Range], inputFiles) {
+  async function decode(_name, [path, base64Range], inputFiles) {
     const {value} = await runInWorker(
       'exportSample',
       [path, base64Range],
@@ -61,14 +68,48 @@ export async function createLoader({callWorklet, runInWorker, fileSystem}) {
     return {...reply, value: {...description, pcm: reply.value}};
   }
 
+  async function queueAuditionSegment(_name, args, inputFiles) {
+    const [playbackId, path, start, duration] = args;
+    const {value} = await runInWorker(
+      'exportAuditionSegment',
+      [path, start, duration, sampleRate],
+      inputFiles,
+    );
+    return callWorklet(
+      'runWithFiles',
+      ['importAuditionSegment', [playbackId, start, sampleRate, value.bytes]],
+      [value.bytes.buffer],
+    );
+  }
+
+  /** A phone writes a take as it records, so that it survives a kill. */
+  function storeTakeUntilFinished(path) {
+    const readRange = async (...range) =>
+      (await callWorklet('readOpenFile', [path, ...range])).value.bytes;
+    let audio = new Blob();
+    async function storeTake() {
+      const header = await readRange(0, WAV_HEADER_BYTE_COUNT);
+      audio = new Blob([audio, await readRange(header.length + audio.size)]);
+      await storeFiles([{path, parts: [header, audio]}]);
+    }
+    const timer = setInterval(
+      () => enqueueTask(storeTake).catch(() => clearInterval(timer)),
+      TAKE_STORE_INTERVAL_MS,
+    );
+  }
+
+  async function startTake(name, args, inputFiles) {
+    const reply = await runInWorkletWithFiles(name, args, inputFiles);
+    storeTakeUntilFinished(args[0]);
+    return reply;
+  }
+
   async function runWithFiles(name, args) {
     const inputFiles = await openInputFiles(args);
-    const runRemotely = fileCommandNames.includes(name)
-      ? runInWorker
-      : runInWorkletWithFiles;
-    const {value, writtenFiles} = await (name === 'decode'
-      ? decode(args, inputFiles)
-      : runRemotely(name, args, inputFiles));
+    const runRemotely =
+      {decode, queueAuditionSegment, startTake}[name] ??
+      (fileCommandNames.includes(name) ? runInWorker : runInWorkletWithFiles);
+    const {value, writtenFiles} = await runRemotely(name, args, inputFiles);
     await storeFiles(writtenFiles);
     return value;
   }

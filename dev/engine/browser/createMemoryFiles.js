@@ -131,6 +131,13 @@ export function createMemoryFiles() {
       getFile(path);
     },
 
+    /** Returns a copy of a range of a file that is being written; throws once it is finished. */
+    readOpenFile(path, start, end = Infinity) {
+      const file = getFile(path);
+      const bytes = new Uint8Array(Math.min(end, file.size) - start);
+      file.read(start, bytes);
+      return bytes;
+    },
     addFiles: inputFiles =>
       inputFiles.forEach(({path, content}) =>
         filesByPath.set(path, createFile(content)),

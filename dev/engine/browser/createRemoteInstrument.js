@@ -7,6 +7,7 @@ export function createRemoteInstrument(wasmModule, options) {
   const wasm = instantiateWasm(wasmModule, {...options, files});
   return {
     ...wasm,
+    readOpenFile: files.readOpenFile,
     runWithFiles(name, args, inputFiles = []) {
       files.addFiles(inputFiles);
       const value = wasm.runCommand(name, args);

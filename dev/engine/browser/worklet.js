@@ -1,4 +1,5 @@
 /* global AudioWorkletProcessor, registerProcessor */
+import {interleaveChannels} from '../interleaveChannels';
 import {createRemoteInstrument} from './createRemoteInstrument';
 import {serveCalls} from './remoteCalls';
 
@@ -8,16 +9,18 @@ class EngineProcessor extends AudioWorkletProcessor {
   constructor({processorOptions: {wasmModule, sampleRate, ...options}}) {
     super();
     this.instrument = createRemoteInstrument(wasmModule, options);
-    const {runCommand, runWithFiles} = this.instrument;
+    const {runCommand, runWithFiles, readOpenFile} = this.instrument;
     runCommand('prepare', [sampleRate]);
     serveCalls(this.port, {
       runCommand: (name, args) => ({value: runCommand(name, args)}),
       runWithFiles,
+      readOpenFile: (...args) => ({value: {bytes: readOpenFile(...args)}}),
       poll: elapsedSeconds => ({
         ...runWithFiles('runHousekeeping', [elapsedSeconds]),
         snapshots: {
           getStatus: runCommand('getStatus'),
           getGrains: runCommand('getGrains'),
+          getInputStatus: runCommand('getInputStatus'),
         },
       }),
       close: () => {
@@ -26,7 +29,11 @@ class EngineProcessor extends AudioWorkletProcessor {
     });
   }
 
-  process(_inputs, [[left, right]]) {
+  process([input], [[left, right]]) {
+    if (input.length > 0) {
+      const frames = interleaveChannels({left: input[0], right: input.at(-1)});
+      this.instrument.runCommand('pushInput', [frames]);
+    }
     this.instrument.render(left, right);
     return this.isOpen;
   }

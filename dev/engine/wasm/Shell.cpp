@@ -7,6 +7,7 @@
 
 #include "Imports.h"
 #include "binding/Replies.h"
+#include "io/FileOperations.h"
 #include "io/codec/WavWriter.h"
 
 namespace sirocco::wasm {
@@ -17,6 +18,14 @@ std::unique_ptr<Shell> shell;
 // JavaScript's Uint8Array arrives as a string.
 std::span<const uint8_t> viewBytes(const std::string& text) {
   return {reinterpret_cast<const uint8_t*>(text.data()), text.size()};
+}
+
+// So does its Float32Array.
+std::vector<float> readFloats(const Argument& argument) {
+  const std::string bytes = argument.readString();
+  std::vector<float> values(bytes.size() / sizeof(float));
+  std::memcpy(values.data(), bytes.data(), values.size() * sizeof(float));
+  return values;
 }
 
 Dynamic replyWithBytes(std::span<const std::byte> bytes, Dynamic reply = Dynamic::createObject()) {
@@ -131,10 +140,8 @@ CommandResult receiveMidi(CommandCall& call) {
 // `frames` is interleaved stereo floats.
 CommandResult encodeWav(CommandCall& call) {
   const auto sampleRate = static_cast<uint32_t>(call["sampleRate"].readNumber(1, UINT32_MAX));
-  const std::string bytes = call["frames"].readString();
+  const std::vector<float> frames = readFloats(call["frames"]);
   return call.ifValid([&]() -> CommandResult {
-    const std::span frames(reinterpret_cast<const float*>(bytes.data()),
-                           bytes.size() / sizeof(float));
     MemorySink sink;
     if (!WavWriter(sink, {sampleRate}).appendFrames(frames)) {
       return createWriteError();
@@ -197,6 +204,39 @@ CommandResult finishSampleImport(CommandCall& call) {
   });
 }
 
+// Listen's segments cross from the Worker in the same way.
+CommandResult exportAuditionSegment(CommandCall& call) {
+  const std::string path = call["path"].readString();
+  const AudioSection section = readAudioSection(call);
+  const int sampleRate = call["sampleRate"].readInteger(1);
+  return call.ifValid([&]() -> CommandResult {
+    FileResult<AuditionSegment> segment = decodeFileSegment(path, section, sampleRate);
+    if (!segment.isOk()) {
+      return segment.getError();
+    }
+    return replyWithBytes(std::as_bytes(std::span(segment.getValue().samples)));
+  });
+}
+
+CommandResult importAuditionSegment(CommandCall& call) {
+  const int playbackId = call["playbackId"].readInteger();
+  AuditionSegment segment{call["startSeconds"].readNumber(), call["sampleRate"].readInteger(1),
+                          readFloats(call["frames"])};
+  return call.ifValid([&] {
+    return Dynamic(shell->instrument.getAudition().queueSegment(playbackId, std::move(segment)));
+  });
+}
+
+CommandResult beginInput(CommandCall& call) {
+  const double sampleRate = call["sampleRate"].readNumber(1);
+  return call.ifValid([&] { shell->instrument.getCapture().beginStream(sampleRate); });
+}
+
+CommandResult pushInput(CommandCall& call) {
+  const std::vector<float> frames = readFloats(call["frames"]);
+  return call.ifValid([&] { shell->instrument.getCapture().pushFrames(frames); });
+}
+
 }  // namespace
 
 Shell::Shell(InstrumentCoreOptions options) : instrument(std::move(options)) {
@@ -230,6 +270,14 @@ std::span<const Command> getShellCommands() {
       {"exportSample", {"path", "base64Range"}, exportSample},
       {"importSampleChunk", {"frameCount", "offset", "bytes"}, importSampleChunk},
       {"finishSampleImport", {"path", "base64Range", "description"}, finishSampleImport},
+      {"exportAuditionSegment",
+       {"path", "startSeconds", "durationSeconds", "sampleRate"},
+       exportAuditionSegment},
+      {"importAuditionSegment",
+       {"playbackId", "startSeconds", "sampleRate", "frames"},
+       importAuditionSegment},
+      {"beginInput", {"sampleRate"}, beginInput},
+      {"pushInput", {"frames"}, pushInput},
   };
   return commands;
 }

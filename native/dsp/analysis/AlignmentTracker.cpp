@@ -43,6 +43,9 @@ class Excerpt {
     }
   }
 
+  explicit Excerpt(std::span<const float> values)
+      : values_(values.begin(), values.end()), windowFrames_(getFrameCount() / 24 * 8) {}
+
   // Returns the RMS without DC, relative to the sample's peak.
   double measureAmplitude() const {
     double sum = 0;
@@ -142,6 +145,8 @@ class Excerpt {
 };
 
 }  // namespace
+
+double findPeriodFrames(std::span<const float> signal) { return Excerpt(signal).findPeriod(); }
 
 void trackAlignment(const Sample& sample, std::span<AnalysisPoint> points) {
   const MipLevel& level = sample.getLevel(kAlignmentLevelIndex);

@@ -10,4 +10,8 @@ namespace sirocco {
 // depends on these values. Reads the points' amplitudes. Loader thread.
 void trackAlignment(const Sample& sample, std::span<AnalysisPoint> points);
 
+// Returns the period in frames of a mono signal that holds three periods or more, or 0 if it is not
+// periodic. Not on the audio thread.
+double findPeriodFrames(std::span<const float> signal);
+
 }  // namespace sirocco

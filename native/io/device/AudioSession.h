@@ -25,6 +25,10 @@ class AudioSession {
   // Follows the closing of a stream that will not reopen at once.
   virtual void deactivate() = 0;
 
+  // Allows an input stream beside the output, or returns to playback alone. It applies at
+  // once and to every later activation. Only iOS needs it.
+  virtual void setInputEnabled(bool /*isEnabled*/) {}
+
   // The current output route's format, where the platform can report it without opening a stream.
   virtual std::optional<RouteFormat> getRouteFormat() const { return std::nullopt; }
 };

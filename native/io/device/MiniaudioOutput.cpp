@@ -8,7 +8,6 @@
 namespace sirocco {
 namespace {
 
-// Each stream has a new context, because an iOS media-services reset invalidates the old one.
 class MiniaudioOutput final : public AudioOutput {
  public:
   ~MiniaudioOutput() override { close(); }
@@ -16,9 +15,7 @@ class MiniaudioOutput final : public AudioOutput {
   std::optional<double> open(RenderCallback render) override {
     render_ = std::move(render);
     isRerouted_ = false;
-    const ma_context_config contextConfig = createContextConfig();
-    const ma_device_config deviceConfig = createDeviceConfig();
-    isOpen_ = ma_device_init_ex(nullptr, 0, &contextConfig, &deviceConfig, &device_) == MA_SUCCESS;
+    isOpen_ = initializeDevice(createDeviceConfig(), device_);
     if (!isOpen_ || !allowLargestBlock(device_)) {
       return std::nullopt;
     }
@@ -40,15 +37,6 @@ class MiniaudioOutput final : public AudioOutput {
   void resizeBuffer(int frameCount) override { resizeStreamBuffer(device_, frameCount); }
 
  private:
-  // The shell's AudioSession owns AVAudioSession.
-  static ma_context_config createContextConfig() {
-    ma_context_config config = ma_context_config_init();
-    config.coreaudio.sessionCategory = ma_ios_session_category_none;
-    config.coreaudio.noAudioSessionActivate = MA_TRUE;
-    config.coreaudio.noAudioSessionDeactivate = MA_TRUE;
-    return config;
-  }
-
   ma_device_config createDeviceConfig() {
     ma_device_config config = ma_device_config_init(ma_device_type_playback);
     config.playback.format = ma_format_f32;

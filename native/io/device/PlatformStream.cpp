@@ -8,6 +8,15 @@
 
 namespace sirocco {
 
+bool initializeDevice(const ma_device_config& config, ma_device& device) {
+  // The shell's AudioSession owns AVAudioSession.
+  ma_context_config contextConfig = ma_context_config_init();
+  contextConfig.coreaudio.sessionCategory = ma_ios_session_category_none;
+  contextConfig.coreaudio.noAudioSessionActivate = MA_TRUE;
+  contextConfig.coreaudio.noAudioSessionDeactivate = MA_TRUE;
+  return ma_device_init_ex(nullptr, 0, &contextConfig, &config, &device) == MA_SUCCESS;
+}
+
 #if defined(__APPLE__)
 
 // miniaudio limits the unit to the current I/O buffer, but iOS may render 4096 frames at once

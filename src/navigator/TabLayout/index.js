@@ -4,6 +4,7 @@ import {KeyboardDock} from '../../components/feature/keyboard/KeyboardDock';
 import {PresetBar} from '../../components/feature/presets/PresetBar';
 import {PresetDialogs} from '../../components/feature/presets/PresetDialogs';
 import {FinishedRecordingSheet} from '../../components/feature/recordings/FinishedRecordingSheet';
+import {SampleRecorderSheet} from '../../components/feature/sampleRecorder/SampleRecorderSheet';
 import {useTheme} from '../../hooks/useTheme';
 import {TabBar} from '../TabBar';
 import {useStyles} from './style';
@@ -24,6 +25,7 @@ export function TabLayout({state, navigation, children}) {
       <TabBar selectedIndex={state.index} onSelect={navigation.navigate} />
       <PresetDialogs />
       <FinishedRecordingSheet />
+      <SampleRecorderSheet />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import {setAtPath} from '../../utils/objectPath';
 import {UserError} from '../../utils/UserError';
+import {createAudition} from './createAudition';
 
 // native/binding validates and runs these; docs/audio-engine-api.md describes them.
 const SYNCHRONOUS_COMMANDS = [
@@ -26,6 +27,7 @@ const SYNCHRONOUS_COMMANDS = [
   'panic',
   'getStatus',
   'getGrains',
+  'getInputStatus',
 ];
 
 // They run one at a time, on the loader thread.
@@ -39,6 +41,11 @@ const ASYNCHRONOUS_COMMANDS = [
   'getMidiInputs',
   'startRecording',
   'stopRecording',
+  'openInput',
+  'closeInput',
+  'startTake',
+  'stopTake',
+  'trimTake',
 ];
 
 /** A native error that has a `code` is worded for the user. */
@@ -80,6 +87,7 @@ export function createAudioEngine(nativeModule) {
     ...createCalls(SYNCHRONOUS_COMMANDS, runCommand),
     ...createCalls(ASYNCHRONOUS_COMMANDS, postCommand),
     sendMidi: bytes => runCommand('sendMidi', [Array.from(bytes)]),
+    playAudition: createAudition({runCommand, postCommand}),
     startAudio: () => nativeModule.startAudio(),
     getLoad: () => runCommand('getStatus').load,
     // Not on the loader thread, where it would wait for a decode.

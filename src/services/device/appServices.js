@@ -1,5 +1,6 @@
 import {appState} from './appState';
 import {createCommonServices} from './commonServices';
+import {microphonePermission} from './microphonePermission';
 import {share} from './share';
 
 /** `launchProps` are the root view's initial properties, set by the platform shell. */
@@ -8,6 +9,7 @@ export function createAppServices(launchProps) {
     ...createCommonServices(launchProps),
     instance: {id: launchProps.instanceId, isPlugin: false},
     appState,
+    microphonePermission,
     share,
   };
 }

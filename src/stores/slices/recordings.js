@@ -7,7 +7,6 @@ const recordingsSlice = createSlice({
     status: 'idle',
     /** The file of the current or last output recording. */
     path: null,
-    stoppedAt: 0,
     /** Leaves out a file that is being written. */
     items: [],
     /** The recording that the user has just stopped, while its sheet is open. */

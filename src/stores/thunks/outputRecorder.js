@@ -1,6 +1,5 @@
 import {LIMITS} from '../../constants/limits';
 import {STORAGE_ADVICE} from '../../constants/messages';
-import {isDoubleTap} from '../../utils/doubleTap';
 import {UNTITLED_NAME} from '../../utils/presetMetadata';
 import {selectIsRecording, selectPreset} from '../selectors';
 import {errorShown, noticeShown} from '../slices/notice';
@@ -39,9 +38,9 @@ function createStopNotice(reason, recording) {
 export const startRecording =
   () =>
   async (dispatch, getState, {audioEngine, recordingLibrary}) => {
-    // Stop turns into Record, under the finger.
-    const {status, stoppedAt} = getState().recordings;
-    if (status !== 'idle' || isDoubleTap(stoppedAt)) {
+    // Stop has turned into Record before the sheet covers it.
+    const {status, finishedRecording} = getState().recordings;
+    if (status !== 'idle' || finishedRecording) {
       return;
     }
     dispatch(recordingsChanged({status: 'starting', path: null}));
@@ -60,7 +59,7 @@ export const startRecording =
 export const reportRecordingStop =
   reason =>
   async (dispatch, getState, {recordingLibrary}) => {
-    dispatch(recordingsChanged({status: 'stopping', stoppedAt: Date.now()}));
+    dispatch(recordingsChanged({status: 'stopping'}));
     const recording = await recordingLibrary
       .finishRecording(getState().recordings.path)
       .catch(() => null);

@@ -1,5 +1,6 @@
 import {errorShown} from '../slices/notice';
 import {recordingsChanged} from '../slices/recordings';
+import {loadSampleFile} from './sample';
 
 export const refreshRecordings =
   () =>
@@ -15,6 +16,9 @@ export const refreshRecordings =
       dispatch(errorShown(error, {message: "Can't list your recordings"}));
     }
   };
+
+export const loadRecordingAsSample = ({path, title}) =>
+  loadSampleFile({path, name: title});
 
 export const shareRecording =
   ({path}) =>

@@ -4,27 +4,12 @@
 #include "io/Recorder.h"
 #include "io/bytes/ByteOrder.h"
 #include "support/TestFiles.h"
+#include "support/TestSignals.h"
 
 namespace sirocco {
 namespace {
 
 constexpr size_t kHeaderSize = 58;
-
-// Accepts `capacity` bytes, like a disk that fills in the middle of a write.
-class LimitedSink final : public ByteSink {
- public:
-  LimitedSink(MemorySink& disk, size_t capacity) : disk_(disk), capacity_(capacity) {}
-
-  uint64_t getSize() const override { return disk_.getSize(); }
-  bool write(uint64_t offset, std::span<const uint8_t> bytes) override {
-    const size_t byteCount = std::min<size_t>(bytes.size(), capacity_ - offset);
-    return disk_.write(offset, bytes.first(byteCount)) && byteCount == bytes.size();
-  }
-
- private:
-  MemorySink& disk_;
-  size_t capacity_;
-};
 
 struct RecorderFixture {
   bool start(size_t capacity = SIZE_MAX, double maxSeconds = limits::kMaxRecordingSeconds) {

@@ -30,12 +30,14 @@ struct StandaloneFixture {
   TemporaryDirectory directory;
   const std::string recordingPath = directory.getPath("recordings/take.wav");
   FakeAudioOutput* output = new FakeAudioOutput();
+  FakeAudioInput* input = new FakeAudioInput();
   std::shared_ptr<FakeAudioSession> session = std::make_shared<FakeAudioSession>();
   std::shared_ptr<Instrument> app =
       Instrument::create({.instanceId = "app",
                           .samplesDirectory = directory.getPath("samples"),
                           .audioSession = session,
                           .audioOutput = std::unique_ptr<AudioOutput>(output),
+                          .audioInput = std::unique_ptr<AudioInput>(input),
                           .backgroundSilenceTimeoutSeconds = 0.05});
 };
 
@@ -135,6 +137,26 @@ TEST_CASE("miniaudio's stream renders the engine, also after a media-services re
   const uint64_t frameTime = app->getEngine().getFrameTime();
 
   CHECK(waitUntil([&] { return app->getEngine().getFrameTime() > frameTime; }));
+}
+
+TEST_CASE_FIXTURE(StandaloneFixture, "the input reaches a take's file, and never the output") {
+  app->openInput();
+  REQUIRE(app->startTake(recordingPath).isOk());
+
+  input->push(createStereoTone(0.1));
+  CHECK(getPeakLevel(output->pull(4800)) == 0);
+  app->closeInput();
+  REQUIRE(waitUntil([this] { return !session->isInputEnabled; }));
+
+  CHECK(getPeakLevel(decodeFrames(readFileBytes(recordingPath))) == doctest::Approx(0.5));
+}
+
+TEST_CASE_FIXTURE(PluginFixture, "a plug-in has no input, and a refused take leaves no file") {
+  plugin->openInput();
+
+  CHECK(plugin->getCapture().getState() == InputState::kUnavailable);
+  CHECK_FALSE(plugin->startTake(directory.getPath("take.wav")).isOk());
+  CHECK(directory.getFileCount() == 0);
 }
 
 }  // namespace sirocco

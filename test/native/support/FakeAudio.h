@@ -4,6 +4,7 @@
 #include <utility>
 #include <vector>
 
+#include "io/device/AudioInput.h"
 #include "io/device/AudioOutput.h"
 #include "io/device/AudioSession.h"
 
@@ -16,10 +17,12 @@ struct FakeAudioSession final : AudioSession {
     return canActivate;
   }
   void deactivate() override { isActive = false; }
+  void setInputEnabled(bool isEnabled) override { isInputEnabled = isEnabled; }
   std::optional<RouteFormat> getRouteFormat() const override { return routeFormat; }
 
   std::atomic<bool> canActivate = true;
   std::atomic<bool> isActive = false;
+  std::atomic<bool> isInputEnabled = false;
   std::atomic<int> activationCount = 0;
   // Empty, as on Android, unless a test sets it.
   std::optional<RouteFormat> routeFormat;
@@ -57,6 +60,21 @@ struct FakeAudioOutput final : AudioOutput {
   bool isRunning = false;
   int openCount = 0;
   RenderCallback render;
+};
+
+// A stream that captures only what the test pushes to it.
+struct FakeAudioInput final : AudioInput {
+  std::optional<double> open(CaptureCallback callback) override {
+    push = std::move(callback);
+    return sampleRate;
+  }
+  bool start() override { return isRunning = true; }
+  void close() override { isRunning = false; }
+
+  // Empty when there is no input.
+  std::optional<double> sampleRate = 48000;
+  std::atomic<bool> isRunning = false;
+  CaptureCallback push;
 };
 
 }  // namespace sirocco

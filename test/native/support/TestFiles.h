@@ -13,6 +13,7 @@
 #include "io/FileStream.h"
 #include "io/codec/Decoders.h"
 #include "io/codec/WavWriter.h"
+#include "support/TestSignals.h"
 
 namespace sirocco {
 
@@ -48,14 +49,7 @@ inline std::vector<uint8_t> readAudioFixture(const std::string& name) {
 
 // A 440 Hz sine at 48 kHz.
 inline std::vector<uint8_t> createSineWav(int frameCount = 9600) {
-  std::vector<float> samples;
-  for (int frame = 0; frame < frameCount; ++frame) {
-    samples.insert(samples.end(), 2,
-                   static_cast<float>(std::sin(2 * std::numbers::pi * 440 * frame / 48000) / 2));
-  }
-  MemorySink sink;
-  WavWriter(sink, {48000}).appendFrames(samples);
-  return sink.getBytes();
+  return encodeWav(createStereoTone(frameCount / 48000.0), {48000});
 }
 
 // Returns interleaved stereo at the file's own rate.

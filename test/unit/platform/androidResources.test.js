@@ -42,6 +42,18 @@ test('a release build has no network permission, even from a library', () => {
   ]);
 });
 
+test('the app may record, and installs without a microphone', () => {
+  const manifest = readManifest('main');
+
+  expect(manifest['uses-permission']).toContainEqual({
+    name: 'android.permission.RECORD_AUDIO',
+  });
+  expect(manifest['uses-feature']).toContainEqual({
+    name: 'android.hardware.microphone',
+    required: 'false',
+  });
+});
+
 test('other apps may capture the output', () => {
   const [application] = readManifest('main').application;
 

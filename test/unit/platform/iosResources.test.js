@@ -47,6 +47,13 @@ test('the app may play in the background', () => {
   expect(readPlist(APP_PLIST).UIBackgroundModes).toEqual(['audio']);
 });
 
+test('the app says why it uses the microphone, and the plug-in never does', () => {
+  expect(readPlist(APP_PLIST).NSMicrophoneUsageDescription).toMatch(/record/);
+  expect(readPlist(EXTENSION_PLIST)).not.toHaveProperty(
+    'NSMicrophoneUsageDescription',
+  );
+});
+
 test('the component codes, which hosts save in projects, never change', () => {
   const {NSExtensionAttributes} = readPlist(EXTENSION_PLIST).NSExtension;
 

@@ -4,6 +4,9 @@
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
 
+    <!-- Requested when the user first records a sample. -->
+    <uses-permission android:name="android.permission.RECORD_AUDIO" />
+
     <!-- Never requested. From Android 13, it lets the user turn the service's notification on. -->
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
 
@@ -15,6 +18,10 @@
         android:name="android.permission.READ_EXTERNAL_STORAGE"
         tools:node="remove" />
 
+    <!-- RECORD_AUDIO would otherwise hide the app from devices without a microphone. -->
+    <uses-feature
+        android:name="android.hardware.microphone"
+        android:required="false" />
     <uses-feature
         android:name="android.software.midi"
         android:required="false" />

@@ -14,6 +14,7 @@ import {
 import {Button} from '../../../common/Button';
 import {ConfirmSheet} from '../../../common/ConfirmSheet';
 import {IconButton} from '../../../common/IconButton';
+import {RecordSampleButton} from '../../sampleRecorder/RecordSampleButton';
 import {useStyles} from './style';
 
 const MAX_LENGTH = `${LIMITS.maxSampleSeconds} s`;
@@ -30,6 +31,7 @@ export function SampleActions({isNarrow}) {
   };
   return (
     <View style={styles.actions}>
+      <RecordSampleButton />
       {isNarrow ? (
         <IconButton
           label="Load sample"

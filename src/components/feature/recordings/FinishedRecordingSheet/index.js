@@ -6,18 +6,19 @@ import {ButtonRow} from '../../../common/ButtonRow';
 import {Sheet} from '../../../common/Sheet';
 import {Typography} from '../../../common/Typography';
 import {RecordingRow} from '../RecordingRow';
+import {useLoadRecording} from '../useLoadRecording';
 
-/** Opens when the user stops a recording. */
-export function FinishedRecordingSheet() {
+function RecordingSheet({recording}) {
   const dispatch = useDispatch();
-  const recording = useSelector(state => state.recordings.finishedRecording);
-  if (!recording) {
-    return null;
-  }
+  const loadRecording = useLoadRecording();
   const close = () => dispatch(recordingsChanged({finishedRecording: null}));
   const share = () => {
     close();
     dispatch(shareRecording(recording));
+  };
+  const load = () => {
+    close();
+    loadRecording(recording);
   };
   return (
     <Sheet title="Recording saved" onClose={close}>
@@ -27,10 +28,16 @@ export function FinishedRecordingSheet() {
       </Typography>
       <ButtonRow
         buttons={[
-          {title: 'Done', onPress: close},
+          {title: 'Use as sample', onPress: load},
           {title: 'Share WAV', icon: Share, variant: 'primary', onPress: share},
         ]}
       />
     </Sheet>
   );
+}
+
+/** Opens when the user stops a recording. */
+export function FinishedRecordingSheet() {
+  const recording = useSelector(state => state.recordings.finishedRecording);
+  return recording && <RecordingSheet recording={recording} />;
 }

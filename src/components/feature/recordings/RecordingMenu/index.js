@@ -1,9 +1,10 @@
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useState} from 'react';
 import {useDispatch} from 'react-redux';
+import {useOpenSheet} from '../../../../hooks/useOpenSheet';
 import {
   deleteRecording,
   shareRecording,
@@ -12,16 +13,42 @@ import {ConfirmSheet} from '../../../common/ConfirmSheet';
 import {IconButton} from '../../../common/IconButton';
 import {MenuSheet} from '../../../common/MenuSheet';
 import {formatRecordingDetail} from '../formatRecordingDetail';
+import {useLoadRecording} from '../useLoadRecording';
 import {RenameSheet} from './RenameSheet';
 
-/** A button that opens a recording's actions. */
-export function RecordingMenu({recording}) {
+function DeleteSheet({recording, onClose}) {
   const dispatch = useDispatch();
-  // 'menu', 'rename', 'delete' or null
-  const [sheetName, setSheetName] = useState(null);
-  const close = () => setSheetName(null);
+  const confirmDeletion = () => {
+    onClose();
+    dispatch(deleteRecording(recording));
+  };
+  return (
+    <ConfirmSheet
+      title="Delete this recording?"
+      message={`${recording.title} (${formatRecordingDetail(recording)}) will be removed from this device. You can't undo this.`}
+      confirmTitle="Delete"
+      isDestructive
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    />
+  );
+}
+
+function ActionsSheet({recording, onClose}) {
+  const dispatch = useDispatch();
+  const openSheet = useOpenSheet();
+  const loadRecording = useLoadRecording();
   const actions = [
-    {title: 'Rename', icon: Pencil, onPress: () => setSheetName('rename')},
+    {
+      title: 'Use as sample',
+      icon: AudioWaveform,
+      onPress: () => loadRecording(recording),
+    },
+    {
+      title: 'Rename',
+      icon: Pencil,
+      onPress: () => openSheet(RenameSheet, {recording}),
+    },
     {
       title: 'Share WAV',
       icon: Share,
@@ -31,37 +58,23 @@ export function RecordingMenu({recording}) {
       title: 'Delete',
       icon: Trash2,
       isDestructive: true,
-      onPress: () => setSheetName('delete'),
+      onPress: () => openSheet(DeleteSheet, {recording}),
     },
   ];
-  const confirmDeletion = () => {
-    close();
-    dispatch(deleteRecording(recording));
-  };
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={`Actions for recording ${recording.title}`}
-        isPlain
-        onPress={() => setSheetName('menu')}
-      />
-      {sheetName === 'menu' && (
-        <MenuSheet title={recording.title} actions={actions} onClose={close} />
-      )}
-      {sheetName === 'rename' && (
-        <RenameSheet recording={recording} onClose={close} />
-      )}
-      {sheetName === 'delete' && (
-        <ConfirmSheet
-          title="Delete this recording?"
-          message={`${recording.title} (${formatRecordingDetail(recording)}) will be removed from this device. You can't undo this.`}
-          confirmTitle="Delete"
-          isDestructive
-          onConfirm={confirmDeletion}
-          onClose={close}
-        />
-      )}
-    </>
+    <MenuSheet title={recording.title} actions={actions} onClose={onClose} />
+  );
+}
+
+/** A button that opens a recording's actions. */
+export function RecordingMenu({recording}) {
+  const openSheet = useOpenSheet();
+  return (
+    <IconButton
+      icon={Ellipsis}
+      label={`Actions for recording ${recording.title}`}
+      isPlain
+      onPress={() => openSheet(ActionsSheet, {recording})}
+    />
   );
 }

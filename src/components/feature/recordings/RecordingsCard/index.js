@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import CassetteTape from 'lucide-react-native/icons/cassette-tape';
 import {useServices} from '../../../../hooks/useServices';
 import {Card} from '../../../common/Card';
@@ -16,6 +17,7 @@ export function RecordingsCard() {
   const styles = useStyles();
   const {instance} = useServices();
   const recordings = useRecordings();
+  const isFocused = useIsFocused();
   return (
     <Card title="Recordings" icon={CassetteTape}>
       {recordings.length === 0 && (
@@ -27,6 +29,7 @@ export function RecordingsCard() {
         <RecordingRow
           key={recording.path}
           recording={recording}
+          isVisible={isFocused}
           style={styles.item}>
           <RecordingMenu recording={recording} />
         </RecordingRow>

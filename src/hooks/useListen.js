@@ -1,0 +1,41 @@
+import {useEffect, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {errorShown} from '../stores/slices/notice';
+import {useIsAppActive} from './useIsAppActive';
+import {useServices} from './useServices';
+
+/**
+ * Plays a file, or its part between two times, unprocessed. One sound plays at a
+ * time. It stops with the component, with a change of the arguments, and in the
+ * background. While it plays, the status has its time as `auditionSeconds`.
+ */
+export function useListen({path, startSeconds, endSeconds, isEnabled = true}) {
+  const dispatch = useDispatch();
+  const {audioEngine} = useServices();
+  const canPlay = useIsAppActive() && isEnabled;
+  const source = JSON.stringify([path, startSeconds, endSeconds]);
+  const [playingSource, setPlayingSource] = useState(null);
+  if (playingSource !== null && (playingSource !== source || !canPlay)) {
+    setPlayingSource(null);
+  }
+  const isPlaying = playingSource === source;
+
+  useEffect(() => {
+    if (!isPlaying) {
+      return undefined;
+    }
+    let isCurrent = true;
+    const playback = audioEngine.playAudition({path, startSeconds, endSeconds});
+    playback.finished
+      .catch(error =>
+        dispatch(errorShown(error, {message: "Can't play this sound"})),
+      )
+      .then(() => isCurrent && setPlayingSource(null));
+    return () => {
+      isCurrent = false;
+      playback.stop();
+    };
+  }, [audioEngine, dispatch, isPlaying, path, startSeconds, endSeconds]);
+
+  return {isPlaying, toggle: () => setPlayingSource(isPlaying ? null : source)};
+}
