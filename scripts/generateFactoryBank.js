@@ -19,7 +19,7 @@ const INDEX_PATH = path.join(
 // STREAMINFO packs rate (20 bits), channels - 1 (3), depth (5) and frames (36).
 const FLAC_FORMAT_OFFSET = 18;
 
-function describeBundledSample({bundled, fileName}) {
+function readBundledSample({bundled, fileName}) {
   if (!bundled?.endsWith('.flac')) {
     throw new Error('<sample> must name a FLAC file in its bundled attribute');
   }
@@ -48,7 +48,7 @@ function createEntry(fileName) {
       id: path.basename(fileName, '.xml'),
       bank: 'factory',
       artwork: getArtworkTraits(params),
-      sample: sample && describeBundledSample(sample),
+      sample: sample && readBundledSample(sample),
     };
   } catch (error) {
     throw new Error(`${fileName}: ${error.detail ?? error.message}`);

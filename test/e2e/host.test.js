@@ -51,7 +51,7 @@ async function measureA4(page, index) {
   return measureFrequency(samples, sampleRate);
 }
 
-test('Acceptance check 12: Per-instance settings', async () => {
+test('Acceptance check 12: each instance keeps its own tuning and scale in a project', async () => {
   const {page, windows} = await openHost();
   const expectedValues = [
     {aRefHz: 432, scalePercent: 50, viewSize: '400 × 240'},

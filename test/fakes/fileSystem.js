@@ -2,13 +2,13 @@ import {createFileSystem} from '../../dev/services/createFileSystem';
 import {readBundledFile} from './bundledFiles';
 
 function createMemoryStorage(files) {
-  const describeFile = path => {
+  const getFileEntry = path => {
     const {bytes, modifiedAt} = files.get(path);
     return {path, size: bytes.length, modifiedAt};
   };
   return {
-    getEntry: path => (files.has(path) ? describeFile(path) : undefined),
-    listEntries: () => [...files.keys()].map(describeFile),
+    getEntry: path => (files.has(path) ? getFileEntry(path) : undefined),
+    listEntries: () => [...files.keys()].map(getFileEntry),
     readBytes: path => files.get(path).bytes,
     writeBytes: (path, bytes) =>
       files.set(path, {bytes, modifiedAt: Date.now()}),
