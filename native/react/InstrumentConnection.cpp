@@ -47,6 +47,14 @@ InstrumentConnection::InstrumentConnection(jsi::Runtime& runtime, const std::str
                                            JsInvoker invoker)
     : runtime_(runtime), invoker_(std::move(invoker)), instrument_(Instrument::find(instanceId)) {}
 
+InstrumentConnection::~InstrumentConnection() {
+  // With a listener still set, the runtime has ended under an open view, which ended no touch.
+  if (const auto instrument = instrument_.lock(); instrument && listenerId_) {
+    instrument->withEngine([](AudioEngine& engine) { engine.releaseViewControls(); });
+  }
+  removeListener();
+}
+
 jsi::Value InstrumentConnection::runCommand(Arguments arguments) {
   const std::string name = readJsString(runtime_, arguments[0]);
   const auto instrument = instrument_.lock();

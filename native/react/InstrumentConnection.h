@@ -21,7 +21,7 @@ class InstrumentConnection {
 
   InstrumentConnection(jsi::Runtime& runtime, const std::string& instanceId, JsInvoker invoker);
   // Any thread but the audio thread: the garbage collector calls it.
-  ~InstrumentConnection() { removeListener(); }
+  ~InstrumentConnection();
   InstrumentConnection(const InstrumentConnection&) = delete;
   InstrumentConnection& operator=(const InstrumentConnection&) = delete;
 
