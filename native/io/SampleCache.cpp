@@ -11,8 +11,8 @@
 namespace sirocco {
 namespace {
 
-// The most that a load allocates for each second of audio.
-constexpr double kLoadBytesPerSecond = 1.25e6;
+// The peak of a load, as `npm run bench` measures it: about 90 MB for 60 s.
+constexpr double kLoadBytesPerSecond = 1.6e6;
 // Left for the views, and for the copies of the state that a host's save needs.
 constexpr double kReservedMemoryBytes = 64e6;
 
