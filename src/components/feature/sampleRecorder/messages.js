@@ -79,11 +79,11 @@ export function getRecorderHint({isClipping, isSilent}) {
   }
   return isSilent
     ? {
-        text: 'No sound. Is the microphone covered or muted?',
+        text: 'No sound. Is the mic covered or muted?',
         tone: 'textActive',
       }
     : {
-        text: 'Sing, speak or point the microphone at anything.',
+        text: 'Sing, speak or point the mic at anything.',
         tone: 'textSecondary',
       };
 }
