@@ -3,13 +3,18 @@ const {createTouchscreen} = require('./touchscreen');
 const PHONE_VIEWPORT = {width: 390, height: 844};
 
 /**
- * Opens the preview in a new browser profile with touch input. Returns
- * `{page, touchscreen, consoleMessages}`.
+ * Opens the preview in a new browser profile with touch input, under system
+ * bars of `insets`. Returns `{page, touchscreen, consoleMessages}`.
  */
 async function openPreviewPage(
   browser,
   url,
-  {viewport = PHONE_VIEWPORT, deviceScaleFactor = 1, localStorage = []} = {},
+  {
+    viewport = PHONE_VIEWPORT,
+    deviceScaleFactor = 1,
+    localStorage = [],
+    insets,
+  } = {},
 ) {
   const context = await browser.newContext({
     viewport,
@@ -25,6 +30,10 @@ async function openPreviewPage(
   const consoleMessages = [];
   page.on('console', message => consoleMessages.push(message.text()));
   page.on('pageerror', error => consoleMessages.push(error.stack));
+  if (insets) {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+  }
   await page.goto(url);
   await page.getByRole('tab', {name: 'Synth'}).first().waitFor();
   return {page, touchscreen: await createTouchscreen(page), consoleMessages};

@@ -21,9 +21,15 @@ async function createTouchscreen(page) {
         });
       }
     },
-    async release(id) {
-      await sendEvent('touchEnd', [fingers.get(id)]);
+    /** Moves several fingers in one event; `points` are indexed by finger id. */
+    moveTogether(points) {
+      points.forEach(({x, y}, id) => fingers.set(id, {id, x, y}));
+      return sendEvent('touchMove', [...fingers.values()]);
+    },
+    release(id) {
+      const finger = fingers.get(id);
       fingers.delete(id);
+      return sendEvent('touchEnd', [finger]);
     },
     async cancel() {
       await sendEvent('touchCancel', []);

@@ -31,6 +31,7 @@ export const COLORS = {
   whiteKeyLabel: '#33240F',
   blackKeyTop: '#0E0E0E',
   blackKey: '#2B2B2B',
+  rowLine: '#FFFFFF0D',
   secondaryCard: '#171717',
   secondaryKnob: '#B9A48E',
   // By a grain's pitch: above its note, at it, and below it.
@@ -57,7 +58,7 @@ export const COLORS = {
 
 export const OPACITY = {
   waveform: 0.42,
-  waveGlow: 0.42,
+  waveGlow: 0.56,
   wavePeaks: 0.5,
   surfaceWaveform: 0.4,
   outsideRegion: 0.72,
@@ -147,7 +148,6 @@ const SIZES = {
   knobTravel: 200,
   displayMinHeight: 108,
   waveBar: 2,
-  waveBarPitch: 4,
   positionHandle: 9,
   keysMin: 64,
   keysMax: 150,
@@ -165,12 +165,13 @@ const SIZES = {
   minPitchRow: 36,
   ring: 52,
   ringLine: 2.5,
-  ringGlow: 210,
-  grainHead: 2.2,
-  grainScatter: 26,
+  ringGlow: 240,
+  grainHead: 2.5,
+  grainScatter: 28,
   grainOctave: 54,
   rubTravel: 500,
   playKnob: 52,
+  playKnobCell: 64,
   playKnobColumn: 96,
 
   // Modulators, Matrix and Settings

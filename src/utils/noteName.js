@@ -1,10 +1,24 @@
 const PITCH_CLASSES = 'C C♯ D D♯ E F F♯ G G♯ A A♯ B'.split(' ');
+const FLAT_PITCH_CLASSES = 'C D♭ D E♭ E F G♭ G A♭ A B♭ B'.split(' ');
 const NOTE_NAME = /^([a-g])([#♯b♭]?)(-?\d)$/i;
 const ACCIDENTALS = {'': 0, '#': 1, '♯': 1, b: -1, '♭': -1};
 
-/** MIDI note 60 is C4. */
+export function formatPitchClass(note, usesFlats = false) {
+  return (usesFlats ? FLAT_PITCH_CLASSES : PITCH_CLASSES)[note % 12];
+}
+
+/** MIDI note 60 is in octave 4. */
+export function formatOctave(note) {
+  return `${Math.floor(note / 12) - 1}`;
+}
+
+/** Returns the MIDI note of the C that starts `octave`. */
+export function getOctaveNote(octave) {
+  return (octave + 1) * 12;
+}
+
 export function formatNoteName(note) {
-  return `${PITCH_CLASSES[note % 12]}${Math.floor(note / 12) - 1}`;
+  return formatPitchClass(note) + formatOctave(note);
 }
 
 /** Returns the MIDI note of a name such as `F#3` or `Bb2`, or null. */
@@ -17,6 +31,6 @@ export function parseNoteName(text) {
   return (
     PITCH_CLASSES.indexOf(letter.toUpperCase()) +
     ACCIDENTALS[accidental.toLowerCase()] +
-    (Number(octave) + 1) * 12
+    getOctaveNote(Number(octave))
   );
 }

@@ -1,6 +1,7 @@
 import {createRandom} from '../engine/harness/signals';
 import {waitUntil} from '../support/waitUntil';
 import {openApp} from './support/app';
+import {turnHoldOn} from './support/playing';
 
 // TOUCH_STEPS is per tab. For example: TOUCH_SEED=7 TOUCH_STEPS=200 TOUCH_VIEW=1180x820
 const {TOUCH_SEED = 1, TOUCH_STEPS = 30, TOUCH_VIEW = '390x844'} = process.env;
@@ -74,14 +75,14 @@ function tapWhilePresent({page, touchscreen}, control) {
   return waitUntil(tapNextControl, point => !point);
 }
 
-function countNoteOns(page) {
+function countStartedTouches(page) {
   return page.evaluate(() => {
     const {audioEngine} = window.services;
-    const {noteOn} = audioEngine;
-    window.noteOnCount = 0;
-    audioEngine.noteOn = (...args) => {
-      window.noteOnCount += 1;
-      noteOn(...args);
+    const {startTouch} = audioEngine;
+    window.touchCount = 0;
+    audioEngine.startTouch = (...args) => {
+      window.touchCount += 1;
+      startTouch(...args);
     };
   });
 }
@@ -94,38 +95,61 @@ function listHeldNotes(page) {
   );
 }
 
-// openApp fails the test on any error in the console.
+async function openWithFuzzer() {
+  const viewport = {width: WIDTH, height: HEIGHT};
+  const app = await openApp({isFirstLaunch: true, viewport});
+  // With a listener, a file picker stays unanswered and blocks nothing.
+  app.page.on('filechooser', () => {});
+  await countStartedTouches(app.page);
+  const fuzzer = createTouchFuzzer(app.touchscreen, Number(TOUCH_SEED));
+  return {...app, fuzzer};
+}
+
+/** Touches at random, lifts every finger, and waits for the last note to end. */
+async function touchUntilSilent(app) {
+  const {page, fuzzer} = app;
+  for (let step = 0; step < TOUCH_STEPS; step += 1) {
+    await fuzzer.runStep();
+  }
+  await fuzzer.releaseFingers();
+  const holdButton = page.getByRole('switch', {name: 'Hold', checked: true});
+  // The button shows the engine's state one poll late.
+  await waitUntil(
+    () => tapWhilePresent(app, holdButton).then(() => listHeldNotes(page)),
+    notes => notes.length === 0,
+  );
+}
+
+// openApp fails a test on any error in the console.
 test(
   'random touches on every tab raise no error and leave no note held',
   async () => {
-    const viewport = {width: WIDTH, height: HEIGHT};
-    const app = await openApp({isFirstLaunch: true, viewport});
-    const {page, touchscreen} = app;
-    const touchFuzzer = createTouchFuzzer(touchscreen, Number(TOUCH_SEED));
-    // With a listener, a file picker stays unanswered and blocks nothing.
-    page.on('filechooser', () => {});
-    await countNoteOns(page);
-
+    const app = await openWithFuzzer();
+    const {page} = app;
     for (const name of TAB_NAMES) {
       await tapWhilePresent(
         app,
         page.getByRole('tab', {name, selected: false}),
       );
-      for (let step = 0; step < TOUCH_STEPS; step += 1) {
-        await touchFuzzer.runStep();
-      }
-      await touchFuzzer.releaseFingers();
-      await tapWhilePresent(
-        app,
-        page.getByRole('switch', {name: 'Hold', checked: true}),
-      );
-      await waitUntil(
-        () => listHeldNotes(page),
-        notes => notes.length === 0,
-      );
+      await touchUntilSilent(app);
     }
+    expect(await page.evaluate(() => window.touchCount)).toBeGreaterThan(0);
+  },
+  TIMEOUT_MS,
+);
 
-    expect(await page.evaluate(() => window.noteOnCount)).toBeGreaterThan(0);
+test.each(['off', 'on'])(
+  'random touches in the Play view with Hold %s raise no error and leave no note held',
+  async holdState => {
+    const app = await openWithFuzzer();
+    const {page} = app;
+    await page.getByRole('button', {name: 'Play', exact: true}).tap();
+    await page.getByLabel('Play surface').waitFor();
+    if (holdState === 'on') {
+      await turnHoldOn(page);
+    }
+    await touchUntilSilent(app);
+    expect(await page.evaluate(() => window.touchCount)).toBeGreaterThan(0);
   },
   TIMEOUT_MS,
 );

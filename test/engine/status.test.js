@@ -99,7 +99,7 @@ test('six dense voices share the markers, around the play position', async () =>
   await engine.loadSignal(createSine(440, {seconds: 2}));
   const chord = [55, 56, 57, 58, 59, 60].flatMap(note => noteOn(1, note));
 
-  const {playPosition} = playStatus(engine, 0.1, chord);
+  const {playPosition} = playStatus(engine, 0.19, chord);
 
   const positions = engine
     .getGrains()

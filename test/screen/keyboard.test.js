@@ -3,14 +3,19 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import {Path} from 'react-native-svg';
-import {KEYS} from '../../src/components/feature/keyboard/Keys/keyboardLayout';
-import {performAction, pressControl, setAppState} from './support/panel';
+import {getAnimatedStyle} from 'react-native-reanimated';
+import {STANDARD_KEYBOARD} from '../../src/components/feature/keyboard/Keys/keyboardLayout';
+import {getSlider} from './support/editors';
+import {
+  performAction,
+  pressControl,
+  sendTouchEvent,
+  setAppState,
+} from './support/panel';
 import {advanceTime, openTab, renderApp, setLayout} from './support/renderApp';
 
 const KEYS_SIZE = {width: 360, height: 100};
 const LOWEST_NOTE = 48;
-const TOUCH_MANAGER = {activate() {}, end() {}};
 
 async function renderKeyboard() {
   const {audioEngine} = (await renderApp()).services;
@@ -21,19 +26,14 @@ async function renderKeyboard() {
   return {audioEngine, getHeldNotes};
 }
 
-// fireGestureHandler cannot send touch events.
-async function sendTouch(handlerName, note, manager = TOUCH_MANAGER) {
-  const {left, width, height} = KEYS[note - LOWEST_NOTE];
-  const touch = {
+function sendTouch(handlerName, note, manager) {
+  const {left, width, height} = STANDARD_KEYBOARD.keys[note - LOWEST_NOTE];
+  const pointer = {
     id: note,
     x: (left + width / 2) * KEYS_SIZE.width,
     y: (height / 2) * KEYS_SIZE.height,
   };
-  getByGestureTestId('keys').handlers[handlerName](
-    {changedTouches: [touch], numberOfTouches: 1},
-    manager,
-  );
-  await advanceTime();
+  return sendTouchEvent('keys', handlerName, pointer, manager);
 }
 
 const pressKey = note => sendTouch('onTouchesDown', note);
@@ -46,36 +46,33 @@ async function dragWheel(label, distance) {
   await advanceTime();
 }
 
-/** Each lit key is one closed subpath of the white or the black layer. */
 function countLitKeys() {
-  const [white, black] = screen
-    .UNSAFE_getAllByType(Path)
-    .filter(({props}) => props.testID === 'lit keys')
-    .map(({props}) => props.jestAnimatedProps.value.d.split('Z').length - 1);
-  return {white, black};
+  return screen
+    .getAllByTestId('key light', {includeHiddenElements: true})
+    .filter(light => getAnimatedStyle(light).opacity === 1).length;
 }
 
-test('a touch plays its key with the velocity of its height', async () => {
-  const {audioEngine} = await renderKeyboard();
+test('a touch plays its key', async () => {
+  const {getHeldNotes} = await renderKeyboard();
   await pressKey(61);
-  expect(audioEngine.getCalls('noteOn')).toEqual([[61, 1, 80]]);
+  expect(getHeldNotes()).toEqual([61]);
 });
 
 test('a key is lit only while it is touched', async () => {
   await renderKeyboard();
   await pressKey(61);
   await advanceTime(100);
-  expect(countLitKeys()).toEqual({white: 0, black: 1});
+  expect(countLitKeys()).toBe(1);
   await releaseKey(61);
   await advanceTime(100);
-  expect(countLitKeys()).toEqual({white: 0, black: 0});
+  expect(countLitKeys()).toBe(0);
 });
 
 test('MIDI notes light their keys, within the shown octaves', async () => {
   const {audioEngine} = await renderKeyboard();
   [36, 60, 64].forEach(note => audioEngine.noteOn(note, 2, 100));
   await advanceTime(100);
-  expect(countLitKeys()).toEqual({white: 2, black: 0});
+  expect(countLitKeys()).toBe(2);
 });
 
 test('Octave up transposes the keys', async () => {
@@ -98,10 +95,10 @@ test.each([
   ],
   ['closing the view', () => screen.unmount()],
 ])('no note sticks after %s', async (_, endTouch) => {
-  const {audioEngine} = await renderKeyboard();
+  const {audioEngine, getHeldNotes} = await renderKeyboard();
   await pressKey(60);
   await endTouch(audioEngine);
-  expect(audioEngine.getCalls('noteOff')).toEqual([[60, 1, 64]]);
+  expect(getHeldNotes()).toEqual([]);
 });
 
 test('no note sticks when another gesture refuses the touch', async () => {
@@ -117,6 +114,7 @@ describe('a note under Hold', () => {
     await pressControl('switch', 'Hold');
     await pressKey(60);
     await releaseKey(60);
+    await advanceTime(100);
     return keyboard;
   }
 
@@ -157,13 +155,59 @@ test.each([
 );
 
 test.each([
-  ['Pitch wheel', 'springs back', [0xe0, 127, 127], [0xe0, 0, 64]],
-  ['Mod wheel', 'stays', [0xb0, 1, 127], [0xb0, 1, 127]],
-])('the %s %s after a drag', async (label, _, ...expectedMessages) => {
+  ['Pitch wheel', 'springs back', 'setPitchWheel', [1, 0]],
+  ['Mod wheel', 'stays', 'setModWheel', [1, 1]],
+])('the %s %s after a drag', async (label, _, callName, expectedValues) => {
   const {audioEngine} = await renderKeyboard();
   await openTools();
   await dragWheel(label, 500);
-  expect(audioEngine.getCalls('sendMidi').flat()).toEqual(expectedMessages);
+  expect(audioEngine.getCalls(callName).flat()).toEqual(expectedValues);
+});
+
+describe("the mod wheel shows the engine's value", () => {
+  test('when it opens', async () => {
+    const {audioEngine} = await renderKeyboard();
+    audioEngine.setModWheel(0.75);
+    await advanceTime(100);
+    await openTools();
+    await advanceTime(100);
+    expect(getSlider('Mod wheel')).toHaveAccessibilityValue({text: '75%'});
+  });
+
+  test('when something else changes it', async () => {
+    const {audioEngine} = await renderKeyboard();
+    await openTools();
+    await dragWheel('Mod wheel', 500);
+    await advanceTime(100);
+    audioEngine.setModWheel(0);
+    await advanceTime(100);
+    await advanceTime();
+    expect(getSlider('Mod wheel')).toHaveAccessibilityValue({text: '0%'});
+  });
+});
+
+describe('Keyboard options', () => {
+  async function openOptions() {
+    await renderKeyboard();
+    await openTools();
+    await pressControl('button', 'Keyboard options');
+  }
+
+  test('Wide keys ends the keyboard at the second E', async () => {
+    await openOptions();
+    await pressControl('switch', 'Wide keys');
+    await pressControl('button', 'Close');
+    expect(screen.getByRole('button', {name: 'E4'})).toBeVisible();
+    expect(screen.queryByRole('button', {name: 'F4'})).toBeNull();
+  });
+
+  test('the chosen scale is marked on its keys', async () => {
+    await openOptions();
+    await pressControl('radio', 'Major pentatonic');
+    await pressControl('button', 'Close');
+    const marks = screen.getAllByTestId(/3 scale mark$/);
+    expect(marks.map(({props}) => props.testID[0]).join('')).toBe('CDEGA');
+  });
 });
 
 test("the grain counter lists each voice's grains on a tap", async () => {

@@ -116,6 +116,15 @@ describe('the waveform', () => {
     expect(selectParam(store.getState(), 'position')).toBe(0.75);
   });
 
+  test('scrubs within the region', async () => {
+    const {store} = await renderWithSample();
+    act(() => {
+      store.dispatch(paramChanged({path: 'regionStart', value: 0.5}));
+    });
+    scrubThrough([200, 250, 273]);
+    expect(selectParam(store.getState(), 'position')).toBe(0.5);
+  });
+
   test('makes one undo step of a scrub', async () => {
     const {store} = await renderWithSample();
     scrubThrough([36, 100, 200, 273]);

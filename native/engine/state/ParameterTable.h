@@ -20,7 +20,7 @@ inline constexpr int kMaxDelaySeconds = 4;
 inline constexpr int kMaxSampleSeconds = 60;
 inline constexpr std::int64_t kMaxSampleFileBytes = 2147483648;
 inline constexpr int kMaxRecordingSeconds = 1800;
-inline constexpr int kMaxGrainMarkers = 64;
+inline constexpr int kMaxGrainMarkers = 192;
 }  // namespace limits
 
 inline constexpr std::array<const char*, 3> kDirectionLabels = {{

@@ -5,7 +5,9 @@ import {PresetBar} from '../../components/feature/presets/PresetBar';
 import {PresetDialogs} from '../../components/feature/presets/PresetDialogs';
 import {FinishedRecordingSheet} from '../../components/feature/recordings/FinishedRecordingSheet';
 import {SampleRecorderSheet} from '../../components/feature/sampleRecorder/SampleRecorderSheet';
+import {useSetting} from '../../hooks/useSetting';
 import {useTheme} from '../../hooks/useTheme';
+import {ROUTE_NAMES} from '../config/routeNames';
 import {TabBar} from '../TabBar';
 import {useStyles} from './style';
 
@@ -14,13 +16,15 @@ export function TabLayout({state, navigation, children}) {
   const styles = useStyles();
   const {layout} = useTheme();
   const insets = useSafeAreaInsets();
+  const [isPlayViewOpen] = useSetting('isPlayViewOpen');
+  const isPanelShown = state.routes[state.index].name === ROUTE_NAMES.panel;
   const marginBottom = layout.hasTabRail ? insets.bottom : 0;
   return (
     <View style={[styles.root, {marginTop: insets.top, marginBottom}]}>
       <View style={styles.main}>
         <PresetBar />
         <View style={styles.screen}>{children}</View>
-        <KeyboardDock />
+        <KeyboardDock isHidden={isPanelShown && isPlayViewOpen} />
       </View>
       <TabBar selectedIndex={state.index} onSelect={navigation.navigate} />
       <PresetDialogs />

@@ -4,11 +4,13 @@ import {ChipGroup} from '../../components/common/ChipGroup';
 import {MeasuredView} from '../../components/common/MeasuredView';
 import {ControlCard} from '../../components/feature/panel/ControlCard';
 import {MainDisplay} from '../../components/feature/panel/MainDisplay';
+import {PlayView} from '../../components/feature/play/PlayView';
 import {
   DISPLAY_SECTION,
   PANEL_SECTIONS,
   TABLET_ROWS,
 } from '../../constants/panelSections';
+import {useSetting} from '../../hooks/useSetting';
 import {useTheme} from '../../hooks/useTheme';
 import {getPanelLayout} from './panelLayout';
 import {useStyles} from './Panel.style';
@@ -89,10 +91,14 @@ function SectionedPanel({layout, sectionName, onSectionChange}) {
 
 export function PanelScreen() {
   const theme = useTheme();
+  const [isPlayViewOpen] = useSetting('isPlayViewOpen');
   const [sectionName, setSectionName] = useState(null);
   return (
     <MeasuredView>
       {size => {
+        if (isPlayViewOpen) {
+          return <PlayView size={size} />;
+        }
         const layout = getPanelLayout(theme, size);
         return layout.hasSections ? (
           <SectionedPanel

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import App from '../../../src/App';
 import {MeasuredView} from '../../../src/components/common/MeasuredView';
 import {loadPatch} from './editors';
@@ -37,6 +38,20 @@ export async function pressControl(role, name) {
 export function openSection(name) {
   const chips = within(screen.getByLabelText('Section'));
   fireEvent.press(chips.getByRole('radio', {name}));
+}
+
+/** Calls a multi-touch gesture's handler, which fireGestureHandler cannot. */
+export async function sendTouchEvent(
+  gestureTestId,
+  handlerName,
+  pointer,
+  manager = {activate() {}, end() {}},
+) {
+  getByGestureTestId(gestureTestId).handlers[handlerName](
+    {changedTouches: [pointer], numberOfTouches: 1},
+    manager,
+  );
+  await advanceTime();
 }
 
 export function performAction(element, actionName) {

@@ -1,21 +1,100 @@
+import {getOutlinePath} from '../../../src/components/common/WaveformPlot/outlinePath';
 import {
-  getBarsPath,
-  getGrainPaths,
-} from '../../../src/components/feature/panel/waveformShape';
+  createCloud,
+  EMPTY_PATH,
+} from '../../../src/components/feature/panel/GrainClouds/cloudShape';
+import {createGrainHistory} from '../../../src/components/feature/panel/GrainClouds/createGrainHistory';
+import {GRAIN_FIELDS} from '../../../src/constants/grainMarkers';
 
-const SIZE = {width: 8, height: 100};
+const PROJECTION = {
+  getStartX: grain => 1000 * grain.position,
+  getY: () => 200,
+  getSpan: grain => 1000 * grain.length,
+};
+const METRICS = {side: 100, headRadius: 2, scatterHeight: 0, octaveHeight: 40};
 
-test('a bar shows the highest peak of its span', () => {
-  expect(getBarsPath([0, 0, 0.1, 0.5], SIZE, 4)).toBe(
-    'M2.0 50.0v0.1M6.0 7.0v86.0',
-  );
+const createGrain = fields => ({
+  position: 0.5,
+  pan: 0,
+  level: 1,
+  length: 0.04,
+  direction: 1,
+  pitch: 0,
+  id: 0.5,
+  progress: 1,
+  note: 60,
+  touchId: -1,
+  fade: 0,
+  ...fields,
 });
 
-test('a grain is drawn at its position and pan, in the tier of its level', () => {
-  const grains = [0.25, -1, 0.1, ...Array(7).fill(0), 0.5, 0, 0.8];
-  expect(getGrainPaths(grains, SIZE, 3)).toEqual([
-    'M2.0 6.0h.1',
-    '',
-    'M4.0 50.0h.1',
-  ]);
+const drawGrains = (...fieldsOfGrains) =>
+  createCloud(fieldsOfGrains.map(createGrain), PROJECTION, METRICS);
+
+/** Returns the distance in points from the first streak's tail to its head. */
+function measureStreak(fields) {
+  const [, tailX, headX] = /M(\d+) \d+L(\d+)/.exec(drawGrains(fields).paths[1]);
+  return (headX - tailX) / 10;
+}
+
+test('a one-column transient keeps its height in a narrower waveform', () => {
+  const path = getOutlinePath([0, 0, 0, 1, 0, 0], {width: 2, height: 100});
+  expect(path).toBe('M0.5 49.6L1.5 3.0L1.5 97.0L0.5 50.4Z');
+});
+
+describe('the grain history', () => {
+  const encodeGrains = (...fieldsOfGrains) =>
+    fieldsOfGrains
+      .map(createGrain)
+      .flatMap(grain => Object.keys(GRAIN_FIELDS).map(name => grain[name]));
+
+  test('groups grains by touch, and by note where they have none', () => {
+    const groups = createGrainHistory()(
+      encodeGrains({touchId: 1}, {touchId: 2}, {}, {note: 64}, {touchId: 1}),
+    );
+    expect(groups.map(({length}) => length)).toEqual([2, 1, 1, 1]);
+  });
+
+  test('fades a grain that has ended, and only that one', () => {
+    const addPoll = createGrainHistory();
+    addPoll(encodeGrains({id: 0.1}, {id: 0.2}));
+    const [grains] = addPoll(encodeGrains({id: 0.2}));
+    expect(grains.map(({id, fade}) => [id, fade > 0])).toEqual([
+      [0.2, false],
+      [0.1, true],
+    ]);
+  });
+
+  test('is empty soon after the last grain', () => {
+    const addPoll = createGrainHistory();
+    addPoll(encodeGrains({}));
+    expect(Array.from({length: 40}, () => addPoll([])).at(-1)).toEqual([]);
+  });
+});
+
+test("a streak is as long as its grain's part of the sample", () => {
+  expect([0.02, 0.04].map(length => measureStreak({length}))).toEqual([20, 40]);
+});
+
+test('a reversed grain points left', () => {
+  expect(measureStreak({direction: -1})).toBe(-40);
+});
+
+test.each([
+  [12, 0],
+  [0.1, 1],
+  [-7, 2],
+])('a pitch offset of %d semitones has colour %i', (pitch, expectedIndex) => {
+  const {paths} = drawGrains({pitch});
+  expect(paths.findIndex(path => path !== EMPTY_PATH)).toBe(expectedIndex);
+});
+
+test('a wide cloud stretches its drawing in place of enlarging it', () => {
+  const {transform} = drawGrains({position: 0.1}, {position: 0.86});
+  expect(Object.assign({}, ...transform)).toEqual({
+    translateX: 500,
+    translateY: 200,
+    scaleX: 8.04,
+    scaleY: 1,
+  });
 });

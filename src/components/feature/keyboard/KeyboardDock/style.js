@@ -3,8 +3,14 @@ import {createStylesHook} from '../../../../hooks/useTheme';
 const KEYS_HEIGHT_SHARE = 0.122;
 
 export const useStyles = createStylesHook(({layout, sizes, spacing}) => ({
-  toolRow: {flexDirection: 'row', marginBottom: spacing.xxs},
-  panic: {marginRight: spacing.xs},
+  toolRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginBottom: spacing.xxs,
+    marginRight: (sizes.control - sizes.touchTarget) / 2,
+  },
+  tools: {flexDirection: 'row'},
   keyRow: {
     height: Math.round(
       Math.min(

@@ -1,100 +1,126 @@
-import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useAnimatedProps, useDerivedValue} from 'react-native-reanimated';
-import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
+import Svg, {Path, Stop} from 'react-native-svg';
 import {useEngineStatus} from '../../../../hooks/useEngineStatus';
 import {useSvgId} from '../../../../hooks/useSvgId';
 import {useTheme} from '../../../../hooks/useTheme';
-import {BLACK_KEYS, getKeyFlags, WHITE_KEYS} from './keyboardLayout';
-import {AnimatedPath} from '../../../common/AnimatedPath';
+import {GradientFill} from '../../../common/GradientFill';
+import {VerticalGradient} from '../../../common/VerticalGradient';
+import {useStyles} from './style';
 
-/** Returns `[{index, path}]`: each key's outline, with a rounded front. */
-function getOutlines(keys, size, {inset, radius}) {
-  return keys.map(key => {
-    const left = key.left * size.width + inset;
-    const right = (key.left + key.width) * size.width - inset;
-    const bottom = key.height * size.height - inset;
-    const path =
-      `M${left} 0H${right}V${bottom - radius}q0 ${radius} ${-radius} ${radius}` +
-      `H${left + radius}q${-radius} 0 ${-radius} ${-radius}Z`;
-    return {index: key.index, path};
-  });
+function getKeyFrame(key, size, inset) {
+  return {
+    left: key.left * size.width + inset,
+    width: key.width * size.width - 2 * inset,
+    height: key.height * size.height - inset,
+  };
 }
 
-const joinPaths = outlines => outlines.map(({path}) => path).join('');
+/** Returns the outline of a key's frame, with a rounded front. */
+function getOutline({left, width, height}, radius) {
+  return (
+    `M${left} 0h${width}V${height - radius}q0 ${radius} ${-radius} ${radius}` +
+    `H${left + radius}q${-radius} 0 ${-radius} ${-radius}Z`
+  );
+}
 
-function KeyLayer({outlines, litFlags, fill, litFill}) {
-  const litProps = useAnimatedProps(() => ({
-    d: outlines.reduce(
-      (litPath, {index, path}) =>
-        litFlags.get()[index] === '1' ? litPath + path : litPath,
-      'M0 0',
-    ),
+/** Fades in over its key, so that a note repaints no drawing. */
+function KeyLight({index, litFlags, frame}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const litStyle = useAnimatedStyle(() => ({
+    opacity: Number(litFlags.get()[index]),
   }));
   return (
-    <>
-      <Path d={joinPaths(outlines)} fill={fill} />
-      <AnimatedPath testID="lit keys" animatedProps={litProps} fill={litFill} />
-    </>
+    <Animated.View testID="key light" style={[styles.light, frame, litStyle]}>
+      <GradientFill
+        startColor={colors.accentEnd}
+        endColor={colors.accentStart}
+      />
+    </Animated.View>
+  );
+}
+
+function KeyLayer({
+  keys,
+  size,
+  inset,
+  topColor,
+  frontColor,
+  hasRims,
+  litFlags,
+}) {
+  const {colors, sizes} = useTheme();
+  const id = useSvgId();
+  const height = keys[0].height * size.height;
+  const getPath = pathInset =>
+    keys
+      .map(key =>
+        getOutline(getKeyFrame(key, size, pathInset), sizes.keyRadius),
+      )
+      .join('');
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg width={size.width} height={height}>
+        <VerticalGradient id={id} height={height}>
+          <Stop offset="0" stopColor={topColor} />
+          <Stop offset="0.9" stopColor={frontColor} />
+        </VerticalGradient>
+        {hasRims && <Path d={getPath(0)} fill={colors.background} />}
+        <Path d={getPath(inset)} fill={`url(#${id})`} />
+      </Svg>
+      {keys.map(key => (
+        <KeyLight
+          key={key.index}
+          index={key.index}
+          litFlags={litFlags}
+          frame={getKeyFrame(key, size, inset)}
+        />
+      ))}
+    </View>
   );
 }
 
 /** Lights the touched keys at once, and the engine's held notes as polled. */
-export function KeysDrawing({size, lowestNote, touchedNotes}) {
+export function KeysDrawing({keyboard, size, lowestNote, touchedNotes}) {
   const {colors, sizes} = useTheme();
-  const id = useSvgId();
   const status = useEngineStatus();
-  // A string, so that an unchanged poll redraws nothing.
+  const keyCount = keyboard.keys.length;
+  // A '0' or '1' for each key: as a string, an unchanged poll updates nothing.
   const litFlags = useDerivedValue(() => {
-    const heldVoices = status.get().voices.filter(voice => !voice.isReleased);
-    const notes = heldVoices.map(voice => voice.note);
-    return getKeyFlags(notes.concat(touchedNotes.get()), lowestNote);
+    const notes = status
+      .get()
+      .voices.filter(voice => !voice.isReleased)
+      .map(voice => Math.round(voice.note))
+      .concat(touchedNotes.get());
+    let flags = '';
+    for (let index = 0; index < keyCount; index += 1) {
+      flags += notes.includes(lowestNote + index) ? '1' : '0';
+    }
+    return flags;
   });
-  const outlines = useMemo(() => {
-    const {keyGap, keyRadius: radius} = sizes;
-    return {
-      white: getOutlines(WHITE_KEYS, size, {inset: keyGap / 2, radius}),
-      blackRim: getOutlines(BLACK_KEYS, size, {inset: 0, radius}),
-      black: getOutlines(BLACK_KEYS, size, {inset: keyGap, radius}),
-    };
-  }, [size, sizes]);
-  const gradients = {
-    white: [colors.whiteKeyTop, colors.whiteKey],
-    black: [colors.blackKeyTop, colors.blackKey],
-    lit: [colors.accentEnd, colors.accentStart],
-  };
-  const getFill = name => `url(#${id}${name})`;
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width={size.width} height={size.height}>
-        <Defs>
-          {Object.entries(gradients).map(([name, [topColor, bottomColor]]) => (
-            <LinearGradient
-              key={name}
-              id={id + name}
-              x1="0"
-              y1="0"
-              x2="0"
-              y2="1">
-              <Stop offset="0" stopColor={topColor} />
-              <Stop offset="0.9" stopColor={bottomColor} />
-            </LinearGradient>
-          ))}
-        </Defs>
-        <KeyLayer
-          outlines={outlines.white}
-          litFlags={litFlags}
-          fill={getFill('white')}
-          litFill={getFill('lit')}
-        />
-        <Path d={joinPaths(outlines.blackRim)} fill={colors.background} />
-        <KeyLayer
-          outlines={outlines.black}
-          litFlags={litFlags}
-          fill={getFill('black')}
-          litFill={getFill('lit')}
-        />
-      </Svg>
+      <KeyLayer
+        keys={keyboard.whiteKeys}
+        size={size}
+        inset={sizes.keyGap / 2}
+        topColor={colors.whiteKeyTop}
+        frontColor={colors.whiteKey}
+        litFlags={litFlags}
+      />
+      <KeyLayer
+        hasRims
+        keys={keyboard.blackKeys}
+        size={size}
+        inset={sizes.keyGap}
+        topColor={colors.blackKeyTop}
+        frontColor={colors.blackKey}
+        litFlags={litFlags}
+      />
     </View>
   );
 }

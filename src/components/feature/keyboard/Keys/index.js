@@ -1,71 +1,62 @@
-import {useEffect, useMemo} from 'react';
+import {memo, useEffect, useMemo} from 'react';
 import {View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {scheduleOnRN} from 'react-native-worklets';
-import {useIsAppActive} from '../../../../hooks/useIsAppActive';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {useSharedValue} from 'react-native-reanimated';
 import {useLayoutSize} from '../../../../hooks/useLayoutSize';
+import {useMultiTouchGesture} from '../../../../hooks/useMultiTouchGesture';
+import {useServices} from '../../../../hooks/useServices';
+import {useSetting} from '../../../../hooks/useSetting';
 import {useStableCallback} from '../../../../hooks/useStableCallback';
-import {findKeyAt} from './keyboardLayout';
+import {getOctaveNote} from '../../../../utils/noteName';
 import {SystemGestureExclusion} from '../../../common/SystemGestureExclusion';
+import {tapBriefly} from '../tapBriefly';
+import {useCanPlay} from '../useCanPlay';
+import {createKeyTracker} from './createKeyTracker';
+import {STANDARD_KEYBOARD, WIDE_KEYBOARD} from './keyboardLayout';
 import {KeysDrawing} from './KeysDrawing';
 import {KeyTargets} from './KeyTargets';
 import {useStyles} from './style';
 
-/** One gesture follows every finger, so that a touch can slide between keys. */
-function useKeysGesture({tracker, lowestNote, size, isEnabled}) {
-  const forEachTouch = (touches, handleTouch) =>
-    touches.forEach(({id, x, y}) => {
-      const {index, velocity} = findKeyAt(x / size.width, y / size.height);
-      handleTouch(id, lowestNote + index, velocity);
-    });
-  const startTouches = useStableCallback(touches =>
-    forEachTouch(touches, tracker.startTouch),
-  );
-  const moveTouches = useStableCallback(touches =>
-    forEachTouch(touches, tracker.moveTouch),
-  );
-  const isReady = isEnabled && size !== null;
+// How far down a key a screen reader's activation presses it.
+const ACTIVATION_DEPTH = 0.75;
 
-  return useMemo(() => {
-    const endTouches = touches =>
-      touches.forEach(({id}) => tracker.endTouch(id));
-    const cancelTouches = touches =>
-      tracker.cancelTouches(touches?.map(({id}) => id));
-    return Gesture.Manual()
-      .withTestId('keys')
-      .enabled(isReady)
-      .onTouchesDown(({changedTouches}, manager) => {
-        // In this order: a refused activation cancels the touches at once.
-        scheduleOnRN(startTouches, changedTouches);
-        manager.activate();
-      })
-      .onTouchesMove(({changedTouches}) =>
-        scheduleOnRN(moveTouches, changedTouches),
-      )
-      .onTouchesUp(({changedTouches, numberOfTouches}, manager) => {
-        scheduleOnRN(endTouches, changedTouches);
-        if (numberOfTouches === 0) {
-          manager.end();
-        }
-      })
-      .onTouchesCancelled(({changedTouches}) =>
-        scheduleOnRN(cancelTouches, changedTouches),
-      )
-      .onFinalize(() => scheduleOnRN(cancelTouches));
-  }, [isReady, moveTouches, startTouches, tracker]);
-}
-
-export function Keys({lowestNote, tracker, touchedNotes, isEnabled}) {
+export const Keys = memo(function PianoKeys() {
   const styles = useStyles();
+  const {audioEngine} = useServices();
+  const canPlay = useCanPlay();
   const [size, onLayout] = useLayoutSize();
-  const isAppActive = useIsAppActive();
-  const gesture = useKeysGesture({tracker, lowestNote, size, isEnabled});
-
-  // An octave shift, the background or a collapse ends the touched notes.
-  useEffect(
-    () => () => tracker.cancelTouches(),
-    [isAppActive, lowestNote, tracker],
+  const [lowestOctave] = useSetting('lowestOctave');
+  const [hasWideKeys] = useSetting('hasWideKeys');
+  const keyboard = hasWideKeys ? WIDE_KEYBOARD : STANDARD_KEYBOARD;
+  const lowestNote = getOctaveNote(lowestOctave);
+  const touchedNotes = useSharedValue([]);
+  const getLayout = useStableCallback(() => ({keyboard, lowestNote, size}));
+  const tracker = useMemo(
+    () =>
+      createKeyTracker({
+        audioEngine,
+        getLayout,
+        onTouchedNotesChange: notes => touchedNotes.set(notes),
+      }),
+    [audioEngine, getLayout, touchedNotes],
   );
+  const gesture = useMultiTouchGesture({
+    testId: 'keys',
+    tracker,
+    isEnabled: canPlay && size !== null,
+  });
+
+  // The fingers are on other keys after a shift or a rotation.
+  useEffect(
+    () => tracker.cancelAllPointers,
+    [keyboard, lowestNote, size?.width, tracker],
+  );
+
+  const activateKey = ({left, width, height}) =>
+    tapBriefly(tracker, {
+      x: (left + width / 2) * size.width,
+      y: height * ACTIVATION_DEPTH * size.height,
+    });
 
   return (
     <GestureDetector gesture={gesture}>
@@ -73,21 +64,23 @@ export function Keys({lowestNote, tracker, touchedNotes, isEnabled}) {
         testID="keys"
         collapsable={false}
         onLayout={onLayout}
-        style={[styles.keys, !isEnabled && styles.disabled]}>
-        <SystemGestureExclusion />
+        style={[styles.keys, !canPlay && styles.disabled]}>
         {size && (
           <KeysDrawing
+            keyboard={keyboard}
             size={size}
             lowestNote={lowestNote}
             touchedNotes={touchedNotes}
           />
         )}
         <KeyTargets
+          keyboard={keyboard}
           lowestNote={lowestNote}
-          tracker={tracker}
-          isEnabled={isEnabled}
+          isEnabled={canPlay}
+          onActivate={activateKey}
         />
+        <SystemGestureExclusion />
       </View>
     </GestureDetector>
   );
-}
+});

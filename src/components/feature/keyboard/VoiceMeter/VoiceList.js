@@ -8,7 +8,7 @@ const MAX_GRAIN_COUNT = findParameter('grainCount').max;
 
 function VoiceRow({voice: {note, grainCount, isReleased}}) {
   const styles = useStyles();
-  const name = formatNoteName(note);
+  const name = formatNoteName(Math.round(note));
   const width = `${(100 * grainCount) / MAX_GRAIN_COUNT}%`;
   return (
     <View
@@ -31,11 +31,14 @@ function VoiceRow({voice: {note, grainCount, isReleased}}) {
   );
 }
 
-/** Floats above the strip and takes no touches, so that playing can go on. */
-export function VoiceList({voices}) {
+/** Floats beside the meter and takes no touches, so that playing can go on. */
+export function VoiceList({voices, isBelow}) {
   const styles = useStyles();
   return (
-    <View role="list" aria-label="Grains per voice" style={styles.list}>
+    <View
+      role="list"
+      aria-label="Grains per voice"
+      style={[styles.list, isBelow ? styles.listBelow : styles.listAbove]}>
       <Typography variant="label" tone="textSecondary">
         {voices.length > 0
           ? 'Grains per voice'

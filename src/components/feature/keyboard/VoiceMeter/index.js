@@ -17,7 +17,7 @@ const AUDIO_STATE_TEXT = {
 };
 
 /** Voices, grain counter and output level; a tap lists the grains per voice. */
-export function VoiceMeter() {
+export function VoiceMeter({isListBelow = false}) {
   const styles = useStyles();
   const voices = useVoices();
   const audioState = useSelector(selectAudioState);
@@ -45,7 +45,7 @@ export function VoiceMeter() {
         </View>
         <LevelMeter />
       </Touchable>
-      {isListOpen && <VoiceList voices={voices} />}
+      {isListOpen && <VoiceList voices={voices} isBelow={isListBelow} />}
     </View>
   );
 }

@@ -44,7 +44,6 @@ export const useStyles = createStylesHook(
       list: {
         position: 'absolute',
         right: 0,
-        bottom: sizes.touchTarget,
         width: sizes.voiceListWidth,
         gap: spacing.xs,
         padding: spacing.md,
@@ -55,6 +54,8 @@ export const useStyles = createStylesHook(
         borderRadius: radii.control,
         boxShadow: `0 ${spacing.xs}px ${spacing.lg}px ${colors.scrim}`,
       },
+      listAbove: {bottom: sizes.touchTarget},
+      listBelow: {top: sizes.touchTarget},
       voiceRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
       voiceName: {width: spacing.xxl},
       voiceCount: {width: spacing.xxl, textAlign: 'right'},

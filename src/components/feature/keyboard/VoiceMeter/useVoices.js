@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {useEngineStatusListener} from '../../../../hooks/useEngineStatus';
 
-// Grain counts change on every poll: faster than this they are unreadable.
+// Grain counts, and a gliding note, change on every poll: too fast to read.
 const POLLS_PER_COUNT_UPDATE = 8;
 
 function hasSameFields(voices, otherVoices, fields) {
@@ -13,15 +13,15 @@ function hasSameFields(voices, otherVoices, fields) {
   );
 }
 
-/** Follows notes at once, and their grain counts about four times a second. */
+/** Follows voices at once, and their notes and grain counts four times a second. */
 export function useVoices() {
   const [voices, setVoices] = useState([]);
   const pollCount = useRef(0);
   useEngineStatusListener(status => {
     pollCount.current += 1;
-    const fields = ['note', 'isReleased'];
+    const fields = ['isReleased'];
     if (pollCount.current % POLLS_PER_COUNT_UPDATE === 0) {
-      fields.push('grainCount');
+      fields.push('note', 'grainCount');
     }
     if (!hasSameFields(voices, status.voices, fields)) {
       setVoices(status.voices);

@@ -39,9 +39,17 @@ function usePercent(position, origin) {
 
 /**
  * Drags the shared `position` (0 to 1), which springs back to `restPosition`
- * if there is one. `onChange` must keep its identity.
+ * if there is one, and reports a drag in the optional shared `isDragging`.
+ * `onChange` must keep its identity.
  */
-export function Wheel({name, position, restPosition, isHorizontal, onChange}) {
+export function Wheel({
+  name,
+  position,
+  restPosition,
+  isDragging,
+  isHorizontal,
+  onChange,
+}) {
   const styles = useStyles();
   const {sizes} = useTheme();
   const [size, onLayout] = useLayoutSize();
@@ -56,6 +64,7 @@ export function Wheel({name, position, restPosition, isHorizontal, onChange}) {
       Gesture.Pan()
         .withTestId(label)
         .minDistance(0)
+        .onBegin(() => isDragging?.set(true))
         .onChange(({changeX, changeY}) => {
           const change = isHorizontal ? changeX : -changeY;
           const nextPosition = clamp(position.get() + change / travel, 0, 1);
@@ -63,11 +72,12 @@ export function Wheel({name, position, restPosition, isHorizontal, onChange}) {
           scheduleOnRN(onChange, nextPosition);
         })
         .onFinalize(() => {
+          isDragging?.set(false);
           const finalPosition = restPosition ?? position.get();
           position.set(finalPosition);
           scheduleOnRN(onChange, finalPosition);
         }),
-    [isHorizontal, label, onChange, position, restPosition, travel],
+    [isDragging, isHorizontal, label, onChange, position, restPosition, travel],
   );
   const thumbStyle = useAnimatedStyle(() => {
     const offset = position.get() * travel;

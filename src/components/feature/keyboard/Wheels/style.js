@@ -3,7 +3,11 @@ import {createStylesHook} from '../../../../hooks/useTheme';
 export const useStyles = createStylesHook(
   ({colors, radii, sizes, spacing}) => ({
     wheels: {flexDirection: 'row'},
-    horizontalWheels: {flex: 1},
+    horizontalWheels: {
+      flexGrow: 1,
+      flexBasis: sizes.horizontalWheelsWidth,
+      height: sizes.touchTarget,
+    },
     horizontalWheel: {
       flex: 1,
       paddingRight: spacing.xs + spacing.xxs,

@@ -76,7 +76,7 @@ function LowCpuBanner({isWaveShown, onShowEnvelopes}) {
   );
 }
 
-function MostUrgentBanner({hasSoundSource, isWaveShown, onShowEnvelopes}) {
+function MostUrgentBanner({needsHint, isWaveShown, onShowEnvelopes}) {
   const fileImport = useSelector(selectFileImport);
   const audioProblem = AUDIO_PROBLEMS[useSelector(selectAudioState)];
   const isOverloaded = useEngineStatusValue(({load}, wasHigh) =>
@@ -97,10 +97,8 @@ function MostUrgentBanner({hasSoundSource, isWaveShown, onShowEnvelopes}) {
       />
     );
   }
-  // The wave view shows this hint in place of its picture.
   return (
-    !hasSoundSource &&
-    !isWaveShown && (
+    needsHint && (
       <Banner icon={Info} title={NO_SOURCE_HINT}>
         <InjectButton title="Inject" label="Inject oscillator" />
       </Banner>
@@ -108,18 +106,20 @@ function MostUrgentBanner({hasSoundSource, isWaveShown, onShowEnvelopes}) {
   );
 }
 
-/** One message at a time: over the bottom of a picture, or below the hint. */
-export function DisplayBanner() {
+/**
+ * One message at a time, over the bottom of a picture. With `hasOwnHint`, the
+ * parent shows the no-source hint in its picture's place, above the message.
+ */
+export function DisplayBanner({hasOwnHint = false}) {
   const styles = useStyles();
   const hasSoundSource = useSelector(selectHasSoundSource);
   const [mainDisplay, setMainDisplay] = useSetting('mainDisplay');
-  const isWaveShown = mainDisplay === 'wave';
-  const isOverPicture = hasSoundSource || !isWaveShown;
+  const isOverPicture = hasSoundSource || !hasOwnHint;
   return (
     <View style={[styles.dock, isOverPicture && styles.overlay]}>
       <MostUrgentBanner
-        hasSoundSource={hasSoundSource}
-        isWaveShown={isWaveShown}
+        needsHint={!hasSoundSource && !hasOwnHint}
+        isWaveShown={mainDisplay === 'wave'}
         onShowEnvelopes={() => setMainDisplay('env')}
       />
     </View>

@@ -2,9 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import {View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import {selectHasGrainSource, selectParams} from '../../../../stores/selectors';
-import {getInjectedLevels} from '../waveformShape';
+import {getInjectedLevels} from './generatorShape';
 import {GradientStroke} from '../../../common/GradientStroke';
-import {GrainMarkers} from '../GrainMarkers';
+import {SourceGrains} from '../GrainClouds/SourceGrains';
 
 const CYCLE_COUNT = 4;
 const AMPLITUDE_SHARE = 0.36;
@@ -23,21 +23,26 @@ export function selectGeneratorMix(state) {
   };
 }
 
-/** With no sample, a grain's marker crosses the picture during its life. */
-export function InjectedSource({size}) {
-  const isFocused = useIsFocused();
-  const params = useSelector(selectGeneratorMix, shallowEqual);
-  const points = getInjectedLevels(params, CYCLE_COUNT).map(
+/** An illustration of the oscillator and the noise, as they are mixed. */
+export function GeneratorPlot({size}) {
+  const mix = useSelector(selectGeneratorMix, shallowEqual);
+  const points = getInjectedLevels(mix, CYCLE_COUNT).map(
     (level, index, {length}) => {
       const x = (index / (length - 1)) * size.width;
       const y = (0.5 - level * AMPLITUDE_SHARE) * size.height;
       return `${x.toFixed(1)} ${y.toFixed(1)}`;
     },
   );
+  return <GradientStroke path={`M${points.join('L')}`} size={size} />;
+}
+
+/** With no sample, the grains are scattered across the picture. */
+export function InjectedSource({size}) {
+  const isFocused = useIsFocused();
   return (
     <View accessible role="img" aria-label="Injected source">
-      <GradientStroke path={`M${points.join('L')}`} size={size} />
-      {isFocused && <GrainMarkers size={size} />}
+      <GeneratorPlot size={size} />
+      {isFocused && <SourceGrains size={size} />}
     </View>
   );
 }

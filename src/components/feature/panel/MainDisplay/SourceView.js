@@ -1,14 +1,11 @@
 import {ActivityIndicator} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useTheme} from '../../../../hooks/useTheme';
-import {
-  selectHasSoundSource,
-  selectPeaks,
-  selectSample,
-} from '../../../../stores/selectors';
+import {selectHasSoundSource, selectSample} from '../../../../stores/selectors';
 import {MeasuredView} from '../../../common/MeasuredView';
 import {InjectedSource} from '../InjectedSource';
 import {Waveform} from '../Waveform';
+import {useWaveformLevels} from '../Waveform/useWaveformLevels';
 import {NoSourceHint} from './NoSourceHint';
 import {SourceFooter} from './SourceFooter';
 import {useStyles} from './style';
@@ -16,9 +13,9 @@ import {useStyles} from './style';
 function SampleView({size}) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const peaks = useSelector(selectPeaks);
-  return peaks ? (
-    <Waveform peaks={peaks} size={size} />
+  const levels = useWaveformLevels();
+  return levels ? (
+    <Waveform levels={levels} size={size} />
   ) : (
     <ActivityIndicator
       aria-label="Loading sample"

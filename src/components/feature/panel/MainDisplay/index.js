@@ -45,7 +45,7 @@ function DisplayContent({size}) {
           hasTwoRows={height >= TWO_ROWS_MIN_HEIGHT}
         />
       )}
-      <DisplayBanner />
+      <DisplayBanner hasOwnHint={mainDisplay === 'wave'} />
     </>
   );
 }

@@ -5,70 +5,57 @@ import Animated, {
   useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
-import Svg, {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
 import {useEngineStatus} from '../../../../hooks/useEngineStatus';
 import {useParameter} from '../../../../hooks/useParameter';
-import {useSvgId} from '../../../../hooks/useSvgId';
 import {useTheme} from '../../../../hooks/useTheme';
 import {clamp} from '../../../../utils/parameterScale';
-import {GradientStroke} from '../../../common/GradientStroke';
+import {RadialGlow} from '../../../common/RadialGlow';
+import {WaveformPlot} from '../../../common/WaveformPlot';
 import {useStyles} from './style';
 
 function useTranslation(x) {
   return useAnimatedStyle(() => ({transform: [{translateX: x.get()}]}));
 }
 
-function RangeGlow({width, height}) {
-  const {colors, opacity} = useTheme();
-  const id = useSvgId();
-  const stopColor = colors.accent;
-  return (
-    <Svg width={width} height={height}>
-      <Defs>
-        <RadialGradient id={id} cx="0.5" cy="0.5" fx="0.5" fy="0.5" r="0.5">
-          <Stop
-            offset="0"
-            stopColor={stopColor}
-            stopOpacity={opacity.waveGlow}
-          />
-          <Stop offset="1" stopColor={stopColor} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Rect width={width} height={height} fill={`url(#${id})`} />
-    </Svg>
-  );
-}
-
-/** A window onto the bars at full colour. Only transforms change per frame. */
-const RandomRange = memo(function Range({playX, barsPath, size}) {
+/** A window onto the waveform at full colour. Only transforms change per frame. */
+const RandomRange = memo(function Range({playX, levels, region, size}) {
   const styles = useStyles();
   const {sizes} = useTheme();
   const {value: positionRandom} = useParameter('positionRandom');
-  const width = Math.max(sizes.touchTarget, positionRandom * size.width);
-  // As in the engine, the range slides to stay inside the sample.
+  const regionLeft = region.start * size.width;
+  const regionWidth = region.length * size.width;
+  const width = clamp(positionRandom * regionWidth, sizes.dot, regionWidth);
+  // As in the engine, the range slides to stay inside the region.
   const left = useDerivedValue(() =>
-    clamp(playX.get() - width / 2, 0, size.width - width),
+    clamp(
+      playX.get() - width / 2,
+      regionLeft,
+      regionLeft + regionWidth - width,
+    ),
   );
   const windowStyle = useTranslation(left);
-  const barsStyle = useTranslation(useDerivedValue(() => -left.get()));
+  const plotStyle = useTranslation(useDerivedValue(() => -left.get()));
   return (
     <Animated.View style={[styles.range, {width}, windowStyle]}>
-      <RangeGlow width={width} height={size.height} />
-      <Animated.View style={[styles.litBars, size, barsStyle]}>
-        <GradientStroke path={barsPath} size={size} />
-      </Animated.View>
+      <RadialGlow width={width + sizes.ringGlow / 2} height={size.height} />
+      <View style={styles.window}>
+        <Animated.View style={[styles.litPlot, size, plotStyle]}>
+          <WaveformPlot {...levels} size={size} />
+        </Animated.View>
+      </View>
     </Animated.View>
   );
 });
 
 /** The line is where the newest voice plays; the handle is the Position knob. */
-export function PositionOverlay({barsPath, size}) {
+export function PositionOverlay({levels, region, size}) {
   const styles = useStyles();
   const status = useEngineStatus();
   const {value: position} = useParameter('position');
   const {width} = size;
-  const handleX = useSharedValue(position * width);
-  useEffect(() => handleX.set(position * width), [handleX, position, width]);
+  const knobX = (region.start + position * region.length) * width;
+  const handleX = useSharedValue(knobX);
+  useEffect(() => handleX.set(knobX), [handleX, knobX]);
   const playX = useDerivedValue(() => {
     const {playPosition} = status.get();
     return playPosition < 0 ? handleX.get() : Math.round(playPosition * width);
@@ -77,7 +64,7 @@ export function PositionOverlay({barsPath, size}) {
   const handleStyle = useTranslation(handleX);
   return (
     <View style={styles.overlay}>
-      <RandomRange playX={playX} barsPath={barsPath} size={size} />
+      <RandomRange playX={playX} levels={levels} region={region} size={size} />
       <Animated.View style={[styles.line, lineStyle]} />
       <Animated.View style={[styles.marker, handleStyle]}>
         <View style={styles.stem} />

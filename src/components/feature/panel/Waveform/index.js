@@ -3,21 +3,22 @@ import {useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useDispatch} from 'react-redux';
+import {useRegion} from '../../../../hooks/useRegion';
 import {useStableCallback} from '../../../../hooks/useStableCallback';
-import {useTheme} from '../../../../hooks/useTheme';
 import {paramChanged} from '../../../../stores/slices/patch';
 import {createId} from '../../../../utils/createId';
 import {clamp} from '../../../../utils/parameterScale';
-import {getBarsPath} from '../waveformShape';
-import {GradientStroke} from '../../../common/GradientStroke';
-import {GrainMarkers} from '../GrainMarkers';
+import {WaveformPlot} from '../../../common/WaveformPlot';
+import {SourceGrains} from '../GrainClouds/SourceGrains';
 import {PositionOverlay} from './PositionOverlay';
+import {useStyles} from './style';
 
-function useScrubGesture(width) {
+function useScrubGesture(width, region) {
   const dispatch = useDispatch();
   const gestureId = useRef(null);
   const scrubTo = useStableCallback(({x}) => {
-    const value = Number(clamp(x / width, 0, 1).toFixed(4));
+    const position = (x / width - region.start) / region.length;
+    const value = Number(clamp(position, 0, 1).toFixed(4));
     dispatch(
       paramChanged({path: 'position', value, gestureId: gestureId.current}),
     );
@@ -38,27 +39,38 @@ function useScrubGesture(width) {
   );
 }
 
+/** Dims the parts of the sample that are outside the region. */
+function RegionShades({region: {start, length}}) {
+  const styles = useStyles();
+  const shares = {before: start, after: 1 - start - length};
+  return Object.entries(shares)
+    .filter(([, share]) => share > 0)
+    .map(([side, share]) => (
+      <View
+        key={side}
+        testID={`${side} region`}
+        style={[styles.shade, styles[side], {width: `${100 * share}%`}]}
+      />
+    ));
+}
+
 /** Screen readers set the position with its knob, so this is only a picture. */
-export function Waveform({peaks, size}) {
-  const {opacity, sizes} = useTheme();
+export function Waveform({levels, size}) {
+  const styles = useStyles();
   const isFocused = useIsFocused();
-  const gesture = useScrubGesture(size.width);
-  const barsPath = useMemo(
-    () => getBarsPath(peaks, size, sizes.waveBarPitch),
-    [peaks, size, sizes.waveBarPitch],
-  );
+  const region = useRegion();
+  const gesture = useScrubGesture(size.width, region);
   return (
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label="Waveform" collapsable={false}>
-        <GradientStroke
-          path={barsPath}
-          size={size}
-          opacity={opacity.waveform}
-        />
+        <View style={styles.dimPlot}>
+          <WaveformPlot {...levels} size={size} />
+        </View>
+        <RegionShades region={region} />
         {isFocused && (
           <>
-            <PositionOverlay barsPath={barsPath} size={size} />
-            <GrainMarkers size={size} />
+            <PositionOverlay levels={levels} region={region} size={size} />
+            <SourceGrains size={size} />
           </>
         )}
       </View>

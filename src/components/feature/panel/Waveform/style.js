@@ -5,8 +5,18 @@ export const useStyles = createStylesHook(({colors, opacity, radii, sizes}) => {
   const lineWidth = sizes.border * 1.5;
   return {
     overlay: {...column, left: 0, right: 0, pointerEvents: 'none'},
-    range: {...column, left: 0, overflow: 'hidden'},
-    litBars: {position: 'absolute', top: 0, left: 0},
+    dimPlot: {opacity: opacity.waveform},
+    shade: {
+      ...column,
+      backgroundColor: colors.display,
+      borderColor: colors.textActive,
+      opacity: opacity.outsideRegion,
+    },
+    before: {left: 0, borderRightWidth: sizes.border},
+    after: {right: 0, borderLeftWidth: sizes.border},
+    range: {...column, left: 0},
+    window: {flex: 1, overflow: 'hidden'},
+    litPlot: {position: 'absolute', top: 0, left: 0},
     line: {
       ...column,
       left: -lineWidth / 2,

@@ -1,0 +1,41 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import {View} from 'react-native';
+import {VIEW_SETTINGS} from '../../../../constants/viewSettings';
+import {useSetting} from '../../../../hooks/useSetting';
+import {useTheme} from '../../../../hooks/useTheme';
+import {IconButton} from '../../../common/IconButton';
+import {Typography} from '../../../common/Typography';
+import {useStyles} from './style';
+
+// In scaled points. A narrower view has the note names on its keys only.
+const OCTAVE_NAME_MIN_WIDTH = 356;
+
+/** Shifts the keys and the Play view's rows; `noteName` is their lowest pitch class. */
+export function OctaveStepper({noteName = 'C'}) {
+  const styles = useStyles();
+  const {layout, scale} = useTheme();
+  const [octave, setOctave] = useSetting('lowestOctave');
+  const {min, max} = VIEW_SETTINGS.lowestOctave;
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon={Minus}
+        label="Octave down"
+        isDisabled={octave <= min}
+        onPress={() => setOctave(octave - 1)}
+      />
+      {layout.width >= OCTAVE_NAME_MIN_WIDTH * scale && (
+        <Typography variant="value" style={styles.name}>
+          {`${noteName}${octave}`}
+        </Typography>
+      )}
+      <IconButton
+        icon={Plus}
+        label="Octave up"
+        isDisabled={octave >= max}
+        onPress={() => setOctave(octave + 1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,115 @@
+import {memo, useRef, useState} from 'react';
+import {View} from 'react-native';
+import Animated, {
+  makeMutable,
+  useAnimatedProps,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+import {LIMITS} from '../../../../constants/limits';
+import {useEngineStatusListener} from '../../../../hooks/useEngineStatus';
+import {useServices} from '../../../../hooks/useServices';
+import {useTheme} from '../../../../hooks/useTheme';
+import {AnimatedPath} from '../../../common/AnimatedPath';
+import {CLOUD_UNITS, createCloud, EMPTY_PATH} from './cloudShape';
+import {createGrainHistory} from './createGrainHistory';
+import {styles} from './style';
+
+// Android repaints a whole Svg in software on the UI thread. Together these
+// keep the area repainted in one frame under a tenth of the view.
+const CLOUD_AREA_SHARE = 1 / 32;
+const MAX_REPAINTS_PER_POLL = 3;
+
+const VIEW_BOX = `0 0 ${CLOUD_UNITS} ${CLOUD_UNITS}`;
+// A display of this height, in scaled points, has the theme's grain sizes.
+const REFERENCE_HEIGHT = 300;
+const TABLET_HEAD_SCALE = 1.25;
+
+const createCloudState = () => ({
+  paths: makeMutable([]),
+  // Null hides the cloud.
+  transform: makeMutable(null),
+});
+
+function StreakLayer({paths, colorIndex, color}) {
+  const pathProps = useAnimatedProps(() => ({
+    d: paths.get()[colorIndex] ?? EMPTY_PATH,
+  }));
+  return <AnimatedPath animatedProps={pathProps} fill={color} />;
+}
+
+const Cloud = memo(function VoiceCloud({paths, transform, side}) {
+  const {colors, opacity} = useTheme();
+  const visibleOpacity = opacity.grains;
+  const placementStyle = useAnimatedStyle(() => ({
+    opacity: transform.get() ? visibleOpacity : 0,
+    transform: transform.get() ?? [],
+  }));
+  return (
+    <Animated.View style={[styles.cloud, {margin: -side / 2}, placementStyle]}>
+      <Svg width={side} height={side} viewBox={VIEW_BOX}>
+        {colors.grains.map((color, colorIndex) => (
+          <StreakLayer
+            key={color}
+            paths={paths}
+            colorIndex={colorIndex}
+            color={color}
+          />
+        ))}
+      </Svg>
+    </Animated.View>
+  );
+});
+
+function getCloudMetrics({layout, scale, sizes}, height) {
+  const heightRatio = Math.min(1, height / (REFERENCE_HEIGHT * scale));
+  return {
+    side: Math.floor(
+      Math.sqrt(layout.width * layout.height * CLOUD_AREA_SHARE),
+    ),
+    headRadius: sizes.grainHead * (layout.isTablet ? TABLET_HEAD_SCALE : 1),
+    scatterHeight: sizes.grainScatter * heightRatio,
+    octaveHeight: sizes.grainOctave * heightRatio,
+  };
+}
+
+/**
+ * Polls the engine's grains while mounted, and draws each voice's as streaks
+ * over a parent of `height`. `createProjection(status)` places them: see
+ * createCloud.
+ */
+export function GrainClouds({height, createProjection}) {
+  const {audioEngine} = useServices();
+  const metrics = getCloudMetrics(useTheme(), height);
+  const [clouds] = useState(() =>
+    Array.from({length: LIMITS.voiceCount}, createCloudState),
+  );
+  const [addPoll] = useState(createGrainHistory);
+  const nextIndex = useRef(0);
+  const shownCount = useRef(0);
+
+  useEngineStatusListener(status => {
+    const groups = addPoll(audioEngine.getGrains());
+    const count = Math.min(groups.length, clouds.length);
+    const projection = createProjection(status);
+    for (let step = 0; step < Math.min(count, MAX_REPAINTS_PER_POLL); step++) {
+      const index = nextIndex.current % count;
+      const cloud = createCloud(groups[index], projection, metrics);
+      clouds[index].paths.set(cloud.paths);
+      clouds[index].transform.set(cloud.transform);
+      nextIndex.current = index + 1;
+    }
+    clouds
+      .slice(count, shownCount.current)
+      .forEach(({transform}) => transform.set(null));
+    shownCount.current = count;
+  });
+
+  return (
+    <View testID="grain markers" style={styles.layer}>
+      {clouds.map((cloud, index) => (
+        <Cloud key={index} side={metrics.side} {...cloud} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {getActivationProps} from '../../../common/activationProps';
+import {Typography} from '../../../common/Typography';
+import {useStyles} from './style';
+
+const PitchRow = memo(function Row({
+  note,
+  scale,
+  isSounding,
+  isEnabled,
+  onActivate,
+}) {
+  const styles = useStyles();
+  const name = scale.formatNote(note);
+  const restTone = scale.isTonic(note) ? 'text' : 'textSecondary';
+  return (
+    <View
+      {...getActivationProps({
+        label: name,
+        isDisabled: !isEnabled,
+        onActivate: () => onActivate(note),
+      })}
+      style={styles.row}>
+      {scale.isTonic(note) && <View style={styles.tonicFill} />}
+      <View style={[styles.soundingFill, !isSounding && styles.hidden]} />
+      <Typography
+        variant="caption"
+        tone={isSounding ? 'textActive' : restTone}
+        style={styles.rowName}>
+        {name}
+      </Typography>
+    </View>
+  );
+});
+
+/** One row for each of `notes`, from the bottom. A screen reader can play each. */
+export function PitchRows({notes, soundingNotes, ...rowProps}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.rows}>
+      {notes.map(note => (
+        <PitchRow
+          key={note}
+          note={note}
+          isSounding={soundingNotes.includes(note)}
+          {...rowProps}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useRegion} from '../../../../hooks/useRegion';
+import {useTheme} from '../../../../hooks/useTheme';
+import {selectSample} from '../../../../stores/selectors';
+import {WaveformPlot} from '../../../common/WaveformPlot';
+import {GrainClouds} from '../../panel/GrainClouds';
+import {scatterGrain} from '../../panel/GrainClouds/cloudShape';
+import {GeneratorPlot} from '../../panel/InjectedSource';
+import {useWaveformLevels} from '../../panel/Waveform/useWaveformLevels';
+import {useStyles} from './style';
+
+const selectHasSample = state => selectSample(state) !== null;
+
+function RegionPlot({size}) {
+  const levels = useWaveformLevels();
+  return levels && <WaveformPlot {...levels} size={size} />;
+}
+
+/** The sample's region, or the injected sources, behind the rows. */
+export const SurfaceBackdrop = memo(function Backdrop({size}) {
+  const styles = useStyles();
+  const Plot = useSelector(selectHasSample) ? RegionPlot : GeneratorPlot;
+  return (
+    <View style={styles.backdrop}>
+      <Plot size={size} />
+    </View>
+  );
+});
+
+/** Draws each voice's grains about its row, at their position in the region. */
+export const SurfaceGrains = memo(function Grains({grid, size}) {
+  const {width, height} = size;
+  const region = useRegion();
+  const hasSample = useSelector(selectHasSample);
+  const injectedSpan = useTheme().sizes.ringGlow / 2;
+  const getY = grain => grid.getY(grid.getRowOfNote(grain.note));
+
+  const createSampleProjection = () => ({
+    getStartX: grain =>
+      ((grain.startPosition - region.start) / region.length) * width,
+    getY,
+    getSpan: grain => (grain.length / region.length) * width,
+  });
+  // An injected grain has no position, so it is scattered about its ring.
+  const createInjectedProjection = ({voices}) => ({
+    getStartX(grain) {
+      const voice = voices.find(
+        candidate => candidate.touchId === grain.touchId,
+      );
+      return (
+        (voice?.position ?? 0.5) * width +
+        (scatterGrain(grain) - 0.6) * injectedSpan
+      );
+    },
+    getY,
+    getSpan: () => injectedSpan / 4,
+  });
+
+  return (
+    <GrainClouds
+      height={height}
+      createProjection={
+        hasSample ? createSampleProjection : createInjectedProjection
+      }
+    />
+  );
+});

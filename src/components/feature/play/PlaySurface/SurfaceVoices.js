@@ -1,0 +1,50 @@
+import {useIsFocused} from '@react-navigation/native';
+import {View} from 'react-native';
+import {useScale} from '../../../../hooks/useScale';
+import {useSetting} from '../../../../hooks/useSetting';
+import {FingerGlow, FingerRing} from './FingerRings';
+import {PitchRows} from './PitchRows';
+import {useStyles} from './style';
+import {SurfaceGrains} from './SurfaceSource';
+import {useRingViews} from './useRingViews';
+
+/** The layers of the surface that follow the fingers, from the back. */
+export function SurfaceVoices({tracker, grid, size, isEnabled, onActivateRow}) {
+  const styles = useStyles();
+  const scale = useScale();
+  const isFocused = useIsFocused();
+  const [mainDisplay] = useSetting('mainDisplay');
+  const rings = useRingViews(tracker, {grid, width: size.width});
+  return (
+    <>
+      <PitchRows
+        notes={grid.notes}
+        soundingNotes={rings.map(({note}) => note)}
+        scale={scale}
+        isEnabled={isEnabled}
+        onActivate={onActivateRow}
+      />
+      <View aria-hidden style={styles.overlay}>
+        {rings.map(({touchId, placement}) => (
+          <FingerGlow
+            key={touchId}
+            placement={placement}
+            height={size.height}
+          />
+        ))}
+        {isFocused && mainDisplay === 'wave' && (
+          <SurfaceGrains grid={grid} size={size} />
+        )}
+        {rings.map(({touchId, placement, note, isLatched}) => (
+          <FingerRing
+            key={touchId}
+            placement={placement}
+            noteName={scale.formatNote(note)}
+            isLatched={isLatched}
+          />
+        ))}
+      </View>
+      <View style={styles.outline} />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {PLAY_KNOBS} from '../../../../constants/panelSections';
+import {useTheme} from '../../../../hooks/useTheme';
+import {clamp} from '../../../../utils/parameterScale';
+import {Card} from '../../../common/Card';
+import {MeasuredView} from '../../../common/MeasuredView';
+import {ControlCell} from '../../panel/ControlCard/ControlCell';
+import {DisplayBanner} from '../../panel/DisplayBanner';
+import {PlaySurface} from '../PlaySurface';
+import {PlayToolbar} from '../PlayToolbar';
+import {useStyles} from './style';
+
+/**
+ * The knobs are a row below the surface in portrait, and beside it in
+ * landscape, in as few columns as `height` allows.
+ */
+function getKnobLayout({layout, sizes, spacing, text}, {width, height}) {
+  const knobCount = PLAY_KNOBS.length;
+  if (!layout.isLandscape) {
+    const dialSize = layout.isShort ? sizes.knobMin : sizes.playKnob;
+    return {
+      dialSize: layout.isTablet ? sizes.modulatorKnob : dialSize,
+      cellStyle: {width: `${100 / knobCount}%`},
+      isDense: width / knobCount < sizes.playKnobCell,
+    };
+  }
+  const captionHeight = text.label.lineHeight + text.value.lineHeight;
+  const freeHeight = height - sizes.touchTarget - spacing.sm;
+  const maxRowCount = Math.floor(freeHeight / (sizes.knobMin + captionHeight));
+  const columnCount = Math.ceil(knobCount / Math.max(1, maxRowCount));
+  const rowHeight = freeHeight / Math.ceil(knobCount / columnCount);
+  const cellWidth = columnCount > 1 ? sizes.playKnobCell : sizes.playKnobColumn;
+  return {
+    dialSize: clamp(
+      rowHeight - captionHeight - spacing.lg,
+      sizes.knobMin,
+      Math.min(sizes.modulatorKnob, cellWidth - spacing.md),
+    ),
+    cellStyle: {width: cellWidth},
+    cardStyle: {width: columnCount * cellWidth + spacing.xs},
+    isDense: columnCount > 1,
+  };
+}
+
+function PlayKnobs({viewSize}) {
+  const styles = useStyles();
+  const layout = getKnobLayout(useTheme(), viewSize);
+  return (
+    <Card style={[styles.knobs, layout.cardStyle]}>
+      {PLAY_KNOBS.map(knob => (
+        <ControlCell
+          key={knob.path}
+          size={layout.dialSize}
+          isDense={layout.isDense}
+          style={layout.cellStyle}
+          {...knob}
+        />
+      ))}
+    </Card>
+  );
+}
+
+/** Replaces the Synth tab's cards and keyboard; `size` is the tab's. */
+export const PlayView = memo(function PerformanceView({size}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.view}>
+      <PlayToolbar width={size.width} />
+      <View style={styles.body}>
+        <MeasuredView style={styles.display}>
+          {surfaceSize => (
+            <>
+              <PlaySurface size={surfaceSize} />
+              <DisplayBanner />
+            </>
+          )}
+        </MeasuredView>
+        <PlayKnobs viewSize={size} />
+      </View>
+    </View>
+  );
+});
