@@ -1,3 +1,4 @@
+#include "dsp/Limiter.h"
 #include "support/EngineFixture.h"
 #include "support/EngineFuzzer.h"
 
@@ -5,6 +6,8 @@ using namespace sirocco;
 using namespace sirocco::test;
 
 namespace {
+
+const int kLatencyFrames = Limiter::getLatencyFrames(48000);
 
 int findFirstAudibleFrame(const StereoAudio& audio) {
   const auto isAudible = [](float value) { return value != 0; };
@@ -107,7 +110,7 @@ TEST_CASE("a device's message applies at its frame time") {
   engine.sendMidi(3, std::array<std::uint8_t, 3>{0x90, 60, 100}, engine.getFrameTime() + 333);
 
   CHECK(findFirstAudibleFrame(renderBlock(engine, 256)) == 256);
-  CHECK(findFirstAudibleFrame(renderBlock(engine, 256)) == 333 - 256);
+  CHECK(findFirstAudibleFrame(renderBlock(engine, 256)) == 333 - 256 + kLatencyFrames);
 }
 
 TEST_CASE("panic also ends a note that is queued for a later frame") {
@@ -126,5 +129,5 @@ TEST_CASE("a host event past the end of its block is not lost") {
 
   renderBlock(engine, 64, std::array{RenderEvent::createMidi(500, {0x90, 60, 100})});
 
-  CHECK(findFirstAudibleFrame(renderBlock(engine, 64)) == 0);
+  CHECK(findFirstAudibleFrame(renderBlock(engine, 128)) == kLatencyFrames);
 }
