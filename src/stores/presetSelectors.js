@@ -17,6 +17,8 @@ export const selectUserPresets = state =>
   state.presets.userPresets ?? NO_PRESETS;
 export const selectFilter = state => state.presets.filter;
 export const selectFavouriteIds = state => state.presets.favouriteIds;
+export const selectIsLoadingPreset = state =>
+  state.presets.loadingPreset !== null;
 
 /** The preset that is loading, else the loaded one; null for an unsaved sound. */
 export const selectChosenPreset = state =>

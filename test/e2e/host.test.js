@@ -124,7 +124,7 @@ test('Play moves a synced LFO to the start of the song', async () => {
     return isMidCycle;
   }, lfo);
 
-  await tapButton(page, 'Play');
+  await tapButton(page.getByRole('banner'), 'Play');
 
   await page.waitForFunction(({getPhase}) => getPhase() < 0.2, lfo);
   expect(await page.getByLabel('Bar and beat').textContent()).toMatch(/^1 /);

@@ -12,6 +12,7 @@ import {
   loadInitPreset,
   loadPreset,
   replacePatch,
+  undoLastChange,
 } from '../../../src/stores/thunks/presets/loading';
 import {
   deletePreset,
@@ -157,6 +158,30 @@ describe('previous and next', () => {
     await laterLoad;
 
     expect(getLoadedName()).toBe('B');
+  });
+
+  test('Save during a load does not write the preset that is being left', async () => {
+    app.setGrainRate(7);
+
+    await Promise.all([
+      app.dispatch(loadAdjacentPreset(1)),
+      app.dispatch(savePreset()),
+    ]);
+
+    expect(app.findPreset('D').revision).toBe(1);
+  });
+
+  test('Undo during a load cancels only the load', async () => {
+    app.setGrainRate(7);
+    const loading = app.dispatch(loadAdjacentPreset(1));
+
+    app.dispatch(undoLastChange());
+    await loading;
+
+    expect(app.getPatch()).toMatchObject({
+      preset: {name: 'D'},
+      params: {grainRate: 7},
+    });
   });
 
   test('undo returns to the preset before a load', async () => {

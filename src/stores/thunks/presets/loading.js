@@ -3,8 +3,13 @@ import {
   FIRST_LAUNCH_PRESET_ID,
   INIT_PRESET_ID,
 } from '../../../constants/presets';
-import {findFactoryPreset, selectAdjacentPreset} from '../../presetSelectors';
+import {
+  findFactoryPreset,
+  selectAdjacentPreset,
+  selectIsLoadingPreset,
+} from '../../presetSelectors';
 import {selectPatch} from '../../selectors';
+import {editUndone} from '../../slices/history';
 import {errorShown} from '../../slices/notice';
 import {patchLoaded} from '../../slices/patch';
 import {loadingPresetChanged} from '../../slices/presets';
@@ -54,7 +59,7 @@ const loadChoice =
       await dispatch(refreshUserBank());
     }
     // A waiting choice may have the same sample.
-    if (getState().presets.loadingPreset === null) {
+    if (!selectIsLoadingPreset(getState())) {
       sampleLibrary.cache.releaseUnused();
     }
   };
@@ -63,15 +68,24 @@ const loadChoice =
 export const loadPreset =
   (preset, options) =>
   async (dispatch, getState, {enqueueLoad}) => {
-    const replacesChoice = getState().presets.loadingPreset !== null;
+    const replacesChoice = selectIsLoadingPreset(getState());
     // A copy, so that two choices of one preset differ.
     const choice = {...preset};
     dispatch(loadingPresetChanged(choice));
-    if (replacesChoice) {
-      await sleep(RAPID_CHOICE_DELAY_MS);
-    }
-    await enqueueLoad(() => dispatch(loadChoice(choice, options)));
+    const delay = replacesChoice && sleep(RAPID_CHOICE_DELAY_MS);
+    await enqueueLoad(async () => {
+      await delay;
+      await dispatch(loadChoice(choice, options));
+    });
   };
+
+/** A load that is still running is the last change, so Undo cancels it. */
+export const undoLastChange = () => (dispatch, getState) =>
+  dispatch(
+    selectIsLoadingPreset(getState())
+      ? loadingPresetChanged(null)
+      : editUndone(),
+  );
 
 /** `offset` is 1 for the next preset and -1 for the previous one. */
 export const loadAdjacentPreset = offset => (dispatch, getState) =>

@@ -1,7 +1,7 @@
 import {STORAGE_ADVICE} from '../../../constants/messages';
 import {RevisionConflictError} from '../../../services/presets/userBank';
 import {getSaveAsMetadata} from '../../../utils/presetMetadata';
-import {selectUserPresets} from '../../presetSelectors';
+import {selectIsLoadingPreset, selectUserPresets} from '../../presetSelectors';
 import {selectPatch, selectPreset} from '../../selectors';
 import {presetReplaced, presetSaved} from '../../slices/history';
 import {noticeShown} from '../../slices/notice';
@@ -64,12 +64,19 @@ const overwritePreset =
   };
 
 /** Asks for a name unless a user preset is loaded: factory presets are read-only. */
-export const savePreset = () => (dispatch, getState) =>
-  dispatch(
-    selectPreset(getState())?.bank === 'user'
-      ? runActivity('save', SAVE_FAILURE, () => dispatch(overwritePreset()))
-      : dialogOpened({type: 'saveAs'}),
-  );
+export const savePreset =
+  () =>
+  async (dispatch, getState, {enqueueLoad}) => {
+    // The bar already names the chosen preset, so that is the one to save.
+    if (selectIsLoadingPreset(getState())) {
+      await enqueueLoad(() => {});
+    }
+    await dispatch(
+      selectPreset(getState())?.bank === 'user'
+        ? runActivity('save', SAVE_FAILURE, () => dispatch(overwritePreset()))
+        : dialogOpened({type: 'saveAs'}),
+    );
+  };
 
 /**
  * `fields` is `{name, author, tags}`; `replacedPreset` is the user preset to

@@ -7,8 +7,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useIsAppActive} from '../../../../hooks/useIsAppActive';
 import {useTheme} from '../../../../hooks/useTheme';
 import {selectCanRedo, selectCanUndo} from '../../../../stores/selectors';
-import {editRedone, editUndone} from '../../../../stores/slices/history';
+import {editRedone} from '../../../../stores/slices/history';
 import {refreshUserBank} from '../../../../stores/thunks/presets/listing';
+import {undoLastChange} from '../../../../stores/thunks/presets/loading';
 import {savePreset} from '../../../../stores/thunks/presets/saving';
 import {Button} from '../../../common/Button';
 import {IconButton} from '../../../common/IconButton';
@@ -60,7 +61,7 @@ export function PresetBar() {
           icon={Undo2}
           label="Undo"
           isDisabled={!canUndo}
-          onPress={() => dispatch(editUndone())}
+          onPress={() => dispatch(undoLastChange())}
         />
         <IconButton
           icon={Redo2}

@@ -2,7 +2,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {selectChosenPreset} from '../../../../stores/presetSelectors';
+import {
+  selectChosenPreset,
+  selectIsLoadingPreset,
+} from '../../../../stores/presetSelectors';
 import {selectIsEdited} from '../../../../stores/selectors';
 import {dialogOpened} from '../../../../stores/slices/presets';
 import {loadAdjacentPreset} from '../../../../stores/thunks/presets/loading';
@@ -58,7 +61,7 @@ export function PresetSelector() {
   const dispatch = useDispatch();
   const preset = useSelector(selectChosenPreset);
   const isEdited = useSelector(selectIsEdited);
-  const isLoading = useSelector(state => state.presets.loadingPreset !== null);
+  const isLoading = useSelector(selectIsLoadingPreset);
   const activities = useSelector(state => state.presets.activities);
   const [activity, progress] = Object.entries(activities).pop() ?? [];
   const name = preset?.name ?? UNTITLED_NAME;
