@@ -16,6 +16,8 @@ const REFERENCE = /&#(?:x([\dA-Fa-f]+)|(\d+));/.source;
 const SPACE = /\s+|&#(?:x0*(?:9|[AaDd]|20)|0*(?:9|10|13|32));/.source;
 const SAMPLE_TAG = /<(\/?)(?:[^\s<>/:]+:)?(sample|data)(?=[\s>/])/.source;
 
+const XML_SPACES = [' ', '\t', '\r', '\n'];
+
 const TAGS = new RegExp(`${COMMENT}|${CDATA}|${SAMPLE_TAG}`, 'g');
 const OTHER_ATTRIBUTE =
   /\s+(?!(?:data|value)\s*=)[^\s<>=]+\s*=\s*(?:"[^"<]*"|'[^'<]*')/y;
@@ -88,13 +90,10 @@ function findNextTag(text, fromIndex) {
   return index;
 }
 
-// A search for a character is much faster than a regular expression's.
-const includesAny = (text, characters) =>
-  [...characters].some(character => text.includes(character));
-
 /** Resolves character references, and drops comments and CDATA delimiters. */
 function unescapeValue(value) {
-  return includesAny(value, '&<')
+  // A search for a character is much faster than a regular expression's.
+  return value.includes('&') || value.includes('<')
     ? value.replace(ESCAPES, (_, hexadecimal, decimal) =>
         hexadecimal || decimal
           ? String.fromCharCode(decimal ?? parseInt(hexadecimal, 16))
@@ -138,7 +137,10 @@ export function splitSampleData(text) {
 
 /** Returns `text` as one padded line, the form that every platform decodes. */
 export function normalizeBase64(text) {
-  const line = includesAny(text, ' \t\r\n') ? text.replace(/\s+/g, '') : text;
+  const line = XML_SPACES.reduce(
+    (rest, space) => rest.replaceAll(space, ''),
+    text,
+  );
   return line.padEnd(4 * Math.ceil(line.length / 4), '=');
 }
 
