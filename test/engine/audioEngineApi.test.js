@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {PARAMETERS} from '../../src/constants/parameters';
+import {createSampleLibrary} from '../../src/services/sampleLibrary';
 import {createDefaultPatch} from '../../src/utils/defaultPatch';
 import {setAtPath} from '../../src/utils/objectPath';
 import {UserError} from '../../src/utils/UserError';
@@ -8,6 +9,7 @@ import {
   createSine,
   createTemporaryPath,
   createWavBytes,
+  fileSystem,
   measureMaxDifference,
   measurePeak,
   parseFloatWav,
@@ -126,6 +128,14 @@ describe('samples', () => {
     engine.releaseSample(pcm);
     engine.noteOn(60, 1, 100);
     expect(measurePeak(engine.render(0.2).left)).toBeGreaterThan(0.05);
+  });
+
+  test('a restored sample is in the plug-in’s library', async () => {
+    const {sha256} = await engine.loadSignal(createSine(550));
+    const audioEngine = createOfflineEngine();
+    await audioEngine.restoreState(await engine.saveState());
+    const services = {audioEngine, fileSystem, instance: {isPlugin: true}};
+    expect(await createSampleLibrary(services).hasSample(sha256)).toBe(true);
   });
 
   test('a restored instance offers its view the sample’s file', async () => {

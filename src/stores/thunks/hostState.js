@@ -6,16 +6,12 @@ import {
   selectSampleDescription,
   selectTuningTable,
 } from '../selectors';
-import {errorShown, noticeShown} from '../slices/notice';
+import {noticeShown} from '../slices/notice';
 
 const READ_FAILURE = {
   kind: 'error',
   message: "Can't show this project's sound",
   detail: 'It still plays. Free some space, then reopen this view.',
-};
-const SAMPLE_FAILURE = {
-  message: "Can't store this project's sample",
-  detail: 'Free some space, then reopen the project.',
 };
 
 /** Declares the store's state to be the host's, so that it is not sent over it. */
@@ -32,17 +28,13 @@ const keepHostState = () => (dispatch, getState) => {
   );
 };
 
-/** Undo and Save read the sample from the library. */
-async function storeSample(sampleLibrary, sample) {
-  if (sample && !(await sampleLibrary.hasSample(sample.sha256))) {
-    await sampleLibrary.addCopy(sample.path);
-  }
-}
-
-/** Fills a plug-in view's store from its engine. */
+/**
+ * Fills a plug-in view's store from its engine, which puts the sample's file in
+ * the library's directory for Undo and Save.
+ */
 export const loadHostState =
   () =>
-  async (dispatch, _, {audioEngine, sampleLibrary}) => {
+  async (dispatch, _, {audioEngine}) => {
     const instanceState = await audioEngine
       .getInstanceState()
       .catch(() => null);
@@ -55,7 +47,4 @@ export const loadHostState =
     if (instanceState.sample?.error) {
       dispatch(noticeShown({kind: 'error', ...instanceState.sample.error}));
     }
-    await storeSample(sampleLibrary, instanceState.sample).catch(error =>
-      dispatch(errorShown(error, SAMPLE_FAILURE)),
-    );
   };
