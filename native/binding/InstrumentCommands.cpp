@@ -1,6 +1,7 @@
 // The commands that use more of the instrument than its engine.
 #include "binding/Command.h"
 #include "binding/Replies.h"
+#include "binding/SampleReplies.h"
 #include "binding/StateEncoding.h"
 
 namespace sirocco {
@@ -60,6 +61,19 @@ CommandResult releaseSample(CommandCall& call) {
   return call.ifValid([&] { call.getSamples().release(handle); });
 }
 
+CommandResult getWaveform(CommandCall& call) {
+  constexpr int kMaxColumnCount = 4096;
+  const Argument range = call["range"];
+  const double startSeconds = range["startSeconds"].readNumber(0, limits::kMaxSampleSeconds);
+  const double endSeconds = range["endSeconds"].readNumber(startSeconds, limits::kMaxSampleSeconds);
+  const int columnCount = range["columnCount"].readInteger(1, kMaxColumnCount);
+  return call.ifValid([&] {
+    const SamplePointer sample = call.getInstrument().getSample();
+    return encodeWaveform(sample ? sample->decoded.sample.get() : nullptr, startSeconds, endSeconds,
+                          columnCount);
+  });
+}
+
 CommandResult getStatus(CommandCall& call) {
   return encodeStatus(call.getInstrument().getStatus());
 }
@@ -96,6 +110,7 @@ std::span<const Command> getInstrumentCommands() {
       {"decode", {"path", "base64Range"}, command::decode},
       {"setSample", {"pcm"}, command::setSample},
       {"releaseSample", {"pcm"}, command::releaseSample},
+      {"getWaveform", {"range"}, command::getWaveform},
       {"getStatus", {}, command::getStatus},
       {"getInstanceState", {}, command::getInstanceState},
       {"getMidiInputs", {}, command::getMidiInputs},

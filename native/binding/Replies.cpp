@@ -3,6 +3,7 @@
 #include <span>
 #include <variant>
 
+#include "binding/SampleReplies.h"
 #include "binding/StateEncoding.h"
 
 namespace sirocco {
@@ -33,14 +34,6 @@ Dynamic encodeModulatedPositions(const Status& status) {
     }
   }
   return positions;
-}
-
-Dynamic encodeRoot(const SampleSummary& summary) {
-  if (!summary.hasRoot) {
-    return nullptr;
-  }
-  return Dynamic::createObject(
-      {{"note", summary.rootNote}, {"cents", roundToShortestDecimal(summary.rootCents)}});
 }
 
 Dynamic encodeStateSample(const InstanceState& state) {
@@ -150,23 +143,6 @@ Dynamic encodeStatus(const InstrumentStatus& status) {
 Dynamic encodeGrains(const GrainSnapshot& grains) {
   return Dynamic::createArray(
       std::span(grains.values).first(grains.grainCount * GrainSnapshot::kValuesPerGrain));
-}
-
-Dynamic encodeSample(const DecodedSample& decoded) {
-  static const SampleSummary emptySummary;
-  const SampleSummary& summary = decoded.sample ? decoded.sample->getSummary() : emptySummary;
-  const SampleFileInfo& info = decoded.info;
-  return Dynamic::createObject({
-      {"format", info.format},
-      {"sha256", info.sha256},
-      {"rate", info.sampleRate},
-      {"channels", info.channelCount},
-      {"frames", info.frameCount},
-      {"rms", Dynamic::createArray(info.rms)},
-      {"peaks", Dynamic::createArray(summary.peaks)},
-      {"audiblePosition", roundToShortestDecimal(summary.audiblePosition)},
-      {"root", encodeRoot(summary)},
-  });
 }
 
 Dynamic encodeInstanceState(const InstanceState& state) {

@@ -8,7 +8,6 @@ namespace sirocco {
 
 Dynamic encodeStatus(const InstrumentStatus& status);
 Dynamic encodeGrains(const GrainSnapshot& grains);
-Dynamic encodeSample(const DecodedSample& decoded);
 Dynamic encodeInstanceState(const InstanceState& state);
 Dynamic encodeMidiInputs(const MidiInputList& list);
 Dynamic encodeEvent(const InstrumentEvent& event);

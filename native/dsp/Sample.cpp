@@ -35,8 +35,10 @@ Sample::Sample(int frameCount) : frameCount_(frameCount) {
   const size_t analysisCount = countPoints(kAnalysisRate);
   const size_t pitchCount = countPoints(kPitchTrackRate);
   const size_t maxOnsetCount = countPoints(1 / kMinOnsetIntervalSeconds);
+  const size_t envelopeCount = countPoints(kEnvelopeRate);
   storageSize_ = analysisCount * sizeof(AnalysisPoint) + pitchCount * sizeof(PitchPoint) +
-                 maxOnsetCount * sizeof(Onset) + sizeof(SampleSummary);
+                 maxOnsetCount * sizeof(Onset) + sizeof(SampleSummary) +
+                 envelopeCount * sizeof(WaveformLevels) + sizeof(int);
   for (int index = 0; index < kMipLevelCount; ++index) {
     MipLevel& level = levels_[index];
     level.rate = getLevelRate(index);
@@ -52,6 +54,8 @@ Sample::Sample(int frameCount) : frameCount_(frameCount) {
   pitchTrack_ = constructValues<PitchPoint>(address, pitchCount);
   onsets_ = constructValues<Onset>(address, maxOnsetCount);
   summary_ = constructValues<SampleSummary>(address, 1).data();
+  envelope_ = constructValues<WaveformLevels>(address, envelopeCount);
+  onsetCount_ = constructValues<int>(address, 1).data();
   auto* values = reinterpret_cast<int16_t*>(address);
   for (MipLevel& level : levels_) {
     level.frames = values + ptrdiff_t{2} * kMipGuardFrames;

@@ -5,13 +5,14 @@
 #include <cstddef>
 #include <cstdint>
 #include <memory>
+#include <optional>
 #include <span>
 
 namespace sirocco {
 
 // The rate that Sample::getFrameCount refers to, whatever the file's or the engine's rate.
 inline constexpr int kSampleBaseRate = 48000;
-inline constexpr int kWaveformPeakCount = 512;
+inline constexpr int kOverviewColumnCount = 1024;
 inline constexpr int kMipLevelCount = 22;
 // A level passes frequencies up to kMipPassband times its rate, and none above kMipStopband.
 inline constexpr double kMipPassband = 20.0 / 96;
@@ -24,26 +25,47 @@ inline constexpr float kMipFullScale = 16384;
 inline constexpr int kAnalysisRate = 20;
 // Pitch point i lies at i / kPitchTrackRate seconds.
 inline constexpr int kPitchTrackRate = 200;
+// Envelope point i lies at i / kEnvelopeRate seconds.
+inline constexpr int kEnvelopeRate = 1000;
 inline constexpr double kMinOnsetIntervalSeconds = 0.025;
 inline constexpr int kMaxChordNoteCount = 6;
 
 // In the option order of parameters.json, after `auto`.
 enum class SampleKind : uint8_t { kNote, kChord, kVoice, kLoop, kTexture };
 
-// What the interface shows of a sample.
+// What the analysis found. docs/sample-analysis.md gives the methods.
 struct SampleSummary {
-  // The peak of each equal slice, 0..1, relative to the loudest.
-  std::array<float, kWaveformPeakCount> peaks{};
-  // 0.25, or the nearest position that is not silence.
-  float audiblePosition = 0.25f;
-  // False when the sample has no single pitch; rootNote is then 60 and rootCents 0.
-  bool hasRoot = false;
-  int rootNote = 60;
-  float rootCents = 0;
+  // The peak and the RMS of each equal slice, relative to the sample's peak.
+  std::array<float, kOverviewColumnCount> peaks{};
+  std::array<float, kOverviewColumnCount> rmsLevels{};
   SampleKind kind = SampleKind::kTexture;
-  // The measured fundamentals of the notes at the strong position, ascending; 0 where unused.
+  // True if the file held one cycle, which the sample repeats.
+  bool isSingleCycle = false;
+  // The MIDI note that plays the sample at its own pitch; none for a loop or a texture, unless its
+  // file names one.
+  std::optional<float> root;
+  // The root that the sample would have as a note, if it is pitched at all.
+  std::optional<float> pitch;
+  // True if the pitch is clear, and moves enough to sound out of tune.
+  bool isPitchVarying = false;
+  // The measured fundamentals of the sample's notes, ascending; 0 where unused.
   std::array<float, kMaxChordNoteCount> chordFrequenciesHz{};
-  int onsetCount = 0;
+  // The part to play: a loop's whole beats, else the sound without the silence around it.
+  double startSeconds = 0;
+  double endSeconds = 0;
+  // The length of that part, if it is played as a loop.
+  int beatCount = 4;
+  // Where a default grain starts in the strong part of the sound.
+  double strongSeconds = 0;
+  // Of the peak-normalized sample: the whole, and under a default grain at strongSeconds.
+  float loudnessLufs = 0;
+  float strongLoudnessLufs = 0;
+};
+
+// The levels of a span of frames, relative to the sample's peak.
+struct WaveformLevels {
+  float peak = 0;
+  float meanSquare = 0;
 };
 
 // Describes the sample from one analysis point to the next.
@@ -121,7 +143,9 @@ class Sample {
   double findSecondsAtCycles(double cycles, double nearSeconds) const;
 
   // In ascending time, at least kMinOnsetIntervalSeconds apart.
-  std::span<const Onset> getOnsets() const { return onsets_.first(summary_->onsetCount); }
+  std::span<const Onset> getOnsets() const { return onsets_.first(*onsetCount_); }
+
+  std::span<const WaveformLevels> getEnvelope() const { return envelope_; }
 
   // The whole content, free of pointers. Copying it into a Sample of the same frame count clones
   // the sample, also into another WebAssembly instance.
@@ -144,6 +168,8 @@ class Sample {
   std::span<PitchPoint> pitchTrack_;
   std::span<Onset> onsets_;
   SampleSummary* summary_ = nullptr;
+  std::span<WaveformLevels> envelope_;
+  int* onsetCount_ = nullptr;
   std::array<MipLevel, kMipLevelCount> levels_;
 };
 

@@ -52,6 +52,11 @@ FileResult<SamplePointer> InstrumentCore::loadSampleFile(
   return sirocco::loadSampleFile(path, base64Range, options_.readAvailableMemory);
 }
 
+SamplePointer InstrumentCore::getSample() {
+  const std::lock_guard lock(engineMutex_);
+  return sample_;
+}
+
 void InstrumentCore::setSample(SamplePointer sample) {
   const std::lock_guard lock(engineMutex_);
   engine_.setSample(getAudio(sample));

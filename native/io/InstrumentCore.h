@@ -79,6 +79,7 @@ class InstrumentCore : private MidiInputsClient {
   // Blocks while the sample decodes.
   FileResult<SamplePointer> loadSampleFile(const std::string& path,
                                            const std::optional<ByteRange>& base64Range) const;
+  SamplePointer getSample();
   // Null removes the sample.
   void setSample(SamplePointer sample);
   // A state that is saved at any moment has all of `sound` or none of it.

@@ -6,7 +6,11 @@ import {readTuningTable} from '../../src/services/readTuningTable';
 import {createSampleReference} from '../../src/services/sampleLibrary';
 import {createDefaultPatch} from '../../src/utils/defaultPatch';
 import {getAtPath, setAtPath} from '../../src/utils/objectPath';
-import {getSampleParams} from '../../src/utils/sampleParams';
+import {
+  getSampleAndSuggestedValues,
+  getSampleValues,
+  isUneditedInit,
+} from '../../src/utils/suggestedSettings';
 
 /** Resolves with what the engine holds before the other options apply. */
 async function restoreState({audioEngine}, {statePath}) {
@@ -55,7 +59,10 @@ async function loadSample(services, options, patch) {
       sample.stored,
       basename(options.samplePath),
     );
-    Object.assign(patch.params, getSampleParams(sample.stored));
+    const getValues = isUneditedInit(patch, null)
+      ? getSampleAndSuggestedValues
+      : getSampleValues;
+    Object.assign(patch.params, getValues(sample.stored));
     return sample;
   }
   if (patch.sample) {

@@ -34,6 +34,8 @@ function createSourceReport({format, rate, channels, frames, rms}) {
   return {format, sampleRate: rate, channels, frames, rms};
 }
 
+const createAnalysisReport = ({kind, beatCount}) => ({kind, beatCount});
+
 async function renderToFiles(services, options) {
   const {audioEngine, presetFiles} = services;
   const {document, sample, tuningCents, settings, viewState} = await loadInputs(
@@ -62,6 +64,7 @@ async function renderToFiles(services, options) {
   const activeNotes = audioEngine.getStatus().voices.map(voice => voice.note);
   return {
     sample: sample && createSourceReport(sample.source),
+    analysis: sample && createAnalysisReport(sample.stored.analysis),
     tableCents: tuningCents ?? Array(MIDI_NOTE_COUNT).fill(0),
     activeNotes: activeNotes.sort((first, second) => first - second),
     maxGrainCountPerVoice,

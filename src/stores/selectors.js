@@ -2,6 +2,7 @@ import {LIMITS} from '../constants/limits';
 import {createSelector} from '@reduxjs/toolkit';
 import {getModulationRanges} from './modulationRange';
 import {getAtPath} from '../utils/objectPath';
+import {getRootValues, resolveKind} from '../utils/suggestedSettings';
 
 const NO_PEAKS = [];
 
@@ -53,6 +54,22 @@ export function selectSampleDescription(state) {
   return selectIsSamplePublished(state)
     ? state.sample.published.description
     : null;
+}
+
+/** Returns the kind that the sample plays as, or null until it is analyzed. */
+export function selectSampleKind(state) {
+  const description = selectSampleDescription(state);
+  return description?.analysis
+    ? resolveKind(description, selectParams(state).sampleKind)
+    : null;
+}
+
+/** Returns the sample's own value of `rootNote` or `rootCents`, else undefined. */
+export function selectDetectedRootValue(state, path) {
+  const kind = selectSampleKind(state);
+  return kind
+    ? getRootValues(selectSampleDescription(state), kind)[path]
+    : undefined;
 }
 
 /** Returns the patch's waveform peaks, or null while its sample decodes. */

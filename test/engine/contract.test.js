@@ -146,9 +146,23 @@ describe.each([
       format: 'wav',
       sha256: SINE_SHA256,
       rms: [expect.any(Number), expect.any(Number)],
-      peaks: Array(512).fill(expect.any(Number)),
+      peaks: Array(1024).fill(expect.any(Number)),
+      rmsLevels: Array(1024).fill(expect.any(Number)),
       root: {note: 69, cents: expect.closeTo(0, 0)},
-      audiblePosition: 0.25,
+      analysis: {
+        kind: 'note',
+        isSingleCycle: false,
+        pitch: decoded.root,
+        isPitchVarying: false,
+        beatCount: expect.any(Number),
+        onsets: [0],
+        durationSeconds: expect.any(Number),
+        startSeconds: 0,
+        endSeconds: decoded.analysis.durationSeconds,
+        strongSeconds: expect.any(Number),
+        loudnessLufs: expect.closeTo(-0.7, 0),
+        strongLoudnessLufs: expect.closeTo(-0.7, 0),
+      },
     });
   });
 

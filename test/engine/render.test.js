@@ -45,6 +45,7 @@ test('the command prints one JSON report', () => {
   expect(status).toBe(0);
   expect(JSON.parse(stdout)).toEqual({
     sample: null,
+    analysis: null,
     tableCents: Array(128).fill(0),
     activeNotes: [60],
     maxGrainCountPerVoice: expect.any(Number),

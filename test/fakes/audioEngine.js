@@ -91,6 +91,10 @@ export function createFakeAudioEngine({fileSystem}) {
     getGrains: () => state.grains,
     getMidiInputs: async () => state.midiInputs,
     getInstanceState: async () => state.instanceState,
+    getWaveform: async ({columnCount}) => ({
+      peaks: Array(columnCount).fill(1),
+      rmsLevels: Array(columnCount).fill(Math.SQRT1_2),
+    }),
     getLfoShape: async ({phase}, pointCount) =>
       Array.from({length: pointCount}, (_, index) =>
         Math.sin(2 * Math.PI * (phase + index / (pointCount - 1))),

@@ -3,7 +3,21 @@ import {Buffer} from 'buffer';
 const SINE_HZ = 440;
 const SAMPLE_RATE = 48000;
 const FRAME_COUNT = 4800;
-const PEAK_COUNT = 512;
+const PEAK_COUNT = 1024;
+const KINDS_BY_CONTENTS = {loop: 'loop', voic: 'voice'};
+const SINE_ANALYSIS = {
+  isSingleCycle: false,
+  pitch: {note: 69, cents: 0},
+  isPitchVarying: false,
+  beatCount: 1,
+  onsets: [0],
+  durationSeconds: FRAME_COUNT / SAMPLE_RATE,
+  startSeconds: 0,
+  endSeconds: FRAME_COUNT / SAMPLE_RATE,
+  strongSeconds: FRAME_COUNT / SAMPLE_RATE / 4,
+  loudnessLufs: -0.7,
+  strongLoudnessLufs: -0.7,
+};
 
 function createDecodeError(code, message) {
   return Object.assign(new Error(message), {code});
@@ -12,6 +26,7 @@ function createDecodeError(code, message) {
 /**
  * The fake engine's file calls. Every file decodes to a short sine, except one
  * whose name or contents start with `bad` (unreadable) or `long` (over 60 s).
+ * Contents that start with `loop` or `voice` are analyzed as that kind.
  */
 export function createFakeAudioFiles(fileSystem, openHandles) {
   const readBuffer = async path =>
@@ -56,8 +71,12 @@ export function createFakeAudioFiles(fileSystem, openHandles) {
       sha256: pcm.sha256,
       rms: [Math.SQRT1_2, Math.SQRT1_2],
       peaks: Array(PEAK_COUNT).fill(1),
+      rmsLevels: Array(PEAK_COUNT).fill(Math.SQRT1_2),
       root: {note: 69, cents: 0},
-      audiblePosition: 0.25,
+      analysis: {
+        ...SINE_ANALYSIS,
+        kind: KINDS_BY_CONTENTS[labels[1]] ?? 'note',
+      },
     };
   }
 

@@ -4,6 +4,8 @@
 #include <array>
 #include <cmath>
 
+#include "dsp/analysis/BandPowers.h"
+
 // An onset is a millisecond after which some bands are louder than at any time just before it.
 // Comparing with the recent maximum, not the mean, ignores the pulses of a low pitch.
 namespace sirocco {
@@ -68,7 +70,8 @@ void addBandRises(const BandPowers& powers, int band, float overallFloor, Rises&
 
 }  // namespace
 
-std::vector<Onset> detectOnsets(const BandPowers& powers) {
+std::vector<Onset> detectOnsets(const Sample& sample) {
+  const BandPowers powers = measureBandPowers(sample);
   const int count = static_cast<int>(powers.size());
   float maxPower = 0;
   for (const Float4& power : powers) {

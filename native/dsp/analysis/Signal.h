@@ -58,6 +58,8 @@ inline float sumSquaredDifferences(const float* first, const float* second, int 
 
 inline double convertHzToNote(double frequencyHz) { return 69 + 12 * std::log2(frequencyHz / 440); }
 
+inline double convertNoteToHz(double note) { return 440 * std::exp2((note - 69) / 12); }
+
 // Returns the channel with the greater mean magnitude.
 int findLouderChannel(const MipLevel& level);
 

@@ -3,6 +3,7 @@
 #include <optional>
 
 #include "dsp/SampleBuilder.h"
+#include "io/codec/DeclaredRoot.h"
 #include "io/codec/Decoders.h"
 
 namespace sirocco {
@@ -30,7 +31,7 @@ FileResult<DecodedSample> decodeSample(const ByteSource& source) {
   if (const FileResult<> result = decodeAudio(source, stream); !result.isOk()) {
     return result.getError();
   }
-  return DecodedSample{builder->finish(), getFileInfo(stream)};
+  return DecodedSample{builder->finish(readDeclaredRoot(source)), getFileInfo(stream)};
 }
 
 FileResult<SampleFileInfo> inspectSample(const ByteSource& source) {

@@ -90,8 +90,9 @@ export function createAudioEngine(nativeModule) {
     playAudition: createAudition({runCommand, postCommand}),
     startAudio: () => nativeModule.startAudio(),
     getLoad: () => runCommand('getStatus').load,
-    // Not on the loader thread, where it would wait for a decode.
+    // Not on the loader thread, where they would wait for a decode.
     getLfoShape: async (...args) => runCommand('getLfoShape', args),
+    getWaveform: async range => runCommand('getWaveform', [range]),
     getInstanceState: () => postCommand('getInstanceState').then(nestParams),
 
     // The native module holds a listener only while there is a subscriber, so

@@ -1,10 +1,9 @@
 import {PICKER_FAILURE, STORAGE_ADVICE} from '../../constants/messages';
 import {createSampleReference} from '../../services/sampleLibrary';
-import {getSampleParams} from '../../utils/sampleParams';
 import {describeError} from '../../utils/UserError';
 import {selectFileImport} from '../selectors';
-import {sampleLoaded} from '../slices/patch';
 import {fileImportChanged} from '../slices/sample';
+import {setDecodedSample} from './suggestedSettings';
 
 const STORAGE_FAILURE = {
   message: "Can't store this sample",
@@ -26,8 +25,9 @@ const removeTemporaryFile = (fileSystem, {path, isTemporary}) =>
 
 /**
  * Makes the result of `decode(sampleLibrary)` the patch's sample, in one undo
- * step with the parameters that it sets. `file` has its `name`. Resolves with
- * false after a failure, or when the user chose something else meanwhile.
+ * step with the parameters that it sets. `file` has its `name`, and
+ * `appliesSuggestions` if they are to replace a designed sound's values too.
+ * Resolves with false after a failure, or when the user chose something else meanwhile.
  */
 const importSample =
   (file, decode) =>
@@ -38,7 +38,7 @@ const importSample =
       const decoded = await decode(sampleLibrary);
       if (isCurrent()) {
         const sample = createSampleReference(decoded, file.name);
-        dispatch(sampleLoaded({sample, params: getSampleParams(decoded)}));
+        dispatch(setDecodedSample(sample, decoded, file));
         return true;
       }
     } catch (error) {

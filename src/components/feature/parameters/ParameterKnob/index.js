@@ -2,7 +2,10 @@ import {useCallback, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {useMatrixJump} from '../../../../hooks/useMatrixJump';
 import {useParameter} from '../../../../hooks/useParameter';
-import {selectModulationRanges} from '../../../../stores/selectors';
+import {
+  selectDetectedRootValue,
+  selectModulationRanges,
+} from '../../../../stores/selectors';
 import {Knob} from '../../../common/Knob';
 import {ModulationRing} from './ModulationRing';
 
@@ -19,6 +22,9 @@ export function ParameterKnob({path, ...props}) {
   const range = useSelector(
     state => selectModulationRanges(state)[path],
     shallowEqual,
+  );
+  const detectedValue = useSelector(state =>
+    selectDetectedRootValue(state, path),
   );
   const renderRing = useCallback(
     ({position, size}) =>
@@ -40,6 +46,7 @@ export function ParameterKnob({path, ...props}) {
     <Knob
       definition={definition}
       value={value}
+      defaultValue={detectedValue}
       onChange={setValue}
       isDragging={isDragging}
       onDraggingChange={setIsDragging}

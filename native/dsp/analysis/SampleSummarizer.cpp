@@ -1,0 +1,204 @@
+#include "dsp/analysis/SampleSummarizer.h"
+
+#include <algorithm>
+#include <cmath>
+#include <vector>
+
+#include "dsp/analysis/BeatFinder.h"
+#include "dsp/analysis/Loudness.h"
+#include "dsp/analysis/NoteFinder.h"
+#include "dsp/analysis/PitchStatistics.h"
+#include "dsp/analysis/Signal.h"
+#include "dsp/analysis/SingleCycle.h"
+#include "dsp/analysis/Spectrum.h"
+#include "dsp/analysis/WaveformLevels.h"
+
+namespace sirocco {
+namespace {
+
+// A millisecond whose peak is 46 dB below the sample's is silence.
+constexpr float kMinSoundPeak = 0.005f;
+// The consonants before the first vowel and after the last.
+constexpr double kVoiceLeadSeconds = 0.15;
+constexpr double kVoiceTailSeconds = 0.3;
+// Where the window of a default grain peaks.
+constexpr double kDefaultGrainPeakSeconds = 0.1;
+// What most programs write when no root was set, and how far the sound may be from it.
+constexpr float kDefaultDeclaredRoot = 60;
+constexpr float kMaxDefaultRootErrorSemitones = 0.75f;
+
+constexpr double kMinGridEvidence = 7;
+// Singing keeps time too, loosely.
+constexpr double kMinSungGridEvidence = 15;
+constexpr size_t kMinLoopOnsetCount = 4;
+// Speech and singing glide for more of their time than this; instruments, for less.
+constexpr double kMinVoiceGlideShare = 0.38;
+constexpr double kMaxHitAttackSeconds = 0.025;
+constexpr double kMinVoiceClearShare = 0.3;
+constexpr double kMinNoteClarity = 0.9;
+constexpr double kMinNoteHeldShare = 0.9;
+constexpr double kMinVaryingShare = 0.1;
+
+// What decides a sample's kind.
+struct SampleFeatures {
+  Spectrum spectrum;
+  PitchStatistics pitch;
+  std::optional<double> heldPitch;
+  std::vector<double> notesHz;
+  BeatGrid grid;
+};
+
+// True if the same partials sound throughout. The more tonal, the more a sound may change.
+bool hasSteadyPartials(const Spectrum& spectrum) {
+  return (spectrum.tonality > 0.6 && spectrum.stationarity > 0.83) ||
+         (spectrum.tonality > 0.95 && spectrum.stationarity > 0.75);
+}
+
+// True for one pitch, even if wide vibrato smears its partials.
+bool hasOnePitch(const SampleFeatures& features) {
+  const PitchStatistics& pitch = features.pitch;
+  return features.heldPitch && pitch.heldShare > kMinNoteHeldShare &&
+         pitch.voicedShare * pitch.clarity > kMinNoteClarity;
+}
+
+// True for one event that is loudest at its very start, which no syllable is.
+bool isSingleHit(const Sample& sample) {
+  const std::span<const Onset> onsets = sample.getOnsets();
+  const std::span<const WaveformLevels> envelope = sample.getEnvelope();
+  const auto peakIndex =
+      std::ranges::max_element(envelope, {}, &WaveformLevels::peak) - envelope.begin();
+  return onsets.size() == 1 &&
+         static_cast<double>(peakIndex) / kEnvelopeRate - onsets[0].seconds < kMaxHitAttackSeconds;
+}
+
+SampleKind classifySample(const Sample& sample, const SampleFeatures& features) {
+  const bool hasRhythm = sample.getOnsets().size() >= kMinLoopOnsetCount;
+  const bool isGliding = features.pitch.glideShare >= kMinVoiceGlideShare;
+  if (hasRhythm &&
+      features.grid.evidence >= (isGliding ? kMinSungGridEvidence : kMinGridEvidence)) {
+    return SampleKind::kLoop;
+  }
+  if (hasSteadyPartials(features.spectrum)) {
+    if (features.notesHz.size() > 1) {
+      return SampleKind::kChord;
+    }
+    if (features.heldPitch || !features.notesHz.empty()) {
+      return SampleKind::kNote;
+    }
+  }
+  if (hasOnePitch(features)) {
+    return SampleKind::kNote;
+  }
+  if (hasRhythm && !isGliding && isCutToTempo(sample.getDurationSeconds())) {
+    return SampleKind::kLoop;
+  }
+  if (isSingleHit(sample)) {
+    return features.heldPitch ? SampleKind::kNote : SampleKind::kTexture;
+  }
+  return features.pitch.clearShare >= kMinVoiceClearShare ? SampleKind::kVoice
+                                                          : SampleKind::kTexture;
+}
+
+std::optional<double> choosePitch(SampleKind kind, const SampleFeatures& features) {
+  if (kind == SampleKind::kVoice) {
+    return features.pitch.median;
+  }
+  if (features.notesHz.empty()) {
+    return features.heldPitch;
+  }
+  // The period is more exact than a partial, but may belong to a subharmonic.
+  const double lowestNote = convertHzToNote(features.notesHz.front());
+  const bool isPeriodTheNote =
+      kind != SampleKind::kChord && features.heldPitch &&
+      (*features.heldPitch > lowestNote - 2 || !hasSteadyPartials(features.spectrum));
+  return isPeriodTheNote ? *features.heldPitch : lowestNote;
+}
+
+std::optional<float> chooseRoot(const SampleSummary& summary, std::optional<float> declaredRoot) {
+  const bool isPitched = summary.kind != SampleKind::kLoop && summary.kind != SampleKind::kTexture;
+  const std::optional<float> measuredRoot = isPitched ? summary.pitch : std::nullopt;
+  const bool isDefaultWrong = declaredRoot == kDefaultDeclaredRoot &&
+                              (!measuredRoot || std::abs(*measuredRoot - kDefaultDeclaredRoot) >
+                                                    kMaxDefaultRootErrorSemitones);
+  return declaredRoot && !isDefaultWrong ? declaredRoot : measuredRoot;
+}
+
+// Sets the start and the end to those of the sound, or of the sample if it is silent.
+void trimSilence(const Sample& sample, SampleSummary& summary) {
+  const std::span<const WaveformLevels> envelope = sample.getEnvelope();
+  const auto isSound = [](const WaveformLevels& point) { return point.peak >= kMinSoundPeak; };
+  const auto first = std::ranges::find_if(envelope, isSound);
+  summary.endSeconds = sample.getDurationSeconds();
+  if (first != envelope.end()) {
+    const auto end = std::find_if(envelope.rbegin(), envelope.rend(), isSound).base();
+    summary.startSeconds = static_cast<double>(first - envelope.begin()) / kEnvelopeRate;
+    summary.endSeconds =
+        std::min(summary.endSeconds, static_cast<double>(end - envelope.begin()) / kEnvelopeRate);
+  }
+}
+
+// Returns what does not depend on the kind.
+SampleSummary summarizeLevels(const Sample& sample) {
+  SampleSummary summary;
+  measureColumns(sample, 0, sample.getDurationSeconds(), summary.peaks, summary.rmsLevels);
+  trimSilence(sample, summary);
+  const Loudness loudness(sample);
+  summary.strongSeconds = loudness.findStrongStart(summary.startSeconds, summary.endSeconds);
+  summary.loudnessLufs = loudness.measureIntegrated();
+  summary.strongLoudnessLufs = loudness.measureGrain(summary.strongSeconds);
+  return summary;
+}
+
+SampleFeatures measureFeatures(const Sample& sample, double strongSeconds) {
+  SampleFeatures features{
+      .spectrum = measureSpectrum(sample),
+      .pitch = measurePitchStatistics(sample),
+      .heldPitch = findHeldPitch(sample, strongSeconds + kDefaultGrainPeakSeconds),
+      .notesHz = {},
+      .grid = findBeatGrid(sample.getOnsets(), sample.getDurationSeconds())};
+  const std::optional<double> periodHz =
+      features.heldPitch ? std::optional(convertNoteToHz(*features.heldPitch)) : std::nullopt;
+  features.notesHz = findNotes(features.spectrum.partials, periodHz);
+  return features;
+}
+
+}  // namespace
+
+SampleSummary summarizeSample(const Sample& sample, std::optional<float> declaredRoot) {
+  SampleSummary summary = summarizeLevels(sample);
+  const SampleFeatures features = measureFeatures(sample, summary.strongSeconds);
+  const PitchStatistics& pitch = features.pitch;
+  summary.kind = classifySample(sample, features);
+  summary.pitch = choosePitch(summary.kind, features);
+  summary.root = chooseRoot(summary, declaredRoot);
+  summary.isPitchVarying = pitch.clarity > kMinNoteClarity && pitch.detunedShare > kMinVaryingShare;
+  const size_t noteCount = std::min(features.notesHz.size(), summary.chordFrequenciesHz.size());
+  std::copy_n(features.notesHz.begin(), noteCount, summary.chordFrequenciesHz.begin());
+
+  if (summary.kind == SampleKind::kVoice) {
+    // Room noise is above the threshold of silence.
+    summary.startSeconds = std::max(summary.startSeconds, pitch.firstSeconds - kVoiceLeadSeconds);
+    summary.endSeconds = std::min(summary.endSeconds, pitch.lastSeconds + kVoiceTailSeconds);
+  }
+  summary.beatCount = estimateBeatCount(summary.endSeconds - summary.startSeconds);
+  if (summary.kind == SampleKind::kLoop) {
+    const bool isGridSure = features.grid.evidence >= kMinGridEvidence;
+    summary.startSeconds = isGridSure ? features.grid.startSeconds : 0;
+    summary.endSeconds = isGridSure ? features.grid.endSeconds : sample.getDurationSeconds();
+    summary.beatCount =
+        isGridSure ? features.grid.beatCount : estimateBeatCount(summary.endSeconds);
+  }
+  return summary;
+}
+
+SampleSummary summarizeSingleCycle(const Sample& sample) {
+  SampleSummary summary = summarizeLevels(sample);
+  summary.kind = SampleKind::kNote;
+  summary.isSingleCycle = true;
+  summary.pitch = kCycleNote;
+  summary.root = kCycleNote;
+  summary.chordFrequenciesHz = {static_cast<float>(convertNoteToHz(kCycleNote))};
+  return summary;
+}
+
+}  // namespace sirocco

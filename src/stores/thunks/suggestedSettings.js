@@ -1,0 +1,55 @@
+import {
+  getSampleAndSuggestedValues,
+  getSampleValues,
+  getSuggestedValues,
+  hasValues,
+  isUneditedInit,
+} from '../../utils/suggestedSettings';
+import {selectParams, selectPatch, selectSampleDescription} from '../selectors';
+import {noticeShown} from '../slices/notice';
+import {paramsChanged, sampleLoaded} from '../slices/patch';
+
+const OFFER_MESSAGES_BY_KIND = {
+  note: 'This sample is a note',
+  chord: 'This sample is a chord',
+  voice: 'This sample is a voice',
+  loop: 'This sample is a loop',
+  texture: 'This sample is a texture',
+};
+
+/** Sets the values that suit the sample's kind, or `sampleKind`, in one undo step. */
+export const applySuggestedSettings = () => (dispatch, getState) => {
+  const description = selectSampleDescription(getState());
+  if (description?.analysis) {
+    const values = getSuggestedValues(description, selectParams(getState()));
+    dispatch(paramsChanged({values}));
+  }
+};
+
+/**
+ * Makes `sample` the patch's, with the values that belong to it. Its suggested
+ * settings are only offered over a designed sound, unless `appliesSuggestions`.
+ */
+export const setDecodedSample =
+  (sample, description, {appliesSuggestions}) =>
+  (dispatch, getState) => {
+    const isReplaceable = isUneditedInit(
+      selectPatch(getState()),
+      selectSampleDescription(getState()),
+    );
+    const suggestedValues = getSampleAndSuggestedValues(description);
+    const params =
+      appliesSuggestions || isReplaceable
+        ? suggestedValues
+        : getSampleValues(description);
+    dispatch(sampleLoaded({sample, params}));
+    if (!hasValues(selectParams(getState()), suggestedValues)) {
+      dispatch(
+        noticeShown({
+          message: OFFER_MESSAGES_BY_KIND[description.analysis.kind],
+          detail: 'Use grain settings that suit it?',
+          button: {title: 'Use', action: applySuggestedSettings()},
+        }),
+      );
+    }
+  };

@@ -1,0 +1,172 @@
+import {
+  DEFAULT_ENVELOPE,
+  findParameter,
+  PARAMETERS,
+} from '../constants/parameters';
+import {getAtPath} from './objectPath';
+
+// A `description` is the result of `audioEngine.decode`. Results map parameter
+// paths to values. docs/sample-analysis.md gives the reasons.
+
+const TARGET_LOUDNESS_LUFS = -20.5;
+// The gain of Init from a peak-normalized sample to the output, at velocity 100.
+const INIT_GAIN_DB = -17;
+// Sustained sounds are frozen; the spread keeps their grains from buzzing.
+const SUSTAINED_KINDS = ['note', 'chord'];
+const UNPITCHED_KINDS = ['loop', 'texture'];
+const SPREAD_SECONDS = 0.08;
+
+const GRAIN_VALUES_BY_KIND = {
+  note: {},
+  chord: {},
+  voice: {grainRate: 80, length: 50, scanSpeed: 1, position: 0},
+  loop: {grainRate: 50, length: 60, scanSpeed: 1, position: 0, scanSync: true},
+  texture: {scanSpeed: 1},
+};
+
+const INIT_VALUES = Object.fromEntries(
+  PARAMETERS.map(({path, default: value}) => [path, value]),
+);
+
+// What a designed sound may have changed that would undo the suggestions.
+const DEFAULT_GRAIN_VALUES = Object.fromEntries(
+  [
+    'grainRate',
+    'grainRateSync',
+    'length',
+    'shape',
+    'direction',
+    'grainCount',
+    'grainPitch',
+    'grainAlign',
+    'scanSpeed',
+    'scanSync',
+    'scanMode',
+    'positionRandom',
+    'pitchRandom',
+    'rateRandom',
+    'lengthRandom',
+    'levelRandom',
+  ].map(path => [path, INIT_VALUES[path]]),
+);
+
+function fitToParameter(path, value, decimalCount) {
+  const {min, max} = findParameter(path);
+  return Number(Math.min(Math.max(value, min), max).toFixed(decimalCount));
+}
+
+/** Returns whether `params` already has all of `values`. */
+export const hasValues = (params, values) =>
+  Object.entries(values).every(
+    ([path, value]) => getAtPath(params, path) === value,
+  );
+
+function isDefaultEnvelope({steps, loopStart, loopEnd}) {
+  return (
+    loopStart === DEFAULT_ENVELOPE.loopStart &&
+    loopEnd === DEFAULT_ENVELOPE.loopEnd &&
+    steps.length === DEFAULT_ENVELOPE.steps.length &&
+    steps.every((step, index) => hasValues(step, DEFAULT_ENVELOPE.steps[index]))
+  );
+}
+
+/** Returns the kind in effect, given the value of `sampleKind`. */
+export const resolveKind = ({analysis}, sampleKind) =>
+  sampleKind === 'auto' ? analysis.kind : sampleKind;
+
+/** Returns the `rootNote` and `rootCents` of the sample played as `kind`. */
+export function getRootValues({root, analysis}, kind) {
+  const correctedRoot = UNPITCHED_KINDS.includes(kind)
+    ? null
+    : (root ?? analysis.pitch);
+  const pitch = kind === analysis.kind ? root : correctedRoot;
+  return {
+    rootNote: pitch?.note ?? INIT_VALUES.rootNote,
+    rootCents: pitch?.cents ?? INIT_VALUES.rootCents,
+  };
+}
+
+/** Returns the values that follow from the kind, within a region in seconds. */
+function getPlaybackValues({analysis}, kind, {startSeconds, endSeconds}) {
+  const loudnessLufs = SUSTAINED_KINDS.includes(kind)
+    ? analysis.strongLoudnessLufs
+    : analysis.loudnessLufs;
+  const gainDb = TARGET_LOUDNESS_LUFS - INIT_GAIN_DB - loudnessLufs;
+  const position =
+    (analysis.strongSeconds - startSeconds) / (endSeconds - startSeconds || 1);
+  const isRetuned =
+    kind === 'voice' || (kind === 'note' && analysis.isPitchVarying);
+  return {
+    sampleGainDb: fitToParameter('sampleGainDb', gainDb, 1),
+    position: fitToParameter('position', position, 4),
+    retune: isRetuned ? 1 : 0,
+  };
+}
+
+function getGrainValues(kind, {startSeconds, endSeconds}) {
+  const spread = SPREAD_SECONDS / (endSeconds - startSeconds);
+  const isSpread = SUSTAINED_KINDS.includes(kind) || kind === 'texture';
+  return {
+    ...DEFAULT_GRAIN_VALUES,
+    positionRandom: isSpread ? fitToParameter('positionRandom', spread, 4) : 0,
+    ...GRAIN_VALUES_BY_KIND[kind],
+  };
+}
+
+/** Returns what belongs to the sample, which every load sets. */
+export function getSampleValues(description) {
+  const {analysis} = description;
+  const getShare = seconds => seconds / analysis.durationSeconds;
+  return {
+    sampleKind: 'auto',
+    regionStart: fitToParameter(
+      'regionStart',
+      getShare(analysis.startSeconds),
+      6,
+    ),
+    regionEnd: fitToParameter('regionEnd', getShare(analysis.endSeconds), 6),
+    beatCount: analysis.beatCount,
+    ...getRootValues(description, analysis.kind),
+    ...getPlaybackValues(description, analysis.kind, analysis),
+  };
+}
+
+/**
+ * Returns the values that suit the kind in `params`. They keep the user's
+ * corrections of the region, the root and the beat count.
+ */
+export function getSuggestedValues(description, params) {
+  const kind = resolveKind(description, params.sampleKind);
+  const [startSeconds, endSeconds] = [params.regionStart, params.regionEnd]
+    .map(share => share * description.analysis.durationSeconds)
+    .sort((first, second) => first - second);
+  const region = {startSeconds, endSeconds};
+  const detectedRoot = getRootValues(description, description.analysis.kind);
+  const isRootCorrected = !hasValues(params, detectedRoot);
+  return {
+    ...(isRootCorrected ? {} : getRootValues(description, kind)),
+    ...getPlaybackValues(description, kind, region),
+    ...getGrainValues(kind, region),
+  };
+}
+
+/** Returns what a load sets when it applies the suggestions too. */
+export function getSampleAndSuggestedValues(description) {
+  const sampleValues = getSampleValues(description);
+  return {...sampleValues, ...getSuggestedValues(description, sampleValues)};
+}
+
+/**
+ * Returns whether `patch` is Init, apart from what its sample set and suggested.
+ * `description` is that sample's, or null.
+ */
+export function isUneditedInit({params, modSlots}, description) {
+  const isInitWith = values => hasValues(params, {...INIT_VALUES, ...values});
+  return (
+    modSlots.length === 0 &&
+    params.envelopes.every(isDefaultEnvelope) &&
+    (isInitWith({}) ||
+      (Boolean(description?.analysis) &&
+        isInitWith(getSampleAndSuggestedValues(description))))
+  );
+}
