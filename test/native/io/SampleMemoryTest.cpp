@@ -38,7 +38,7 @@ TEST_CASE_FIXTURE(SampleMemoryFixture, "instances that restore one sample share 
 TEST_CASE_FIXTURE(SampleMemoryFixture, "a sample from a file is shared with a restored one") {
   REQUIRE(first.restoreState(blob).isOk());
 
-  CHECK(second.loadSampleFile(samplePath).getValue() == getSample(first));
+  CHECK(second.loadSampleFile(samplePath, std::nullopt).getValue() == getSample(first));
 }
 
 TEST_CASE_FIXTURE(SampleMemoryFixture, "samples of one size and different bytes are not shared") {
@@ -48,11 +48,12 @@ TEST_CASE_FIXTURE(SampleMemoryFixture, "samples of one size and different bytes 
 
   const std::string otherPath = directory.writeFile("other.wav", otherFile);
 
-  CHECK(second.loadSampleFile(otherPath).getValue() != getSample(first));
+  CHECK(second.loadSampleFile(otherPath, std::nullopt).getValue() != getSample(first));
 }
 
 TEST_CASE_FIXTURE(SampleMemoryFixture, "a sample that nothing holds is freed") {
-  const std::weak_ptr<const Sample> audio = getAudio(first.loadSampleFile(samplePath).getValue());
+  const std::weak_ptr<const Sample> audio =
+      getAudio(first.loadSampleFile(samplePath, std::nullopt).getValue());
 
   CHECK(audio.expired());
 }
@@ -60,7 +61,7 @@ TEST_CASE_FIXTURE(SampleMemoryFixture, "a sample that nothing holds is freed") {
 TEST_CASE_FIXTURE(SampleMemoryFixture, "a sample that would not fit in memory is refused") {
   availableBytes = kTooFewBytes;
 
-  const auto result = first.loadSampleFile(samplePath);
+  const auto result = first.loadSampleFile(samplePath, std::nullopt);
 
   REQUIRE_FALSE(result.isOk());
   CHECK(result.getError().code == FileErrorCode::kOutOfMemory);
@@ -70,15 +71,15 @@ TEST_CASE_FIXTURE(SampleMemoryFixture, "a short sample loads where a long one wo
   availableBytes = 70'000'000;
   const std::string longPath = directory.writeFile("long.wav", createSineWav(10 * 48000));
 
-  CHECK(first.loadSampleFile(samplePath).isOk());
-  CHECK_FALSE(first.loadSampleFile(longPath).isOk());
+  CHECK(first.loadSampleFile(samplePath, std::nullopt).isOk());
+  CHECK_FALSE(first.loadSampleFile(longPath, std::nullopt).isOk());
 }
 
 TEST_CASE_FIXTURE(SampleMemoryFixture, "a shared sample needs no available memory") {
   REQUIRE(first.restoreState(blob).isOk());
   availableBytes = kTooFewBytes;
 
-  CHECK(second.loadSampleFile(samplePath).isOk());
+  CHECK(second.loadSampleFile(samplePath, std::nullopt).isOk());
 }
 
 TEST_CASE_FIXTURE(SampleMemoryFixture, "a state whose sample is refused is saved again whole") {
