@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {selectSample} from '../../src/stores/selectors';
+import {selectParam, selectSample} from '../../src/stores/selectors';
+import {paramChanged} from '../../src/stores/slices/patch';
 import {createFakeServices} from '../fakes/services';
 import {renderPanel} from './support/panel';
 import {expectText, press} from './support/presets';
@@ -51,6 +52,16 @@ describe('a take', () => {
     expect(querySheet()).toBeNull();
     expect(getSampleName()).toBe('Recording 1');
     expect(await listFiles()).toEqual(['Recording 1.wav']);
+  });
+
+  test('gets its suggested settings, also over a designed sound', async () => {
+    await startTake();
+    act(() => store.dispatch(paramChanged({path: 'grainRate', value: 3})));
+
+    await press('Stop');
+    await waitForSample();
+
+    expect(selectParam(store.getState(), 'grainRate')).not.toBe(3);
   });
 
   test('is loaded when it reaches the limit', async () => {

@@ -17,8 +17,10 @@ export const refreshRecordings =
     }
   };
 
-export const loadRecordingAsSample = ({path, title}) =>
-  loadSampleFile({path, name: title});
+export const loadRecordingAsSample = (
+  {path, title},
+  {appliesSuggestions} = {},
+) => loadSampleFile({path, name: title, appliesSuggestions});
 
 export const shareRecording =
   ({path}) =>

@@ -87,7 +87,7 @@ export const releaseInput =
 
 export const loadTake = recording => dispatch => {
   dispatch(sampleRecorderClosed());
-  return dispatch(loadRecordingAsSample(recording));
+  return dispatch(loadRecordingAsSample(recording, {appliesSuggestions: true}));
 };
 
 /** Loads the take and closes, or says why not. Also follows a stop by the engine. */
