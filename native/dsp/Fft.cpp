@@ -1,5 +1,6 @@
 #include "dsp/Fft.h"
 
+#include <array>
 #include <numbers>
 
 // Stockham's form: each pass writes to the other buffer, which leaves the result in natural order.
@@ -15,7 +16,7 @@ Complex4 operator-(const Complex4& first, const Complex4& second) {
   return {first.real - second.real, first.imaginary - second.imaginary};
 }
 
-Complex4 operator*(const Complex4& value, float factor) {
+Complex4 operator*(const Complex4& value, Float4 factor) {
   return {value.real * factor, value.imaginary * factor};
 }
 
@@ -83,28 +84,42 @@ void Fft::runRadix2Pass(const Complex4* input, Complex4* output, int stride) con
   }
 }
 
-// The last pass: direct transforms of the odd factor. Overwrites `input`.
-void Fft::runOddPass(Complex4* input, Complex4* output, int stride) const {
-  const int half = size_ / 2;
-  for (int first = 0; first < stride; ++first, ++input, ++output) {
-    // Mirrored inputs share their cosines and sines, as do mirrored outputs.
-    output[0] = input[0];
-    for (int index = stride; index < half; index += stride) {
-      const Complex4 sum = input[index] + input[size_ - index];
-      input[size_ - index] = multiplyByJ(input[index] - input[size_ - index]);
-      input[index] = sum;
-      output[0] = output[0] + sum;
+// The last pass: direct transforms of the odd factor.
+void Fft::runOddPass(const Complex4* input, Complex4* output, int stride) const {
+  const int pairCount = size_ / stride / 2;
+  // Mirrored inputs share their cosines and sines, as do mirrored outputs.
+  struct MirroredPair {
+    Complex4 sum;
+    Complex4 difference;
+  };
+  std::vector<MirroredPair> pairs(pairCount);
+  std::vector<std::array<Float4, 2>> cosinesAndSines;
+  for (int bin = 1; bin <= pairCount; ++bin) {
+    for (int index = 1; index <= pairCount; ++index) {
+      const std::complex<float> twiddle = twiddles_[bin * index * stride % size_];
+      cosinesAndSines.push_back({broadcastFloat4(twiddle.real()), broadcastFloat4(twiddle.imag())});
     }
-    for (int bin = stride; bin < half; bin += stride) {
+  }
+  for (int first = 0; first < stride; ++first, ++input, ++output) {
+    Complex4 total = input[0];
+    for (int index = 1; index <= pairCount; ++index) {
+      const Complex4& early = input[index * stride];
+      const Complex4& late = input[size_ - index * stride];
+      pairs[index - 1] = {early + late, multiplyByJ(early - late)};
+      total = total + pairs[index - 1].sum;
+    }
+    output[0] = total;
+    auto factors = cosinesAndSines.begin();
+    for (int bin = 1; bin <= pairCount; ++bin) {
       Complex4 cosineSum = input[0];
       Complex4 sineSum{};
-      for (int index = stride, angle = 0; index < half; index += stride) {
-        angle += angle + bin < size_ ? bin : bin - size_;
-        cosineSum = cosineSum + input[index] * twiddles_[angle].real();
-        sineSum = sineSum + input[size_ - index] * twiddles_[angle].imag();
+      for (const auto& [sum, difference] : pairs) {
+        const auto& [cosine, sine] = *factors++;
+        cosineSum = cosineSum + sum * cosine;
+        sineSum = sineSum + difference * sine;
       }
-      output[bin] = cosineSum + sineSum;
-      output[size_ - bin] = cosineSum - sineSum;
+      output[bin * stride] = cosineSum + sineSum;
+      output[size_ - bin * stride] = cosineSum - sineSum;
     }
   }
 }

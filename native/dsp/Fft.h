@@ -25,7 +25,7 @@ class Fft {
  private:
   void runRadix4Pass(const Complex4* input, Complex4* output, int stride) const;
   void runRadix2Pass(const Complex4* input, Complex4* output, int stride) const;
-  void runOddPass(Complex4* input, Complex4* output, int stride) const;
+  void runOddPass(const Complex4* input, Complex4* output, int stride) const;
 
   int size_;
   // Element i is exp(-2 pi j i / size_).

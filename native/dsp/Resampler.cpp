@@ -16,7 +16,7 @@ constexpr double kKaiserLength = 5.37;
 constexpr size_t kTapsPerIteration = 8;
 // Linear interpolation between this many phases keeps its error below -100 dB.
 constexpr double kMaxPhasesPerFrame = 512;
-constexpr int kGainBandCount = 48;
+constexpr double kPassbandShare = 20000.0 / 22050;
 
 double computeBesselI0(double x) {
   double sum = 1;
@@ -34,59 +34,34 @@ double computeKaiserWindow(double x) {
   return computeBesselI0(kKaiserBeta * std::sqrt(std::max(0.0, 1 - x * x))) / kPeak;
 }
 
-// Returns the impulse response of equal bands from 0 to `cutoff`, each with its own gain.
-double computeIdealImpulse(double time, double cutoff, const std::vector<double>& bandGains) {
-  const double bandWidth = cutoff / static_cast<double>(bandGains.size());
-  double impulse = 0;
-  double upperEdge = 0;
-  double lowerLowpass = 0;
-  for (const double gain : bandGains) {
-    upperEdge += bandWidth;
-    const double angle = std::numbers::pi * time;
-    const double lowpass = time == 0 ? 2 * upperEdge : std::sin(2 * upperEdge * angle) / angle;
-    impulse += gain * (lowpass - lowerLowpass);
-    lowerLowpass = lowpass;
-  }
-  return impulse;
-}
-
-Resampler::Response getConversionResponse(int inputRate, int outputRate) {
-  if (inputRate == outputRate) {
-    // A cutoff at the Nyquist frequency makes the filter a unit impulse.
-    return {0, 1, nullptr};
-  }
-  const double nyquist = 0.5 * std::min(inputRate, outputRate) / inputRate;
-  return {nyquist * 20000 / 22050, nyquist, nullptr};
+double computeIdealImpulse(double time, double cutoff) {
+  const double angle = std::numbers::pi * time;
+  return time == 0 ? 2 * cutoff : std::sin(2 * cutoff * angle) / angle;
 }
 
 }  // namespace
 
 Resampler::Resampler(int inputRate, int outputRate)
-    : Resampler(inputRate, outputRate, getConversionResponse(inputRate, outputRate)) {}
-
-Resampler::Resampler(int inputRate, int outputRate, const Response& response)
     : step_(inputRate / std::gcd(inputRate, outputRate)),
-      denominator_(outputRate / std::gcd(inputRate, outputRate)),
-      phaseCount_(std::min(denominator_, static_cast<int64_t>(std::ceil(2 * response.stopbandEdge *
-                                                                        kMaxPhasesPerFrame)))) {
-  designFilter(response);
+      denominator_(outputRate / std::gcd(inputRate, outputRate)) {
+  const double stopbandEdge = 0.5 * std::min(inputRate, outputRate) / inputRate;
+  phaseCount_ = std::min(denominator_,
+                         static_cast<int64_t>(std::ceil(2 * stopbandEdge * kMaxPhasesPerFrame)));
+  if (inputRate == outputRate) {
+    // A cutoff at the Nyquist frequency makes the filter a unit impulse.
+    designFilter(0, 1);
+  } else {
+    designFilter(kPassbandShare * stopbandEdge, stopbandEdge);
+  }
   left_.resize(tapCount_ / 2 - 1);
   right_.resize(left_.size());
 }
 
-void Resampler::designFilter(const Response& response) {
-  const double minTapCount = kKaiserLength / (response.stopbandEdge - response.passbandEdge);
+void Resampler::designFilter(double passbandEdge, double stopbandEdge) {
+  const double minTapCount = kKaiserLength / (stopbandEdge - passbandEdge);
   tapCount_ = kTapsPerIteration * static_cast<size_t>(std::ceil(minTapCount / kTapsPerIteration));
   const double halfWidth = static_cast<double>(tapCount_) / 2;
-  const double cutoff = (response.passbandEdge + response.stopbandEdge) / 2;
-
-  std::vector<double> bandGains{1};
-  if (response.getGain) {
-    bandGains.resize(kGainBandCount);
-    for (int band = 0; band < kGainBandCount; ++band) {
-      bandGains[band] = response.getGain(cutoff * (band + 0.5) / kGainBandCount);
-    }
-  }
+  const double cutoff = (passbandEdge + stopbandEdge) / 2;
 
   // The extra phase is the upper neighbor when interpolating above the last one.
   for (int64_t phase = 0; phase <= phaseCount_; ++phase) {
@@ -94,7 +69,7 @@ void Resampler::designFilter(const Response& response) {
         halfWidth - 1 + static_cast<double>(phase) / static_cast<double>(phaseCount_);
     for (size_t tap = 0; tap < tapCount_; ++tap) {
       const double time = static_cast<double>(tap) - center;
-      coefficients_.push_back(static_cast<float>(computeIdealImpulse(time, cutoff, bandGains) *
+      coefficients_.push_back(static_cast<float>(computeIdealImpulse(time, cutoff) *
                                                  computeKaiserWindow(time / halfWidth)));
     }
   }

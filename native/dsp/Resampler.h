@@ -1,7 +1,6 @@
 #pragma once
 
 #include <cstdint>
-#include <functional>
 #include <span>
 #include <vector>
 
@@ -12,20 +11,9 @@ namespace sirocco {
 // for the audio thread; use each instance on one thread.
 class Resampler {
  public:
-  // A lowpass specification. Frequencies are in cycles per input frame.
-  struct Response {
-    double passbandEdge;
-    double stopbandEdge;
-    // The passband gain at a frequency; flat when empty.
-    std::function<double(double)> getGain;
-  };
-
   // Converts between two positive rates, passing 90% of the lower Nyquist frequency. Equal rates
   // copy the input.
   Resampler(int inputRate, int outputRate);
-
-  // Converts with a given response. Only the ratio of the rates matters.
-  Resampler(int inputRate, int outputRate, const Response& response);
 
   // Consumes `input` and appends every frame that it completes to `output`.
   void process(std::span<const float> input, std::vector<float>& output);
@@ -40,14 +28,15 @@ class Resampler {
     float right;
   };
 
-  void designFilter(const Response& response);
+  // The edges are in cycles per input frame.
+  void designFilter(double passbandEdge, double stopbandEdge);
   void appendOutput(std::vector<float>& output);
   StereoFrame convolve(size_t inputIndex, int64_t phaseIndex) const;
 
   // Each output frame advances the input by step_ / denominator_ frames.
   int64_t step_;
   int64_t denominator_;
-  int64_t phaseCount_;
+  int64_t phaseCount_ = 0;
   // The next output's position in left_ and right_, times denominator_.
   int64_t position_ = 0;
   size_t tapCount_ = 0;

@@ -117,6 +117,8 @@ class Sample {
   const SampleSummary& getSummary() const { return *summary_; }
   const MipLevel& getLevel(int levelIndex) const { return levels_[levelIndex]; }
 
+  std::span<const AnalysisPoint> getAnalysisPoints() const { return analysis_; }
+
   // Returns the analysis point at or before `seconds`, which must lie within the sample.
   const AnalysisPoint& getAnalysis(double seconds) const {
     return analysis_[static_cast<int>(seconds * kAnalysisRate)];

@@ -105,7 +105,7 @@ function getPlaybackValues({analysis}, kind, {startSeconds, endSeconds}) {
 
 function getGrainValues(kind, {startSeconds, endSeconds}) {
   const spread = SPREAD_SECONDS / (endSeconds - startSeconds);
-  const isSpread = SUSTAINED_KINDS.includes(kind) || kind === 'texture';
+  const isSpread = SUSTAINED_KINDS.includes(kind);
   return {
     ...DEFAULT_GRAIN_VALUES,
     positionRandom: isSpread ? fitToParameter('positionRandom', spread, 4) : 0,

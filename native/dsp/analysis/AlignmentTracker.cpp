@@ -6,6 +6,7 @@
 #include <numbers>
 #include <vector>
 
+#include "dsp/Fft.h"
 #include "dsp/analysis/Signal.h"
 
 // The period search is YIN (de Cheveigné and Kawahara, 2002). Its aperiodicity is 0 at a lag where
@@ -28,6 +29,50 @@ constexpr double kExactAperiodicity = 0.02;
 // A point is not pitched if the level holds less than this share of its amplitude.
 constexpr float kMinBandShare = 0.05f;
 constexpr float kMinPitchedAmplitude = 3e-4f;
+
+// Measures a window's difference at every lag at once, through its correlation.
+class DifferenceMeter {
+ public:
+  // Returns the summed squared difference of the first `windowFrames` values and those at each lag
+  // from 0 to `windowFrames`.
+  std::vector<double> measureDifferences(std::span<const float> values, int windowFrames) {
+    // The first lane holds the window, and the second all that it is compared with.
+    std::ranges::fill(bins_, Complex4{});
+    for (int index = 0; index < 2 * windowFrames; ++index) {
+      bins_[index].real = Float4{index < windowFrames ? values[index] : 0, values[index]};
+    }
+    fft_.transform(bins_);
+    // The conjugate of the correlation's spectrum, whose forward transform is the correlation.
+    for (auto& [real, imaginary] : bins_) {
+      const float productReal = real[0] * real[1] + imaginary[0] * imaginary[1];
+      const float productImaginary = imaginary[0] * real[1] - real[0] * imaginary[1];
+      real = Float4{productReal};
+      imaginary = Float4{productImaginary};
+    }
+    fft_.transform(bins_);
+
+    std::vector<double> energiesBefore(2 * windowFrames + 1);
+    for (int index = 0; index < 2 * windowFrames; ++index) {
+      energiesBefore[index + 1] = energiesBefore[index] + double{values[index]} * values[index];
+    }
+    // Rounding errors would make dips in silence.
+    const double minDifference = 1e-6 * energiesBefore.back();
+    std::vector<double> differences(windowFrames + 1);
+    for (int lag = 1; lag <= windowFrames; ++lag) {
+      const double difference = energiesBefore[windowFrames] + energiesBefore[lag + windowFrames] -
+                                energiesBefore[lag] - 2.0 * bins_[lag].real[0] / kSize;
+      differences[lag] = difference > minDifference ? difference : 0;
+    }
+    return differences;
+  }
+
+ private:
+  static constexpr int kSize = 2048;
+  static_assert(kSize >= 2 * kMaxPeriodFrames);
+
+  Fft fft_{kSize};
+  std::vector<Complex4> bins_ = std::vector<Complex4>(kSize);
+};
 
 // One channel of a level around an analysis point. Its first third is the comparison window.
 class Excerpt {
@@ -59,8 +104,8 @@ class Excerpt {
   }
 
   // Returns the period in frames, or 0 if the excerpt is not periodic.
-  double findPeriod() const {
-    const std::vector<Dip> dips = findDips();
+  double findPeriod(DifferenceMeter& meter) const {
+    const std::vector<Dip> dips = findDips(meter.measureDifferences(values_, windowFrames_));
     if (dips.empty()) {
       return 0;
     }
@@ -118,13 +163,13 @@ class Excerpt {
   }
 
   // Returns the local minima of the aperiodicity in ascending lag.
-  std::vector<Dip> findDips() const {
+  std::vector<Dip> findDips(const std::vector<double>& differences) const {
     std::vector<Dip> dips;
     double before = 0;
     double center = 0;
     double sum = 0;
     for (int lag = 0; lag < windowFrames_; ++lag) {
-      const double after = measureDifference(lag + 1);
+      const double after = differences[lag + 1];
       sum += center;
       if (lag >= kMinPeriodFrames && center < before && center <= after) {
         const Dip dip = interpolateDip(lag, before, center, after);
@@ -146,18 +191,23 @@ class Excerpt {
 
 }  // namespace
 
-double findPeriodFrames(std::span<const float> signal) { return Excerpt(signal).findPeriod(); }
+double findPeriodFrames(std::span<const float> signal) {
+  DifferenceMeter meter;
+  return Excerpt(signal).findPeriod(meter);
+}
 
 void trackAlignment(const Sample& sample, std::span<AnalysisPoint> points) {
   const MipLevel& level = sample.getLevel(kAlignmentLevelIndex);
   const int channel = findLouderChannel(level);
   const int intervalFrames = static_cast<int>(level.rate) / kAnalysisRate;
+  DifferenceMeter meter;
   AnalysisPoint previous;
   int centerFrame = 0;
   for (AnalysisPoint& point : points) {
     Excerpt excerpt(level, channel, centerFrame);
     const float minAmplitude = std::max(kMinPitchedAmplitude, kMinBandShare * point.amplitude);
-    const double roughPeriod = excerpt.measureAmplitude() > minAmplitude ? excerpt.findPeriod() : 0;
+    const double roughPeriod =
+        excerpt.measureAmplitude() > minAmplitude ? excerpt.findPeriod(meter) : 0;
     if (roughPeriod > 0) {
       // Within a pitched stretch the phase accumulates, since the fundamental itself may be too
       // weak to measure.

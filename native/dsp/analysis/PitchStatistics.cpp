@@ -86,9 +86,10 @@ bool isGliding(std::span<const WeightedPitch> pitches) {
 std::optional<double> findHeldPitch(const Sample& sample, double focusSeconds) {
   WeightedPitches pitches;
   double totalWeight = 0;
-  for (int index = 0; index < sample.getDurationSeconds() * kAnalysisRate; ++index) {
-    const double seconds = (index + 0.5) / kAnalysisRate;
-    const AnalysisPoint& point = sample.getAnalysis(std::min(seconds, sample.getDurationSeconds()));
+  const std::span<const AnalysisPoint> points = sample.getAnalysisPoints();
+  for (size_t index = 0; index < points.size(); ++index) {
+    const AnalysisPoint& point = points[index];
+    const double seconds = (static_cast<double>(index) + 0.5) / kAnalysisRate;
     totalWeight += point.amplitude;
     if (point.frequencyHz > 0 && point.amplitude > 0) {
       pitches.push_back({convertHzToNote(point.frequencyHz), point.amplitude, seconds});

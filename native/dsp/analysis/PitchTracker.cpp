@@ -17,13 +17,17 @@ namespace {
 constexpr int kTrackLevelIndex = 6;
 constexpr int kTrackLevelRate = 12000;
 constexpr int kHopFrames = kTrackLevelRate / kPitchTrackRate;
+// Covers speech and singing.
+constexpr double kMinTrackedHz = 50;
+constexpr double kMaxTrackedHz = 1500;
 constexpr int kMinLag = static_cast<int>(kTrackLevelRate / kMaxTrackedHz);
 constexpr int kMaxLag = static_cast<int>(kTrackLevelRate / kMinTrackedHz);
 // The comparison window is 25 ms: a point's own hop, and this many on each side.
 constexpr int kSideHopCount = 2;
-constexpr int kPaddingFrames = 2 * kMaxLag;
+constexpr int kPaddingFrames = 3 * kMaxLag;
 constexpr float kMinVoicedAmplitude = 0.001f;
 constexpr float kMiddleCHz = 261.626f;
+constexpr float kTiltHz = 500;
 
 // The costs of a path, in units of aperiodicity per point.
 constexpr float kUnvoicedCost = 0.5f;
@@ -31,6 +35,10 @@ constexpr float kVoicingChangeCost = 0.5f;
 constexpr float kOctaveJumpCost = 1.2f;
 // Every multiple of the period is as periodic, so longer lags cost more.
 constexpr float kCostPerLagOctave = 0.03f;
+// The octaves from a voice's usual pitch within which no candidate is doubted.
+constexpr float kUsualRangeOctaves = 0.8f;
+constexpr float kDoubtPerOctave = 2;
+constexpr float kMaxClearAperiodicity = 0.15f;
 
 struct PitchCandidate {
   // In frames; 0 for the unvoiced candidate.
@@ -46,22 +54,22 @@ struct PitchCandidate {
 using PitchCandidates = std::array<PitchCandidate, 7>;
 using LagValues = std::array<float, kMaxLag + 2>;
 
-// The mono signal without rumble, between silent margins.
+// The mono signal between silent margins. It is filtered, since rumble hides a period, and a
+// formant that rings would pass for one.
 class PitchSignal {
  public:
   explicit PitchSignal(const Sample& sample)
-      : values_(readMono(sample.getLevel(kTrackLevelIndex), 1)) {
-    constexpr float kHighpassCoefficient =
-        2 * std::numbers::pi_v<float> * kMinTrackedHz / kTrackLevelRate;
-    // Keeps the filter's state from decaying into subnormal numbers.
+      : values_(readMono(sample.getLevel(kTrackLevelIndex), 1, kPaddingFrames)) {
+    constexpr float kRadiansPerHz = 2 * std::numbers::pi_v<float> / kTrackLevelRate;
+    // Keeps the filters' states from decaying into subnormal numbers.
     constexpr float kOffset = 1e-6f;
     float rumble = 0;
+    float tilted = 0;
     for (float& value : values_) {
-      rumble += kHighpassCoefficient * (value + kOffset - rumble);
-      value -= rumble;
+      tilted += kRadiansPerHz * kTiltHz * (value + kOffset - tilted);
+      rumble += kRadiansPerHz * static_cast<float>(kMinTrackedHz) * (tilted - rumble);
+      value = tilted - rumble;
     }
-    values_.insert(values_.begin(), kPaddingFrames, 0);
-    values_.resize(values_.size() + 2 * kPaddingFrames);
   }
 
   // Compares `frameCount` frames across `lag`, centered on the middle of hop `hopIndex`.
@@ -149,6 +157,31 @@ std::vector<PitchCandidates> findAllCandidates(const PitchSignal& signal, int po
   return candidates;
 }
 
+// Weights the aperiodicity of candidates far from the median of the clear ones. They are usually a
+// ringing formant or a multiple of the period, but a clear leap still wins.
+void doubtOutliers(std::vector<PitchCandidates>& points) {
+  std::vector<float> clearOctaves;
+  for (const PitchCandidates& candidates : points) {
+    const PitchCandidate& best = *std::ranges::min_element(candidates, {}, &PitchCandidate::cost);
+    if (best.aperiodicity < kMaxClearAperiodicity) {
+      clearOctaves.push_back(best.lagOctaves);
+    }
+  }
+  if (clearOctaves.empty()) {
+    return;
+  }
+  const auto median = clearOctaves.begin() + std::ssize(clearOctaves) / 2;
+  std::ranges::nth_element(clearOctaves, median);
+  for (PitchCandidates& candidates : points) {
+    for (PitchCandidate& candidate : candidates) {
+      const float excessOctaves = std::abs(candidate.lagOctaves - *median) - kUsualRangeOctaves;
+      if (candidate.lag > 0 && excessOctaves > 0) {
+        candidate.cost += kDoubtPerOctave * excessOctaves * candidate.aperiodicity;
+      }
+    }
+  }
+}
+
 float getTransitionCost(const PitchCandidate& from, const PitchCandidate& to) {
   if ((from.lag > 0) != (to.lag > 0)) {
     return kVoicingChangeCost;
@@ -202,22 +235,12 @@ void bridgeUnvoicedPoints(std::span<PitchPoint> track) {
   }
 }
 
-// Completes a track whose voiced points have their frequencies.
-void completeTrack(std::span<PitchPoint> track) {
-  bridgeUnvoicedPoints(track);
-  double cycles = 0;
-  for (PitchPoint& point : track) {
-    point.cycles = cycles;
-    cycles += static_cast<double>(point.frequencyHz) / kPitchTrackRate;
-  }
-}
-
-}  // namespace
-
-void trackPitch(const Sample& sample, std::span<PitchPoint> track) {
+void followCheapestPath(const Sample& sample, std::span<PitchPoint> track) {
   const PitchSignal signal(sample);
   const int pointCount = static_cast<int>(track.size());
-  const std::vector<PitchCandidate> path = findCheapestPath(findAllCandidates(signal, pointCount));
+  std::vector<PitchCandidates> candidates = findAllCandidates(signal, pointCount);
+  doubtOutliers(candidates);
+  const std::vector<PitchCandidate> path = findCheapestPath(std::move(candidates));
   for (int index = 0; index < pointCount; ++index) {
     if (const PitchCandidate& candidate = path[index]; candidate.lag > 0) {
       constexpr float kMinVoicing = 0.01f;
@@ -226,7 +249,6 @@ void trackPitch(const Sample& sample, std::span<PitchPoint> track) {
                       .voicing = std::max(kMinVoicing, 1 - candidate.aperiodicity)};
     }
   }
-  completeTrack(track);
 }
 
 void copyAlignmentPitch(const Sample& sample, std::span<PitchPoint> track) {
@@ -237,7 +259,33 @@ void copyAlignmentPitch(const Sample& sample, std::span<PitchPoint> track) {
     track[index] = {.frequencyHz = static_cast<float>(frequencyHz),
                     .voicing = frequencyHz > 0 ? 1.0f : 0.0f};
   }
-  completeTrack(track);
+}
+
+// True for a note too low or too high for the lags, which the alignment track covers.
+bool isPitchOutOfRange(const Sample& sample) {
+  float balance = 0;
+  for (const auto& [frequencyHz, phase, amplitude] : sample.getAnalysisPoints()) {
+    const bool isOutside =
+        frequencyHz > kMaxTrackedHz || (frequencyHz > 0 && frequencyHz < kMinTrackedHz);
+    balance += isOutside ? amplitude : -amplitude;
+  }
+  return balance > 0;
+}
+
+}  // namespace
+
+void trackPitch(const Sample& sample, std::span<PitchPoint> track) {
+  if (isPitchOutOfRange(sample)) {
+    copyAlignmentPitch(sample, track);
+  } else {
+    followCheapestPath(sample, track);
+  }
+  bridgeUnvoicedPoints(track);
+  double cycles = 0;
+  for (PitchPoint& point : track) {
+    point.cycles = cycles;
+    cycles += static_cast<double>(point.frequencyHz) / kPitchTrackRate;
+  }
 }
 
 }  // namespace sirocco

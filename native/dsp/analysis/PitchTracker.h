@@ -6,14 +6,7 @@
 
 namespace sirocco {
 
-// The range of trackPitch, which covers speech and singing.
-inline constexpr double kMinTrackedHz = 50;
-inline constexpr double kMaxTrackedHz = 1500;
-
-// Fills `track` from the sample's mipmaps. Loader thread.
+// Fills `track` from the sample's mipmaps and analysis points. Loader thread.
 void trackPitch(const Sample& sample, std::span<PitchPoint> track);
-
-// Fills `track` from the sample's analysis points, for a note outside the range of trackPitch.
-void copyAlignmentPitch(const Sample& sample, std::span<PitchPoint> track);
 
 }  // namespace sirocco

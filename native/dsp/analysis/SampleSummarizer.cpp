@@ -34,7 +34,10 @@ constexpr size_t kMinLoopOnsetCount = 4;
 // Speech and singing glide for more of their time than this; instruments, for less.
 constexpr double kMinVoiceGlideShare = 0.38;
 constexpr double kMaxHitAttackSeconds = 0.025;
-constexpr double kMinVoiceClearShare = 0.3;
+// A voice in noise is less clear, but unlike a crowd it is 12 dB louder than its pauses.
+constexpr double kMinVoiceClearShare = 0.35;
+constexpr double kMinPausingVoiceClearShare = 0.15;
+constexpr float kMinPauseAmplitudeRatio = 4;
 constexpr double kMinNoteClarity = 0.9;
 constexpr double kMinNoteHeldShare = 0.9;
 constexpr double kMinVaryingShare = 0.1;
@@ -71,6 +74,17 @@ bool isSingleHit(const Sample& sample) {
          static_cast<double>(peakIndex) / kEnvelopeRate - onsets[0].seconds < kMaxHitAttackSeconds;
 }
 
+bool hasPauses(const Sample& sample) {
+  std::vector<float> amplitudes;
+  for (const AnalysisPoint& point : sample.getAnalysisPoints()) {
+    amplitudes.push_back(point.amplitude);
+  }
+  std::ranges::sort(amplitudes);
+  const size_t tenthCount = amplitudes.size() / 10;
+  return amplitudes[amplitudes.size() - 1 - tenthCount] >
+         kMinPauseAmplitudeRatio * amplitudes[2 * tenthCount];
+}
+
 SampleKind classifySample(const Sample& sample, const SampleFeatures& features) {
   const bool hasRhythm = sample.getOnsets().size() >= kMinLoopOnsetCount;
   const bool isGliding = features.pitch.glideShare >= kMinVoiceGlideShare;
@@ -95,8 +109,8 @@ SampleKind classifySample(const Sample& sample, const SampleFeatures& features) 
   if (isSingleHit(sample)) {
     return features.heldPitch ? SampleKind::kNote : SampleKind::kTexture;
   }
-  return features.pitch.clearShare >= kMinVoiceClearShare ? SampleKind::kVoice
-                                                          : SampleKind::kTexture;
+  const double minClearShare = hasPauses(sample) ? kMinPausingVoiceClearShare : kMinVoiceClearShare;
+  return features.pitch.clearShare >= minClearShare ? SampleKind::kVoice : SampleKind::kTexture;
 }
 
 std::optional<double> choosePitch(SampleKind kind, const SampleFeatures& features) {

@@ -23,12 +23,13 @@ int findLouderChannel(const MipLevel& level) {
   return balance > 0 ? 1 : 0;
 }
 
-std::vector<float> readMono(const MipLevel& level, int step) {
+std::vector<float> readMono(const MipLevel& level, int step, int paddingCount) {
   const float rightShare =
       areChannelsCanceling(level) ? static_cast<float>(findLouderChannel(level)) : 0.5f;
-  std::vector<float> values((level.frameCount + step - 1) / step);
+  const int valueCount = (level.frameCount + step - 1) / step;
+  std::vector<float> values(valueCount + 2 * paddingCount);
   const int16_t* frame = level.frames;
-  for (float& value : values) {
+  for (float& value : std::span(values).subspan(paddingCount, valueCount)) {
     value = ((1 - rightShare) * frame[0] + rightShare * frame[1]) / kMipFullScale;
     frame += 2 * step;
   }

@@ -64,7 +64,7 @@ inline double convertNoteToHz(double note) { return 440 * std::exp2((note - 69) 
 int findLouderChannel(const MipLevel& level);
 
 // Returns every `step`th frame as mono, relative to the sample's peak: the mean of the channels,
-// or the louder one if they cancel.
-std::vector<float> readMono(const MipLevel& level, int step);
+// or the louder one if they cancel. `paddingCount` zeros precede and follow them.
+std::vector<float> readMono(const MipLevel& level, int step, int paddingCount = 0);
 
 }  // namespace sirocco

@@ -28,8 +28,17 @@ constexpr float kMinProminence = 10;
 
 using BinValues = std::vector<float>;
 
-// Returns the magnitudes of Hann windows that overlap by half. The first is centered on the start.
-std::vector<BinValues> measureSpectrogram(const std::vector<float>& signal) {
+double computeNorm(const BinValues& values) {
+  return std::sqrt(std::inner_product(values.begin(), values.end(), values.begin(), 0.0f));
+}
+
+// The magnitude spectra of Hann windows that overlap by half.
+struct SpectrumSums {
+  BinValues magnitudes = BinValues(kBinCount);
+  double norm = 0;
+};
+
+SpectrumSums sumSpectra(const std::vector<float>& signal) {
   constexpr int kHopFrames = kSpectrumFrames / 2;
   std::vector<float> window(kSpectrumFrames);
   for (int index = 0; index < kSpectrumFrames; ++index) {
@@ -37,7 +46,9 @@ std::vector<BinValues> measureSpectrogram(const std::vector<float>& signal) {
   }
   Fft fft(kSpectrumFrames);
   std::vector<Complex4> values(kSpectrumFrames);
-  std::vector<BinValues> spectrogram;
+  BinValues magnitudes(kBinCount);
+  SpectrumSums sums;
+  // The first window starts early, so that it holds the attack.
   for (int first = -kHopFrames / 2; first < std::ssize(signal); first += 4 * kHopFrames) {
     for (int index = 0; index < kSpectrumFrames; ++index) {
       const auto readLane = [&](int lane) {
@@ -49,18 +60,15 @@ std::vector<BinValues> measureSpectrogram(const std::vector<float>& signal) {
     }
     fft.transform(values);
     for (int lane = 0; lane < 4; ++lane) {
-      BinValues& magnitudes = spectrogram.emplace_back(kBinCount);
       for (int bin = kFirstBin; bin < kBinCount; ++bin) {
         const auto [real, imaginary] = values[bin];
         magnitudes[bin] = std::sqrt((real * real + imaginary * imaginary)[lane]);
+        sums.magnitudes[bin] += magnitudes[bin];
       }
+      sums.norm += computeNorm(magnitudes);
     }
   }
-  return spectrogram;
-}
-
-double computeDotProduct(const BinValues& first, const BinValues& second) {
-  return std::inner_product(first.begin(), first.end(), second.begin(), 0.0f);
+  return sums;
 }
 
 std::span<const float> getBinsAround(const BinValues& powers, int bin, int minRadius,
@@ -115,29 +123,20 @@ double measureBandShare(const Sample& sample, const MipLevel& level) {
 
 Spectrum measureSpectrum(const Sample& sample) {
   const MipLevel& level = sample.getLevel(kSpectrumLevelIndex);
-  const std::vector<BinValues> spectrogram = measureSpectrogram(readMono(level, 2));
-  BinValues means(kBinCount);
-  for (const BinValues& magnitudes : spectrogram) {
-    std::ranges::transform(means, magnitudes, means.begin(), std::plus());
-  }
-  const double totalPower = computeDotProduct(means, means);
-  if (totalPower == 0) {
+  const SpectrumSums sums = sumSpectra(readMono(level, 2));
+  const double norm = computeNorm(sums.magnitudes);
+  if (norm == 0) {
     return {};
   }
-  double normSum = 0;
-  for (const BinValues& magnitudes : spectrogram) {
-    normSum += std::sqrt(computeDotProduct(magnitudes, magnitudes));
-  }
   BinValues powers(kBinCount);
-  std::ranges::transform(means, means, powers.begin(), std::multiplies());
+  std::ranges::transform(sums.magnitudes, sums.magnitudes, powers.begin(), std::multiplies());
 
   // The norm of a sum equals the sum of the norms only if all terms point the same way.
-  Spectrum spectrum{.partials = findPartials(powers),
-                    .stationarity = std::sqrt(totalPower) / normSum};
+  Spectrum spectrum{.partials = findPartials(powers), .stationarity = norm / sums.norm};
   const double bandShare = measureBandShare(sample, level);
   double maxPower = 0;
   for (const Partial& partial : spectrum.partials) {
-    spectrum.tonality += bandShare * partial.power / totalPower;
+    spectrum.tonality += bandShare * partial.power / (norm * norm);
     maxPower = std::max(maxPower, partial.power);
   }
   for (Partial& partial : spectrum.partials) {
