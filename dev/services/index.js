@@ -2,6 +2,7 @@ import {appState} from '../../src/services/device/appState';
 import {createBrowserFilePicker, createBrowserShare} from './browserFiles';
 import {createBrowserFileSystem} from './browserFileSystem';
 import {browserMicrophonePermission} from './browserMicrophonePermission';
+import {createBrowserSystemDecoder} from './browserSystemDecoder';
 
 const HAPTIC_TICK_MS = 10;
 
@@ -14,6 +15,7 @@ export function createBrowserServices() {
     filePicker: createBrowserFilePicker(fileSystem),
     microphonePermission: browserMicrophonePermission,
     share: createBrowserShare(fileSystem),
+    systemDecoder: createBrowserSystemDecoder(fileSystem),
     clipboard: {
       getText: () => navigator.clipboard.readText(),
       setText: text => navigator.clipboard.writeText(text),

@@ -85,10 +85,13 @@ CommandResult queueAuditionSegment(CommandCall& call) {
 }  // namespace
 }  // namespace command
 
-AudioSection readAudioSection(CommandCall& call) {
+double readStartSeconds(CommandCall& call) {
   constexpr double kMaxStartSeconds = 1e7;
-  return {call["startSeconds"].readNumber(0, kMaxStartSeconds),
-          call["durationSeconds"].readNumber(0, limits::kMaxSampleSeconds)};
+  return call["startSeconds"].readNumber(0, kMaxStartSeconds);
+}
+
+AudioSection readAudioSection(CommandCall& call) {
+  return {readStartSeconds(call), call["durationSeconds"].readNumber(0, limits::kMaxSampleSeconds)};
 }
 
 std::span<const Command> getCaptureCommands() {

@@ -102,8 +102,9 @@ std::span<const Command> getInstrumentCommands();
 std::span<const Command> getCaptureCommands();
 std::span<const Command> getFileCommands();
 
-// Reads the arguments `startSeconds` and `durationSeconds`.
+// Read the arguments `startSeconds` and `durationSeconds`, or the first alone.
 AudioSection readAudioSection(CommandCall& call);
+double readStartSeconds(CommandCall& call);
 
 // `arguments` is an array. An unknown name or an invalid argument fails and changes nothing.
 CommandResult runCommand(std::string_view name, const Dynamic& arguments,

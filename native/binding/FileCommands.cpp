@@ -1,5 +1,6 @@
 // The commands that read and write files, and use no instrument.
 #include <cstdint>
+#include <optional>
 
 #include "binding/Command.h"
 #include "io/FileOperations.h"
@@ -15,7 +16,38 @@ constexpr double kMaxByteOffset = 9007199254740991;
 CommandResult convertToWav(CommandCall& call) {
   const std::string path = call["path"].readString();
   const std::string wavPath = call["wavPath"].readString();
-  return call.ifValid([&] { return convertFileToWav(path, wavPath); });
+  std::optional<double> startSeconds;
+  if (!call["startSeconds"].isUndefined()) {
+    startSeconds = readStartSeconds(call);
+  }
+  return call.ifValid([&]() -> CommandResult {
+    FileResult<ConversionSource> result = convertFileToWav(path, wavPath, startSeconds);
+    if (!result.isOk()) {
+      return result.getError();
+    }
+    const ConversionSource& source = result.getValue();
+    return Dynamic::createObject({{"format", source.format},
+                                  {"rate", source.sampleRate},
+                                  {"channels", source.channelCount},
+                                  {"frames", source.frameCount},
+                                  {"rms", Dynamic::createArray(source.rms)}});
+  });
+}
+
+CommandResult measureSection(CommandCall& call) {
+  const std::string path = call["path"].readString();
+  const double startSeconds = readStartSeconds(call);
+  return call.ifValid([&]() -> CommandResult {
+    FileResult<SectionOverview> result = measureFileSection(path, startSeconds);
+    if (!result.isOk()) {
+      return result.getError();
+    }
+    const SectionOverview& overview = result.getValue();
+    return Dynamic::createObject({{"peaks", Dynamic::createArray(overview.peaks)},
+                                  {"rms", Dynamic::createArray(overview.rms)},
+                                  {"isLastSection", overview.isLastSection},
+                                  {"fileSeconds", overview.fileSeconds}});
+  });
 }
 
 CommandResult trimTake(CommandCall& call) {
@@ -51,8 +83,9 @@ CommandResult extractBase64(CommandCall& call) {
 
 std::span<const Command> getFileCommands() {
   static const std::vector<Command> commands = {
-      {"convertToWav", {"path", "wavPath"}, command::convertToWav},
       {"trimTake", {"path"}, command::trimTake},
+      {"convertToWav", {"path", "wavPath", "startSeconds"}, command::convertToWav},
+      {"measureSection", {"path", "startSeconds"}, command::measureSection},
       {"hashFile", {"path"}, command::hashFile},
       {"flushFile", {"path"}, command::flushFile},
       {"appendBase64", {"sourcePath", "targetPath"}, command::appendBase64},

@@ -7,7 +7,6 @@
 #include "io/bytes/ForEachChunk.h"
 #include "io/bytes/Sha256.h"
 #include "io/capture/TakeTrimmer.h"
-#include "io/codec/Conversion.h"
 
 namespace sirocco {
 namespace {
@@ -44,10 +43,11 @@ using SourcePointer = const std::shared_ptr<const ByteSource>&;
 
 }  // namespace
 
-FileResult<> convertFileToWav(const std::string& path, const std::string& wavPath) {
+FileResult<ConversionSource> convertFileToWav(const std::string& path, const std::string& wavPath,
+                                              std::optional<double> startSeconds) {
   return readFile(path, [&](SourcePointer source) {
-    return replaceFile<std::monostate>(wavPath,
-                                       [&](ByteSink& sink) { return convertToWav(*source, sink); });
+    return replaceFile<ConversionSource>(
+        wavPath, [&](ByteSink& sink) { return convertToWav(*source, sink, startSeconds); });
   });
 }
 
@@ -63,6 +63,11 @@ FileResult<AuditionSegment> decodeFileSegment(const std::string& path, AudioSect
   return readFile(path, [&](SourcePointer source) {
     return decodeAuditionSegment(*source, section, sampleRate);
   });
+}
+
+FileResult<SectionOverview> measureFileSection(const std::string& path, double startSeconds) {
+  return readFile(path,
+                  [&](SourcePointer source) { return measureSection(*source, startSeconds); });
 }
 
 FileResult<std::string> hashFile(const std::string& path) {

@@ -1,6 +1,5 @@
 import {readFileSync} from 'node:fs';
 import {basename, parse} from 'node:path';
-import {LIMITS} from '../../src/constants/limits';
 import {findParameter} from '../../src/constants/parameters';
 import {readTuningTable} from '../../src/services/readTuningTable';
 import {createSampleReference} from '../../src/services/sampleLibrary';
@@ -35,19 +34,17 @@ async function readDocument({presetFiles, sampleLibrary}, options, state) {
 }
 
 /** Resolves with the decode results of the stored sample and of its source. */
-async function importSample(services, {samplePath, shouldTrim}) {
-  const {audioEngine, fileSystem, sampleLibrary} = services;
+async function importSample({sampleLibrary}, {samplePath, shouldTrim}) {
   try {
     const stored = await sampleLibrary.importFile(samplePath);
-    const isConverted =
-      (await fileSystem.getSize(samplePath)) > LIMITS.maxStoredSampleBytes;
-    const source = isConverted ? await audioEngine.decode(samplePath) : stored;
-    return {stored, source};
+    return {stored, source: stored.source ?? stored};
   } catch (error) {
     if (error.code !== 'tooLong' || !shouldTrim) {
       throw error;
     }
-    const stored = await sampleLibrary.importFile(samplePath, {shouldTrim});
+    const stored = await sampleLibrary.importFile(samplePath, {
+      startSeconds: 0,
+    });
     return {stored, source: stored};
   }
 }

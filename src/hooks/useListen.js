@@ -8,10 +8,18 @@ import {useServices} from './useServices';
  * Plays a file, or its part between two times, unprocessed. One sound plays at a
  * time. It stops with the component, with a change of the arguments, and in the
  * background. While it plays, the status has its time as `auditionSeconds`.
+ * `play` is a stable function that replaces `audioEngine.playAudition`.
  */
-export function useListen({path, startSeconds, endSeconds, isEnabled = true}) {
+export function useListen({
+  path,
+  startSeconds,
+  endSeconds,
+  isEnabled = true,
+  play,
+}) {
   const dispatch = useDispatch();
   const {audioEngine} = useServices();
+  const playAudition = play ?? audioEngine.playAudition;
   const canPlay = useIsAppActive() && isEnabled;
   const source = JSON.stringify([path, startSeconds, endSeconds]);
   const [playingSource, setPlayingSource] = useState(null);
@@ -25,7 +33,7 @@ export function useListen({path, startSeconds, endSeconds, isEnabled = true}) {
       return undefined;
     }
     let isCurrent = true;
-    const playback = audioEngine.playAudition({path, startSeconds, endSeconds});
+    const playback = playAudition({path, startSeconds, endSeconds});
     playback.finished
       .catch(error =>
         dispatch(errorShown(error, {message: "Can't play this sound"})),
@@ -35,7 +43,7 @@ export function useListen({path, startSeconds, endSeconds, isEnabled = true}) {
       isCurrent = false;
       playback.stop();
     };
-  }, [audioEngine, dispatch, isPlaying, path, startSeconds, endSeconds]);
+  }, [playAudition, dispatch, isPlaying, path, startSeconds, endSeconds]);
 
   return {isPlaying, toggle: () => setPlayingSource(isPlaying ? null : source)};
 }

@@ -1,6 +1,7 @@
 import {LIMITS} from '../constants/limits';
 import {createId} from '../utils/createId';
 import {normalizeText} from '../utils/text';
+import {createAudioFileReader} from './audioFileReader';
 import {createSampleCache} from './sampleCache';
 
 // A newer file may belong to a load that is in progress.
@@ -23,7 +24,8 @@ export function createSampleReference(decoded, fileName) {
  * Encoded sample files, named by their SHA-256. The `pcm` of each decode result
  * belongs to `cache`.
  */
-export function createSampleLibrary({audioEngine, fileSystem, instance}) {
+export function createSampleLibrary(services) {
+  const {audioEngine, fileSystem, instance} = services;
   // A plug-in's lasting copy is in the host's project. Its working files stay
   // out of the directory that the app prunes.
   const parentDirectory = instance?.isPlugin
@@ -32,6 +34,7 @@ export function createSampleLibrary({audioEngine, fileSystem, instance}) {
   const directory = `${parentDirectory}/samples`;
   const getPath = sha256 => `${directory}/${sha256}`;
   const cache = createSampleCache(audioEngine);
+  const reader = createAudioFileReader(services);
   const decodeFile = path => audioEngine.decode(path).then(cache.addSample);
   const hashFile = async path => ({sha256: await audioEngine.hashFile(path)});
 
@@ -99,22 +102,42 @@ export function createSampleLibrary({audioEngine, fileSystem, instance}) {
     return decoded;
   }
 
-  /**
-   * Stores a user's audio file, as a WAV if trimmed or large. The result is the
-   * audio that a preset will embed. Rejects as `audioEngine.decode`.
-   */
-  async function importFile(path, {shouldTrim = false} = {}) {
-    if (!shouldTrim) {
-      const decoded = await decodeFile(path);
-      if ((await fileSystem.getSize(path)) <= LIMITS.maxStoredSampleBytes) {
-        return storeFile(
-          target => fileSystem.copy(path, target),
-          () => decoded,
-        );
-      }
-      cache.releaseUnused();
+  /** Resolves with null for a file that must be converted. */
+  async function importUnchanged(path) {
+    // The decoder words the error for a missing file.
+    const size = await fileSystem.getSize(path).catch(() => 0);
+    if (size > LIMITS.maxStoredSampleBytes) {
+      return null;
     }
-    return addDecodedSample(target => audioEngine.convertToWav(path, target));
+    try {
+      const decoded = await decodeFile(path);
+      return await storeFile(
+        target => fileSystem.copy(path, target),
+        () => decoded,
+      );
+    } catch (error) {
+      return error.code === 'unsupported' ? null : Promise.reject(error);
+    }
+  }
+
+  async function importConverted(path, startSeconds) {
+    let source;
+    const decoded = await addDecodedSample(async target => {
+      source = await reader.convertToWav(path, target, startSeconds);
+    });
+    return {...decoded, source};
+  }
+
+  /**
+   * Stores a user's audio file, or its 60 s from `startSeconds`. The result is
+   * the audio that a preset will embed. A section, a large file and a format of
+   * the system's become WAV, and `source` then describes what was converted.
+   * Rejects as `audioEngine.decode`.
+   */
+  async function importFile(path, {startSeconds} = {}) {
+    const decoded =
+      startSeconds === undefined ? await importUnchanged(path) : null;
+    return decoded ?? importConverted(path, startSeconds);
   }
 
   async function removeUnusedSamples(usedHashes) {
@@ -132,6 +155,7 @@ export function createSampleLibrary({audioEngine, fileSystem, instance}) {
 
   return {
     cache,
+    reader,
     getPath,
     hasSample,
     addSample,

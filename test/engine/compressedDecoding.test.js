@@ -178,7 +178,6 @@ function eraseBlock(bytes, distanceFromEnd) {
 }
 
 test.each([
-  ['an empty file', Buffer.alloc(0), 'empty'],
   ['text', Buffer.from('not audio\n'.repeat(500)), "isn't a WAV"],
   ['Opus', readAudioFixture('tones.opus'), 'Opus'],
   ['M4A', Buffer.from('\0\0\0\x1cftypM4A '), 'AAC'],
@@ -189,6 +188,16 @@ test.each([
   ],
   ['5.1 Vorbis', readAudioFixture('tones-5.1.ogg'), '5.1'],
   ['GSM in WAV', createWavFile({formatTag: 0x31, data: '0000'}), 'compression'],
+])('%s is unsupported, with its cause', async (_, bytes, cause) => {
+  await expect(decodeBytes(bytes)).rejects.toMatchObject({
+    code: 'unsupported',
+    message: "Can't read this file",
+    detail: expect.stringContaining(cause),
+  });
+});
+
+test.each([
+  ['an empty file', Buffer.alloc(0), 'empty'],
   ['garbage after a FLAC signature', `fLaC${'x'.repeat(4092)}`, 'damaged'],
   ['a cut header', flac.subarray(0, 30), 'damaged'],
   ['FLAC with a damaged block', eraseBlock(flac, 4000), 'damaged'],

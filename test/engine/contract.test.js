@@ -166,11 +166,11 @@ describe.each([
     });
   });
 
-  test('rejects a file that is not audio', async () => {
+  test('rejects a file of an unknown format', async () => {
     await expect(
-      engine.decode(writeTemporaryFile('bad')),
+      engine.decode(writeTemporaryFile('ftyp')),
     ).rejects.toMatchObject({
-      code: 'unreadable',
+      code: 'unsupported',
       message: "Can't read this file",
     });
   });

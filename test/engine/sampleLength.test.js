@@ -1,6 +1,8 @@
+import {truncateSync} from 'node:fs';
 import {
   createOfflineEngine,
   createSine,
+  createTemporaryPath,
   createWavBytes,
   writeTemporaryFile,
 } from './harness';
@@ -27,6 +29,49 @@ test.each([
 ])('a file over 60 s is too long: %s', async (_, writeFile) => {
   await expect(engine.decode(writeFile())).rejects.toMatchObject({
     code: 'tooLong',
+  });
+});
+
+test('the conversion of a whole file over 60 s is rejected', async () => {
+  await expect(
+    engine.convertToWav(writeSilentWav(61 * 1000, 1000), createTemporaryPath()),
+  ).rejects.toMatchObject({code: 'tooLong'});
+});
+
+test.each([
+  ['a video is left to the system', '\0\0\0\x1cftypisom', 'unsupported'],
+  ['a WAV file is rejected', 'RIFF\0\0\0\0WAVE', 'unreadable'],
+])('above 2 GB, %s', async (_, header, code) => {
+  const path = writeTemporaryFile(header);
+  // The file is sparse, so it takes no space.
+  truncateSync(path, 2 ** 32 + 16);
+
+  await expect(engine.decode(path)).rejects.toMatchObject({code});
+});
+
+test('a section is measured from its start', async () => {
+  const samples = new Float32Array(90 * 1000).fill(0.5, 70 * 1000);
+  const path = writeTemporaryFile(createWavBytes(samples, {sampleRate: 1000}));
+
+  expect(await engine.measureSection(path, 60)).toMatchObject({
+    peaks: [...Array(100).fill(0), ...Array(200).fill(0.5)],
+    isLastSection: true,
+    fileSeconds: 90,
+  });
+});
+
+test('a conversion describes its source', async () => {
+  const channels = Array(6).fill(new Float32Array(100));
+  const path = writeTemporaryFile(
+    createWavBytes(channels, {sampleRate: 96000}),
+  );
+
+  expect(await engine.convertToWav(path, createTemporaryPath())).toEqual({
+    format: 'wav',
+    rate: 96000,
+    channels: 6,
+    frames: 100,
+    rms: [0, 0],
   });
 });
 

@@ -1,4 +1,5 @@
 import {Buffer} from 'buffer';
+import {LIMITS} from '../../src/constants/limits';
 
 const SINE_HZ = 440;
 const SAMPLE_RATE = 48000;
@@ -18,14 +19,34 @@ const SINE_ANALYSIS = {
   loudnessLufs: -0.7,
   strongLoudnessLufs: -0.7,
 };
+const LONG_FILE_SECONDS = 150;
+const {maxSampleSeconds, overviewColumnsPerSecond} = LIMITS;
 
 function createDecodeError(code, message) {
   return Object.assign(new Error(message), {code});
 }
 
+/** Throws as the engine does. Any section of a long file is readable. */
+function checkFile(path, bytes, startSeconds) {
+  const labels = [
+    path.split('/').pop().split('.')[0],
+    bytes.toString('utf8', 0, 4),
+  ];
+  if (labels.includes('bad')) {
+    throw createDecodeError('unreadable', "Can't read this file");
+  }
+  if (labels.includes('ftyp')) {
+    throw createDecodeError('unsupported', "Can't read this file");
+  }
+  if (labels.includes('long') && startSeconds === undefined) {
+    throw createDecodeError('tooLong', 'Sample is longer than 60 s');
+  }
+}
+
 /**
  * The fake engine's file calls. Every file decodes to a short sine, except one
- * whose name or contents start with `bad` (unreadable) or `long` (over 60 s).
+ * whose name or contents start with `bad` (unreadable), `ftyp` (unsupported) or
+ * `long` (150 s, of which the second minute is silent).
  * Contents that start with `loop` or `voice` are analyzed as that kind.
  */
 export function createFakeAudioFiles(fileSystem, openHandles) {
@@ -50,16 +71,7 @@ export function createFakeAudioFiles(fileSystem, openHandles) {
 
   async function decode(path, base64Range) {
     const bytes = await readSampleFile(path, base64Range);
-    const labels = [
-      path.split('/').pop().split('.')[0],
-      bytes.toString('utf8', 0, 4),
-    ];
-    if (labels.includes('bad')) {
-      throw createDecodeError('unreadable', "Can't read this file");
-    }
-    if (labels.includes('long')) {
-      throw createDecodeError('tooLong', 'Sample is longer than 60 s');
-    }
+    checkFile(path, bytes);
     const pcm = {frequencyHz: SINE_HZ, sha256: await hashBytes(bytes)};
     openHandles.add(pcm);
     return {
@@ -75,7 +87,7 @@ export function createFakeAudioFiles(fileSystem, openHandles) {
       root: {note: 69, cents: 0},
       analysis: {
         ...SINE_ANALYSIS,
-        kind: KINDS_BY_CONTENTS[labels[1]] ?? 'note',
+        kind: KINDS_BY_CONTENTS[bytes.toString('utf8', 0, 4)] ?? 'note',
       },
     };
   }
@@ -88,8 +100,24 @@ export function createFakeAudioFiles(fileSystem, openHandles) {
         throw createDecodeError('writeFailed', "Can't save this file");
       }
     },
-    convertToWav: async (path, wavPath) =>
-      fileSystem.writeText(wavPath, `RIFF ${await hashFile(path)}`),
+    async convertToWav(path, wavPath, startSeconds) {
+      checkFile(path, await readBuffer(path), startSeconds);
+      await fileSystem.writeText(wavPath, `RIFF ${await hashFile(path)}`);
+    },
+    async measureSection(path, startSeconds) {
+      checkFile(path, await readBuffer(path), startSeconds);
+      const remainingSeconds = LONG_FILE_SECONDS - startSeconds;
+      const seconds = Math.min(remainingSeconds, maxSampleSeconds);
+      const levels = Array(seconds * overviewColumnsPerSecond).fill(
+        startSeconds === maxSampleSeconds ? 0 : 0.5,
+      );
+      return {
+        peaks: levels,
+        rms: levels,
+        isLastSection: seconds === remainingSeconds,
+        fileSeconds: LONG_FILE_SECONDS,
+      };
+    },
     appendBase64: async (sourcePath, targetPath) =>
       fileSystem.appendText(
         targetPath,

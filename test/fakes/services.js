@@ -26,8 +26,24 @@ function createFakeFilePicker(fileSystem) {
   }
   return {
     queueFiles: contentsByName => selections.push(contentsByName),
-    pickFiles: () =>
-      Promise.all(Object.entries(selections.shift() ?? {}).map(copyToCache)),
+    pickFiles({onCopyStart} = {}) {
+      const entries = Object.entries(selections.shift() ?? {});
+      if (entries.length > 0) {
+        onCopyStart?.(entries.map(([name]) => name));
+      }
+      return Promise.all(entries.map(copyToCache));
+    },
+  };
+}
+
+/** The sound of a file that starts with `ftyp` is the rest of it. */
+function createFakeSystemDecoder(fileSystem) {
+  return {
+    decodeSection: jest.fn(async (path, wavPath) => {
+      const sound = await fileSystem.readText(path, {position: 'ftyp'.length});
+      await fileSystem.writeText(wavPath, sound);
+      return 0;
+    }),
   };
 }
 
@@ -91,6 +107,7 @@ export function createFakeServices({
     fileSystem,
     keyValueStorage,
     filePicker: createFakeFilePicker(fileSystem),
+    systemDecoder: createFakeSystemDecoder(fileSystem),
     clipboard: createFakeClipboard(),
     ...(!isPlugin && {microphonePermission: createFakeMicrophonePermission()}),
     share: {shareFile: jest.fn(async () => {})},

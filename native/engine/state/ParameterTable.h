@@ -18,6 +18,7 @@ inline constexpr int kMaxModSlots = 128;
 inline constexpr int kControllerSourceCount = 120;
 inline constexpr int kMaxDelaySeconds = 4;
 inline constexpr int kMaxSampleSeconds = 60;
+inline constexpr int kOverviewColumnsPerSecond = 10;
 inline constexpr std::int64_t kMaxSampleFileBytes = 2147483648;
 inline constexpr int kMaxRecordingSeconds = 1800;
 inline constexpr int kMaxGrainMarkers = 192;

@@ -4,6 +4,8 @@ namespace sirocco {
 
 const char* FileError::getCodeName() const {
   switch (code) {
+    case FileErrorCode::kUnsupported:
+      return "unsupported";
     case FileErrorCode::kTooLong:
       return "tooLong";
     case FileErrorCode::kWriteFailed:
@@ -37,7 +39,8 @@ FileError createDamagedError() {
 }
 
 FileError createUnsupportedError(const std::string& kind) {
-  return createUnreadableError(kind + " isn't supported. Export it as a standard WAV file.");
+  return {FileErrorCode::kUnsupported,
+          kind + " isn't supported. Export it as a standard WAV file."};
 }
 
 FileError createOpenError() { return createUnreadableError("The file couldn't be opened."); }

@@ -6,14 +6,15 @@
 
 namespace sirocco {
 
-enum class FileErrorCode { kUnreadable, kTooLong, kWriteFailed, kOutOfMemory };
+// kUnsupported is a format that no decoder here knows. A damaged file is kUnreadable.
+enum class FileErrorCode { kUnreadable, kUnsupported, kTooLong, kWriteFailed, kOutOfMemory };
 
 struct FileError {
   FileErrorCode code = FileErrorCode::kUnreadable;
   // The cause, in the user's words.
   std::string detail;
 
-  // The `code` of the JavaScript error: "unreadable", "tooLong", "writeFailed" or "outOfMemory".
+  // The `code` of the JavaScript error, such as "tooLong" for kTooLong.
   const char* getCodeName() const;
   // The headline above `detail`, in the user's words.
   const char* getMessage() const;

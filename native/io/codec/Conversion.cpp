@@ -2,7 +2,6 @@
 
 #include <algorithm>
 #include <cmath>
-#include <optional>
 
 #include "dsp/Resampler.h"
 #include "io/codec/Decoders.h"
@@ -56,12 +55,27 @@ bool isExactIn16Bits(float sample) {
   return scaled == static_cast<float>(static_cast<int>(scaled));
 }
 
+// A second at a time, since the writer encodes a copy.
+bool writeWav(ByteSink& sink, const WavWriter::Format& format, std::span<const float> samples) {
+  WavWriter writer(sink, format);
+  const size_t chunkSize = size_t{kMaxConvertedRate} * format.channelCount;
+  for (size_t offset = 0; offset < samples.size(); offset += chunkSize) {
+    if (!writer.appendFrames(
+            samples.subspan(offset, std::min(chunkSize, samples.size() - offset)))) {
+      return false;
+    }
+  }
+  return true;
+}
+
 }  // namespace
 
-FileResult<> convertToWav(const ByteSource& source, ByteSink& sink, double startSeconds) {
+FileResult<ConversionSource> convertToWav(const ByteSource& source, ByteSink& sink,
+                                          std::optional<double> startSeconds) {
   std::optional<Resampler> resampler;
   std::vector<float> samples;
-  StereoStream stream(StereoStream::Purpose::kSection,
+  using Purpose = StereoStream::Purpose;
+  StereoStream stream(startSeconds ? Purpose::kSection : Purpose::kWholeFile,
                       [&](std::span<const float> chunk) {
                         const uint32_t sourceRate = stream.getFormat().sampleRate;
                         if (sourceRate <= kMaxConvertedRate) {
@@ -73,10 +87,10 @@ FileResult<> convertToWav(const ByteSource& source, ByteSink& sink, double start
                         }
                         resampler->process(chunk, samples);
                       },
-                      {startSeconds});
+                      {startSeconds.value_or(0)});
   samples.reserve(size_t{2} * kMaxConvertedRate * limits::kMaxSampleSeconds);
-  if (FileResult<> result = decodeAudio(source, stream); !result.isOk()) {
-    return result;
+  if (const FileResult<> result = decodeAudio(source, stream); !result.isOk()) {
+    return result.getError();
   }
   if (resampler) {
     resampler->finish(samples);
@@ -88,7 +102,11 @@ FileResult<> convertToWav(const ByteSource& source, ByteSink& sink, double start
   }
   lowerToFullScale(samples);
   format.bitDepth = std::all_of(samples.begin(), samples.end(), isExactIn16Bits) ? 16 : 24;
-  return WavWriter(sink, format).appendFrames(samples) ? FileResult<>() : createWriteError();
+  if (!writeWav(sink, format, samples)) {
+    return createWriteError();
+  }
+  return ConversionSource{stream.containerName, stream.getFormat().sampleRate,
+                          stream.getFormat().channelCount, stream.getFrameCount(), stream.getRms()};
 }
 
 FileResult<SectionOverview> measureSection(const ByteSource& source, double startSeconds) {
@@ -101,10 +119,10 @@ FileResult<SectionOverview> measureSection(const ByteSource& source, double star
         const uint64_t sampleRate = stream.getFormat().sampleRate;
         while (!chunk.empty()) {
           const auto column =
-              static_cast<size_t>(frameIndex * kOverviewColumnsPerSecond / sampleRate);
+              static_cast<size_t>(frameIndex * limits::kOverviewColumnsPerSecond / sampleRate);
           const uint64_t endFrameIndex =
-              ((column + 1) * sampleRate + kOverviewColumnsPerSecond - 1) /
-              kOverviewColumnsPerSecond;
+              ((column + 1) * sampleRate + limits::kOverviewColumnsPerSecond - 1) /
+              limits::kOverviewColumnsPerSecond;
           const auto sampleCount = static_cast<size_t>(
               std::min<uint64_t>(chunk.size(), 2 * (endFrameIndex - frameIndex)));
           overview.peaks.resize(column + 1);

@@ -1,5 +1,8 @@
 #pragma once
 
+#include <array>
+#include <optional>
+#include <string>
 #include <vector>
 
 #include "io/bytes/ByteStream.h"
@@ -9,10 +12,17 @@
 // same memory, and about the same time, wherever it starts. Not on the audio thread.
 namespace sirocco {
 
-inline constexpr int kOverviewColumnsPerSecond = 10;
+// What was read, before any conversion. The fields are those of SampleFileInfo.
+struct ConversionSource {
+  std::string format;
+  uint32_t sampleRate = 0;
+  uint32_t channelCount = 0;
+  uint64_t frameCount = 0;
+  std::array<double, 2> rms{};
+};
 
 struct SectionOverview {
-  // The peak and the RMS of each column, where 1 is full scale.
+  // The peak and the RMS of each column (limits::kOverviewColumnsPerSecond), where 1 is full scale.
   std::vector<float> peaks;
   std::vector<float> rms;
   bool isLastSection = false;
@@ -22,7 +32,9 @@ struct SectionOverview {
 
 // Writes a section to an empty sink as integer WAV: mono or stereo, at the file's rate up to
 // 48 kHz, in 16 bits where that is exact and else 24. Audio above full scale is lowered to fit.
-FileResult<> convertToWav(const ByteSource& source, ByteSink& sink, double startSeconds = 0);
+// With no `startSeconds` it converts the whole file, and fails with kTooLong above 60 s.
+FileResult<ConversionSource> convertToWav(const ByteSource& source, ByteSink& sink,
+                                          std::optional<double> startSeconds);
 
 FileResult<SectionOverview> measureSection(const ByteSource& source, double startSeconds);
 

@@ -1,3 +1,4 @@
+#include <algorithm>
 #include <array>
 #include <string_view>
 
@@ -23,7 +24,13 @@ constexpr auto kContainers = std::to_array<Container>({
     {0, "fLaC", "flac", decodeFlac},
     {0, "OggS", "ogg", decodeOgg},
     {4, "ftyp", "AAC or M4A audio"},
+    {4, "moov", "QuickTime audio"},
+    {4, "mdat", "QuickTime audio"},
+    {4, "wide", "QuickTime audio"},
+    {8, "AVI ", "AVI audio"},
+    {0, "\xFF\xF0", "AAC audio"},
     {0, "\xFF\xF1", "AAC audio"},
+    {0, "\xFF\xF8", "AAC audio"},
     {0, "\xFF\xF9", "AAC audio"},
     {0, "caff", "CAF audio"},
     {0, "riff", "Wave64 audio"},
@@ -36,20 +43,28 @@ constexpr auto kContainers = std::to_array<Container>({
 
 FileResult<> decodeContainer(const ByteSource& source, StereoStream& stream) {
   const std::vector<uint8_t> header = source.readRange(0, 12);
-  for (const Container& container : kContainers) {
-    if (hasTag(header, container.tagOffset, container.tag)) {
-      if (container.decode == nullptr) {
-        return createUnsupportedError(container.name);
-      }
-      stream.containerName = container.name;
-      return container.decode(source, stream);
-    }
+  const auto container = std::ranges::find_if(kContainers, [&](const Container& candidate) {
+    return hasTag(header, candidate.tagOffset, candidate.tag);
+  });
+  const bool isRecognized = container != kContainers.end();
+  // Before the size check: the system's decoder takes a video of any size.
+  if (isRecognized && container->decode == nullptr) {
+    return createUnsupportedError(container->name);
+  }
+  if (source.getSize() > limits::kMaxSampleFileBytes) {
+    return FileError{isRecognized ? FileErrorCode::kUnreadable : FileErrorCode::kUnsupported,
+                     "The file is larger than the 2 GB limit."};
+  }
+  if (isRecognized) {
+    stream.containerName = container->name;
+    return container->decode(source, stream);
   }
   // MP3 has no signature, so it is the last candidate.
   stream.containerName = "mp3";
   FileResult<> result = decodeMp3(source, stream);
   if (result.isOk() && stream.getFormat().sampleRate == 0) {
-    return createUnreadableError("It isn't a WAV, AIFF, FLAC, MP3 or Ogg Vorbis file.");
+    return FileError{FileErrorCode::kUnsupported,
+                     "It isn't a WAV, AIFF, FLAC, MP3 or Ogg Vorbis file."};
   }
   return result;
 }
@@ -77,9 +92,6 @@ uint64_t skipId3Tags(const ByteSource& source, uint64_t offset) {
 FileResult<> decodeAudio(const ByteSource& source, StereoStream& stream) {
   if (source.getSize() == 0) {
     return createUnreadableError("The file is empty.");
-  }
-  if (source.getSize() > limits::kMaxSampleFileBytes) {
-    return createUnreadableError("The file is larger than the 2 GB limit.");
   }
   FileResult<> result = decodeContainer(SliceSource(source, skipId3Tags(source, 0)), stream);
   if (const auto& error = stream.getError()) {

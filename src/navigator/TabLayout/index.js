@@ -5,6 +5,7 @@ import {PresetBar} from '../../components/feature/presets/PresetBar';
 import {PresetDialogs} from '../../components/feature/presets/PresetDialogs';
 import {FinishedRecordingSheet} from '../../components/feature/recordings/FinishedRecordingSheet';
 import {SampleRecorderSheet} from '../../components/feature/sampleRecorder/SampleRecorderSheet';
+import {TrimSheet} from '../../components/feature/trim/TrimSheet';
 import {useSetting} from '../../hooks/useSetting';
 import {useTheme} from '../../hooks/useTheme';
 import {ROUTE_NAMES} from '../config/routeNames';
@@ -30,6 +31,7 @@ export function TabLayout({state, navigation, children}) {
       <PresetDialogs />
       <FinishedRecordingSheet />
       <SampleRecorderSheet />
+      <TrimSheet />
     </View>
   );
 }

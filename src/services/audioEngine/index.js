@@ -34,6 +34,7 @@ const SYNCHRONOUS_COMMANDS = [
 const ASYNCHRONOUS_COMMANDS = [
   'decode',
   'convertToWav',
+  'measureSection',
   'hashFile',
   'flushFile',
   'appendBase64',

@@ -5,6 +5,7 @@ import {createFilePicker} from './filePicker';
 import {createFileSystem} from './fileSystem';
 import {haptics} from './haptics';
 import {keyValueStorage} from './keyValueStorage';
+import {systemDecoder} from './systemDecoder';
 
 /** The services that are the same in the app and in the plug-in. */
 export function createCommonServices({instanceId, documentDirectory}) {
@@ -17,5 +18,6 @@ export function createCommonServices({instanceId, documentDirectory}) {
     clipboard,
     haptics,
     keyValueStorage,
+    systemDecoder,
   };
 }

@@ -10,6 +10,8 @@ import {UserError} from '../../utils/UserError';
 
 const READ_ERROR_MESSAGE = "Can't read this file";
 
+const getName = document => document.name ?? 'Untitled';
+
 function getDocumentTypes(kind) {
   // Tuning files have no registered type, and a received preset often loses its own.
   if (kind !== 'audio') {
@@ -17,8 +19,8 @@ function getDocumentTypes(kind) {
   }
   // Android providers report Ogg and AIFC outside audio/*.
   return Platform.OS === 'android'
-    ? [types.audio, 'application/ogg', 'application/octet-stream']
-    : [types.audio];
+    ? [types.audio, types.video, 'application/ogg', 'application/octet-stream']
+    : [types.audio, types.video];
 }
 
 async function pickDocuments({kind, allowMultiple = false}) {
@@ -35,11 +37,19 @@ async function pickDocuments({kind, allowMultiple = false}) {
   }
 }
 
+// Picked names can repeat or contain a slash, so the copies are numbered. They
+// keep the extension, from which iOS's decoder takes the container.
+function getCopyName({name}, index) {
+  return `${index}${name?.match(/\.\w{1,8}$/)?.[0] ?? ''}`;
+}
+
 /** Returns the cache path of each document, or null where the copy failed. */
 async function copyToCache(documents) {
   const results = await keepLocalCopy({
-    // Picked names can repeat or contain a slash, so the copies are numbered.
-    files: documents.map(({uri}, index) => ({uri, fileName: `${index}`})),
+    files: documents.map((document, index) => ({
+      uri: document.uri,
+      fileName: getCopyName(document, index),
+    })),
     destination: 'cachesDirectory',
   });
   return results.map(({status, localUri}) =>
@@ -49,12 +59,14 @@ async function copyToCache(documents) {
   );
 }
 
-function isTooLarge({size}) {
-  return size > LIMITS.maxSampleFileBytes;
+function isTooLarge({size, type}, kind) {
+  // The system's decoder reads the sound of a video of any size.
+  const hasLimit = kind !== 'audio' || !type?.startsWith('video/');
+  return hasLimit && size > LIMITS.maxSampleFileBytes;
 }
 
-function createCopyError(document) {
-  if (isTooLarge(document)) {
+function createCopyError(document, kind) {
+  if (isTooLarge(document, kind)) {
     return new UserError(READ_ERROR_MESSAGE, 'The file is larger than 2 GB.');
   }
   // On Android the library refuses to copy an empty file.
@@ -64,22 +76,31 @@ function createCopyError(document) {
 }
 
 export function createFilePicker(fileSystem) {
-  async function createPickedFile(document, path) {
-    const name = document.name ?? 'Untitled';
+  async function createPickedFile(document, path, kind) {
+    const name = getName(document);
     const size = path ? await fileSystem.getSize(path).catch(() => null) : null;
     return size === null
-      ? {name, error: createCopyError(document)}
+      ? {name, error: createCopyError(document, kind)}
       : {path, name, size};
   }
 
-  async function copyDocuments(documents) {
+  async function copyDocuments(documents, {kind, onCopyStart}) {
     // A copy of a larger file would take minutes.
-    const copiedDocuments = documents.filter(document => !isTooLarge(document));
-    const paths =
-      copiedDocuments.length > 0 ? await copyToCache(copiedDocuments) : [];
+    const copiedDocuments = documents.filter(
+      document => !isTooLarge(document, kind),
+    );
+    let paths = [];
+    if (copiedDocuments.length > 0) {
+      onCopyStart?.(copiedDocuments.map(getName));
+      paths = await copyToCache(copiedDocuments);
+    }
     return Promise.all(
       documents.map(document =>
-        createPickedFile(document, paths[copiedDocuments.indexOf(document)]),
+        createPickedFile(
+          document,
+          paths[copiedDocuments.indexOf(document)],
+          kind,
+        ),
       ),
     );
   }
@@ -87,9 +108,10 @@ export function createFilePicker(fileSystem) {
   /**
    * Resolves to a `{path, name, size}` for each picked file. One that cannot be
    * copied rejects the pick, or is `{name, error}` with `allowPartial`.
+   * `onCopyStart(names)` runs between the user's choice and the copying.
    */
   async function pickFiles({allowPartial = false, ...options}) {
-    const files = await copyDocuments(await pickDocuments(options));
+    const files = await copyDocuments(await pickDocuments(options), options);
     const failedFile = files.find(({error}) => error);
     if (failedFile && !allowPartial) {
       const paths = files.flatMap(({path}) => path ?? []);

@@ -17,7 +17,7 @@ export function rethrowSampleError(error) {
       `Its sample is longer than ${LIMITS.maxSampleSeconds} s.`,
     );
   }
-  if (error.code === 'unreadable') {
+  if (['unreadable', 'unsupported'].includes(error.code)) {
     throw new InvalidPresetError(
       `Its sample can't be played. ${error.detail ?? ''}`.trim(),
     );

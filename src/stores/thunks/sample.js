@@ -66,24 +66,42 @@ export const loadSampleFile =
 
 export const pickSample =
   () =>
-  async (dispatch, _, {filePicker}) => {
-    const [file] = await filePicker.pickFiles({kind: 'audio'}).catch(error => {
-      const failure = describeError(error, PICKER_FAILURE);
-      dispatch(fileImportChanged({status: 'failed', ...failure}));
-      return [];
-    });
-    if (file) {
-      await dispatch(loadSampleFile({...file, isTemporary: true}));
+  async (dispatch, getState, {filePicker, fileSystem}) => {
+    // The picker's copy of a video can take a while, and can be cancelled.
+    let pendingFile = null;
+    function onCopyStart([name]) {
+      pendingFile = {name};
+      dispatch(fileImportChanged({status: 'decoding', file: pendingFile}));
+    }
+    const isCancelled = () =>
+      pendingFile !== null && selectFileImport(getState()).file !== pendingFile;
+
+    const [pickedFile] = await filePicker
+      .pickFiles({kind: 'audio', onCopyStart})
+      .catch(error => {
+        if (!isCancelled()) {
+          const failure = describeError(error, PICKER_FAILURE);
+          dispatch(fileImportChanged({status: 'failed', ...failure}));
+        }
+        return [];
+      });
+    if (pickedFile) {
+      const file = {...pickedFile, isTemporary: true};
+      await (isCancelled()
+        ? removeTemporaryFile(fileSystem, file)
+        : dispatch(loadSampleFile(file)));
     }
   };
 
 /** Does nothing once the offer is answered, as when two fingers lift together. */
-export const acceptSampleTrim = () => async (dispatch, getState) => {
-  const {status, file} = selectFileImport(getState());
-  if (status === 'tooLong') {
-    await dispatch(loadSampleFile(file, {shouldTrim: true}));
-  }
-};
+export const acceptSampleTrim =
+  (startSeconds = 0) =>
+  async (dispatch, getState) => {
+    const {status, file} = selectFileImport(getState());
+    if (status === 'tooLong') {
+      await dispatch(loadSampleFile(file, {startSeconds}));
+    }
+  };
 
 /** Cancels a decode, declines the trim offer or closes the error. */
 export const dismissSampleImport =

@@ -32,9 +32,9 @@ function parseIntegerWav(wav) {
 }
 
 /** Resolves with the frames that the engine reads from `bytes`. */
-export async function convertToFrames(engine, bytes) {
+export async function convertToFrames(engine, bytes, startSeconds = 0) {
   const wavPath = createTemporaryPath();
-  await engine.convertToWav(writeTemporaryFile(bytes), wavPath);
+  await engine.convertToWav(writeTemporaryFile(bytes), wavPath, startSeconds);
   return parseIntegerWav(fs.readFileSync(wavPath));
 }
 

@@ -27,7 +27,7 @@ class FileSizeLimit {
 };
 
 template <typename Operation>
-FileResult<> runOnFullDisk(Operation operation) {
+auto runOnFullDisk(Operation operation) {
   const FileSizeLimit limit(1000);
   return operation();
 }
@@ -65,14 +65,14 @@ TEST_CASE("an hour-long WAV file is rejected within its first second") {
   CHECK(source.readByteCount < kBytesPerSecond);
 }
 
-TEST_CASE("a file over 2 GB is rejected unread, with the limit named") {
+TEST_CASE("a file over 2 GB is rejected from its signature, with the limit named") {
   const SyntheticSource source(createSineWav(), (uint64_t{1} << 31) + 1);
 
   const auto result = decodeSample(source);
 
   REQUIRE_FALSE(result.isOk());
   CHECK(result.getError().detail == "The file is larger than the 2 GB limit.");
-  CHECK(source.readByteCount == 0);
+  CHECK(source.readByteCount < 32);
 }
 
 TEST_CASE("a large file that is not audio is rejected from its start") {
@@ -91,7 +91,7 @@ TEST_CASE_FIXTURE(TemporaryDirectory, "a conversion on a full disk keeps the tar
   const std::string path = writeFile("source", createSineWav());
   const std::string wavPath = writeFile("target", {1, 2, 3});
 
-  const auto result = runOnFullDisk([&] { return convertFileToWav(path, wavPath); });
+  const auto result = runOnFullDisk([&] { return convertFileToWav(path, wavPath, 0); });
 
   REQUIRE_FALSE(result.isOk());
   CHECK(result.getError().code == FileErrorCode::kWriteFailed);

@@ -40,7 +40,7 @@ test('a picked file has its name, and the path and size of its copy', async () =
   selectDocuments({name: 'glass.flac', size: null});
 
   expect(await pickFiles({kind: 'audio'})).toEqual([
-    {path: '/app cache/0', name: 'glass.flac', size: 42},
+    {path: '/app cache/0.flac', name: 'glass.flac', size: 42},
   ]);
 });
 
@@ -83,6 +83,33 @@ test('a file over 2 GB is rejected before it is copied', async () => {
   expect(nativePicker.keepLocalCopy).not.toHaveBeenCalled();
 });
 
+test('a video can be picked as audio', async () => {
+  selectDocuments({name: 'clip.mp4', size: 1});
+
+  await pickFiles({kind: 'audio'});
+
+  expect(nativePicker.pick.mock.calls[0][0].type).toContain('video/*');
+});
+
+test('a video over 2 GB is copied', async () => {
+  selectDocuments({name: 'concert.mp4', type: 'video/mp4', size: 2 ** 32});
+
+  expect(await pickFiles({kind: 'audio'})).toMatchObject([
+    {path: '/app cache/0.mp4'},
+  ]);
+});
+
+test('the names are reported before the copying starts', async () => {
+  selectDocuments({name: 'memo.m4a', size: 1});
+  const onCopyStart = jest.fn(() =>
+    expect(nativePicker.keepLocalCopy).not.toHaveBeenCalled(),
+  );
+
+  await pickFiles({kind: 'audio', onCopyStart});
+
+  expect(onCopyStart).toHaveBeenCalledWith(['memo.m4a']);
+});
+
 test('a failed copy names its file and removes the other copies', async () => {
   selectDocuments({name: 'good.xml', size: 1}, {name: 'bad.xml', size: 0});
 
@@ -91,7 +118,7 @@ test('a failed copy names its file and removes the other copies', async () => {
     detail: 'bad.xml is empty.',
   });
   expect(fileSystem.remove.mock.calls.map(([path]) => path)).toEqual([
-    '/app cache/0',
+    '/app cache/0.xml',
   ]);
 });
 

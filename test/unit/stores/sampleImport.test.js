@@ -43,6 +43,11 @@ test('a file above the stored size limit is stored as a WAV', async () => {
   expect(await readStoredSample()).toMatch(/^RIFF/);
 });
 
+test('a file above the stored size limit is decoded once', async () => {
+  await importFile('large.aiff', Buffer.alloc(LIMITS.maxStoredSampleBytes + 1));
+  expect(services.audioEngine.getCalls('decode')).toHaveLength(1);
+});
+
 test('loading a sample sets the root note', async () => {
   await importFile('tone.wav');
   expect(selectParam(store.getState(), 'rootNote')).toBe(69);
@@ -89,6 +94,22 @@ test('accepting the trim offer loads the long file', async () => {
   expect(selectSample(store.getState()).fileName).toBe('long.wav');
 });
 
+test('the chosen section of a long file is converted', async () => {
+  await importFile('long.wav');
+  await store.dispatch(acceptSampleTrim(72.5));
+  expect(services.audioEngine.getCalls('convertToWav')).toEqual([
+    [expect.any(String), expect.any(String), 72.5],
+  ]);
+});
+
+test("Cancel during the picker's copy loads nothing and removes the copy", async () => {
+  const loading = importFile('tone.wav');
+  await store.dispatch(dismissSampleImport());
+  await loading;
+  expect(selectSample(store.getState())).toBeNull();
+  expect(await listCacheFiles()).toEqual([]);
+});
+
 test("declining the trim offer removes the picker's copy", async () => {
   await importFile('long.wav');
   await store.dispatch(dismissSampleImport());
@@ -126,4 +147,51 @@ test('a file that is not temporary stays in place', async () => {
   await store.dispatch(loadSampleFile(file));
   expect(selectSample(store.getState()).fileName).toBe('take.wav');
   expect(await services.fileSystem.exists(file.path)).toBe(true);
+});
+
+describe('a format that the engine lacks', () => {
+  const failSystemDecoder = code =>
+    services.systemDecoder.decodeSection.mockRejectedValue({code});
+
+  test('is decoded by the system and stored as a WAV', async () => {
+    await importFile('memo.m4a', 'ftyp voice');
+    expect(await readStoredSample()).toMatch(/^RIFF/);
+  });
+
+  test('leaves no temporary file', async () => {
+    await importFile('memo.m4a', 'ftyp voice');
+    expect(await listCacheFiles()).toEqual([]);
+  });
+
+  test('gets the trim offer when it is over 60 s', async () => {
+    await importFile('memo.m4a', 'ftyplong');
+    expect(selectFileImport(store.getState()).status).toBe('tooLong');
+  });
+
+  test('has its chosen section decoded by the system', async () => {
+    await importFile('memo.m4a', 'ftyplong');
+    await store.dispatch(acceptSampleTrim(72.5));
+    expect(services.systemDecoder.decodeSection).toHaveBeenLastCalledWith(
+      '/cache/memo.m4a',
+      expect.any(String),
+      72.5,
+      61,
+    );
+    expect(selectSample(store.getState()).fileName).toBe('memo.m4a');
+  });
+
+  test.each([
+    ['unsupported', {message: "Can't read this file"}],
+    ['noAudio', {detail: 'The file has no sound.'}],
+    ['writeFailed', {message: "Can't store this sample"}],
+  ])("reports the system's %s error", async (code, expected) => {
+    failSystemDecoder(code);
+    await importFile('clip.mp4', 'ftyp');
+    expect(selectFileImport(store.getState())).toMatchObject(expected);
+  });
+});
+
+test('a damaged file is not handed to the system', async () => {
+  await importFile('bad.flac');
+  expect(services.systemDecoder.decodeSection).not.toHaveBeenCalled();
 });
