@@ -57,7 +57,6 @@ const saveTake =
       .finishRecording(path)
       .catch(() => null);
     dispatch(sampleRecorderChanged({status: 'idle'}));
-    dispatch(refreshRecordings());
     if (stopReason === 'interrupted' || stopReason === 'writeFailed') {
       return {reason: stopReason, recording};
     }
@@ -82,6 +81,7 @@ export const releaseInput =
     ]);
     if (take?.recording) {
       dispatch(noticeShown(createSavedNotice(take.recording)));
+      await dispatch(refreshRecordings());
     }
   };
 
@@ -101,6 +101,8 @@ export const finishTake = () => async (dispatch, getState) => {
       ? sampleRecorderChanged({failure: take})
       : loadTake(take.recording),
   );
+  // Last, since reading every recording's header would delay the load.
+  await dispatch(refreshRecordings());
 };
 
 /** Resolves with the take's path, or with null if the input is not open. */
