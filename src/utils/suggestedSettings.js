@@ -18,7 +18,7 @@ const SPREAD_SECONDS = 0.08;
 
 const GRAIN_VALUES_BY_KIND = {
   note: {},
-  chord: {},
+  chord: {rateRandom: 0.5},
   voice: {grainRate: 80, length: 50, scanSpeed: 1, position: 0},
   loop: {grainRate: 50, length: 60, scanSpeed: 1, position: 0, scanSync: true},
   texture: {scanSpeed: 1},
@@ -47,6 +47,8 @@ const DEFAULT_GRAIN_VALUES = Object.fromEntries(
     'rateRandom',
     'lengthRandom',
     'levelRandom',
+    'oscToGrain',
+    'noiseToGrain',
   ].map(path => [path, INIT_VALUES[path]]),
 );
 

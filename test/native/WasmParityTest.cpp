@@ -16,11 +16,15 @@ constexpr const char* kRecordingPath = SIROCCO_PROJECT_DIRECTORY
     "/node_modules/supersonic-scsynth-samples/samples/guit_harmonics.flac";
 constexpr int kFrameCount = 48000;
 
-// Every stage of the signal path, and the three parameters that loading a sample sets.
+// Every stage of the signal path, and the parameters that loading a sample sets.
 constexpr auto kAssignments = std::to_array<std::pair<const char*, double>>({
     {"rootNote", 71},
     {"rootCents", 0},
     {"position", 0.25},
+    {"regionStart", 0},
+    {"regionEnd", 1},
+    {"sampleGainDb", 0},
+    {"retune", 0},
     {"grainRate", 90},
     {"positionRandom", 0.25},
     {"pitchRandom", 0.5},

@@ -27,7 +27,8 @@ constexpr int kSideHopCount = 2;
 constexpr int kPaddingFrames = 3 * kMaxLag;
 constexpr float kMinVoicedAmplitude = 0.001f;
 constexpr float kMiddleCHz = 261.626f;
-constexpr float kTiltHz = 500;
+constexpr float kRumbleHz = 35;
+constexpr float kTiltHz = 700;
 
 // The costs of a path, in units of aperiodicity per point.
 constexpr float kUnvoicedCost = 0.5f;
@@ -54,22 +55,29 @@ struct PitchCandidate {
 using PitchCandidates = std::array<PitchCandidate, 7>;
 using LagValues = std::array<float, kMaxLag + 2>;
 
+template <typename Iterator>
+void filterBand(Iterator first, Iterator end) {
+  constexpr float kRadiansPerHz = 2 * std::numbers::pi_v<float> / kTrackLevelRate;
+  // Keeps the states from decaying into subnormal numbers.
+  constexpr float kOffset = 1e-6f;
+  float tilted = 0;
+  float rumble = 0;
+  std::for_each(first, end, [&](float& value) {
+    tilted += kRadiansPerHz * kTiltHz * (value + kOffset - tilted);
+    rumble += kRadiansPerHz * kRumbleHz * (tilted - rumble);
+    value = tilted - rumble;
+  });
+}
+
 // The mono signal between silent margins. It is filtered, since rumble hides a period, and a
 // formant that rings would pass for one.
 class PitchSignal {
  public:
   explicit PitchSignal(const Sample& sample)
       : values_(readMono(sample.getLevel(kTrackLevelIndex), 1, kPaddingFrames)) {
-    constexpr float kRadiansPerHz = 2 * std::numbers::pi_v<float> / kTrackLevelRate;
-    // Keeps the filters' states from decaying into subnormal numbers.
-    constexpr float kOffset = 1e-6f;
-    float rumble = 0;
-    float tilted = 0;
-    for (float& value : values_) {
-      tilted += kRadiansPerHz * kTiltHz * (value + kOffset - tilted);
-      rumble += kRadiansPerHz * static_cast<float>(kMinTrackedHz) * (tilted - rumble);
-      value = tilted - rumble;
-    }
+    // Filtering in both directions shifts no phase, which the track's cycles would inherit.
+    filterBand(values_.begin(), values_.end());
+    filterBand(values_.rbegin(), values_.rend());
   }
 
   // Compares `frameCount` frames across `lag`, centered on the middle of hop `hopIndex`.

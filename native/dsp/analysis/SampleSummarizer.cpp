@@ -28,15 +28,16 @@ constexpr float kDefaultDeclaredRoot = 60;
 constexpr float kMaxDefaultRootErrorSemitones = 0.75f;
 
 constexpr double kMinGridEvidence = 7;
-// Singing keeps time too, loosely.
-constexpr double kMinSungGridEvidence = 15;
 constexpr size_t kMinLoopOnsetCount = 4;
 // Speech and singing glide for more of their time than this; instruments, for less.
 constexpr double kMinVoiceGlideShare = 0.38;
-constexpr double kMaxHitAttackSeconds = 0.025;
-// A voice in noise is less clear, but unlike a crowd it is 12 dB louder than its pauses.
+// In points of the envelope: the span after an onset, and the part of it in which a hit peaks.
+constexpr size_t kEventPoints = 90;
+constexpr int kMaxHitAttackPoints = 25;
+constexpr double kMinPercussiveShare = 0.6;
 constexpr double kMinVoiceClearShare = 0.35;
-constexpr double kMinPausingVoiceClearShare = 0.15;
+constexpr double kMinNoisyVoiceClearShare = 0.15;
+constexpr double kMinNoisyVoiceGlideShare = 0.25;
 constexpr float kMinPauseAmplitudeRatio = 4;
 constexpr double kMinNoteClarity = 0.9;
 constexpr double kMinNoteHeldShare = 0.9;
@@ -64,14 +65,20 @@ bool hasOnePitch(const SampleFeatures& features) {
          pitch.voicedShare * pitch.clarity > kMinNoteClarity;
 }
 
-// True for one event that is loudest at its very start, which no syllable is.
-bool isSingleHit(const Sample& sample) {
-  const std::span<const Onset> onsets = sample.getOnsets();
+// Returns the share of the onsets, by strength, that peak at once, as hits do and syllables do not.
+double measurePercussiveShare(const Sample& sample) {
   const std::span<const WaveformLevels> envelope = sample.getEnvelope();
-  const auto peakIndex =
-      std::ranges::max_element(envelope, {}, &WaveformLevels::peak) - envelope.begin();
-  return onsets.size() == 1 &&
-         static_cast<double>(peakIndex) / kEnvelopeRate - onsets[0].seconds < kMaxHitAttackSeconds;
+  double totalStrength = 0;
+  double percussiveStrength = 0;
+  for (const Onset& onset : sample.getOnsets()) {
+    const auto rest = envelope.subspan(static_cast<size_t>(onset.seconds * kEnvelopeRate));
+    const auto event = rest.first(std::min(rest.size(), kEventPoints));
+    const auto attackPoints =
+        std::ranges::max_element(event, {}, &WaveformLevels::peak) - event.begin();
+    totalStrength += onset.strength;
+    percussiveStrength += attackPoints < kMaxHitAttackPoints ? onset.strength : 0;
+  }
+  return totalStrength > 0 ? percussiveStrength / totalStrength : 0;
 }
 
 bool hasPauses(const Sample& sample) {
@@ -85,11 +92,19 @@ bool hasPauses(const Sample& sample) {
          kMinPauseAmplitudeRatio * amplitudes[2 * tenthCount];
 }
 
+// A voice in noise is less clear, but unlike a crowd it glides, and it pauses.
+bool isVoice(const Sample& sample, const PitchStatistics& pitch) {
+  return pitch.clearShare >= kMinVoiceClearShare ||
+         (pitch.clearShare >= kMinNoisyVoiceClearShare &&
+          pitch.glideShare >= kMinNoisyVoiceGlideShare && hasPauses(sample));
+}
+
 SampleKind classifySample(const Sample& sample, const SampleFeatures& features) {
-  const bool hasRhythm = sample.getOnsets().size() >= kMinLoopOnsetCount;
-  const bool isGliding = features.pitch.glideShare >= kMinVoiceGlideShare;
-  if (hasRhythm &&
-      features.grid.evidence >= (isGliding ? kMinSungGridEvidence : kMinGridEvidence)) {
+  const bool isPercussive = measurePercussiveShare(sample) > kMinPercussiveShare;
+  const bool isSpokenOrSung = features.pitch.glideShare >= kMinVoiceGlideShare && !isPercussive;
+  // Counting and singing keep time too.
+  const bool canBeLoop = sample.getOnsets().size() >= kMinLoopOnsetCount && !isSpokenOrSung;
+  if (canBeLoop && features.grid.evidence >= kMinGridEvidence) {
     return SampleKind::kLoop;
   }
   if (hasSteadyPartials(features.spectrum)) {
@@ -103,14 +118,13 @@ SampleKind classifySample(const Sample& sample, const SampleFeatures& features) 
   if (hasOnePitch(features)) {
     return SampleKind::kNote;
   }
-  if (hasRhythm && !isGliding && isCutToTempo(sample.getDurationSeconds())) {
+  if (canBeLoop && isCutToTempo(sample.getDurationSeconds())) {
     return SampleKind::kLoop;
   }
-  if (isSingleHit(sample)) {
+  if (isPercussive && sample.getOnsets().size() == 1) {
     return features.heldPitch ? SampleKind::kNote : SampleKind::kTexture;
   }
-  const double minClearShare = hasPauses(sample) ? kMinPausingVoiceClearShare : kMinVoiceClearShare;
-  return features.pitch.clearShare >= minClearShare ? SampleKind::kVoice : SampleKind::kTexture;
+  return isVoice(sample, features.pitch) ? SampleKind::kVoice : SampleKind::kTexture;
 }
 
 std::optional<double> choosePitch(SampleKind kind, const SampleFeatures& features) {
