@@ -3,6 +3,7 @@
 #include "binding/Replies.h"
 #include "binding/SampleReplies.h"
 #include "binding/StateEncoding.h"
+#include "engine/state/Validation.h"
 
 namespace sirocco {
 namespace command {
@@ -34,6 +35,27 @@ CommandResult setSound(CommandCall& call) {
     sound.restartsNotes = argument["restartsNotes"].readBool();
   }
   return call.ifValid([&] { return call.getInstrument().setSound(sound); });
+}
+
+CommandResult setPendingSound(CommandCall& call) {
+  const Argument argument = call["sound"];
+  if (argument.isNull()) {
+    call.getInstrument().setPendingSound(nullptr);
+    return {};
+  }
+  const auto sound = std::make_shared<const PendingSound>(
+      PendingSound{readPatch(argument), argument["viewState"].readString(),
+                   openSampleFile(call["path"].readString(), readByteRange(call["base64Range"]))});
+  return call.ifValid([&]() -> CommandResult {
+    if (!sound->sampleFile) {
+      return createOpenError();
+    }
+    const Result result = validatePatch(sound->patch);
+    if (result.isOk()) {
+      call.getInstrument().setPendingSound(sound);
+    }
+    return result;
+  });
 }
 
 CommandResult decode(CommandCall& call) {
@@ -107,6 +129,7 @@ CommandResult stopRecording(CommandCall& call) {
 std::span<const Command> getInstrumentCommands() {
   static const std::vector<Command> commands = {
       {"setSound", {"sound"}, command::setSound},
+      {"setPendingSound", {"sound", "path", "base64Range"}, command::setPendingSound},
       {"decode", {"path", "base64Range"}, command::decode},
       {"setSample", {"pcm"}, command::setSample},
       {"releaseSample", {"pcm"}, command::releaseSample},

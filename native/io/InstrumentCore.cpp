@@ -70,6 +70,9 @@ Result InstrumentCore::setSound(const Sound& sound) {
       sound.patch, {.restartsNotes = sound.restartsNotes, .sample = getAudio(sample)});
   if (result.isOk()) {
     sample_ = sample;
+    if (sound.sample) {
+      pendingSound_.reset();
+    }
     if (sound.viewState) {
       engine_.setViewState(*sound.viewState);
     }

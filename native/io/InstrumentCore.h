@@ -33,6 +33,13 @@ struct Sound {
   bool restartsNotes = false;
 };
 
+// A sound that the user has chosen, whose sample is still being decoded.
+struct PendingSound {
+  Patch patch;
+  std::string viewState;
+  std::shared_ptr<const ByteSource> sampleFile;
+};
+
 // What a view needs to fill its store.
 struct InstanceState {
   EngineState engineState;
@@ -84,6 +91,9 @@ class InstrumentCore : private MidiInputsClient {
   void setSample(SamplePointer sample);
   // A state that is saved at any moment has all of `sound` or none of it.
   Result setSound(const Sound& sound);
+  // saveState writes `sound` in place of the one that plays, until null is set, a sound arrives
+  // with its sample, or a state is restored.
+  void setPendingSound(std::shared_ptr<const PendingSound> sound);
 
   // For a host, while it does not render. Ends all sound, and keeps all state.
   Result prepare(double sampleRate);
@@ -129,6 +139,7 @@ class InstrumentCore : private MidiInputsClient {
   AudioEngine engine_;
   // Guarded by engineMutex_.
   SamplePointer sample_;
+  std::shared_ptr<const PendingSound> pendingSound_;
   EventEmitter events_;
   Recorder recorder_;
   InputCapture capture_;

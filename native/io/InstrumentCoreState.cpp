@@ -41,16 +41,27 @@ std::string InstrumentCore::getSamplePath(const std::string& sha256) const {
   return options_.samplesDirectory + "/" + sha256;
 }
 
+void InstrumentCore::setPendingSound(std::shared_ptr<const PendingSound> sound) {
+  const std::lock_guard lock(engineMutex_);
+  pendingSound_ = std::move(sound);
+}
+
 std::vector<uint8_t> InstrumentCore::saveState() {
-  const InstanceState state = captureState();
-  std::vector<uint8_t> sampleFile;
-  if (state.sample) {
-    sampleFile.resize(static_cast<size_t>(state.sample->source->getSize()));
-    if (!state.sample->source->readExactly(0, sampleFile)) {
-      return {};
-    }
+  std::unique_lock lock(engineMutex_);
+  EngineState state = engine_.getState();
+  std::shared_ptr<const ByteSource> source = sample_ ? sample_->source : nullptr;
+  if (pendingSound_) {
+    state.patch = pendingSound_->patch;
+    state.viewState = pendingSound_->viewState;
+    source = pendingSound_->sampleFile;
   }
-  return encodeState(state.engineState, sampleFile);
+  lock.unlock();
+
+  std::vector<uint8_t> sampleFile(source ? static_cast<size_t>(source->getSize()) : 0);
+  if (source && !source->readExactly(0, sampleFile)) {
+    return {};
+  }
+  return encodeState(state, sampleFile);
 }
 
 FileResult<SamplePointer> InstrumentCore::loadStateSample(std::span<const uint8_t> file) {
@@ -90,6 +101,7 @@ Result InstrumentCore::restoreState(std::span<const uint8_t> blob) {
   Result result = engine_.setState(state, {.sample = getAudio(sample.getValue())});
   if (result.isOk()) {
     sample_ = std::move(sample.getValue());
+    pendingSound_.reset();
     events_.enqueue(StateRestoredEvent{});
   }
   return result;

@@ -66,6 +66,7 @@ export function createFakeAudioEngine({fileSystem}) {
     ...createFakeAudioFiles(fileSystem, openHandles),
     ...createFakeAudioCapture(fileSystem, state),
     startAudio: async () => {},
+    setPendingSound: async () => {},
     setSound({params, modSlots, pcm = state.pcm, viewState}) {
       if (pcm !== null && pcm !== state.pcm && !openHandles.has(pcm)) {
         throw new Error('pcm must be a live sample handle');

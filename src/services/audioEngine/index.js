@@ -33,6 +33,7 @@ const SYNCHRONOUS_COMMANDS = [
 // They run one at a time, on the loader thread.
 const ASYNCHRONOUS_COMMANDS = [
   'decode',
+  'setPendingSound',
   'convertToWav',
   'measureSection',
   'hashFile',

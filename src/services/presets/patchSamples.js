@@ -23,24 +23,29 @@ export function createPatchSamples(services) {
   const {audioEngine, fileSystem, sampleLibrary} = services;
   const directory = createPresetDirectory(fileSystem);
 
-  async function findEmbeddedOriginal(preset) {
+  /** Returns `{path, base64Range}` for the sample in a user preset's file, or null. */
+  async function locateEmbeddedSample(preset) {
     const fileName = preset?.bank === 'user' && getFileName(preset);
     if (!fileName || !(await directory.hasFile(fileName))) {
       return null;
     }
     const path = directory.getPath(fileName);
-    const {dataOffset, size} = await inspectFile(fileSystem, path);
-    if (dataOffset < 0) {
+    const {dataOffset: offset, size} = await inspectFile(fileSystem, path);
+    const length = size - SAMPLE_TAIL.length - offset;
+    return offset < 0 ? null : {path, base64Range: {offset, length}};
+  }
+
+  async function findEmbeddedOriginal(preset) {
+    const location = await locateEmbeddedSample(preset);
+    if (!location) {
       return null;
     }
+    const {path, base64Range} = location;
     const writeFile = target =>
-      audioEngine.extractBase64(path, dataOffset, target);
+      audioEngine.extractBase64(path, base64Range.offset, target);
     // With the disk full, the sample plays straight from the preset's file.
-    const length = size - SAMPLE_TAIL.length - dataOffset;
     const decodeInPlace = () =>
-      audioEngine
-        .decode(path, {offset: dataOffset, length})
-        .then(sampleLibrary.cache.addSample);
+      audioEngine.decode(path, base64Range).then(sampleLibrary.cache.addSample);
     const decode = () =>
       sampleLibrary.addDecodedSample(writeFile).catch(decodeInPlace);
     return {writeFile, decode};
@@ -96,5 +101,5 @@ export function createPatchSamples(services) {
     return sampleLibrary.getPath(sha256);
   }
 
-  return {decodeSample, getSamplePath};
+  return {decodeSample, getSamplePath, locateEmbeddedSample};
 }
