@@ -59,3 +59,9 @@ div[data-testid='grain markers'],
 svg {
   display: block;
 }
+
+/* A phone moves a view without repainting what is behind it. */
+[data-testid='finger layer'],
+[data-testid='grain cloud'] {
+  will-change: transform;
+}

@@ -58,14 +58,14 @@ export const COLORS = {
 
 export const OPACITY = {
   waveform: 0.42,
-  waveGlow: 0.56,
+  waveGlow: 0.46,
   wavePeaks: 0.5,
   surfaceWaveform: 0.4,
   outsideRegion: 0.72,
   grains: 0.9,
   tonicRow: 0.045,
   soundingRow: 0.11,
-  fingerLine: 0.24,
+  fingerLine: 0.2,
   ringFace: 0.62,
   pressed: 0.6,
   disabled: 0.38,

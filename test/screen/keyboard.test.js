@@ -3,7 +3,6 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import {getAnimatedStyle} from 'react-native-reanimated';
 import {STANDARD_KEYBOARD} from '../../src/components/feature/keyboard/Keys/keyboardLayout';
 import {getSlider} from './support/editors';
 import {
@@ -47,9 +46,8 @@ async function dragWheel(label, distance) {
 }
 
 function countLitKeys() {
-  return screen
-    .getAllByTestId('key light', {includeHiddenElements: true})
-    .filter(light => getAnimatedStyle(light).opacity === 1).length;
+  return screen.queryAllByTestId('key light', {includeHiddenElements: true})
+    .length;
 }
 
 test('a touch plays its key', async () => {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useScale} from '../../../../hooks/useScale';
 import {formatNoteName} from '../../../../utils/noteName';
@@ -8,7 +9,12 @@ import {useStyles} from './style';
 const toPercent = fraction => `${fraction * 100}%`;
 
 /** Names each key for screen readers, and marks the notes of the scale. */
-export function KeyTargets({keyboard, lowestNote, isEnabled, onActivate}) {
+export const KeyTargets = memo(function Targets({
+  keyboard,
+  lowestNote,
+  isEnabled,
+  onActivate,
+}) {
   const styles = useStyles();
   const scale = useScale();
   return keyboard.keys.map(key => {
@@ -44,4 +50,4 @@ export function KeyTargets({keyboard, lowestNote, isEnabled, onActivate}) {
       </View>
     );
   });
-}
+});

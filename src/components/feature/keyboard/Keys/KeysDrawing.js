@@ -1,10 +1,7 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-} from 'react-native-reanimated';
 import Svg, {Path, Stop} from 'react-native-svg';
-import {useEngineStatus} from '../../../../hooks/useEngineStatus';
+import {useEngineStatusValue} from '../../../../hooks/useEngineStatus';
 import {useSvgId} from '../../../../hooks/useSvgId';
 import {useTheme} from '../../../../hooks/useTheme';
 import {GradientFill} from '../../../common/GradientFill';
@@ -27,35 +24,11 @@ function getOutline({left, width, height}, radius) {
   );
 }
 
-/** Fades in over its key, so that a note repaints no drawing. */
-function KeyLight({index, litFlags, frame}) {
-  const styles = useStyles();
-  const {colors} = useTheme();
-  const litStyle = useAnimatedStyle(() => ({
-    opacity: Number(litFlags.get()[index]),
-  }));
-  return (
-    <Animated.View testID="key light" style={[styles.light, frame, litStyle]}>
-      <GradientFill
-        startColor={colors.accentEnd}
-        endColor={colors.accentStart}
-      />
-    </Animated.View>
-  );
-}
-
-function KeyLayer({
-  keys,
-  size,
-  inset,
-  topColor,
-  frontColor,
-  hasRims,
-  litFlags,
-}) {
+const LayerDrawing = memo(function Drawing({keys, size, inset}) {
   const {colors, sizes} = useTheme();
   const id = useSvgId();
-  const height = keys[0].height * size.height;
+  const [{isBlack, height: heightShare}] = keys;
+  const height = heightShare * size.height;
   const getPath = pathInset =>
     keys
       .map(key =>
@@ -63,63 +36,77 @@ function KeyLayer({
       )
       .join('');
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <Svg width={size.width} height={height}>
-        <VerticalGradient id={id} height={height}>
-          <Stop offset="0" stopColor={topColor} />
-          <Stop offset="0.9" stopColor={frontColor} />
-        </VerticalGradient>
-        {hasRims && <Path d={getPath(0)} fill={colors.background} />}
-        <Path d={getPath(inset)} fill={`url(#${id})`} />
-      </Svg>
-      {keys.map(key => (
-        <KeyLight
-          key={key.index}
-          index={key.index}
-          litFlags={litFlags}
-          frame={getKeyFrame(key, size, inset)}
+    <Svg width={size.width} height={height}>
+      <VerticalGradient id={id} height={height}>
+        <Stop
+          offset="0"
+          stopColor={isBlack ? colors.blackKeyTop : colors.whiteKeyTop}
         />
+        <Stop
+          offset="0.9"
+          stopColor={isBlack ? colors.blackKey : colors.whiteKey}
+        />
+      </VerticalGradient>
+      {isBlack && <Path d={getPath(0)} fill={colors.background} />}
+      <Path d={getPath(inset)} fill={`url(#${id})`} />
+    </Svg>
+  );
+});
+
+/** A view of its own over the key, so that a note repaints no large drawing. */
+const KeyLight = memo(function Light(frame) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <View testID="key light" style={[styles.light, frame]}>
+      <GradientFill
+        startColor={colors.accentEnd}
+        endColor={colors.accentStart}
+      />
+    </View>
+  );
+});
+
+function KeyLayer({keys, size, inset, isLit}) {
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <LayerDrawing keys={keys} size={size} inset={inset} />
+      {keys.filter(isLit).map(key => (
+        <KeyLight key={key.index} {...getKeyFrame(key, size, inset)} />
       ))}
     </View>
   );
 }
 
+/** As one string, so that an unchanged poll renders nothing. */
+function selectHeldNotes({voices}) {
+  return voices
+    .filter(voice => !voice.isReleased)
+    .map(voice => Math.round(voice.note))
+    .join();
+}
+
 /** Lights the touched keys at once, and the engine's held notes as polled. */
 export function KeysDrawing({keyboard, size, lowestNote, touchedNotes}) {
-  const {colors, sizes} = useTheme();
-  const status = useEngineStatus();
-  const keyCount = keyboard.keys.length;
-  // A '0' or '1' for each key: as a string, an unchanged poll updates nothing.
-  const litFlags = useDerivedValue(() => {
-    const notes = status
-      .get()
-      .voices.filter(voice => !voice.isReleased)
-      .map(voice => Math.round(voice.note))
-      .concat(touchedNotes.get());
-    let flags = '';
-    for (let index = 0; index < keyCount; index += 1) {
-      flags += notes.includes(lowestNote + index) ? '1' : '0';
-    }
-    return flags;
-  });
+  const {keyGap} = useTheme().sizes;
+  const heldNotes = useEngineStatusValue(selectHeldNotes)
+    .split(',')
+    .map(Number);
+  const litNotes = [...touchedNotes, ...heldNotes];
+  const isLit = key => litNotes.includes(lowestNote + key.index);
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <KeyLayer
         keys={keyboard.whiteKeys}
         size={size}
-        inset={sizes.keyGap / 2}
-        topColor={colors.whiteKeyTop}
-        frontColor={colors.whiteKey}
-        litFlags={litFlags}
+        inset={keyGap / 2}
+        isLit={isLit}
       />
       <KeyLayer
-        hasRims
         keys={keyboard.blackKeys}
         size={size}
-        inset={sizes.keyGap}
-        topColor={colors.blackKeyTop}
-        frontColor={colors.blackKey}
-        litFlags={litFlags}
+        inset={keyGap}
+        isLit={isLit}
       />
     </View>
   );

@@ -1,7 +1,6 @@
-import {memo, useEffect, useMemo} from 'react';
+import {memo, useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {useSharedValue} from 'react-native-reanimated';
 import {useLayoutSize} from '../../../../hooks/useLayoutSize';
 import {useMultiTouchGesture} from '../../../../hooks/useMultiTouchGesture';
 import {useServices} from '../../../../hooks/useServices';
@@ -29,16 +28,16 @@ export const Keys = memo(function PianoKeys() {
   const [hasWideKeys] = useSetting('hasWideKeys');
   const keyboard = hasWideKeys ? WIDE_KEYBOARD : STANDARD_KEYBOARD;
   const lowestNote = getOctaveNote(lowestOctave);
-  const touchedNotes = useSharedValue([]);
+  const [touchedNotes, setTouchedNotes] = useState([]);
   const getLayout = useStableCallback(() => ({keyboard, lowestNote, size}));
   const tracker = useMemo(
     () =>
       createKeyTracker({
         audioEngine,
         getLayout,
-        onTouchedNotesChange: notes => touchedNotes.set(notes),
+        onTouchedNotesChange: setTouchedNotes,
       }),
-    [audioEngine, getLayout, touchedNotes],
+    [audioEngine, getLayout],
   );
   const gesture = useMultiTouchGesture({
     testId: 'keys',
@@ -52,11 +51,12 @@ export const Keys = memo(function PianoKeys() {
     [keyboard, lowestNote, size?.width, tracker],
   );
 
-  const activateKey = ({left, width, height}) =>
+  const activateKey = useStableCallback(({left, width, height}) =>
     tapBriefly(tracker, {
       x: (left + width / 2) * size.width,
       y: height * ACTIVATION_DEPTH * size.height,
-    });
+    }),
+  );
 
   return (
     <GestureDetector gesture={gesture}>

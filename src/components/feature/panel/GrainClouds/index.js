@@ -46,7 +46,9 @@ const Cloud = memo(function VoiceCloud({paths, transform, side}) {
     transform: transform.get() ?? [],
   }));
   return (
-    <Animated.View style={[styles.cloud, {margin: -side / 2}, placementStyle]}>
+    <Animated.View
+      testID="grain cloud"
+      style={[styles.cloud, {margin: -side / 2}, placementStyle]}>
       <Svg width={side} height={side} viewBox={VIEW_BOX}>
         {colors.grains.map((color, colorIndex) => (
           <StreakLayer

@@ -9,9 +9,7 @@ import {Typography} from '../../../common/Typography';
 import {VerticalGradient} from '../../../common/VerticalGradient';
 import {useStyles} from './style';
 
-// A ring's growth, and its glow's opacity with no pressure.
 const FULL_PRESSURE_GROWTH = 0.25;
-const RESTING_GLOW_OPACITY = 0.7;
 
 const RingDrawing = memo(function Drawing({isLatched}) {
   const {colors, opacity, sizes} = useTheme();
@@ -42,26 +40,30 @@ const RingDrawing = memo(function Drawing({isLatched}) {
   );
 });
 
-/** The light and the position line behind a ring's grains. */
-export const FingerGlow = memo(function Glow({placement, height}) {
+/** The light behind a ring's grains. */
+export const FingerGlow = memo(function Glow({placement}) {
   const styles = useStyles();
   const {ringGlow} = useTheme().sizes;
   const placementStyle = useAnimatedStyle(() => {
-    const {x, y, pressure} = placement.get();
-    return {
-      opacity: RESTING_GLOW_OPACITY + (1 - RESTING_GLOW_OPACITY) * pressure,
-      transform: [{translateX: x}, {translateY: y}],
-    };
+    const {x, y} = placement.get();
+    return {transform: [{translateX: x}, {translateY: y}]};
   });
   return (
-    <Animated.View style={[styles.anchor, placementStyle]}>
+    <Animated.View
+      testID="finger layer"
+      style={[styles.anchor, placementStyle]}>
       <RadialGlow width={ringGlow} height={ringGlow} />
-      <View style={[styles.fingerLine, {top: -height, height: 2 * height}]} />
     </Animated.View>
   );
 });
 
-const RingMotion = memo(function Motion({placement, children}) {
+/** `placement` is a shared `{x, y, pressure}`; `height` is the surface's. */
+export const FingerRing = memo(function Ring({
+  placement,
+  noteName,
+  isLatched,
+  height,
+}) {
   const styles = useStyles();
   const placementStyle = useAnimatedStyle(() => {
     const {x, y, pressure} = placement.get();
@@ -69,17 +71,10 @@ const RingMotion = memo(function Motion({placement, children}) {
     return {transform: [{translateX: x}, {translateY: y}, {scale}]};
   });
   return (
-    <Animated.View style={[styles.anchor, placementStyle]}>
-      {children}
-    </Animated.View>
-  );
-});
-
-/** `placement` is a shared `{x, y, pressure}`. */
-export const FingerRing = memo(function Ring({placement, noteName, isLatched}) {
-  const styles = useStyles();
-  return (
-    <RingMotion placement={placement}>
+    <Animated.View
+      testID="finger layer"
+      style={[styles.anchor, placementStyle]}>
+      <View style={[styles.fingerLine, {top: -height, height: 2 * height}]} />
       <RingDrawing isLatched={isLatched} />
       <Typography
         testID={isLatched ? 'latched ring' : 'ring'}
@@ -87,6 +82,6 @@ export const FingerRing = memo(function Ring({placement, noteName, isLatched}) {
         style={styles.ringName}>
         {noteName}
       </Typography>
-    </RingMotion>
+    </Animated.View>
   );
 });

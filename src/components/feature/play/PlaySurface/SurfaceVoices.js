@@ -26,11 +26,7 @@ export function SurfaceVoices({tracker, grid, size, isEnabled, onActivateRow}) {
       />
       <View aria-hidden style={styles.overlay}>
         {rings.map(({touchId, placement}) => (
-          <FingerGlow
-            key={touchId}
-            placement={placement}
-            height={size.height}
-          />
+          <FingerGlow key={touchId} placement={placement} />
         ))}
         {isFocused && mainDisplay === 'wave' && (
           <SurfaceGrains grid={grid} size={size} />
@@ -41,6 +37,7 @@ export function SurfaceVoices({tracker, grid, size, isEnabled, onActivateRow}) {
             placement={placement}
             noteName={scale.formatNote(note)}
             isLatched={isLatched}
+            height={size.height}
           />
         ))}
       </View>

@@ -115,6 +115,7 @@ export function createSurfaceTracker({audioEngine, getLayout}) {
       }
       Object.assign(ring, {
         isTap: false,
+        hasMoved: true,
         lastPointer: pointer,
         position: clamp(pointer.x / layout.width + ring.positionOffset, 0, 1),
         note: chooseNote(ring, layout.grid.getRowAt(pointer.y), layout),
@@ -151,7 +152,11 @@ export function createSurfaceTracker({audioEngine, getLayout}) {
       pressedRings.forEach(ring => {
         const pressure = ring.pressure * PRESSURE_DECAY;
         ring.pressure = pressure < MIN_PRESSURE ? 0 : pressure;
-        sendMove(ring);
+        // A moving finger's next event carries the new pressure.
+        if (!ring.hasMoved) {
+          sendMove(ring);
+        }
+        ring.hasMoved = false;
       });
       if (pressedRings.length > 0) {
         onChange?.();
