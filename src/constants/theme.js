@@ -57,10 +57,11 @@ export const COLORS = {
 };
 
 export const OPACITY = {
-  waveform: 0.42,
+  waveform: 0.36,
   waveGlow: 0.46,
   wavePeaks: 0.5,
-  surfaceWaveform: 0.4,
+  surfaceWaveform: 0.27,
+  litWaveform: 0.72,
   outsideRegion: 0.72,
   grains: 0.9,
   tonicRow: 0.045,

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {MeasuredView} from '../../src/components/common/MeasuredView';
+import {paramsChanged} from '../../src/stores/slices/patch';
 import {
   listRenderedElements,
   performAction,
@@ -160,6 +161,27 @@ test.each([
   audioEngine.clearCalls();
   await advanceTime(POLL_MS);
   expect(audioEngine.getCalls('getGrains').length > 0).toBe(expected);
+});
+
+test('Show grains returns the display to Wave', async () => {
+  const {store} = await renderPanel();
+  await pressControl('radio', 'Env');
+  await openPlayView();
+  await pressControl('button', 'Show grains');
+  expect(store.getState().settings.mainDisplay).toBe('wave');
+});
+
+test('the waveform behind the rows is that of the region', async () => {
+  const {store, services, audioEngine} = await renderPanel();
+  services.filePicker.queueFiles({'glass.wav': 'RIFF'});
+  await pressControl('button', 'Load sample');
+  await screen.findByText('0.10 s');
+  act(() => {
+    store.dispatch(paramsChanged({values: {regionStart: 0.5, regionEnd: 1}}));
+  });
+  await openPlayView();
+  const [[{startSeconds, endSeconds}]] = audioEngine.getCalls('getWaveform');
+  expect(startSeconds / endSeconds).toBe(0.5);
 });
 
 test('with nothing to play, it offers the oscillator', async () => {

@@ -33,14 +33,14 @@ const STACKED_CARD_SHARE = 0.47;
 function chooseArrangement({layout, scale}, size) {
   const canHold = view =>
     layout.width >= view.width * scale && layout.height >= view.height * scale;
+  if (layout.isLandscape && canHold(LANDSCAPE_TABLET)) {
+    return 'landscape';
+  }
   if (canHold(LARGE_TABLET)) {
     return 'large';
   }
   if (canHold(PORTRAIT_TABLET)) {
     return 'portrait';
-  }
-  if (canHold(LANDSCAPE_TABLET)) {
-    return 'landscape';
   }
   const canSplit =
     layout.isLandscape &&

@@ -49,14 +49,14 @@ describe('the grain history', () => {
       .flatMap(grain => Object.keys(GRAIN_FIELDS).map(name => grain[name]));
 
   test('groups grains by touch, and by note where they have none', () => {
-    const groups = createGrainHistory()(
+    const groups = createGrainHistory(40)(
       encodeGrains({touchId: 1}, {touchId: 2}, {}, {note: 64}, {touchId: 1}),
     );
     expect(groups.map(({length}) => length)).toEqual([2, 1, 1, 1]);
   });
 
   test('fades a grain that has ended, and only that one', () => {
-    const addPoll = createGrainHistory();
+    const addPoll = createGrainHistory(40);
     addPoll(encodeGrains({id: 0.1}, {id: 0.2}));
     const [grains] = addPoll(encodeGrains({id: 0.2}));
     expect(grains.map(({id, fade}) => [id, fade > 0])).toEqual([
@@ -66,7 +66,7 @@ describe('the grain history', () => {
   });
 
   test('is empty soon after the last grain', () => {
-    const addPoll = createGrainHistory();
+    const addPoll = createGrainHistory(40);
     addPoll(encodeGrains({}));
     expect(Array.from({length: 40}, () => addPoll([])).at(-1)).toEqual([]);
   });

@@ -14,6 +14,9 @@ function reduceToColumns(levels, columnCount) {
 
 /** Returns the closed outline of `levels` (0 to 1), mirrored about the middle. */
 export function getOutlinePath(levels, {width, height}) {
+  if (levels.length === 0) {
+    return 'M0 0';
+  }
   const columnCount = Math.min(levels.length, Math.ceil(width));
   const amplitudes = reduceToColumns(levels, columnCount).map(level =>
     Math.max(MIN_AMPLITUDE, level ** LEVEL_EXPONENT * AMPLITUDE_SHARE * height),

@@ -1,11 +1,17 @@
+import {useTheme} from '../../../../hooks/useTheme';
 import {GrainClouds} from '.';
 import {scatterGrain} from './cloudShape';
 
 // An injected grain has no part in a sample; its streak has this share of the width.
 const INJECTED_SPAN_SHARE = 0.1;
+// An octave's offset takes at most this share of the picture's height.
+const HEIGHT_SHARE = 0.26;
+// Low, because the voices' clouds overlap here.
+const STREAK_COUNT = 18;
 
 /** The grains of every voice along the middle of a picture of the whole source. */
 export function SourceGrains({size: {width, height}}) {
+  const {sizes} = useTheme();
   const projection = {
     getStartX: grain =>
       grain.length > 0
@@ -14,5 +20,11 @@ export function SourceGrains({size: {width, height}}) {
     getY: () => height / 2,
     getSpan: grain => (grain.length || INJECTED_SPAN_SHARE) * width,
   };
-  return <GrainClouds height={height} createProjection={() => projection} />;
+  return (
+    <GrainClouds
+      heightScale={Math.min(1, (HEIGHT_SHARE * height) / sizes.grainOctave)}
+      streakCount={STREAK_COUNT}
+      createProjection={() => projection}
+    />
+  );
 }

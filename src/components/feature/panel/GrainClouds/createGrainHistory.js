@@ -5,8 +5,6 @@ import {
 
 // An ended grain's streak shrinks for about a second.
 const FADE_PER_POLL = 0.03;
-// Ended grains fill a voice's cloud up to this many streaks.
-const MAX_STREAK_COUNT = 40;
 
 function readGrain(values, offset) {
   const length = values[offset + GRAIN_FIELDS.length];
@@ -42,11 +40,11 @@ function groupByVoice(values) {
 }
 
 /** Appends the `previousGrains` that have ended to `grains`, newest first. */
-function appendEndedGrains(grains, previousGrains) {
+function appendEndedGrains(grains, previousGrains, streakCount) {
   const soundingIds = new Set(grains.map(({id}) => id));
   previousGrains.forEach(grain => {
     const fade = grain.fade + FADE_PER_POLL;
-    const hasRoom = grains.length < MAX_STREAK_COUNT;
+    const hasRoom = grains.length < streakCount;
     if (hasRoom && fade < 1 && !soundingIds.has(grain.id)) {
       grains.push(Object.assign(grain, {fade, level: 0}));
     }
@@ -56,15 +54,15 @@ function appendEndedGrains(grains, previousGrains) {
 /**
  * Returns a function that takes each result of `getGrains()` and returns a list
  * of grains for each sounding voice. A grain stays after its end, while its
- * `fade` rises from 0 to 1, so that a sparse voice still draws a cloud.
+ * `fade` rises from 0 to 1, to fill a sparse voice up to `streakCount`.
  */
-export function createGrainHistory() {
+export function createGrainHistory(streakCount) {
   let previousGroups = new Map();
   return function addPoll(values) {
     const groups = groupByVoice(values);
     previousGroups.forEach((previousGrains, voiceKey) => {
       const grains = groups.get(voiceKey) ?? [];
-      appendEndedGrains(grains, previousGrains);
+      appendEndedGrains(grains, previousGrains, streakCount);
       if (grains.length > 0) {
         groups.set(voiceKey, grains);
       }

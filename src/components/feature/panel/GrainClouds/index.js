@@ -21,8 +21,6 @@ const CLOUD_AREA_SHARE = 1 / 32;
 const MAX_REPAINTS_PER_POLL = 3;
 
 const VIEW_BOX = `0 0 ${CLOUD_UNITS} ${CLOUD_UNITS}`;
-// A display of this height, in scaled points, has the theme's grain sizes.
-const REFERENCE_HEIGHT = 300;
 const TABLET_HEAD_SCALE = 1.25;
 
 const createCloudState = () => ({
@@ -63,30 +61,29 @@ const Cloud = memo(function VoiceCloud({paths, transform, side}) {
   );
 });
 
-function getCloudMetrics({layout, scale, sizes}, height) {
-  const heightRatio = Math.min(1, height / (REFERENCE_HEIGHT * scale));
+function getCloudMetrics({layout, sizes}, heightScale) {
   return {
     side: Math.floor(
       Math.sqrt(layout.width * layout.height * CLOUD_AREA_SHARE),
     ),
     headRadius: sizes.grainHead * (layout.isTablet ? TABLET_HEAD_SCALE : 1),
-    scatterHeight: sizes.grainScatter * heightRatio,
-    octaveHeight: sizes.grainOctave * heightRatio,
+    scatterHeight: sizes.grainScatter * heightScale,
+    octaveHeight: sizes.grainOctave * heightScale,
   };
 }
 
 /**
  * Polls the engine's grains while mounted, and draws each voice's as streaks
- * over a parent of `height`. `createProjection(status)` places them: see
- * createCloud.
+ * over its parent. `createProjection(status)` places them (see createCloud),
+ * `heightScale` multiplies a cloud's height, and `streakCount` is its density.
  */
-export function GrainClouds({height, createProjection}) {
+export function GrainClouds({createProjection, heightScale, streakCount}) {
   const {audioEngine} = useServices();
-  const metrics = getCloudMetrics(useTheme(), height);
+  const metrics = getCloudMetrics(useTheme(), heightScale);
   const [clouds] = useState(() =>
     Array.from({length: LIMITS.voiceCount}, createCloudState),
   );
-  const [addPoll] = useState(createGrainHistory);
+  const [addPoll] = useState(() => createGrainHistory(streakCount));
   const nextIndex = useRef(0);
   const shownCount = useRef(0);
 

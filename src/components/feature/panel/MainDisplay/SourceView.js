@@ -1,11 +1,16 @@
+import {useMemo} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useTheme} from '../../../../hooks/useTheme';
-import {selectHasSoundSource, selectSample} from '../../../../stores/selectors';
+import {
+  selectHasSoundSource,
+  selectPeaks,
+  selectSample,
+  selectSampleDescription,
+} from '../../../../stores/selectors';
 import {MeasuredView} from '../../../common/MeasuredView';
 import {InjectedSource} from '../InjectedSource';
 import {Waveform} from '../Waveform';
-import {useWaveformLevels} from '../Waveform/useWaveformLevels';
 import {NoSourceHint} from './NoSourceHint';
 import {SourceFooter} from './SourceFooter';
 import {useStyles} from './style';
@@ -13,8 +18,12 @@ import {useStyles} from './style';
 function SampleView({size}) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const levels = useWaveformLevels();
-  return levels ? (
+  const peaks = useSelector(selectPeaks);
+  const rmsLevels = useSelector(
+    state => selectSampleDescription(state)?.rmsLevels,
+  );
+  const levels = useMemo(() => ({peaks, rmsLevels}), [peaks, rmsLevels]);
+  return peaks ? (
     <Waveform levels={levels} size={size} />
   ) : (
     <ActivityIndicator

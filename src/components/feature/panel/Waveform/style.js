@@ -15,7 +15,7 @@ export const useStyles = createStylesHook(({colors, opacity, radii, sizes}) => {
     before: {left: 0, borderRightWidth: sizes.border},
     after: {right: 0, borderLeftWidth: sizes.border},
     range: {...column, left: 0},
-    window: {flex: 1, overflow: 'hidden'},
+    window: {flex: 1, overflow: 'hidden', opacity: opacity.litWaveform},
     litPlot: {position: 'absolute', top: 0, left: 0},
     line: {
       ...column,

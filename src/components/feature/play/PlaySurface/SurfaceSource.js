@@ -8,13 +8,15 @@ import {WaveformPlot} from '../../../common/WaveformPlot';
 import {GrainClouds} from '../../panel/GrainClouds';
 import {scatterGrain} from '../../panel/GrainClouds/cloudShape';
 import {GeneratorPlot} from '../../panel/InjectedSource';
-import {useWaveformLevels} from '../../panel/Waveform/useWaveformLevels';
 import {useStyles} from './style';
+import {useRegionLevels} from './useRegionLevels';
+
+const STREAK_COUNT = 40;
 
 const selectHasSample = state => selectSample(state) !== null;
 
 function RegionPlot({size}) {
-  const levels = useWaveformLevels();
+  const levels = useRegionLevels(size.width);
   return levels && <WaveformPlot {...levels} size={size} />;
 }
 
@@ -31,10 +33,11 @@ export const SurfaceBackdrop = memo(function Backdrop({size}) {
 
 /** Draws each voice's grains about its row, at their position in the region. */
 export const SurfaceGrains = memo(function Grains({grid, size}) {
-  const {width, height} = size;
+  const {width} = size;
+  const {sizes} = useTheme();
   const region = useRegion();
   const hasSample = useSelector(selectHasSample);
-  const injectedSpan = useTheme().sizes.ringGlow / 2;
+  const injectedSpan = sizes.ringGlow / 2;
   const getY = grain => grid.getY(grid.getRowOfNote(grain.note));
 
   const createSampleProjection = () => ({
@@ -60,7 +63,8 @@ export const SurfaceGrains = memo(function Grains({grid, size}) {
 
   return (
     <GrainClouds
-      height={height}
+      heightScale={Math.min(1, grid.rowHeight / sizes.grainOctave)}
+      streakCount={STREAK_COUNT}
       createProjection={
         hasSample ? createSampleProjection : createInjectedProjection
       }

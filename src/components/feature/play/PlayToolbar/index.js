@@ -21,7 +21,13 @@ import {RecordButton} from '../../recordings/RecordButton';
 import {useStyles} from './style';
 
 // In scaled points, of the toolbar.
-const MIN_WIDTHS = {chevron: 340, singleRow: 520, meter: 700, longNames: 780};
+const MIN_WIDTHS = {
+  scale: 330,
+  chevron: 356,
+  singleRow: 520,
+  meter: 700,
+  longNames: 780,
+};
 
 function ScaleButton({isShort, hasChevron}) {
   const styles = useStyles();
@@ -69,18 +75,23 @@ export function PlayToolbar({width}) {
   const [isSecondRowOpen, setIsSecondRowOpen] = useState(false);
   const isSingleRow = scaledWidth >= MIN_WIDTHS.singleRow;
   const hasMeter = scaledWidth >= MIN_WIDTHS.meter;
+  const hasScaleFirst = scaledWidth >= MIN_WIDTHS.scale;
+  const scaleButton = (
+    <ScaleButton
+      isShort={scaledWidth < MIN_WIDTHS.longNames}
+      hasChevron={scaledWidth >= MIN_WIDTHS.chevron}
+    />
+  );
   return (
     <View style={styles.toolbar}>
       <View style={styles.row}>
         <IconButton
           icon={Minimize2}
           label="Close Play view"
+          style={styles.firstButton}
           onPress={() => setIsPlayViewOpen(false)}
         />
-        <ScaleButton
-          isShort={scaledWidth < MIN_WIDTHS.longNames}
-          hasChevron={scaledWidth >= MIN_WIDTHS.chevron}
-        />
+        {hasScaleFirst && scaleButton}
         {isSingleRow && <OctaveStepper noteName={tonicName} />}
         <HoldButton />
         {isSingleRow && <GlideButton />}
@@ -91,6 +102,7 @@ export function PlayToolbar({width}) {
           <IconButton
             icon={SlidersHorizontal}
             label="Octave and Glide"
+            style={styles.lastButton}
             aria-expanded={isSecondRowOpen}
             tone={isSecondRowOpen ? 'accent' : undefined}
             onPress={() => setIsSecondRowOpen(!isSecondRowOpen)}
@@ -99,9 +111,10 @@ export function PlayToolbar({width}) {
       </View>
       {!isSingleRow && isSecondRowOpen && (
         <View style={styles.row}>
+          {!hasScaleFirst && scaleButton}
           <OctaveStepper noteName={tonicName} />
           <GlideButton />
-          <VoiceMeter isListBelow />
+          {hasScaleFirst && <VoiceMeter isListBelow />}
         </View>
       )}
     </View>

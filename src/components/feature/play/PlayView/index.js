@@ -1,15 +1,17 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {PLAY_KNOBS} from '../../../../constants/panelSections';
+import {useSetting} from '../../../../hooks/useSetting';
 import {useTheme} from '../../../../hooks/useTheme';
 import {clamp} from '../../../../utils/parameterScale';
+import {Button} from '../../../common/Button';
 import {Card} from '../../../common/Card';
 import {MeasuredView} from '../../../common/MeasuredView';
 import {ControlCell} from '../../panel/ControlCard/ControlCell';
 import {DisplayBanner} from '../../panel/DisplayBanner';
 import {PlaySurface} from '../PlaySurface';
 import {PlayToolbar} from '../PlayToolbar';
-import {useStyles} from './style';
+import {hasKnobsBeside, useStyles} from './style';
 
 /**
  * The knobs are a row below the surface in portrait, and beside it in
@@ -17,7 +19,7 @@ import {useStyles} from './style';
  */
 function getKnobLayout({layout, sizes, spacing, text}, {width, height}) {
   const knobCount = PLAY_KNOBS.length;
-  if (!layout.isLandscape) {
+  if (!hasKnobsBeside(layout)) {
     const dialSize = layout.isShort ? sizes.knobMin : sizes.playKnob;
     return {
       dialSize: layout.isTablet ? sizes.modulatorKnob : dialSize,
@@ -61,6 +63,21 @@ function PlayKnobs({viewSize}) {
   );
 }
 
+/** The Env and LFO displays stop the grains here too; this is the way back. */
+function ShowGrainsButton() {
+  const styles = useStyles();
+  const [mainDisplay, setMainDisplay] = useSetting('mainDisplay');
+  return (
+    mainDisplay !== 'wave' && (
+      <Button
+        title="Show grains"
+        style={styles.showGrains}
+        onPress={() => setMainDisplay('wave')}
+      />
+    )
+  );
+}
+
 /** Replaces the Synth tab's cards and keyboard; `size` is the tab's. */
 export const PlayView = memo(function PerformanceView({size}) {
   const styles = useStyles();
@@ -72,6 +89,7 @@ export const PlayView = memo(function PerformanceView({size}) {
           {surfaceSize => (
             <>
               <PlaySurface size={surfaceSize} />
+              <ShowGrainsButton />
               <DisplayBanner />
             </>
           )}
