@@ -53,7 +53,16 @@ function chooseArrangement({layout, scale}, size) {
 }
 
 /** Returns a ControlCard's `grid`, with the largest dial that fits the card. */
-function getGrid(theme, {width, height, hasHeader = true, rowCount = 2}) {
+function getGrid(
+  theme,
+  {
+    width,
+    height,
+    hasHeader = true,
+    rowCount = 2,
+    maxDialSize = theme.sizes.knobMax,
+  },
+) {
   const {scale, sizes, spacing, text} = theme;
   const columnCount = hasHeader
     ? HEADER_COLUMN_COUNT
@@ -65,7 +74,7 @@ function getGrid(theme, {width, height, hasHeader = true, rowCount = 2}) {
   const dialSize = clamp(
     Math.min(cellWidth - spacing.sm, rowHeight - captionHeight),
     sizes.knobMin,
-    sizes.knobMax,
+    maxDialSize,
   );
   return {
     hasHeader,
@@ -77,15 +86,19 @@ function getGrid(theme, {width, height, hasHeader = true, rowCount = 2}) {
 
 function getTabletLayout(theme, size, arrangement) {
   const {primary, secondary} = TABLET_CARD_SHARES[arrangement];
-  const getSharedGrid = ([widthShare, heightShare]) =>
+  const getSharedGrid = ([widthShare, heightShare], maxDialSize) =>
     getGrid(theme, {
       width: size.width * widthShare,
       height: size.height * heightShare,
+      maxDialSize,
     });
   return {
     cardsWidth: size.width * LANDSCAPE_CARD_SHARE,
     grid: getSharedGrid(primary),
-    secondaryGrid: {...getSharedGrid(secondary), isSecondary: true},
+    secondaryGrid: {
+      ...getSharedGrid(secondary, theme.sizes.knob),
+      isSecondary: true,
+    },
   };
 }
 
