@@ -9,10 +9,16 @@ const LOCK_POLL_INTERVAL_MS = 200;
 const LOCK_REFRESH_INTERVAL_MS = 1000;
 const LOCK_TIMEOUT_MS = 15000;
 
+const hashText = text => crypto.hash('sha256', text);
+
+// Serializing the engine's sources whole would take tens of megabytes.
+const hashStrings = (_, value) =>
+  typeof value === 'string' ? hashText(value) : value;
+
 /** Returns a cache path that changes whenever `inputs` (JSON data) changes. */
 function getCachePath(fileName, inputs) {
   const {name, ext} = path.parse(fileName);
-  const hash = crypto.hash('sha256', JSON.stringify(inputs)).slice(0, 16);
+  const hash = hashText(JSON.stringify(inputs, hashStrings)).slice(0, 16);
   return path.join(CACHE_DIRECTORY, `${name}-${hash}${ext}`);
 }
 
