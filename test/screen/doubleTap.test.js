@@ -23,8 +23,17 @@ test('quick taps on one control all count', () => {
 
 test('the second tap misses a control that moved under the finger', () => {
   const [firstBin, secondBin] = [renderGuard('Delete'), renderGuard('Delete')];
+  tap(firstBin);
 
-  expect([tap(firstBin), tap(secondBin)]).toEqual([true, false]);
+  firstBin.unmount();
+
+  expect(tap(secondBin)).toBe(false);
+});
+
+test('a quick tap on another control counts while the first one remains', () => {
+  const [undo, redo] = [renderGuard('Undo'), renderGuard('Redo')];
+
+  expect([tap(undo), tap(redo)]).toEqual([true, true]);
 });
 
 test('the second tap misses a control that the first one changed', () => {
@@ -39,6 +48,7 @@ test('the second tap misses a control that the first one changed', () => {
 test('a later tap reaches the new control', () => {
   const [firstBin, secondBin] = [renderGuard('Delete'), renderGuard('Delete')];
   tap(firstBin);
+  firstBin.unmount();
 
   act(() => jest.advanceTimersByTime(500));
 

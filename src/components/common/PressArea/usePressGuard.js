@@ -1,4 +1,4 @@
-import {createContext, useContext, useId} from 'react';
+import {createContext, useContext, useLayoutEffect, useRef} from 'react';
 
 const DOUBLE_TAP_MS = 400;
 const DOUBLE_TAP_DISTANCE = 20;
@@ -18,19 +18,25 @@ function isDoubleTap(first, second) {
 
 /**
  * Returns `acceptPress(event)`. It refuses the second tap of a double tap when
- * the first has closed the control's sheet, put another control under the
- * finger, or changed the control's `label`, as Stop becomes Record.
+ * the first has removed its control, closed its sheet, or changed its `label`,
+ * as Stop becomes Record: something else is then under the finger.
  */
 export function usePressGuard(label) {
-  const target = `${useId()} ${label}`;
   const isOpen = useContext(IsOpenContext);
+  const shownLabel = useRef(null);
+  useLayoutEffect(() => {
+    shownLabel.current = label;
+    return () => {
+      shownLabel.current = null;
+    };
+  }, [label]);
+
   return function acceptPress({absoluteX: x, absoluteY: y}) {
-    const press = {target, x, y, timeMs: performance.now()};
+    const isControlGone = () => !isOpen.current || shownLabel.current !== label;
+    const press = {x, y, timeMs: performance.now(), isControlGone};
     const isMisdirected =
-      lastPress !== null &&
-      lastPress.target !== target &&
-      isDoubleTap(lastPress, press);
-    if (isMisdirected || !isOpen.current) {
+      lastPress?.isControlGone() && isDoubleTap(lastPress, press);
+    if (isMisdirected || isControlGone()) {
       return false;
     }
     lastPress = press;
