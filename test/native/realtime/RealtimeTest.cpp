@@ -1,6 +1,8 @@
 #include <cstdio>
 #include <mutex>
 
+#include "io/audition/AuditionPlayer.h"
+#include "io/capture/InputCapture.h"
 #include "realtime/RealtimeDetector.h"
 #include "support/EngineFixture.h"
 #include "support/EngineFuzzer.h"
@@ -91,6 +93,23 @@ TEST_CASE("the calls that a host or a MIDI driver makes never block") {
           engine.closeMidiPort(1);
           engine.panic();
         }) == 0);
+}
+
+TEST_CASE("an audition never blocks, from one segment to the next") {
+  AuditionPlayer player;
+  player.queueSegment(0, {0, 48000, std::vector<float>(200)});
+  player.queueSegment(0, {1, 48000, std::vector<float>(200)});
+  std::array<float, 512> output{};
+
+  CHECK(countBlockingCalls([&] { player.addToOutput(output.data(), nullptr, 512, 48000); }) == 0);
+}
+
+TEST_CASE("the input's callback never blocks during a take") {
+  const auto capture = std::make_unique<InputCapture>();
+  capture->beginStream(48000);
+  REQUIRE(capture->startTake(std::make_unique<MemorySink>()).isOk());
+
+  CHECK(countBlockingCalls([&] { capture->pushFrames(std::array<float, 512>{}); }) == 0);
 }
 
 TEST_CASE("a replaced sample is freed on the control thread, after its fade") {
