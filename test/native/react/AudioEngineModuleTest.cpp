@@ -72,7 +72,7 @@ TEST_CASE_FIXTURE(ModuleFixture, "decode describes the file") {
   CHECK(runScript(R"(const {format, rate, channels, frames, peaks, root} =
                    await engine.decode(directory + 'sine.wav');
                return [format, rate, channels, frames, peaks.length, root.note];)") ==
-        R"(["wav",48000,2,9600,512,69])");
+        R"(["wav",48000,2,9600,1024,69])");
 }
 
 TEST_CASE_FIXTURE(ModuleFixture, "a failed decode rejects with its code and cause") {
