@@ -32,6 +32,7 @@ export const COLORS = {
   blackKeyTop: '#0E0E0E',
   blackKey: '#2B2B2B',
   rowLine: '#FFFFFF0D',
+  barLine: '#FFFFFF26',
   secondaryCard: '#171717',
   secondaryKnob: '#B9A48E',
   // By a grain's pitch: above its note, at it, and below it.
@@ -127,6 +128,7 @@ const SIZES = {
   emptyStateIcon: 64,
   messageWidth: 320,
   sheetWidth: 520,
+  wideSheetWidth: 740,
   sheetHandleWidth: 40,
   glowHeight: 300,
   // Presets and recordings.
@@ -142,6 +144,17 @@ const SIZES = {
   inputMeterHeight: 6,
   takeButton: 76,
   takeButtonRing: 3,
+  // The sample sheet.
+  regionView: 168,
+  shortRegionView: 128,
+  tallRegionView: 240,
+  regionViewMinViewHeight: 420,
+  sampleColumnWidth: 320,
+  regionInset: 12,
+  regionGripWidth: 14,
+  rulerHeight: 14,
+  rulerLabelWidth: 56,
+  onsetTick: 5,
   // Knobs, the Panel and the keyboard.
   knobMin: 44,
   knob: 58,

@@ -89,6 +89,7 @@ describe('loading a sample', () => {
 
 test('Remove sample brings the hint back', async () => {
   await renderWithSample();
+  await pressControl('button', /^Sample: /);
   await pressControl('button', 'Remove sample');
   expect(screen.getByText(NO_SOURCE_HINT)).toBeVisible();
 });

@@ -64,6 +64,17 @@ export const loadSampleFile =
     return isLoaded;
   };
 
+/** `sample` is a factory preset's. */
+export const loadBundledSample =
+  sample =>
+  (dispatch, _, {patchSamples}) =>
+    dispatch(
+      importSample({name: sample.fileName}, async library => {
+        await patchSamples.decodeSample({sample});
+        return library.decodeSample(sample.sha256);
+      }),
+    );
+
 export const pickSample =
   () =>
   async (dispatch, getState, {filePicker, fileSystem}) => {

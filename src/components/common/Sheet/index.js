@@ -79,9 +79,18 @@ function useIsMountedRef() {
  * Open while mounted. A control opens one with useOpenSheet; a sheet that the
  * store controls is rendered by TabLayout, which no layout change remounts.
  * With `isPersistent`, only the Close and back buttons close it, so that a
- * stray touch loses no typed text.
+ * stray touch loses no typed text. `detail` goes under the title, and
+ * `headerButtons` before Close.
  */
-export function Sheet({title, onClose, isPersistent = false, children}) {
+export function Sheet({
+  title,
+  detail,
+  headerButtons,
+  onClose,
+  isPersistent = false,
+  isWide = false,
+  children,
+}) {
   const styles = useStyles();
   const {layout, spacing} = useTheme();
   const insets = useSafeAreaInsets();
@@ -111,7 +120,7 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
       backdropComponent={isPersistent ? PersistentBackdrop : Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      style={styles.sheet}
+      style={isWide ? styles.wideSheet : styles.sheet}
       onChange={reveal}>
       <BottomSheetScrollView
         ref={scrollRef}
@@ -128,14 +137,12 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
             isFullHeight && styles.fullHeightContent,
           ]}>
           <View style={styles.header}>
-            <Typography role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Typography>
+            <SheetTitle title={title} detail={detail} />
+            {headerButtons}
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
           <SetHasTextFieldContext value={setHasTextField}>
             <IsOpenContext value={isOpen}>
-              {' '}
               <RevealedRefContext value={revealedRef}>
                 {children}
               </RevealedRefContext>
@@ -144,6 +151,31 @@ export function Sheet({title, onClose, isPersistent = false, children}) {
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+function SheetTitle({title, detail}) {
+  const styles = useStyles();
+  if (!detail) {
+    return (
+      <Typography role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Typography>
+    );
+  }
+  return (
+    <View style={styles.titleWithDetail}>
+      <Typography
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        ellipsizeMode="middle">
+        {title}
+      </Typography>
+      <Typography variant="label" tone="textSecondary" numberOfLines={1}>
+        {detail}
+      </Typography>
+    </View>
   );
 }
 

@@ -5,6 +5,9 @@ export const useStyles = createStylesHook(
     sheet: {
       marginHorizontal: Math.max(0, (layout.width - sizes.sheetWidth) / 2),
     },
+    wideSheet: {
+      marginHorizontal: Math.max(0, (layout.width - sizes.wideSheetWidth) / 2),
+    },
     background: {
       backgroundColor: colors.display,
       borderColor: colors.borderStrong,
@@ -30,10 +33,14 @@ export const useStyles = createStylesHook(
     header: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.sm,
       marginBottom: -spacing.sm,
     },
     // A title of two lines keeps the clearance that centring gives to one.
-    title: {flex: 1, paddingVertical: spacing.sm + spacing.xxs},
+    title: {
+      flex: 1,
+      paddingVertical: spacing.sm + spacing.xxs,
+      paddingRight: spacing.sm,
+    },
+    titleWithDetail: {flex: 1, paddingVertical: spacing.xs + spacing.xxs},
   }),
 );

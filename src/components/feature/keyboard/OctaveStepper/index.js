@@ -1,10 +1,7 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import {View} from 'react-native';
 import {VIEW_SETTINGS} from '../../../../constants/viewSettings';
 import {useSetting} from '../../../../hooks/useSetting';
 import {useTheme} from '../../../../hooks/useTheme';
-import {IconButton} from '../../../common/IconButton';
+import {Stepper} from '../../../common/Stepper';
 import {Typography} from '../../../common/Typography';
 import {useStyles} from './style';
 
@@ -18,24 +15,17 @@ export function OctaveStepper({noteName = 'C'}) {
   const [octave, setOctave] = useSetting('lowestOctave');
   const {min, max} = VIEW_SETTINGS.lowestOctave;
   return (
-    <View style={styles.stepper}>
-      <IconButton
-        icon={Minus}
-        label="Octave down"
-        isDisabled={octave <= min}
-        onPress={() => setOctave(octave - 1)}
-      />
+    <Stepper
+      name="Octave"
+      value={octave}
+      min={min}
+      max={max}
+      onChange={setOctave}>
       {layout.width >= OCTAVE_NAME_MIN_WIDTH * scale && (
         <Typography variant="value" style={styles.name}>
           {`${noteName}${octave}`}
         </Typography>
       )}
-      <IconButton
-        icon={Plus}
-        label="Octave up"
-        isDisabled={octave >= max}
-        onPress={() => setOctave(octave + 1)}
-      />
-    </View>
+    </Stepper>
   );
 }

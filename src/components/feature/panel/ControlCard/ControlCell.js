@@ -8,6 +8,7 @@ import {formatValue} from '../../../../utils/formatValue';
 import {Icon} from '../../../common/Icon';
 import {RoundButton} from '../../../common/RoundButton';
 import {ParameterKnob} from '../../parameters/ParameterKnob';
+import {RegionKnob} from '../../sample/RegionKnob';
 import {AmplitudeKnob} from './AmplitudeKnob';
 import {DelayDivisionKnob} from './DelayDivisionKnob';
 import {OptionButton} from './OptionButton';
@@ -86,6 +87,9 @@ function FilterCell({color, ...props}) {
 function chooseCell(path) {
   if (path === 'attack' || path === 'release') {
     return AmplitudeKnob;
+  }
+  if (path === 'regionStart' || path === 'regionEnd') {
+    return RegionKnob;
   }
   if (path in SYNCABLE_PARAMETERS) {
     return SyncableKnob;

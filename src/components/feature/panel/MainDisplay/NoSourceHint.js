@@ -6,6 +6,7 @@ import {useTheme} from '../../../../hooks/useTheme';
 import {Button} from '../../../common/Button';
 import {Icon} from '../../../common/Icon';
 import {Typography} from '../../../common/Typography';
+import {BrowseButton} from '../../sample/BrowseButton';
 import {useStyles} from './style';
 
 export const NO_SOURCE_HINT = 'Load a sample or inject the oscillator/noise.';
@@ -24,7 +25,7 @@ export function InjectButton(props) {
   );
 }
 
-/** In a short `size` the button moves beside the text. A banner may leave no room. */
+/** In a short `size` the buttons move beside the text. A banner may leave no room. */
 export function NoSourceHint({size}) {
   const styles = useStyles();
   const height = size.height / useTheme().scale;
@@ -44,7 +45,11 @@ export function NoSourceHint({size}) {
         style={isColumn ? styles.hintText : styles.hintRowText}>
         {NO_SOURCE_HINT}
       </Typography>
-      <InjectButton icon={isColumn ? AudioWaveform : undefined} />
+      <View
+        style={[styles.hintButtons, isColumn && styles.hintButtonsWithTitles]}>
+        <BrowseButton title={isColumn ? 'Browse' : undefined} />
+        <InjectButton icon={isColumn ? AudioWaveform : undefined} />
+      </View>
     </View>
   );
 }

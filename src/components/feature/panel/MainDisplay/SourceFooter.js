@@ -1,12 +1,14 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {selectHasGrainSource, selectSample} from '../../../../stores/selectors';
-import {sampleRemoved} from '../../../../stores/slices/patch';
-import {IconButton} from '../../../common/IconButton';
 import {Typography} from '../../../common/Typography';
+import {BrowseButton} from '../../sample/BrowseButton';
+import {
+  formatSampleDetails,
+  formatSampleLength,
+} from '../../sample/formatSample';
+import {SampleChip} from '../../sample/SampleChip';
 import {selectGeneratorMix} from '../InjectedSource';
-import {formatSampleDetails, formatSampleLength} from './formatSample';
 import {useStyles} from './style';
 
 function selectGeneratorName(state) {
@@ -28,7 +30,10 @@ function SourceLabel({name, detail}) {
         style={styles.sourceName}>
         {name}
       </Typography>
-      <Typography variant="label" tone="textSecondary">
+      <Typography
+        variant="label"
+        tone="textSecondary"
+        style={styles.sourceDetail}>
         {detail}
       </Typography>
     </View>
@@ -48,7 +53,6 @@ function GeneratorLabel() {
 /** With `isOverlay`, for a short display, only its button shows, over the picture. */
 export function SourceFooter({isOverlay, isWide}) {
   const styles = useStyles();
-  const dispatch = useDispatch();
   const sample = useSelector(selectSample);
   const formatDetail = isWide ? formatSampleDetails : formatSampleLength;
   const label = sample ? (
@@ -59,12 +63,12 @@ export function SourceFooter({isOverlay, isWide}) {
   return (
     <View style={[styles.footer, isOverlay && styles.footerOverlay]}>
       {!isOverlay && label}
-      {sample && (
-        <IconButton
-          icon={Trash2}
-          label="Remove sample"
-          tone="textSecondary"
-          onPress={() => dispatch(sampleRemoved())}
+      {sample ? (
+        <SampleChip style={styles.footerButton} />
+      ) : (
+        <BrowseButton
+          title={isWide ? 'Browse sounds' : undefined}
+          style={styles.footerButton}
         />
       )}
     </View>

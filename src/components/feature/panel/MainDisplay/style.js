@@ -26,6 +26,7 @@ export const useStyles = createStylesHook(
       pointerEvents: 'box-none',
     },
     footerOverlay: {position: 'absolute', right: 0, bottom: 0},
+    footerButton: {paddingHorizontal: (sizes.touchTarget - sizes.control) / 2},
     sourceLabel: {
       flex: 1,
       flexDirection: 'row',
@@ -33,6 +34,7 @@ export const useStyles = createStylesHook(
       paddingLeft: spacing.md,
     },
     sourceName: {flexShrink: 1},
+    sourceDetail: {flexShrink: 0},
     hint: {
       flex: 1,
       alignItems: 'center',
@@ -54,6 +56,8 @@ export const useStyles = createStylesHook(
       backgroundColor: colors.selected,
       borderRadius: radii.pill,
     },
+    hintButtons: {flexDirection: 'row'},
+    hintButtonsWithTitles: {gap: spacing.sm},
     hintText: {textAlign: 'center'},
   }),
 );

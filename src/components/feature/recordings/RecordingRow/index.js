@@ -19,22 +19,41 @@ function ProgressLine({durationSeconds}) {
   return <Animated.View style={[styles.progress, lineStyle]} />;
 }
 
-/**
- * A recording with its Listen button. `children` follow its text.
- * It stops playing when `isVisible` turns false.
- */
-export function RecordingRow({recording, isVisible, style, children}) {
-  const {path, title, durationSeconds} = recording;
-  const playback = useListen({path, isEnabled: isVisible});
+/** A sound with the Listen button and the progress of `playback`, from useListen. */
+export function PlayableRow({
+  title,
+  detail,
+  durationSeconds,
+  playback,
+  style,
+  children,
+}) {
   return (
     <View style={style}>
       <ListItem
         leading={<ListenButton playback={playback} name={title} />}
         title={title}
-        detail={formatRecordingDetail(recording)}>
+        detail={detail}>
         {children}
       </ListItem>
       {playback.isPlaying && <ProgressLine durationSeconds={durationSeconds} />}
     </View>
+  );
+}
+
+/**
+ * A recording with its Listen button. `children` follow its text.
+ * It stops playing when `isVisible` turns false.
+ */
+export function RecordingRow({recording, isVisible, ...props}) {
+  const {path, title, durationSeconds} = recording;
+  return (
+    <PlayableRow
+      title={title}
+      detail={formatRecordingDetail(recording)}
+      durationSeconds={durationSeconds}
+      playback={useListen({path, isEnabled: isVisible})}
+      {...props}
+    />
   );
 }

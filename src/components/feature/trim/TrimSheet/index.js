@@ -11,6 +11,7 @@ import {ButtonRow} from '../../../common/ButtonRow';
 import {Sheet} from '../../../common/Sheet';
 import {Typography} from '../../../common/Typography';
 import {ListenButton} from '../../recordings/ListenButton';
+import {RangeRow} from '../../recordings/RangeRow';
 import {FileOverview} from '../FileOverview';
 import {SECTION_SECONDS, isMeasuredAt} from '../overview';
 import {SectionView} from '../SectionView';
@@ -19,18 +20,6 @@ import {useSectionPlayback} from '../useSectionPlayback';
 import {useStyles} from './style';
 
 const MAX_LENGTH = `${SECTION_SECONDS} s`;
-
-function TimeLabel({name, seconds}) {
-  const styles = useStyles();
-  return (
-    <View accessible style={styles.time}>
-      <Typography variant="detail" tone="textSecondary">
-        {name}
-      </Typography>
-      <Typography variant="value">{formatDuration(seconds)}</Typography>
-    </View>
-  );
-}
 
 function TrimOffer({file}) {
   const styles = useStyles();
@@ -54,13 +43,11 @@ function TrimOffer({file}) {
       </Typography>
       <View style={styles.editor}>
         <SectionView {...sectionProps} playback={playback} />
-        <View style={styles.times}>
-          <TimeLabel name="Start" seconds={startSeconds} />
-          <TimeLabel name="End" seconds={startSeconds + SECTION_SECONDS} />
-          <View style={styles.listenButton}>
-            <ListenButton hasTitle playback={playback} name="this section" />
-          </View>
-        </View>
+        <RangeRow
+          start={{text: formatDuration(startSeconds)}}
+          end={{text: formatDuration(startSeconds + SECTION_SECONDS)}}>
+          <ListenButton hasTitle playback={playback} name="this section" />
+        </RangeRow>
         <FileOverview {...sectionProps} isComplete={isComplete} />
       </View>
       <ButtonRow

@@ -1,13 +1,5 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 
-export const useStyles = createStylesHook(({sizes, spacing}) => ({
+export const useStyles = createStylesHook(({spacing}) => ({
   editor: {gap: spacing.xxs},
-  times: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-  },
-  listenButton: {marginLeft: 'auto'},
-  time: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
 }));
