@@ -148,3 +148,19 @@ test.each([
   await interrupt(app);
   await waitForNotes(page, []);
 });
+
+test('a finger that lifts outside the surface after an octave shift is silent', async () => {
+  const {page, touchscreen} = await openWithOscillator();
+  await page.getByRole('button', {name: 'Octave and Glide'}).tap();
+  const octaveUp = await getPoint(
+    page.getByRole('button', {name: 'Octave up'}),
+  );
+  await touchscreen.press(0, await getRowPoint(page, 'E♭3', 0.5));
+  await waitForNotes(page, [51]);
+  await touchscreen.press(1, octaveUp);
+  await touchscreen.release(1);
+  await page.getByRole('button', {name: 'E♭5', exact: true}).waitFor();
+  await touchscreen.move(0, octaveUp, 1);
+  await touchscreen.release(0);
+  await waitForNotes(page, []);
+});

@@ -34,14 +34,17 @@ const PitchRow = memo(function Row({
   );
 });
 
-/** One row for each of `notes`, from the bottom. A screen reader can play each. */
+/**
+ * One row for each of `notes`, from the bottom; a screen reader can play each.
+ * Rows are keyed by index, because a touch can be lost with the view that it hit.
+ */
 export function PitchRows({notes, soundingNotes, ...rowProps}) {
   const styles = useStyles();
   return (
     <View style={styles.rows}>
-      {notes.map(note => (
+      {notes.map((note, row) => (
         <PitchRow
-          key={note}
+          key={row}
           note={note}
           isSounding={soundingNotes.includes(note)}
           {...rowProps}

@@ -39,6 +39,8 @@ function useSurfaceTracker({grid, width, isFocused}) {
   useEngineStatusListener(tracker.handleStatus);
   // A ring ends with its tab, its view and its orientation, even under Hold.
   useEffect(() => tracker.removeAllRings, [isFocused, layout.width, tracker]);
+  // The row under a finger may be gone.
+  useEffect(() => tracker.cancelAllPointers, [grid.notes.length, tracker]);
   return tracker;
 }
 

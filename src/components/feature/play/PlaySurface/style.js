@@ -1,11 +1,16 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 import {getDisplayStyle} from '../../../common/displayStyle';
 
-const FILL = {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0};
-
 export const useStyles = createStylesHook(theme => {
   const {colors, opacity, sizes, spacing, text} = theme;
-  const overlay = {...FILL, pointerEvents: 'none'};
+  const overlay = {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
+  };
   return {
     surface: {flex: 1},
     disabled: {opacity: opacity.disabled},
@@ -24,12 +29,12 @@ export const useStyles = createStylesHook(theme => {
       borderTopWidth: sizes.border,
     },
     tonicFill: {
-      ...FILL,
+      ...overlay,
       backgroundColor: colors.text,
       opacity: opacity.tonicRow,
     },
     soundingFill: {
-      ...FILL,
+      ...overlay,
       backgroundColor: colors.accent,
       opacity: opacity.soundingRow,
     },
