@@ -11,9 +11,9 @@ import {getAtPath} from './objectPath';
 const TARGET_LOUDNESS_LUFS = -20.5;
 // The gain of Init from a peak-normalized sample to the output, at velocity 100.
 const INIT_GAIN_DB = -17;
-// Sustained sounds are frozen; the spread keeps their grains from buzzing.
-const SUSTAINED_KINDS = ['note', 'chord'];
 const UNPITCHED_KINDS = ['loop', 'texture'];
+// These are frozen, with a spread that keeps their grains from buzzing.
+const SUSTAINED_KINDS = ['note', 'chord'];
 const SPREAD_SECONDS = 0.08;
 
 const GRAIN_VALUES_BY_KIND = {
@@ -143,8 +143,9 @@ export function getSuggestedValues(description, params) {
     .map(share => share * description.analysis.durationSeconds)
     .sort((first, second) => first - second);
   const region = {startSeconds, endSeconds};
-  const detectedRoot = getRootValues(description, description.analysis.kind);
-  const isRootCorrected = !hasValues(params, detectedRoot);
+  const isRootCorrected = Object.keys(GRAIN_VALUES_BY_KIND).every(
+    anyKind => !hasValues(params, getRootValues(description, anyKind)),
+  );
   return {
     ...(isRootCorrected ? {} : getRootValues(description, kind)),
     ...getPlaybackValues(description, kind, region),

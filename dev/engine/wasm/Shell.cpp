@@ -7,6 +7,7 @@
 
 #include "Imports.h"
 #include "binding/Replies.h"
+#include "binding/SampleReplies.h"
 #include "io/FileOperations.h"
 #include "io/codec/WavWriter.h"
 

@@ -13,8 +13,10 @@
 namespace sirocco {
 namespace {
 
-constexpr double kMinTempoBpm = 60;
+constexpr double kMinTempoBpm = 75;
 constexpr double kMaxTempoBpm = 185;
+// A pattern fits double its tempo as well, so one above this is taken as half of it.
+constexpr double kMaxLikelyTempoBpm = 170;
 constexpr double kCommonTempoBpm = 115;
 constexpr int kMaxBeatCount = 256;
 constexpr int kBeatsPerBar = 4;
@@ -33,7 +35,8 @@ constexpr std::array<double, 8> kDivisionCosts{
 // Two tempos can share their steps, but more onsets are on the beats and half beats of the true
 // one.
 constexpr double kAccentWeight = 0.5;
-// The whole duration is given up when it fits less than this share of the best tempo's fit.
+// The whole duration is kept if it has this evidence, and this share of the best tempo's fit.
+constexpr double kMinWholeEvidence = 10;
 constexpr double kMinWholeFitShare = 0.6;
 // Bounds the evidence of one onset, since a few can fit exactly by chance.
 constexpr double kMaxFit = 0.99;
@@ -83,7 +86,7 @@ class OnsetPattern {
       const double evidence =
           tempoEvidence - kDivisionCosts[index] - freeOnsetCount_ * std::log(1 - fit * fit);
       if (evidence > best.evidence) {
-        best = {tempoBpm, fit, evidence};
+        best = {tempoBpm, std::abs(sums[index]), evidence};
       }
     }
     return best;
@@ -135,17 +138,16 @@ TempoFit fitAnyTempo(const OnsetPattern& pattern, double durationSeconds) {
   const double stepBpm = 60 / (16 * durationSeconds);
   const int stepCount = static_cast<int>((kMaxTempoBpm - kMinTempoBpm) / stepBpm) + 1;
   TempoFit best;
-  const auto tryTempo = [&](double tempoBpm) {
-    best = std::ranges::max(best, pattern.fitTempo(tempoBpm), {}, &TempoFit::evidence);
-  };
   for (int step = 0; step < stepCount; ++step) {
-    tryTempo(kMinTempoBpm + step * stepBpm);
+    best = std::ranges::max(best, pattern.fitTempo(kMinTempoBpm + step * stepBpm), {},
+                            &TempoFit::evidence);
   }
   constexpr int kRefinementCount = 6;
   for (int refinement = 1; refinement <= kRefinementCount; ++refinement) {
-    const double centerBpm = best.tempoBpm;
-    tryTempo(centerBpm - std::ldexp(stepBpm, -refinement));
-    tryTempo(centerBpm + std::ldexp(stepBpm, -refinement));
+    const double offsetBpm = std::ldexp(stepBpm, -refinement);
+    best = std::ranges::max({best, pattern.fitTempo(best.tempoBpm - offsetBpm),
+                             pattern.fitTempo(best.tempoBpm + offsetBpm)},
+                            {}, &TempoFit::fit);
   }
   // The best of many tempos fits well by chance.
   best.evidence -= std::log(stepCount) + kUncutCost;
@@ -173,14 +175,15 @@ BeatGrid findWholeBeats(std::span<const Onset> onsets, double durationSeconds,
 BeatGrid findBeatGrid(std::span<const Onset> onsets, double durationSeconds) {
   const OnsetPattern pattern(onsets);
   const TempoFit whole = fitWholeDuration(pattern, durationSeconds);
-  if (whole.fit < kMinWholeFitShare && !onsets.empty()) {
-    const TempoFit free = fitAnyTempo(pattern, durationSeconds);
-    if (whole.fit < kMinWholeFitShare * free.fit && free.evidence > whole.evidence) {
-      return findWholeBeats(onsets, durationSeconds, free);
-    }
+  const TempoFit uncut = fitAnyTempo(pattern, durationSeconds);
+  const bool isWholeConvincing =
+      whole.evidence >= kMinWholeEvidence && whole.fit >= kMinWholeFitShare * uncut.fit;
+  if (!isWholeConvincing && uncut.evidence > std::max(whole.evidence, 0.0)) {
+    return findWholeBeats(onsets, durationSeconds, uncut);
   }
   const auto beatCount = static_cast<int>(std::lround(whole.tempoBpm * durationSeconds / 60));
-  return {0, durationSeconds, beatCount, whole.evidence};
+  const bool isDoubled = whole.tempoBpm > kMaxLikelyTempoBpm && beatCount % 2 == 0;
+  return {0, durationSeconds, isDoubled ? beatCount / 2 : beatCount, whole.evidence};
 }
 
 int estimateBeatCount(double seconds) {

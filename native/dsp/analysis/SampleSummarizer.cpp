@@ -65,6 +65,12 @@ bool hasOnePitch(const SampleFeatures& features) {
          pitch.voicedShare * pitch.clarity > kMinNoteClarity;
 }
 
+bool isPeriodSubharmonic(const SampleFeatures& features) {
+  constexpr double kMinSemitones = 2;
+  return features.heldPitch && !features.notesHz.empty() &&
+         *features.heldPitch < convertHzToNote(features.notesHz.front()) - kMinSemitones;
+}
+
 // Returns the share of the onsets, by strength, that peak at once, as hits do and syllables do not.
 double measurePercussiveShare(const Sample& sample) {
   const std::span<const WaveformLevels> envelope = sample.getEnvelope();
@@ -108,7 +114,8 @@ SampleKind classifySample(const Sample& sample, const SampleFeatures& features) 
     return SampleKind::kLoop;
   }
   if (hasSteadyPartials(features.spectrum)) {
-    if (features.notesHz.size() > 1) {
+    // Wide vibrato splits a partial in two, but a chord repeats only at a subharmonic.
+    if (features.notesHz.size() > 1 && (!hasOnePitch(features) || isPeriodSubharmonic(features))) {
       return SampleKind::kChord;
     }
     if (features.heldPitch || !features.notesHz.empty()) {
@@ -131,15 +138,14 @@ std::optional<double> choosePitch(SampleKind kind, const SampleFeatures& feature
   if (kind == SampleKind::kVoice) {
     return features.pitch.median;
   }
-  if (features.notesHz.empty()) {
+  // The period is more exact than a partial, where it is the note's own.
+  const bool isPeriodTheNote =
+      features.heldPitch && kind != SampleKind::kChord &&
+      !(isPeriodSubharmonic(features) && hasSteadyPartials(features.spectrum));
+  if (isPeriodTheNote || features.notesHz.empty()) {
     return features.heldPitch;
   }
-  // The period is more exact than a partial, but may belong to a subharmonic.
-  const double lowestNote = convertHzToNote(features.notesHz.front());
-  const bool isPeriodTheNote =
-      kind != SampleKind::kChord && features.heldPitch &&
-      (*features.heldPitch > lowestNote - 2 || !hasSteadyPartials(features.spectrum));
-  return isPeriodTheNote ? *features.heldPitch : lowestNote;
+  return convertHzToNote(features.notesHz.front());
 }
 
 std::optional<float> chooseRoot(const SampleSummary& summary, std::optional<float> declaredRoot) {

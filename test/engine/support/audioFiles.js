@@ -109,6 +109,7 @@ export function createAiffFile({
   bitDepth = 16,
   compression,
   isSoundFirst,
+  chunksAfter = {},
 }) {
   const COMM = Buffer.concat([
     encodeFields(
@@ -124,5 +125,10 @@ export function createAiffFile({
   ]);
   const SSND = Buffer.concat([Buffer.alloc(8), Buffer.from(data, 'hex')]);
   const chunks = isSoundFirst ? {SSND, COMM} : {COMM, SSND};
-  return encodeForm('FORM', compression ? 'AIFC' : 'AIFF', chunks, true);
+  return encodeForm(
+    'FORM',
+    compression ? 'AIFC' : 'AIFF',
+    {...chunks, ...chunksAfter},
+    true,
+  );
 }
