@@ -42,6 +42,7 @@ constexpr double kMinWholeFitShare = 0.6;
 constexpr double kMaxFit = 0.99;
 // Swing lowers the true grid's fit to this, while an unlikely grid may happen to fit exactly.
 constexpr double kSwingFit = 0.72;
+constexpr double kMaxLeadSeconds = 0.03;
 constexpr float kMinDownbeatStrength = 0.25f;
 
 struct TempoFit {
@@ -139,11 +140,12 @@ TempoFit fitAnyTempo(const OnsetPattern& pattern, double durationSeconds) {
   const int stepCount = static_cast<int>((kMaxTempoBpm - kMinTempoBpm) / stepBpm) + 1;
   TempoFit best;
   for (int step = 0; step < stepCount; ++step) {
-    best = std::ranges::max(best, pattern.fitTempo(kMinTempoBpm + step * stepBpm), {},
+    best = std::ranges::max(best, pattern.fitTempo(kMinTempoBpm + step * stepBpm, kSwingFit), {},
                             &TempoFit::evidence);
   }
+  best = pattern.fitTempo(best.tempoBpm);
   constexpr int kRefinementCount = 6;
-  for (int refinement = 1; refinement <= kRefinementCount; ++refinement) {
+  for (int refinement = 0; refinement <= kRefinementCount; ++refinement) {
     const double offsetBpm = std::ldexp(stepBpm, -refinement);
     best = std::ranges::max({best, pattern.fitTempo(best.tempoBpm - offsetBpm),
                              pattern.fitTempo(best.tempoBpm + offsetBpm)},
@@ -176,14 +178,20 @@ BeatGrid findBeatGrid(std::span<const Onset> onsets, double durationSeconds) {
   const OnsetPattern pattern(onsets);
   const TempoFit whole = fitWholeDuration(pattern, durationSeconds);
   const TempoFit uncut = fitAnyTempo(pattern, durationSeconds);
+  const auto beatCount = static_cast<int>(std::lround(whole.tempoBpm * durationSeconds / 60));
+  // Any length is close to some odd number of beats, but a loop of them starts with a hit.
+  const bool isIrregular = getMeterCost(beatCount) == kIrregularMeterCost && !onsets.empty() &&
+                           onsets.front().seconds > kMaxLeadSeconds;
   const bool isWholeConvincing =
       whole.evidence >= kMinWholeEvidence && whole.fit >= kMinWholeFitShare * uncut.fit;
-  if (!isWholeConvincing && uncut.evidence > std::max(whole.evidence, 0.0)) {
-    return findWholeBeats(onsets, durationSeconds, uncut);
+  const bool isUncut = uncut.evidence > 0 &&
+                       (isIrregular || (!isWholeConvincing && uncut.evidence > whole.evidence));
+  BeatGrid grid = isUncut ? findWholeBeats(onsets, durationSeconds, uncut)
+                          : BeatGrid{0, durationSeconds, beatCount, whole.evidence};
+  if ((isUncut ? uncut : whole).tempoBpm > kMaxLikelyTempoBpm && grid.beatCount % 2 == 0) {
+    grid.beatCount /= 2;
   }
-  const auto beatCount = static_cast<int>(std::lround(whole.tempoBpm * durationSeconds / 60));
-  const bool isDoubled = whole.tempoBpm > kMaxLikelyTempoBpm && beatCount % 2 == 0;
-  return {0, durationSeconds, isDoubled ? beatCount / 2 : beatCount, whole.evidence};
+  return grid;
 }
 
 int estimateBeatCount(double seconds) {

@@ -62,19 +62,22 @@ describe('the beat count', () => {
     expect(beatCount).toBe(pattern.beatCount);
   });
 
-  test('of an uncut pattern is that of its whole bars', async () => {
-    const pattern = {
-      tempoBpm: 100,
-      beatCount: 8,
-      startSeconds: 0.33,
-      tailSeconds: 0.5,
-    };
-    expect(await analyzeSignal(createDrumLoop(pattern))).toMatchObject({
-      beatCount: 8,
-      startSeconds: expect.closeTo(0.33, 2),
-      endSeconds: expect.closeTo(0.33 + 4.8, 2),
-    });
-  });
+  test.each([92.5, 100, 131])(
+    'of an uncut pattern at %f BPM is that of its whole bars',
+    async tempoBpm => {
+      const pattern = {
+        tempoBpm,
+        beatCount: 8,
+        startSeconds: 0.33,
+        tailSeconds: 0.5,
+      };
+      expect(await analyzeSignal(createDrumLoop(pattern))).toMatchObject({
+        beatCount: 8,
+        startSeconds: expect.closeTo(0.33, 2),
+        endSeconds: expect.closeTo(0.33 + 480 / tempoBpm, 2),
+      });
+    },
+  );
 });
 
 describe('onsets', () => {
