@@ -1,27 +1,8 @@
 #pragma once
 
-#include <cmath>
-#include <cstdint>
+#include "dsp/WaveRenderer.h"
 
 namespace sirocco {
-
-struct Waveform {
-  // Sine at 0, triangle at 1/3, saw at 2/3, pulse at 1.
-  float shape = 0;
-  // The fraction of a cycle in which the pulse is high.
-  float pulseWidth = 0.5f;
-};
-
-// Converts cycles to a phase that wraps at 2^32. Any thread.
-inline uint32_t toFixedPhase(double cycles) {
-  return static_cast<uint32_t>(static_cast<int64_t>((cycles - std::floor(cycles)) * 0x1p32));
-}
-
-// Adds `frameCount` frames, a multiple of 4, of a band-limited waveform to `output`, morphing from
-// `from` to `to`. `phase` is in cycles. At or above the Nyquist frequency it adds nothing. Audio
-// thread, once any Oscillator has been prepared.
-void addWaveform(const Waveform& from, const Waveform& to, double phase, double cyclesPerFrame,
-                 float* output, int frameCount);
 
 // A morphing oscillator with no DC offset and a peak near 1 (up to 2 for a narrow pulse).
 class Oscillator {

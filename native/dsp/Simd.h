@@ -52,6 +52,12 @@ inline Float4 keepLanes(Float4 vector, Int4 mask) {
   return reinterpret_cast<Float4>(reinterpret_cast<Int4>(vector) & mask);
 }
 
+inline Float4 getLaneMaximums(Float4 first, Float4 second) {
+  return keepLanes(first, first > second) + keepLanes(second, first <= second);
+}
+
+inline Float4 getLaneMagnitudes(Float4 vector) { return keepLanes(vector, Int4{} + INT32_MAX); }
+
 inline float sumLanes(Float4 vector) { return (vector[0] + vector[2]) + (vector[1] + vector[3]); }
 
 // Four filter coefficients, each stored twice, in the lane order of multiplyStereoTaps.

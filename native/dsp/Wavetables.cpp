@@ -20,8 +20,9 @@ Wavetables::Wavetables() {
   Band sum{};
   int harmonic = 0;
   for (int bandIndex = 0; bandIndex < kBandCount; ++bandIndex) {
-    harmonicCounts_[bandIndex] = std::max(harmonic + 1, harmonic * 4 / 3);
-    while (harmonic < harmonicCounts_[bandIndex]) {
+    const int harmonicCount = std::max(harmonic + 1, harmonic * 4 / 3);
+    std::fill(bandIndices_.begin() + harmonicCount, bandIndices_.end(), bandIndex);
+    while (harmonic < harmonicCount) {
       ++harmonic;
       const double triangleSign = harmonic % 2 == 0 ? 0 : 2 - harmonic % 4;
       const auto triangleGain = static_cast<float>(triangleSign * 8 / std::pow(pi * harmonic, 2));
@@ -32,16 +33,9 @@ Wavetables::Wavetables() {
         sum.saw[index] += sawGain * partial;
       }
     }
+    std::copy_n(sum.saw.begin() + 1, kFrameCount, sum.saw.begin() + kFrameCount + 1);
     bands_[bandIndex] = sum;
   }
-}
-
-const Wavetables::Band& Wavetables::getBand(double cyclesPerFrame) const {
-  const auto isBelowNyquist = [&](int harmonicCount) {
-    return harmonicCount * cyclesPerFrame < 0.5;
-  };
-  const auto bandCount = std::ranges::count_if(harmonicCounts_, isBelowNyquist);
-  return bands_[bandCount - 1];
 }
 
 }  // namespace sirocco

@@ -1,6 +1,8 @@
 #pragma once
 
+#include <algorithm>
 #include <array>
+#include <cstdint>
 
 namespace sirocco {
 
@@ -15,7 +17,8 @@ class Wavetables {
   // Every wave starts at a rising zero crossing of its fundamental.
   struct Band {
     Table triangle;
-    Table saw;
+    // Two cycles, so that a delayed copy can be read from an offset with no wrap.
+    std::array<float, 2 * kFrameCount + 1> saw;
   };
 
   // Any thread; the first call builds the tables, so it must not come from the audio thread.
@@ -23,17 +26,23 @@ class Wavetables {
 
   const Table& getSine() const { return sine_; }
 
-  // Returns the richest band with every harmonic below the Nyquist frequency. `cyclesPerFrame` is
+  // Returns the richest band with no harmonic above the Nyquist frequency. `cyclesPerFrame` is
   // below 0.5.
-  const Band& getBand(double cyclesPerFrame) const;
+  const Band& getBand(double cyclesPerFrame) const {
+    const double nyquistHarmonic = std::min<double>(0.5 / cyclesPerFrame, kMaxHarmonicCount);
+    return bands_[bandIndices_[static_cast<size_t>(nyquistHarmonic)]];
+  }
 
  private:
-  static constexpr int kBandCount = 25;
+  static constexpr int kBandCount = 24;
+  // Of the last band.
+  static constexpr int kMaxHarmonicCount = 874;
 
   Wavetables();
 
   Table sine_{};
-  std::array<int, kBandCount> harmonicCounts_{};
+  // The richest band with at most as many harmonics as the index.
+  std::array<uint8_t, kMaxHarmonicCount + 1> bandIndices_{};
   std::array<Band, kBandCount> bands_{};
 };
 

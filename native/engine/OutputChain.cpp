@@ -31,12 +31,6 @@ Reverb::Params createReverbParams(const ModulatedValues& values) {
           values.isOn(param::kReverbFreeze)};
 }
 
-Float4 getLaneMaximums(Float4 first, Float4 second) {
-  return keepLanes(first, first > second) + keepLanes(second, first <= second);
-}
-
-Float4 getLaneMagnitudes(Float4 vector) { return keepLanes(vector, Int4{} + INT32_MAX); }
-
 }  // namespace
 
 void OutputChain::prepare(double sampleRate) {

@@ -33,6 +33,7 @@ describe('every destination changes the output', () => {
     'filters.0.cutoff': 4000,
     'filters.1.enabled': true,
     'filters.1.cutoff': 4000,
+    chorusMix: 0.3,
     delayMix: 0.3,
     delayTimeMs: 20,
     reverbMix: 0.3,

@@ -2,11 +2,33 @@
 
 #include <algorithm>
 #include <array>
+#include <cmath>
 #include <cstdint>
 
-#include "dsp/Oscillator.h"
+#include "dsp/WaveRenderer.h"
 
 namespace sirocco {
+
+bool keepsChordInTune(std::span<const float> frequenciesHz, double fundamentalHz) {
+  constexpr double kSemitone = 0.06;
+  constexpr double kFourCents = 0.0023;
+  // A fundamental above every note belongs to a part of the sample without the chord.
+  if (frequenciesHz.empty() || fundamentalHz > (1 + kSemitone) * frequenciesHz.back()) {
+    return true;
+  }
+  // The tracker wavers by several cents, so it only numbers the lowest note's harmonic.
+  const double lowestHarmonic =
+      fundamentalHz > 0 ? std::round(frequenciesHz[0] / fundamentalHz) : 0;
+  if (lowestHarmonic == 0) {
+    return false;
+  }
+  const double exactHz = frequenciesHz[0] / lowestHarmonic;
+  const auto isHarmonic = [&](double frequencyHz) {
+    return std::abs(std::remainder(frequencyHz, exactHz)) <= kFourCents * frequencyHz;
+  };
+  return std::abs(exactHz / fundamentalHz - 1) < kSemitone / 4 &&
+         std::ranges::all_of(frequenciesHz, isHarmonic);
+}
 
 double findChordStart(std::span<const float> frequenciesHz, double referenceSeconds,
                       double nearSeconds, const SampleRange& starts) {

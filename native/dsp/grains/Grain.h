@@ -28,6 +28,9 @@ struct Grain {
   // Returns the grain's speed relative to the voice's playback ratio.
   double getSpeedFactor() const { return double{pitchFactor} * retuneFactor; }
 
+  // Returns whether the grain reads forward at the voice's playback ratio.
+  bool isUnison() const { return pitchFactor == 1 && !isRetuned && head.direction > 0; }
+
   GrainWindow window;
   ReadHead head;
   // Set for the run in which `head` jumps; the run crossfades from it.
@@ -49,6 +52,8 @@ struct Grain {
   // The mip level of the previous run, or -1.
   int levelIndex = -1;
   Coherence coherence = Coherence::kUnknown;
+  // Whether the start is random, so that moving it by part of a frame changes nothing.
+  bool isStartRandom = false;
   bool isRetuned = false;
   // Whether OnsetLock keeps the grain inside the sample.
   bool isSteered = false;

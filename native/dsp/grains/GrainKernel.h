@@ -24,8 +24,10 @@ struct KernelJob {
   // In frames of the level, as 32.32 fixed point.
   int64_t position;
   int64_t step;
-  int firstFrame;
-  int frameCount;
+  int16_t firstFrame;
+  int16_t frameCount;
+  // Whether the gain may move in steps of 4 frames.
+  bool isGainStepped;
 };
 
 // Sums one run of grains. Jobs are rendered in batches, so that preparing them does not stall the

@@ -3,12 +3,14 @@
 #include <cstdint>
 #include <optional>
 
-#include "dsp/Oscillator.h"
 #include "dsp/Sample.h"
+#include "dsp/WaveRenderer.h"
 
 namespace sirocco {
 
 inline constexpr int kMaxGrainCount = 100;
+// Grains that end during a run keep their slot until the run is rendered.
+inline constexpr int kMaxPooledGrainCount = kMaxGrainCount + 28;
 // Grains are rendered in runs of this many frames, counted from GrainCloud::start.
 inline constexpr int kGrainRunFrames = 128;
 

@@ -9,13 +9,18 @@ namespace sirocco {
 namespace {
 
 constexpr double kMaxJitterSeconds = 0.03;
+constexpr double kMinRandomSpreadSeconds = 0.005;
 // Below this rate the repeats of an attack are heard as a rhythm, not as a pitch.
 constexpr double kMinPitchedGrainRate = 20;
 // Aligned grains add their amplitudes and jittered ones their powers, so aligning this many times
 // the root of the overlap keeps a chord's notes within a few decibels of its other partials.
 constexpr double kChordAlignedCountFactor = 2;
 
+// Returns no notes unless the sample is a chord.
 std::span<const float> getChordNotes(const PlaybackRun& run) {
+  if (run.getKind() != SampleKind::kChord) {
+    return {};
+  }
   const auto& frequenciesHz = run.sample.getSummary().chordFrequenciesHz;
   return {frequenciesHz.begin(), std::ranges::find(frequenciesHz, 0.0f)};
 }
@@ -40,8 +45,9 @@ GrainPlacer::GrainPlacer(const PlaybackRun& run, const OnsetLock& onsetLock,
     const double playhead = run.scanner.getSeconds(0);
     retuneFactor_ = run.transposer.getRetuneFactor(playhead);
     alignFrequencyHz_ = run.transposer.getRetunedFrequency(playhead);
-  } else if (run.params.grainAlign && run.getKind() != SampleKind::kChord) {
-    alignFrequencyHz_ = findAlignFrequency();
+  } else if (run.params.grainAlign) {
+    const double frequencyHz = findAlignFrequency();
+    alignFrequencyHz_ = keepsChordInTune(getChordNotes(run), frequencyHz) ? frequencyHz : 0;
   }
 }
 
@@ -86,6 +92,8 @@ void GrainPlacer::placeGrain(Grain& grain, const GrainTimes& times, double overl
                            starts);
   } else if (run_.areGrainsJoined(velocity)) {
     grain.coherence = Coherence::kJoined;
+  } else {
+    grain.isStartRandom = std::min(spread, starts.getLength()) >= kMinRandomSpreadSeconds;
   }
   grain.head.seconds = std::clamp(start, starts.start, starts.end) - velocity * times.onset;
 }
@@ -132,7 +140,7 @@ GrainPlacer::Alignment GrainPlacer::chooseAlignment(const Grain& grain, const Gr
   if (isPitched) {
     return Alignment::kPitch;
   }
-  const bool isChord = run_.getKind() == SampleKind::kChord && !getChordNotes(run_).empty();
+  const bool isChord = !getChordNotes(run_).empty();
   return isChord && grain.id < kChordAlignedCountFactor / std::sqrt(overlap) ? Alignment::kChord
                                                                              : Alignment::kJitter;
 }

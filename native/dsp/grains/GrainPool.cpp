@@ -36,7 +36,8 @@ bool GrainPool::isBelowCap(double onsetFrame, int maxGrainCount) const {
   const auto isSounding = [&](const Grain& grain) {
     return grain.window.getRemainingFrames() > endFrame && !isFadedOut(grain);
   };
-  return grainCount_ < kCapacity && std::ranges::count_if(getGrains(), isSounding) < maxGrainCount;
+  return grainCount_ < kMaxPooledGrainCount &&
+         std::ranges::count_if(getGrains(), isSounding) < maxGrainCount;
 }
 
 void GrainPool::add(const Grain& grain) {

@@ -33,12 +33,9 @@ class GrainPool {
   void advanceRun();
 
  private:
-  // Grains that end during a run keep their slot until the run is rendered.
-  static constexpr int kCapacity = kMaxGrainCount + 28;
-
   void passWeightToNeighbors(int index);
 
-  std::array<Grain, kCapacity> grains_{};
+  std::array<Grain, kMaxPooledGrainCount> grains_{};
   int grainCount_ = 0;
   uint32_t nextId_ = 0;
 };

@@ -138,6 +138,7 @@ void OnsetLock::steerGrain(Grain& grain, double ratio, double runSeconds) const 
   if (secondsToOnset_) {
     grain.head = {range.start - ratio * *secondsToOnset_};
     grain.coherence = Coherence::kJoined;
+    grain.isStartRandom = false;
   }
   // A grain is past the slice only if the position has jumped away from it.
   grain.isSteered = grain.head.direction > 0 ? grain.head.seconds <= range.end

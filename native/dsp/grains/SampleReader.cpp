@@ -4,6 +4,7 @@
 #include <cmath>
 
 #include "dsp/grains/GrainKernel.h"
+#include "dsp/grains/GrainPremixer.h"
 
 namespace sirocco {
 namespace {
@@ -11,15 +12,18 @@ namespace {
 constexpr double kAudibleBandHz = 20000;
 constexpr double kMaxOutputBandHz = 28000;
 constexpr double kFixedPointScale = 0x1p32;
+constexpr float kDecibelsPerDoubling = 6.0206f;
+// The steps of a window this flat, as in any 500 ms Hann grain, stay below -80 dB.
+constexpr float kMaxSteppedSlope = 1.4e-4f;
 // Grains in silence count too, so that the gain is already right when a hit follows.
 constexpr float kMinSourceAmplitude = 1e-5f;
 
-// Returns the finest level that `grain` can read at `secondsPerFrame`.
-int selectLevel(const Sample& sample, const Grain& grain, double secondsPerFrame, double maxStep) {
+// Returns the finest level that can be read at `secondsPerFrame`. The search starts at `nearIndex`.
+int selectLevel(const Sample& sample, int nearIndex, double secondsPerFrame, double maxStep) {
   const auto isAliasing = [&](int index) {
     return sample.getLevel(index).rate * secondsPerFrame > maxStep;
   };
-  int index = std::max(grain.levelIndex, 0);
+  int index = std::max(nearIndex, 0);
   while (index > 0 && !isAliasing(index - 1)) {
     --index;
   }
@@ -51,6 +55,12 @@ struct ReadPath {
            std::max(startSeconds, endSeconds) <= durationSeconds;
   }
 
+  // Both in frames of the level, as 32.32 fixed point.
+  int64_t getPosition(int frame) const {
+    return static_cast<int64_t>((startSeconds + velocity * frame) * level.rate * kFixedPointScale);
+  }
+  int64_t getStep() const { return static_cast<int64_t>(velocity * level.rate * kFixedPointScale); }
+
   const MipLevel& level;
   double startSeconds;
   // In seconds of the sample per frame.
@@ -58,17 +68,17 @@ struct ReadPath {
 };
 
 KernelJob createJob(const ReadPath& path, const Grain& grain, const WindowSegment& segment) {
-  const double scale = path.level.rate * kFixedPointScale;
-  const double seconds = path.startSeconds + path.velocity * segment.firstFrame;
   const Float4 gain = Float4{grain.leftGain, grain.rightGain, grain.leftGain, grain.rightGain} /
                       (kKernelGain * kMipFullScale);
+  const float slope = segment.getSlope();
   return {.gain = gain * segment.startValue,
-          .gainStep = gain * segment.getSlope(),
+          .gainStep = gain * slope,
           .levelFrames = path.level.frames,
-          .position = static_cast<int64_t>(seconds * scale),
-          .step = static_cast<int64_t>(path.velocity * scale),
-          .firstFrame = segment.firstFrame,
-          .frameCount = segment.frameCount};
+          .position = path.getPosition(segment.firstFrame),
+          .step = path.getStep(),
+          .firstFrame = static_cast<int16_t>(segment.firstFrame),
+          .frameCount = static_cast<int16_t>(segment.frameCount),
+          .isGainStepped = std::abs(slope) < kMaxSteppedSlope};
 }
 
 // Returns `segment` under a gain that ramps from `startGain` to `endGain` across the run.
@@ -109,6 +119,31 @@ void addFadedPath(const PlaybackRun& run, ReadPath path, const Grain& grain, flo
   }
 }
 
+// Returns the head of the newest unison grain that has played, or else of any unison grain.
+ReadHead findUnisonHead(std::span<const Grain> grains) {
+  ReadHead head;
+  for (auto grain = grains.rbegin(); grain != grains.rend(); ++grain) {
+    if (grain->isUnison()) {
+      head = grain->head;
+      if (grain->levelIndex >= 0) {
+        break;
+      }
+    }
+  }
+  return head;
+}
+
+// Moves `head` by up to half a frame, to a whole number of frames from the start of `path`.
+void snapToPath(ReadHead& head, const ReadPath& path) {
+  head.seconds -= std::remainder(head.seconds - path.startSeconds, 1 / path.level.rate);
+}
+
+void updateRetuneFactor(Grain& grain, const Transposer& transposer, double runSeconds) {
+  const double velocity =
+      grain.head.direction * transposer.getPlaybackRatio() * grain.getSpeedFactor();
+  grain.retuneFactor = transposer.getRetuneFactor(grain.head.seconds + velocity * runSeconds / 2);
+}
+
 }  // namespace
 
 void SampleReader::start(double sampleRate) {
@@ -124,19 +159,25 @@ void SampleReader::renderRun(const PlaybackRun& run, std::span<Grain> grains, St
   const Sample& sample = run.sample;
   const double durationSeconds = sample.getDurationSeconds();
   const double voiceSecondsPerFrame = run.transposer.getPlaybackRatio() * secondsPerFrame_;
+  const int unisonLevelIndex = selectLevel(sample, 0, voiceSecondsPerFrame, maxStep_);
+  const ReadPath unisonPath(sample.getLevel(unisonLevelIndex), findUnisonHead(grains),
+                            voiceSecondsPerFrame);
+  GrainPremixer premixer(unisonPath.level.frames, unisonPath.getPosition(0), unisonPath.getStep());
   GrainKernel kernel;
   for (Grain& grain : grains) {
     if (grain.isRetuned) {
-      const double halfRunSeconds =
-          voiceSecondsPerFrame * grain.getSpeedFactor() * kGrainRunFrames / 2;
-      grain.retuneFactor = run.transposer.getRetuneFactor(grain.head.seconds +
-                                                          grain.head.direction * halfRunSeconds);
+      updateRetuneFactor(grain, run.transposer, run.runSeconds);
+    } else if (grain.levelIndex != unisonLevelIndex && grain.isStartRandom && grain.isUnison()) {
+      grain.previousHead = grain.previousHead.value_or(grain.head);
+      snapToPath(grain.head, unisonPath);
     }
     const double secondsPerFrame = voiceSecondsPerFrame * grain.getSpeedFactor();
     if (!grain.isSteered) {
       shortenToFit(grain, durationSeconds, secondsPerFrame);
     }
-    const int levelIndex = selectLevel(sample, grain, secondsPerFrame, maxStep_);
+    const int levelIndex = secondsPerFrame == voiceSecondsPerFrame
+                               ? unisonLevelIndex
+                               : selectLevel(sample, grain.levelIndex, secondsPerFrame, maxStep_);
     const ReadPath path(sample.getLevel(levelIndex), grain.head, secondsPerFrame);
 
     // Neighboring levels differ in their top band, so a change of level is crossfaded like a jump.
@@ -146,8 +187,12 @@ void SampleReader::renderRun(const PlaybackRun& run, std::span<Grain> grains, St
       addFadedPath(run, previousPath, grain, 1, 0, kernel);
       addFadedPath(run, path, grain, 0, 1, kernel);
     } else if (path.isInside(durationSeconds)) {
-      grain.window.forEachSegment(
-          [&](const WindowSegment& segment) { kernel.addJob(createJob(path, grain, segment)); });
+      grain.window.forEachSegment([&](const WindowSegment& segment) {
+        const KernelJob job = createJob(path, grain, segment);
+        if (!premixer.tryAddJob(job)) {
+          kernel.addJob(job);
+        }
+      });
     } else {
       addFadedPath(run, path, grain, 1, 1, kernel);
     }
@@ -161,8 +206,9 @@ void SampleReader::renderRun(const PlaybackRun& run, std::span<Grain> grains, St
     grain.isSteered = false;
   }
 
+  premixer.flush(kernel);
   kernel.finish(output.left.data(), output.right.data());
-  compensator_.process(output, 1, std::pow(10.0f, run.params.sampleGainDb / 20));
+  compensator_.process(output, 1, std::exp2(run.params.sampleGainDb / kDecibelsPerDoubling));
 }
 
 }  // namespace sirocco

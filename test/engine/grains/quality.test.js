@@ -4,6 +4,7 @@ import {
   createSignal,
   createSine,
   measureClickLevel,
+  measureMaxDifference,
   measurePeak,
   sliceSeconds,
   toDecibels,
@@ -67,6 +68,44 @@ test('a 10 ms window adds no spur above -70 dB beyond its own spectrum', async (
   const spectrum = computeSpectrum(sliceSeconds(playNote(engine).left, 0.3));
   const spur = spectrum.findPeak(3000, 20000).amplitude;
   expect(toDecibels(spur / spectrum.findPeak().amplitude)).toBeLessThan(-70);
+});
+
+describe('a dense cloud, whose grains are mixed before they are interpolated,', () => {
+  const DENSE = {length: 500, grainRate: 200, positionRandom: 1};
+
+  test.each([-17, 0, 4, 11])(
+    'keeps every spur 70 dB down at %i semitones',
+    async grainPitch => {
+      const engine = await createGrainEngine({
+        signal: createSine(3989, {seconds: 2}),
+        params: {...DENSE, grainAlign: false, grainPitch},
+      });
+      const {findPeak} = computeSpectrum(playNote(engine).left);
+      const {frequencyHz, amplitude} = findPeak();
+      const spur = Math.max(
+        findPeak(20, frequencyHz - 500).amplitude,
+        findPeak(frequencyHz + 500, 20000).amplitude,
+      );
+      expect(frequencyHz / 3989).toBeCloseTo(2 ** (grainPitch / 12), 2);
+      expect(toDecibels(spur / amplitude)).toBeLessThan(-70);
+    },
+  );
+
+  test('plays a scanned sample as two overlapping grains do', async () => {
+    const engine = await createGrainEngine({
+      signal: [1, 2].map(seed => createNoise({seconds: 2, seed})),
+      params: {length: 500, position: 0.3, scanSpeed: 1, pan: 0.5},
+    });
+    const [sparse, dense] = [4, 200].map(grainRate =>
+      playNote(engine, {seconds: 0.5, params: {grainRate}}),
+    );
+    const errors = ['left', 'right'].map(
+      side =>
+        measureMaxDifference(sparse[side], dense[side]) /
+        measurePeak(sparse[side]),
+    );
+    expect(toDecibels(Math.max(...errors))).toBeLessThan(-50);
+  });
 });
 
 describe('a sample that starts and ends at its peak', () => {
