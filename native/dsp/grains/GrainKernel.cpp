@@ -47,7 +47,8 @@ constexpr std::array<StereoTaps, kKernelPhaseCount> createKernelTable() {
 constexpr std::array<StereoTaps, kKernelPhaseCount> kKernelTable = createKernelTable();
 
 const int16_t* getFirstTap(const int16_t* levelFrames, int64_t position) {
-  return levelFrames + 2 * ((position >> 32) - 1);
+  // Indexing whole frames saves Clang's Arm code a shift.
+  return reinterpret_cast<const int16_t(*)[2]>(levelFrames)[(position >> 32) - 1];
 }
 
 Float4 interpolateFrame(const int16_t* levelFrames, int64_t position) {
