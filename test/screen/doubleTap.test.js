@@ -1,4 +1,9 @@
-import {act, renderHook} from '@testing-library/react-native';
+import {act, render, renderHook} from '@testing-library/react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
+import {PressArea} from '../../src/components/common/PressArea';
 import {
   IsOpenContext,
   usePressGuard,
@@ -7,8 +12,8 @@ import {
 // Each test taps a point of its own, since the guard remembers the last press.
 let point = {absoluteX: 0, absoluteY: 0};
 
-const renderGuard = (label, options) =>
-  renderHook(usePressGuard, {initialProps: label, ...options});
+const renderGuard = (actionName, options) =>
+  renderHook(usePressGuard, {initialProps: actionName, ...options});
 const tap = ({result}) => result.current(point);
 
 beforeEach(() => {
@@ -61,4 +66,24 @@ test('a closed sheet takes no tap while it slides away', () => {
   );
 
   expect(tap(renderGuard('Duplicate', {wrapper}))).toBe(false);
+});
+
+test('quick taps all count on a control whose label has its value', () => {
+  const onPress = jest.fn();
+  const createControl = label => (
+    <GestureHandlerRootView>
+      <PressArea aria-label={label} onPress={onPress} />
+    </GestureHandlerRootView>
+  );
+  const view = render(createControl('Type: Low-pass'));
+  const tapControl = () =>
+    view
+      .UNSAFE_getByType(GestureDetector)
+      .props.gesture.handlers.onStart(point);
+
+  tapControl();
+  view.rerender(createControl('Type: High-pass'));
+  tapControl();
+
+  expect(onPress).toHaveBeenCalledTimes(2);
 });

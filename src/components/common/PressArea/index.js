@@ -11,8 +11,11 @@ const MAX_PRESS_MS = 10000;
  * A View that dims under a finger and calls `onPress`, whatever other fingers
  * are doing. React Native's Pressable cannot: Android sends it no touch while a
  * key or a knob is held. Gesture Handler's Pressable drops the `aria-*` props.
+ * A control whose action reverses, as Stop becomes Record, gives its current
+ * `actionName`, so that a double tap acts once.
  */
 export function PressArea({
+  actionName,
   isDisabled = false,
   onPress,
   onLongPress,
@@ -20,7 +23,7 @@ export function PressArea({
   ...props
 }) {
   const [isPressed, setIsPressed] = useState(false);
-  const acceptPress = usePressGuard(props['aria-label']);
+  const acceptPress = usePressGuard(actionName);
   const handlePress = useStableCallback(
     event => acceptPress(event) && onPress(),
   );

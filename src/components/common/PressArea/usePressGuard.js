@@ -18,21 +18,22 @@ function isDoubleTap(first, second) {
 
 /**
  * Returns `acceptPress(event)`. It refuses the second tap of a double tap when
- * the first has removed its control, closed its sheet, or changed its `label`,
- * as Stop becomes Record: something else is then under the finger.
+ * the first has removed its control, closed its sheet, or changed its
+ * `actionName`: something else is then under the finger.
  */
-export function usePressGuard(label) {
+export function usePressGuard(actionName) {
   const isOpen = useContext(IsOpenContext);
-  const shownLabel = useRef(null);
+  const shownActionName = useRef(null);
   useLayoutEffect(() => {
-    shownLabel.current = label;
+    shownActionName.current = actionName;
     return () => {
-      shownLabel.current = null;
+      shownActionName.current = null;
     };
-  }, [label]);
+  }, [actionName]);
 
   return function acceptPress({absoluteX: x, absoluteY: y}) {
-    const isControlGone = () => !isOpen.current || shownLabel.current !== label;
+    const isControlGone = () =>
+      !isOpen.current || shownActionName.current !== actionName;
     const press = {x, y, timeMs: performance.now(), isControlGone};
     const isMisdirected =
       lastPress?.isControlGone() && isDoubleTap(lastPress, press);

@@ -136,18 +136,18 @@ export function Sheet({
             {paddingBottom: insets.bottom + spacing.lg},
             isFullHeight && styles.fullHeightContent,
           ]}>
-          <View style={styles.header}>
-            <SheetTitle title={title} detail={detail} />
-            {headerButtons}
-            <IconButton icon={X} label="Close" onPress={onClose} />
-          </View>
-          <SetHasTextFieldContext value={setHasTextField}>
-            <IsOpenContext value={isOpen}>
+          <IsOpenContext value={isOpen}>
+            <View style={styles.header}>
+              <SheetTitle title={title} detail={detail} />
+              {headerButtons}
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </View>
+            <SetHasTextFieldContext value={setHasTextField}>
               <RevealedRefContext value={revealedRef}>
                 {children}
               </RevealedRefContext>
-            </IsOpenContext>
-          </SetHasTextFieldContext>
+            </SetHasTextFieldContext>
+          </IsOpenContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -38,6 +38,7 @@ export function RecordButton() {
   return (
     <Touchable
       label={isRecording ? 'Stop recording' : 'Record'}
+      actionName={isRecording ? 'stop' : 'start'}
       isDisabled={!isRecording && !canStart}
       onPress={() => dispatch(isRecording ? stopRecording() : startRecording())}
       style={styles.target}>

@@ -34,6 +34,7 @@ export function TakeButton({seconds, isRecording, isDisabled, onPress}) {
       </Typography>
       <Touchable
         label={isRecording ? 'Stop' : 'Start'}
+        actionName={isRecording ? 'stop' : 'start'}
         isDisabled={isDisabled}
         onPress={onPress}
         style={styles.ring}>
