@@ -52,6 +52,14 @@ function createLayerOverride(layer, index) {
   return {files: [`src/${layer}/**`], rules: restrictImports({directories})};
 }
 
+const OUTSIDE_TEXT = 'JSXElement[openingElement.name.name!="Typography"]';
+
+// A browser draws such text, even Prettier's {' '}. React Native reports an error.
+const RAW_TEXT = {
+  selector: `${OUTSIDE_TEXT} > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])`,
+  message: 'Text must be inside Typography.',
+};
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -59,7 +67,14 @@ module.exports = {
   rules: {'react/react-in-jsx-scope': 'off'},
   ignorePatterns: ['/build/', '/ios/', '/android/', '!.*.js'],
   overrides: [
-    {files: ['src/**'], rules: {'no-console': 'error', ...restrictImports({})}},
+    {
+      files: ['src/**'],
+      rules: {
+        'no-console': 'error',
+        'no-restricted-syntax': ['error', RAW_TEXT],
+        ...restrictImports({}),
+      },
+    },
     ...LAYERS.map(createLayerOverride),
     {
       files: ['src/services/device/**'],

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, ScrollView} from 'react-native';
+import {SettingsScreen} from '../../src/screens/Settings/Settings.screen';
 import {createFakeServices} from '../fakes/services';
 import {
   fireSlider,
@@ -172,6 +173,22 @@ describe('the UI scale', () => {
     expect(store.getState().settings.uiScale).toBe(1);
     fireSliderTouch('UI scale', 'touchEnd');
     expect(store.getState().settings.uiScale).toBe(0.7);
+  });
+
+  test('that changes no layout does not scroll at a later change', async () => {
+    await renderSettings();
+    const scrollView = screen
+      .UNSAFE_getByType(SettingsScreen)
+      .findByType(ScrollView);
+    const {measure} = scrollView.instance;
+    fireSlider('UI scale', 'onValueChange', 1);
+    fireSlider('UI scale', 'onSlidingComplete');
+    measure.mockClear();
+
+    fireEvent(scrollView, 'touchStart');
+    fireEvent(scrollView, 'contentSizeChange');
+
+    expect(measure).not.toHaveBeenCalled();
   });
 
   test('says when the view limits it', async () => {

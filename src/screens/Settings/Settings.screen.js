@@ -51,15 +51,24 @@ function arrangeCards(theme) {
 export function SettingsScreen() {
   const styles = useStyles();
   const columns = arrangeCards(useTheme());
-  const {viewportRef, scrollRef, contentRef, anchor, restore} =
-    useScrollAnchor();
+  const {
+    viewportRef,
+    scrollRef,
+    contentRef,
+    anchor,
+    restoreScroll,
+    cancelRestore,
+  } = useScrollAnchor();
   return (
-    <View ref={viewportRef} collapsable={false} style={styles.screen}>
-      {' '}
+    <View
+      ref={viewportRef}
+      collapsable={false}
+      style={styles.screen}
+      onTouchStart={cancelRestore}>
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={restore}>
+        onContentSizeChange={restoreScroll}>
         <View ref={contentRef} collapsable={false}>
           <ScreenHeader title="Settings" />
           <View style={styles.columns}>

@@ -4,7 +4,8 @@ import {clamp} from '../../utils/parameterScale';
 
 /**
  * Keeps one control under the finger while the page is laid out again. The
- * control's bottom row takes `anchor.ref`; `restore` runs after each layout.
+ * control's bottom row takes `anchor.ref`; `restoreScroll` runs after each
+ * layout, and `cancelRestore` at each touch.
  */
 export function useScrollAnchor() {
   const {sizes} = useTheme();
@@ -30,7 +31,12 @@ export function useScrollAnchor() {
     });
   }
 
-  function restore() {
+  // A request that changed no layout must not scroll at a later, unrelated one.
+  function cancelRestore() {
+    isRequested.current = false;
+  }
+
+  function restoreScroll() {
     if (isRequested.current) {
       isRequested.current = false;
       viewportRef.current.measure((_x, _y, _width, height, _pageX, pageY) =>
@@ -48,5 +54,12 @@ export function useScrollAnchor() {
       isRequested.current = true;
     },
   };
-  return {viewportRef, scrollRef, contentRef, anchor, restore};
+  return {
+    viewportRef,
+    scrollRef,
+    contentRef,
+    anchor,
+    restoreScroll,
+    cancelRestore,
+  };
 }
