@@ -8,15 +8,18 @@ import {
 const STORED_STATE_VERSION = 1;
 const PATCH_THROTTLE_MS = 200;
 
-/** The first release stored the table among the settings. */
+/**
+ * The first release stored the table among the settings. Both reads start
+ * together, since restoring the settings rewrites them without the table.
+ */
 async function getStoredTuning(config) {
-  const stored = await getStoredState(config);
-  if (stored) {
-    return stored;
-  }
   const key = config.key.replace(/tuning$/, 'settings');
-  const settings = await getStoredState({...config, key});
-  return {table: settings?.tuningTable ?? null};
+  const [stored, settings] = await Promise.all([
+    getStoredState(config),
+    // The settings' own restore reports this failure.
+    getStoredState({...config, key}).catch(() => null),
+  ]);
+  return stored ?? (settings && {table: settings.tuningTable ?? null});
 }
 
 /** By reducer name. `restore` runs on the stored state at each launch. */

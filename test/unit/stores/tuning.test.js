@@ -2,7 +2,7 @@ import {selectTuningTable} from '../../../src/stores/selectors';
 import {settingsChanged} from '../../../src/stores/slices/settings';
 import {pickTuningTable} from '../../../src/stores/thunks/tuning';
 import {createFakeServices} from '../../fakes/services';
-import {startStore} from '../support/startStore';
+import {startStore, waitUntil} from '../support/startStore';
 
 const SCALE = 'Fifths\n2\n3/2\n2/1\n';
 const MAPPING = '0\n0\n127\n60\n69\n432\n0\n';
@@ -57,4 +57,23 @@ test('a mapping applies to the scale after a project reopens', async () => {
   expect((await loadMappingInNewStore(deviceServices)).name).toBe(
     'fifths + keys',
   );
+});
+
+test("the first release's table survives a slow read of its new entry", async () => {
+  const deviceServices = createFakeServices();
+  const {keyValueStorage} = deviceServices;
+  const {items, getItem} = keyValueStorage;
+  const settingsKey = 'persist:standalone.settings';
+  const table = {name: 'Fifths', centsPerNote: Array(128).fill(2)};
+  items.set(settingsKey, JSON.stringify({tuningTable: JSON.stringify(table)}));
+  keyValueStorage.getItem = async key => {
+    if (key.endsWith('.tuning')) {
+      await waitUntil(() => !items.get(settingsKey).includes('Fifths'));
+    }
+    return getItem(key);
+  };
+
+  const {store} = await startStore(deviceServices);
+
+  expect(selectTuningTable(store.getState())).toEqual(table);
 });
