@@ -3,7 +3,7 @@ import FACTORY_PRESETS from '../../resource/factoryBank.json';
 import {UserError} from '../../utils/UserError';
 import {readFactoryPreset} from './factoryBank';
 import {createPresetDirectory, getFileName} from './presetDirectory';
-import {inspectFile} from './presetMarkup';
+import {inspectFile, readStoredPreset} from './presetMarkup';
 import {assertChecksum, rethrowSampleError} from './presetSamples';
 
 class MissingSampleError extends UserError {
@@ -35,12 +35,16 @@ export function createPatchSamples(services) {
     return offset < 0 ? null : {path, base64Range: {offset, length}};
   }
 
-  async function findEmbeddedOriginal(preset) {
+  async function findEmbeddedOriginal(preset, {sha256}) {
     const location = await locateEmbeddedSample(preset);
     if (!location) {
       return null;
     }
     const {path, base64Range} = location;
+    // An edit may have replaced the preset's sample.
+    if ((await readStoredPreset(fileSystem, path)).sample.sha256 !== sha256) {
+      return null;
+    }
     const writeFile = target =>
       audioEngine.extractBase64(path, base64Range.offset, target);
     // With the disk full, the sample plays straight from the preset's file.
@@ -67,7 +71,7 @@ export function createPatchSamples(services) {
   /** Returns `{writeFile(path), decode()}`. */
   async function findOriginal({preset, sample}) {
     const original =
-      (await findEmbeddedOriginal(preset)) ??
+      (await findEmbeddedOriginal(preset, sample)) ??
       (await findBundledOriginal(sample));
     if (!original) {
       throw new MissingSampleError(sample);

@@ -1,7 +1,6 @@
 import {LIMITS} from '../../constants/limits';
 import {
   SAMPLE_PLACEHOLDER,
-  SAMPLE_TAIL,
   readPreset,
   splitSampleData,
   writePreset,
@@ -9,7 +8,7 @@ import {
 import {UserError} from '../../utils/UserError';
 import {createSampleReference} from '../sampleLibrary';
 import {createPatchSamples} from './patchSamples';
-import {inspectFile, readMarkup} from './presetMarkup';
+import {inspectFile, readMarkup, readStoredPreset} from './presetMarkup';
 import {createPresetSamples} from './presetSamples';
 
 const countBytes = text => new TextEncoder().encode(text).length;
@@ -65,10 +64,9 @@ export function createPresetFiles(services) {
    * the patch describes the sample by the attributes in the file.
    */
   async function readHeader(path) {
-    const file = await inspectFile(fileSystem, path);
-    const dataEndOffset = file.size - SAMPLE_TAIL.length;
-    const {metadata, params, modSlots, sample} = readPreset(
-      await readMarkup(fileSystem, file, dataEndOffset),
+    const {metadata, params, modSlots, sample} = await readStoredPreset(
+      fileSystem,
+      path,
     );
     const reference =
       sample &&

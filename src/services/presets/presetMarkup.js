@@ -2,9 +2,11 @@ import {LIMITS} from '../../constants/limits';
 import {
   NotPresetError,
   SAMPLE_PLACEHOLDER,
+  SAMPLE_TAIL,
   assertMarkupSize,
   assertPresetSize,
   findSampleData,
+  readPreset,
 } from '../../formats/preset';
 
 // The file service converts text in JavaScript, so short reads come first.
@@ -58,4 +60,11 @@ export async function readMarkup(fileSystem, file, dataEndOffset) {
     encoding,
   });
   return head + SAMPLE_PLACEHOLDER + tail;
+}
+
+/** Returns readPreset's result for a file that this app wrote, without its base64. */
+export async function readStoredPreset(fileSystem, path) {
+  const file = await inspectFile(fileSystem, path);
+  const dataEndOffset = file.size - SAMPLE_TAIL.length;
+  return readPreset(await readMarkup(fileSystem, file, dataEndOffset));
 }
