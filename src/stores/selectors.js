@@ -19,7 +19,9 @@ export const selectIsMatrixFull = state =>
 export const selectSample = state => selectPatch(state).sample;
 export const selectPreset = state => selectPatch(state).preset;
 export const selectIsEdited = state => selectPatch(state).isEdited;
-export const selectCanUndo = state => state.history.past.length > 0;
+/** Undo also cancels a preset that is loading. */
+export const selectCanUndo = state =>
+  state.history.past.length > 0 || state.presets.loadingPreset !== null;
 export const selectCanRedo = state => state.history.future.length > 0;
 export const selectRecentEdits = state => state.recentEdits.entries;
 export const selectTuningTable = state => state.tuning.table;

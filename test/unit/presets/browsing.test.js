@@ -60,6 +60,15 @@ describe('launch', () => {
     });
   });
 
+  test('Undo is offered during the first load', async () => {
+    const {dispatch, getState} = await startLibrary({isFirstLaunch: true});
+
+    const loading = dispatch(loadAdjacentPreset(1));
+
+    expect(selectCanUndo(getState())).toBe(true);
+    await loading;
+  });
+
   test('Init is the default patch', async () => {
     await app.loadSample(1);
     await loadInitOverEdit(7);
