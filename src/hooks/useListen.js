@@ -35,8 +35,11 @@ export function useListen({
     let isCurrent = true;
     const playback = playAudition({path, startSeconds, endSeconds});
     playback.finished
-      .catch(error =>
-        dispatch(errorShown(error, {message: "Can't play this sound"})),
+      // Once it is stopped, its file may be removed under a read.
+      .catch(
+        error =>
+          isCurrent &&
+          dispatch(errorShown(error, {message: "Can't play this sound"})),
       )
       .then(() => isCurrent && setPlayingSource(null));
     return () => {

@@ -96,8 +96,7 @@ export function createAudioFileReader({
       }
     });
     return {
-      // Once it is stopped, its file may be removed under a read.
-      finished: finished.catch(error => isStopped || Promise.reject(error)),
+      finished,
       stop() {
         isStopped = true;
         playback?.stop();

@@ -1,14 +1,24 @@
 import {createFileStem, removeExtension} from '../utils/fileName';
 
 const EXTENSION = '.wav';
-const BYTE_RATE_FIELD = {position: 28, length: 4, encoding: 'latin1'};
+const HEADER_RANGE = {length: 36, encoding: 'latin1'};
+const BYTE_RATE_FIELD = {offset: 28, length: 4};
+const BIT_DEPTH_FIELD = {offset: 34, length: 2};
 // A file that lasts less than this holds only its header.
 const MIN_DURATION_SECONDS = 0.01;
 
+/** Reads a little-endian field of a Latin-1 `header`; 0 past its end. */
+function readUnsigned(header, {offset, length}) {
+  return Array.from(header.slice(offset, offset + length)).reduceRight(
+    (value, byte) => value * 256 + byte.charCodeAt(0),
+    0,
+  );
+}
+
 /**
  * The user's WAV files: recordings of the output and microphone takes. A
- * recording is `{path, title, size, modifiedAt, durationSeconds}`, and its title
- * is its file's name.
+ * recording is `{path, title, size, modifiedAt, durationSeconds, bitDepth}`, and
+ * its title is its file's name.
  */
 export function createRecordingLibrary({fileSystem}) {
   const directory = `${fileSystem.documentDirectory}/recordings`;
@@ -33,17 +43,15 @@ export function createRecordingLibrary({fileSystem}) {
 
   async function readRecording({name, size, modifiedAt}) {
     const path = `${directory}/${name}`;
-    const bytes = await fileSystem.readText(path, BYTE_RATE_FIELD);
-    const byteRate = Array.from(bytes).reduceRight(
-      (value, byte) => value * 256 + byte.charCodeAt(0),
-      0,
-    );
+    const header = await fileSystem.readText(path, HEADER_RANGE);
+    const byteRate = readUnsigned(header, BYTE_RATE_FIELD);
     return {
       path,
       title: removeExtension(name),
       size,
       modifiedAt,
       durationSeconds: byteRate > 0 ? size / byteRate : 0,
+      bitDepth: readUnsigned(header, BIT_DEPTH_FIELD),
     };
   }
 

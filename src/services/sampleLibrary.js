@@ -130,13 +130,15 @@ export function createSampleLibrary(services) {
 
   /**
    * Stores a user's audio file, or its 60 s from `startSeconds`. The result is
-   * the audio that a preset will embed. A section, a large file and a format of
-   * the system's become WAV, and `source` then describes what was converted.
-   * Rejects as `audioEngine.decode`.
+   * the audio that a preset will embed. A section, a large file, a format of
+   * the system's and a file with `needsConversion` become WAV of up to 24 bits,
+   * and `source` then describes what was converted. Rejects as `audioEngine.decode`.
    */
-  async function importFile(path, {startSeconds} = {}) {
-    const decoded =
-      startSeconds === undefined ? await importUnchanged(path) : null;
+  async function importFile(
+    path,
+    {startSeconds, needsConversion = startSeconds !== undefined} = {},
+  ) {
+    const decoded = needsConversion ? null : await importUnchanged(path);
     return decoded ?? importConverted(path, startSeconds);
   }
 

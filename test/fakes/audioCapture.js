@@ -13,8 +13,12 @@ const CLOSED_INPUT = {
 };
 
 /** Writes a WAV file of `seconds`, at a rate that keeps it small. */
-export function writeToneFile(fileSystem, path, seconds = 2) {
-  const format = {seconds, sampleRate: 8000};
+export function writeToneFile(
+  fileSystem,
+  path,
+  {seconds = 2, bitDepth = 24} = {},
+) {
+  const format = {seconds, bitDepth, sampleRate: 8000};
   const bytes = createWavBytes(createSine(440, format), format);
   return fileSystem.writeBytes(path, bytes);
 }
@@ -55,6 +59,6 @@ export function createFakeAudioCapture(fileSystem, state) {
     },
     stopTake: async () => state.input.stopReason,
     trimTake: path =>
-      writeToneFile(fileSystem, path, state.input.isSilent ? 0 : 2),
+      writeToneFile(fileSystem, path, {seconds: state.input.isSilent ? 0 : 2}),
   };
 }

@@ -100,7 +100,7 @@ export function createFakeAudioEngine({fileSystem}) {
       Array.from({length: pointCount}, (_, index) =>
         Math.sin(2 * Math.PI * (phase + index / (pointCount - 1))),
       ),
-    startRecording: path => writeToneFile(fileSystem, path),
+    startRecording: path => writeToneFile(fileSystem, path, {bitDepth: 32}),
     stopRecording: async () => ({
       durationSeconds: state.status.recordedSeconds,
     }),

@@ -1,5 +1,6 @@
 import {Buffer} from 'buffer';
 import {LIMITS} from '../../src/constants/limits';
+import {UserError} from '../../src/utils/UserError';
 
 const SINE_HZ = 440;
 const SAMPLE_RATE = 48000;
@@ -23,7 +24,7 @@ const LONG_FILE_SECONDS = 150;
 const {maxSampleSeconds, overviewColumnsPerSecond} = LIMITS;
 
 function createDecodeError(code, message) {
-  return Object.assign(new Error(message), {code});
+  return Object.assign(new UserError(message), {code});
 }
 
 /** Throws as the engine does. Any section of a long file is readable. */

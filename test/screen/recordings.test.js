@@ -130,6 +130,21 @@ describe('the list of recordings', () => {
     expect(screen.queryByText('Rain')).toBeNull();
   });
 
+  test('deleting the recording that plays shows no playback error', async () => {
+    const {audioEngine} = (await openList()).services;
+    const playback = {};
+    playback.finished = new Promise((_, reject) => {
+      playback.stop = () => reject(new Error('The file is gone'));
+    });
+    audioEngine.playAudition = () => playback;
+    await press('Listen to Rain');
+
+    await chooseAction('Rain', 'Delete');
+    await press('Delete');
+
+    expect(screen.queryByText("Can't play this sound")).toBeNull();
+  });
+
   test('Listen plays one recording at a time', async () => {
     const {state} = (await openList()).services.audioEngine;
 

@@ -2,6 +2,9 @@ import {errorShown} from '../slices/notice';
 import {recordingsChanged} from '../slices/recordings';
 import {loadSampleFile} from './sample';
 
+// A recording of the output is 32-bit float, which would enlarge its preset by a third.
+const MAX_SAMPLE_BIT_DEPTH = 24;
+
 export const refreshRecordings =
   () =>
   async (dispatch, getState, {recordingLibrary}) => {
@@ -18,9 +21,13 @@ export const refreshRecordings =
   };
 
 export const loadRecordingAsSample = (
-  {path, title},
+  {path, title, bitDepth},
   {appliesSuggestions} = {},
-) => loadSampleFile({path, name: title, appliesSuggestions});
+) =>
+  loadSampleFile(
+    {path, name: title, appliesSuggestions},
+    {needsConversion: bitDepth > MAX_SAMPLE_BIT_DEPTH},
+  );
 
 export const shareRecording =
   ({path}) =>

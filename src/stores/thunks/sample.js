@@ -1,7 +1,7 @@
 import {PICKER_FAILURE, STORAGE_ADVICE} from '../../constants/messages';
 import {createSampleReference} from '../../services/sampleLibrary';
 import {describeError} from '../../utils/UserError';
-import {selectFileImport} from '../selectors';
+import {selectFileImport, selectIsRestored} from '../selectors';
 import {fileImportChanged} from '../slices/sample';
 import {setDecodedSample} from './suggestedSettings';
 
@@ -14,9 +14,11 @@ function getFailureState(error) {
   if (error.code === 'tooLong') {
     return {status: 'tooLong'};
   }
-  const isStorageError = !error.code || error.code === 'writeFailed';
-  const {message, detail} = isStorageError ? STORAGE_FAILURE : error;
-  return {status: 'failed', message, detail};
+  const text =
+    error.code === 'writeFailed'
+      ? STORAGE_FAILURE
+      : describeError(error, STORAGE_FAILURE);
+  return {status: 'failed', ...text};
 }
 
 // The picker's copy is in the cache, which the system clears if this fails.
@@ -32,7 +34,10 @@ const removeTemporaryFile = (fileSystem, {path, isTemporary}) =>
 const importSample =
   (file, decode) =>
   async (dispatch, getState, {sampleLibrary}) => {
-    const isCurrent = () => selectFileImport(getState()).file === file;
+    // A closed view's store publishes nothing, so it would never release the sample.
+    const isCurrent = () =>
+      selectIsRestored(getState()) &&
+      selectFileImport(getState()).file === file;
     dispatch(fileImportChanged({status: 'decoding', file}));
     try {
       const decoded = await decode(sampleLibrary);

@@ -167,6 +167,17 @@ test('a load does not reach the engine after its view has closed', async () => {
   expect(listEngineWrites()).toEqual([]);
 });
 
+test('a sample that is decoded after its view has closed is released', async () => {
+  const {store} = await startStore(services);
+  services.filePicker.queueFiles({'tone.wav': 'tone'});
+  const loading = store.dispatch(pickSample());
+
+  store.dispatch(closeInstance());
+  await loading;
+
+  expect(audioEngine.openHandles.size).toBe(0);
+});
+
 test('recent edits outlast the view', async () => {
   const {store} = await startStore(services);
   store.dispatch(paramChanged({path: 'pan', value: 0.5}));

@@ -6,12 +6,14 @@ import {
   selectSample,
 } from '../../../src/stores/selectors';
 import {editUndone} from '../../../src/stores/slices/history';
+import {loadRecordingAsSample} from '../../../src/stores/thunks/recordings';
 import {
   acceptSampleTrim,
   dismissSampleImport,
   loadSampleFile,
   pickSample,
 } from '../../../src/stores/thunks/sample';
+import {writeToneFile} from '../../fakes/audioCapture';
 import {startStore} from '../support/startStore';
 
 let store;
@@ -81,7 +83,11 @@ test('an unreadable file is reported and keeps the current sample', async () => 
 });
 
 test('a full disk is reported as a storage error', async () => {
-  services.fileSystem.copy = () => Promise.reject(new Error('ENOSPC'));
+  // On a phone, every rejection of a native module has a code.
+  const error = Object.assign(new Error('write failed: ENOSPC'), {
+    code: 'EUNSPECIFIED',
+  });
+  services.fileSystem.copy = () => Promise.reject(error);
   await importFile('tone.wav');
   expect(selectFileImport(store.getState()).message).toBe(
     "Can't store this sample",
@@ -139,6 +145,22 @@ test('Trim does nothing once Close has declined the offer', async () => {
     store.dispatch(acceptSampleTrim()),
   ]);
   expect(selectFileImport(store.getState()).status).toBe('idle');
+});
+
+test.each([
+  ['a float recording is converted', 32, 1],
+  ['a 24-bit take is stored unchanged', 24, 0],
+])('%s', async (_, bitDepth, expectedConversionCount) => {
+  const {audioEngine, fileSystem, recordingLibrary} = services;
+  const path = await recordingLibrary.createPath('Dune');
+  await writeToneFile(fileSystem, path, {bitDepth});
+  const [recording] = await recordingLibrary.listRecordings();
+
+  await store.dispatch(loadRecordingAsSample(recording));
+
+  expect(audioEngine.getCalls('convertToWav')).toHaveLength(
+    expectedConversionCount,
+  );
 });
 
 test('a file that is not temporary stays in place', async () => {
