@@ -98,6 +98,7 @@ export function createOfflineEngine({
       runHousekeeping();
     },
     setSampleRate,
+    getLatencyFrames: () => runCommand('getLatencyFrames', [sampleRate]),
     renderFrames,
     render: (seconds, options) =>
       renderFrames(Math.round(seconds * sampleRate), options),

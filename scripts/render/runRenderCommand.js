@@ -16,6 +16,19 @@ function createServices(audioEngine, fileSystem) {
   return {...services, presetFiles: createPresetFiles(services)};
 }
 
+/** Renders the engine's latency more and drops as much from the start, as a host does. */
+function compensateLatency(audioEngine, audio) {
+  const latencyFrames = audioEngine.getLatencyFrames();
+  const tail = audioEngine.renderFrames(latencyFrames);
+  const [left, right] = ['left', 'right'].map(side => {
+    const samples = new Float32Array(audio[side].length + latencyFrames);
+    samples.set(audio[side]);
+    samples.set(tail[side], audio[side].length);
+    return samples.subarray(latencyFrames);
+  });
+  return {...audio, left, right};
+}
+
 function renderAudio(audioEngine, {durationSeconds, events}) {
   let maxGrainCountPerVoice = 0;
   const audio = audioEngine.render(durationSeconds, {
@@ -27,7 +40,12 @@ function renderAudio(audioEngine, {durationSeconds, events}) {
       maxGrainCountPerVoice = Math.max(maxGrainCountPerVoice, ...counts);
     },
   });
-  return {audio, maxGrainCountPerVoice};
+  const activeNotes = audioEngine.getStatus().voices.map(voice => voice.note);
+  return {
+    audio: compensateLatency(audioEngine, audio),
+    activeNotes,
+    maxGrainCountPerVoice,
+  };
 }
 
 function createSourceReport({format, rate, channels, frames, rms}) {
@@ -51,7 +69,10 @@ async function renderToFiles(services, options) {
     viewState,
   });
 
-  const {audio, maxGrainCountPerVoice} = renderAudio(audioEngine, options);
+  const {audio, activeNotes, maxGrainCountPerVoice} = renderAudio(
+    audioEngine,
+    options,
+  );
   if (options.outputPath) {
     fs.writeFileSync(options.outputPath, audioEngine.encodeWav(audio));
   }
@@ -61,7 +82,6 @@ async function renderToFiles(services, options) {
   if (options.savedStatePath) {
     fs.writeFileSync(options.savedStatePath, await audioEngine.saveState());
   }
-  const activeNotes = audioEngine.getStatus().voices.map(voice => voice.note);
   return {
     sample: sample && createSourceReport(sample.source),
     analysis: sample && createAnalysisReport(sample.stored.analysis),

@@ -7,6 +7,7 @@ import {
   createSine,
   createTemporaryPath,
   createWavBytes,
+  findOnsetFrame,
   measureFrequency,
   measureMaxDifference,
   measurePeak,
@@ -133,6 +134,18 @@ test('a preset from --save-preset renders the same audio', async () => {
   const reloaded = await renderAudio('--preset', presetPath);
   expect(measurePeak(original.left)).toBeGreaterThan(0.05);
   expect(measureMaxDifference(reloaded.left, original.left)).toBe(0);
+});
+
+test("a note sounds from its event's frame, without the engine's latency", async () => {
+  const {left} = await renderAudio(
+    ...[
+      '--set',
+      'noiseLevel=1',
+      '--events',
+      writeEvents([[0.1, 144, 60, 100]]),
+    ],
+  );
+  expect(findOnsetFrame(left)).toBe(4800);
 });
 
 describe('a state from --save-state', () => {

@@ -8,6 +8,7 @@
 #include "Imports.h"
 #include "binding/Replies.h"
 #include "binding/SampleReplies.h"
+#include "dsp/Limiter.h"
 #include "io/FileOperations.h"
 #include "io/codec/WavWriter.h"
 
@@ -84,6 +85,11 @@ CommandResult setHostParameter(CommandCall& call) {
 CommandResult prepare(CommandCall& call) {
   const double sampleRate = call["sampleRate"].readNumber();
   return call.ifValid([&] { return shell->instrument.prepare(sampleRate); });
+}
+
+CommandResult getLatencyFrames(CommandCall& call) {
+  const double sampleRate = call["sampleRate"].readNumber();
+  return call.ifValid([&] { return Dynamic(Limiter::getLatencyFrames(sampleRate)); });
 }
 
 CommandResult runHousekeeping(CommandCall& call) {
@@ -257,6 +263,7 @@ std::span<const Command> getShellCommands() {
       {"queueTransport", {"transport", "frameOffset"}, queueTransport},
       {"setHostParameter", {"path", "value"}, setHostParameter},
       {"prepare", {"sampleRate"}, prepare},
+      {"getLatencyFrames", {"sampleRate"}, getLatencyFrames},
       {"runHousekeeping", {"elapsedSeconds"}, runHousekeeping},
       {"saveState", {}, saveState},
       {"restoreState", {"blob"}, restoreState},
