@@ -30,14 +30,24 @@ async function reopenProject(stateBlob) {
   return (await openView(audioEngine)).getPatch();
 }
 
-/** Loads `preset`, and runs `action` while its sample decodes. */
-function loadPresetDuring(action) {
+/** Runs `action` when the next decode starts, and resolves with its result. */
+function runDuringDecode(action) {
   const {decode} = app.audioEngine;
-  app.audioEngine.decode = async (...args) => {
-    await action();
-    return decode(...args);
-  };
-  return app.dispatch(loadPreset(preset));
+  return new Promise(resolve => {
+    app.audioEngine.decode = async (...args) => {
+      resolve(await action());
+      return decode(...args);
+    };
+  });
+}
+
+/** Returns the patch of a project that is saved while the load of `action` decodes. */
+async function saveProjectDuring(action) {
+  const [stateBlob] = await Promise.all([
+    runDuringDecode(app.audioEngine.saveState),
+    app.dispatch(action),
+  ]);
+  return reopenProject(stateBlob);
 }
 
 beforeEach(async () => {
@@ -51,12 +61,7 @@ beforeEach(async () => {
 });
 
 test('a project saved while a preset loads holds that preset whole', async () => {
-  let stateBlob;
-  await loadPresetDuring(async () => {
-    stateBlob = await app.audioEngine.saveState();
-  });
-
-  expect(await reopenProject(stateBlob)).toMatchObject({
+  expect(await saveProjectDuring(loadPreset(preset))).toMatchObject({
     preset: {name: 'Dune'},
     params: {grainRate: 7},
     sample,
@@ -64,8 +69,22 @@ test('a project saved while a preset loads holds that preset whole', async () =>
   });
 });
 
+test('a project saved while a preset is extracted holds its embedded sample', async () => {
+  await fileSystem.remove(app.sampleLibrary.getPath(sample.sha256));
+
+  expect(await saveProjectDuring(loadPreset(preset))).toMatchObject({sample});
+});
+
+test('a project saved while an Undo decodes holds the restored sound', async () => {
+  expect(await saveProjectDuring(undoLastChange())).toMatchObject({
+    params: {grainRate: 7},
+    sample,
+  });
+});
+
 test('a project saved after a cancelled load holds the sound that plays', async () => {
-  await loadPresetDuring(() => app.dispatch(undoLastChange()));
+  runDuringDecode(() => app.dispatch(undoLastChange()));
+  await app.dispatch(loadPreset(preset));
 
   expect(await reopenProject(await app.audioEngine.saveState())).toMatchObject({
     preset: {name: 'Init'},

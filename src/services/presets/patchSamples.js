@@ -35,6 +35,16 @@ export function createPatchSamples(services) {
     return offset < 0 ? null : {path, base64Range: {offset, length}};
   }
 
+  /** Returns `{path, base64Range?}` for the patch's sample, or null. Copies nothing. */
+  async function locateSample({preset, sample, isEdited}) {
+    const path = sampleLibrary.getPath(sample.sha256);
+    if (await fileSystem.exists(path)) {
+      return {path};
+    }
+    // An edited patch may have another sample than its preset.
+    return isEdited ? null : locateEmbeddedSample(preset);
+  }
+
   async function findEmbeddedOriginal(preset, {sha256}) {
     const location = await locateEmbeddedSample(preset);
     if (!location) {
@@ -105,5 +115,5 @@ export function createPatchSamples(services) {
     return sampleLibrary.getPath(sha256);
   }
 
-  return {decodeSample, getSamplePath, locateEmbeddedSample};
+  return {decodeSample, getSamplePath, locateSample};
 }

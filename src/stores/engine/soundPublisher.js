@@ -3,6 +3,7 @@ import {hostStateLoaded, isHostAction} from '../hostActions';
 import {selectIsRestored, selectPatch} from '../selectors';
 import {errorShown} from '../slices/notice';
 import {createSampleDescription, samplePublished} from '../slices/sample';
+import {clearPendingSound, decodePendingSound} from './pendingSound';
 import {sendPatchEdits} from './sendPatchEdits';
 import {selectViewState} from './viewState';
 
@@ -22,7 +23,7 @@ const isEditOf = (patch, other) =>
  * its sample is decoded, the engine keeps all of the previous one.
  */
 export function createSoundPublisher({dispatch, getState}, services) {
-  const {audioEngine, enqueueLoad, instance, patchSamples} = services;
+  const {audioEngine, enqueueLoad, instance} = services;
   const {cache} = services.sampleLibrary;
   /** What the engine has. */
   const published = {patch: null, viewState: null};
@@ -65,7 +66,7 @@ export function createSoundPublisher({dispatch, getState}, services) {
       return;
     }
     try {
-      await patchSamples.decodeSample(patch);
+      await dispatch(decodePendingSound(patch));
     } catch (error) {
       if (isAwaited(patch.sample)) {
         publishSound(selectPatch(getState()));
@@ -76,6 +77,7 @@ export function createSoundPublisher({dispatch, getState}, services) {
       publishPatch();
     }
     cache.releaseUnused();
+    await dispatch(clearPendingSound());
   }
 
   function publishPatch() {

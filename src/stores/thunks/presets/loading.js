@@ -3,7 +3,7 @@ import {
   FIRST_LAUNCH_PRESET_ID,
   INIT_PRESET_ID,
 } from '../../../constants/presets';
-import {selectViewState} from '../../engine/viewState';
+import {clearPendingSound, decodePendingSound} from '../../engine/pendingSound';
 import {
   findFactoryPreset,
   selectAdjacentPreset,
@@ -38,38 +38,15 @@ export const replacePatch = patch => (dispatch, getState) => {
   dispatch(patchLoaded(patch));
 };
 
-/**
- * A long sample takes a while to decode, and a host may save its project
- * meanwhile. That project gets the chosen preset, while the previous one plays.
- */
-const decodeChosenSample =
-  patch =>
-  async (_, getState, {audioEngine, instance, patchSamples}) => {
-    const location =
-      instance.isPlugin &&
-      (await patchSamples.locateEmbeddedSample(patch.preset));
-    if (location) {
-      const {params, modSlots} = patch;
-      const viewState = JSON.stringify(selectViewState(getState(), patch));
-      const {path, base64Range} = location;
-      await audioEngine.setPendingSound(
-        {params, modSlots, viewState},
-        path,
-        base64Range,
-      );
-    }
-    await patchSamples.decodeSample(patch);
-  };
-
 /** The patch enters the store only when its sample is decoded. */
 const loadChoice =
   (choice, options) =>
-  async (dispatch, getState, {audioEngine, instance, sampleLibrary}) => {
+  async (dispatch, getState, {sampleLibrary}) => {
     const isChosen = () => getState().presets.loadingPreset === choice;
     try {
       const patch = isChosen() && (await dispatch(readPresetPatch(choice)));
       if (isChosen() && patch.sample) {
-        await dispatch(decodeChosenSample(patch));
+        await dispatch(decodePendingSound(patch));
       }
       if (isChosen()) {
         dispatch(replacePatch({...patch, ...options}));
@@ -82,10 +59,7 @@ const loadChoice =
       }
       await dispatch(refreshUserBank());
     }
-    if (instance.isPlugin) {
-      // It rejects only when the host has destroyed the instance.
-      await audioEngine.setPendingSound(null).catch(() => {});
-    }
+    await dispatch(clearPendingSound());
     // A waiting choice may have the same sample.
     if (!selectIsLoadingPreset(getState())) {
       sampleLibrary.cache.releaseUnused();
