@@ -48,9 +48,10 @@ InstrumentConnection::InstrumentConnection(jsi::Runtime& runtime, const std::str
     : runtime_(runtime), invoker_(std::move(invoker)), instrument_(Instrument::find(instanceId)) {}
 
 InstrumentConnection::~InstrumentConnection() {
-  // With a listener still set, the runtime has ended under an open view, which ended no touch.
+  // With a listener still set, the runtime has shut down before its view could clean up.
   if (const auto instrument = instrument_.lock(); instrument && listenerId_) {
     instrument->withEngine([](AudioEngine& engine) { engine.releaseViewControls(); });
+    instrument->setPendingSound(nullptr);
   }
   removeListener();
 }
@@ -58,11 +59,9 @@ InstrumentConnection::~InstrumentConnection() {
 jsi::Value InstrumentConnection::runCommand(Arguments arguments) {
   const std::string name = readJsString(runtime_, arguments[0]);
   const auto instrument = instrument_.lock();
-  if (!instrument) {
-    return createJsValue(runtime_, name == "getStatus" ? encodeStatus({}) : encodeGrains({}));
-  }
+  InstrumentCore& target = instrument ? *instrument : getDetachedCore();
   const CommandResult result =
-      sirocco::runCommand(name, readJsValue(runtime_, arguments[1]), *instrument, *samples_);
+      sirocco::runCommand(name, readJsValue(runtime_, arguments[1]), target, *samples_);
   if (result.error) {
     throw jsi::JSError(runtime_, createJsError(runtime_, *result.error));
   }
@@ -107,6 +106,13 @@ jsi::Value InstrumentConnection::startAudio(Arguments) {
       });
     }
   });
+}
+
+InstrumentCore& InstrumentConnection::getDetachedCore() {
+  if (!detachedCore_) {
+    detachedCore_ = std::make_unique<InstrumentCore>(InstrumentCoreOptions{});
+  }
+  return *detachedCore_;
 }
 
 void InstrumentConnection::removeListener() {

@@ -11,9 +11,9 @@
 namespace sirocco {
 
 // The object that `AudioEngine.connect(instanceId)` returns; see docs/audio-engine-api.md.
-// The host owns the instrument and may destroy it while its view still runs. From then on commands
-// do nothing and promises reject, since an exception would end every view in the process.
-// JavaScript thread.
+// The host owns the instrument and may destroy it while its view still runs. From then on promises
+// reject, and synchronous commands run on a core that never renders, so each still returns its
+// usual type. JavaScript thread.
 class InstrumentConnection {
  public:
   static jsi::Value createJsModule(jsi::Runtime& runtime, const std::string& instanceId,
@@ -35,11 +35,14 @@ class InstrumentConnection {
   jsi::Value setListener(Arguments arguments);
   jsi::Value startAudio(Arguments arguments);
 
+  InstrumentCore& getDetachedCore();
   void removeListener();
 
   jsi::Runtime& runtime_;
   JsInvoker invoker_;
   std::weak_ptr<Instrument> instrument_;
+  // Null until a command finds no instrument.
+  std::unique_ptr<InstrumentCore> detachedCore_;
   std::optional<int> listenerId_;
   // Shared with the commands that are still waiting for the loader thread.
   std::shared_ptr<SampleHandles> samples_ = std::make_shared<SampleHandles>();

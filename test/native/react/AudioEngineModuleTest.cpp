@@ -1,5 +1,6 @@
 #include <doctest/doctest.h>
 
+#include <array>
 #include <future>
 #include <optional>
 
@@ -172,6 +173,12 @@ TEST_CASE_FIXTURE(ModuleFixture, "a view that outlives its instrument keeps runn
   CHECK(runScript("engine.noteOn(60, 1, 100); return engine.getStatus().voices;") == "[]");
 }
 
+TEST_CASE_FIXTURE(ModuleFixture, "a view that outlives its instrument draws a silent waveform") {
+  plugin.reset();
+  CHECK(runScript(R"(const range = {startSeconds: 0, endSeconds: 1, columnCount: 2};
+                     return (await engine.getWaveform(range)).peaks;)") == "[0,0]");
+}
+
 TEST_CASE_FIXTURE(ModuleFixture,
                   "no rejection follows a resolution, so their order cannot matter") {
   CHECK(runScript(R"(let errorCount = 0;
@@ -195,6 +202,29 @@ TEST_CASE_FIXTURE(ModuleFixture, "the runtime may shut down with a decode and a 
   plugin->getEngine().setHostParameter(param::kVolume, 0.3f);
   host.emplace();
   CHECK(runScript("return (await connect('plugin').getInstanceState()).params.volume;") == "0.3");
+}
+
+TEST_CASE_FIXTURE(ModuleFixture, "a runtime that shuts down under a view releases its touches") {
+  const auto isTouchReleased = [this] {
+    std::array<float, 64> output{};
+    plugin->render(output.data(), nullptr, output.size());
+    return getEngineStatus(*plugin).voices[0].isReleased;
+  };
+  runScript(
+      "engine.addListener(() => {}); engine.setHold(true); engine.startTouch(1, {note: 60});");
+  REQUIRE_FALSE(isTouchReleased());
+  host.reset();
+  CHECK(isTouchReleased());
+}
+
+TEST_CASE_FIXTURE(ModuleFixture,
+                  "a runtime that shuts down during a load leaves no pending sound") {
+  const std::vector<uint8_t> playingState = plugin->saveState();
+  REQUIRE(runScript(R"(engine.addListener(() => {});
+                       const sound = {...createDefaultPatch(), viewState: ''};
+                       await engine.setPendingSound(sound, directory + 'sine.wav');)") == "null");
+  host.reset();
+  CHECK(plugin->saveState() == playingState);
 }
 
 }  // namespace
