@@ -12,8 +12,8 @@
 
 namespace sirocco {
 
-// Reads a command's argument, or a part of it. A read of an invalid value returns a harmless one
-// and stores the first failure, which names the value, in `status`, so that callers check once.
+// Reads a command's argument, or a part of it. A read of an invalid value returns a default and
+// stores the first failure, which names the value, in `status`, so that callers check once.
 class Argument {
  public:
   Argument(const Dynamic& value, std::string name, Result& status)

@@ -85,15 +85,6 @@ CommandResult queueAuditionSegment(CommandCall& call) {
 }  // namespace
 }  // namespace command
 
-double readStartSeconds(CommandCall& call) {
-  constexpr double kMaxStartSeconds = 1e7;
-  return call["startSeconds"].readNumber(0, kMaxStartSeconds);
-}
-
-AudioSection readAudioSection(CommandCall& call) {
-  return {readStartSeconds(call), call["durationSeconds"].readNumber(0, limits::kMaxSampleSeconds)};
-}
-
 std::span<const Command> getCaptureCommands() {
   static const std::vector<Command> commands = {
       {"openInput", {}, command::openInput},

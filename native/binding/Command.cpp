@@ -46,6 +46,15 @@ std::optional<ByteRange> readByteRange(const Argument& range) {
                    static_cast<uint64_t>(range["length"].readInteger(0))};
 }
 
+double readStartSeconds(CommandCall& call) {
+  constexpr double kMaxStartSeconds = 1e7;
+  return call["startSeconds"].readNumber(0, kMaxStartSeconds);
+}
+
+AudioSection readAudioSection(CommandCall& call) {
+  return {readStartSeconds(call), call["durationSeconds"].readNumber(0, limits::kMaxSampleSeconds)};
+}
+
 CommandResult runCommand(std::string_view name, const Dynamic& arguments,
                          InstrumentCore& instrument, SampleHandles& samples) {
   static const auto table = createCommandTable();

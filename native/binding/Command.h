@@ -40,9 +40,6 @@ struct CommandResult {
   std::optional<CommandError> error;
 };
 
-// Reads `{offset, length}`, or nothing from an omitted argument.
-std::optional<ByteRange> readByteRange(const Argument& range);
-
 class CommandCall;
 
 struct Command {
@@ -66,8 +63,8 @@ class CommandCall {
   InstrumentCore& getInstrument() { return instrument_; }
   SampleHandles& getSamples() { return samples_; }
 
-  // Runs `action()` unless an argument was invalid. It returns nothing, or a CommandResult's
-  // source.
+  // Runs `action()` unless an argument was invalid. It returns void, or any type that converts to
+  // CommandResult.
   template <typename Action>
   CommandResult ifValid(Action action) {
     if (!status_.isOk()) {
@@ -101,6 +98,9 @@ std::span<const Command> getTouchCommands();
 std::span<const Command> getInstrumentCommands();
 std::span<const Command> getCaptureCommands();
 std::span<const Command> getFileCommands();
+
+// Reads `{offset, length}`, or nothing from an omitted argument.
+std::optional<ByteRange> readByteRange(const Argument& range);
 
 // Read the arguments `startSeconds` and `durationSeconds`, or the first alone.
 AudioSection readAudioSection(CommandCall& call);

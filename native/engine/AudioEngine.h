@@ -103,7 +103,7 @@ class AudioEngine {
   Result noteOff(int note, int channel, int velocity);
 
   // A touch is a voice with its own pitch, position and pressure, whatever the MIDI settings.
-  // Starting one whose id still sounds takes that voice back. Other calls ignore an unknown id.
+  // Starting one whose id still sounds resumes that voice. Other calls ignore an unknown id.
   Result startTouch(const Touch& touch);
   Result moveTouch(const Touch& touch);
   // Hold or a pedal may keep an ended touch, but not a cancelled one.

@@ -125,7 +125,6 @@ class InstrumentCore : private MidiInputsClient {
   const Recorder& getRecorder() const { return recorder_; }
 
  private:
-  InstanceState captureState();
   FileResult<SamplePointer> loadStateSample(std::span<const uint8_t> file);
   std::string getSamplePath(const std::string& sha256) const;
   void emitEngineChanges(double elapsedSeconds);

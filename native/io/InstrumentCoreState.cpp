@@ -32,11 +32,6 @@ std::shared_ptr<const ByteSource> retainBytes(std::span<const uint8_t> bytes,
 
 }  // namespace
 
-InstanceState InstrumentCore::captureState() {
-  const std::lock_guard lock(engineMutex_);
-  return {engine_.getState(), sample_, {}};
-}
-
 std::string InstrumentCore::getSamplePath(const std::string& sha256) const {
   return options_.samplesDirectory + "/" + sha256;
 }
@@ -69,7 +64,7 @@ FileResult<SamplePointer> InstrumentCore::loadStateSample(std::span<const uint8_
     return SamplePointer();
   }
   // A host's undo restores whole states, mostly with this sample. Comparing beats hashing.
-  const SamplePointer current = captureState().sample;
+  const SamplePointer current = getSample();
   if (getAudio(current) && hasSameBytes(*current->source, file)) {
     return current;
   }
@@ -108,7 +103,9 @@ Result InstrumentCore::restoreState(std::span<const uint8_t> blob) {
 }
 
 FileResult<InstanceState> InstrumentCore::getInstanceState() {
-  InstanceState state = captureState();
+  InstanceState state = withEngine([this](const AudioEngine& engine) {
+    return InstanceState{engine.getState(), sample_, {}};
+  });
   if (!state.sample) {
     return state;
   }

@@ -27,7 +27,7 @@ inline std::shared_ptr<const Sample> getAudio(const SamplePointer& sample) {
 // Returns the bytes that the process may still allocate, or 0 where that is unknown.
 using AvailableMemoryReader = std::function<uint64_t()>;
 
-// Returns a lasting source of the bytes that are being loaded.
+// Returns a persistent source of the bytes that are being loaded.
 using SourceRetainer = std::function<std::shared_ptr<const ByteSource>(const std::string& sha256)>;
 
 // Hashes `source` once, and decodes it unless a sample with that hash is held already. Fails with

@@ -1,4 +1,4 @@
-// Takes the place of io/FileStream.cpp: WebAssembly has only the files that JavaScript gives it.
+// Replaces io/FileStream.cpp: WebAssembly has only the files that JavaScript gives it.
 #include <algorithm>
 
 #include "Imports.h"

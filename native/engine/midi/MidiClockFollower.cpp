@@ -9,7 +9,7 @@ namespace {
 
 constexpr int kPulsesPerSixteenth = 6;
 constexpr int kMinFittedPulseCount = 12;
-// More than the jitter of Bluetooth MIDI. A pulse further from the line starts a new one.
+// More than the jitter of Bluetooth MIDI. A larger residual restarts the fit.
 constexpr double kMaxPulseErrorSeconds = 0.03;
 // Every change of tempo makes a synced delay crossfade, so the tempo moves in steps.
 constexpr double kTempoStepBpm = 0.1;
@@ -80,11 +80,11 @@ bool MidiClockFollower::acceptPort(int port) {
 
 void MidiClockFollower::addPulse() {
   const double seconds = clock_.getElapsedSeconds();
-  const bool hasLeftLine = pulseCount_ >= kMinFittedPulseCount &&
-                           std::abs(seconds - expectedPulseSeconds_) > kMaxPulseErrorSeconds;
+  const bool isOutlier = pulseCount_ >= kMinFittedPulseCount &&
+                         std::abs(seconds - expectedPulseSeconds_) > kMaxPulseErrorSeconds;
   const bool hasPaused =
       pulseCount_ > 0 && seconds - pulseSeconds_[pulseCount_ - 1] > kClockPortTimeoutSeconds;
-  if (hasLeftLine || hasPaused) {
+  if (isOutlier || hasPaused) {
     pulseCount_ = 0;
   } else if (pulseCount_ == kWindowSize) {
     std::shift_left(pulseSeconds_.begin(), pulseSeconds_.end(), 1);

@@ -173,11 +173,11 @@ void MidiReceiver::reportForLearn(int channel, int controller) {
                      lastController_.eventCount + 1};
 }
 
-// A sequencer sends these when it stops, which must not take the notes from under a finger.
+// A sequencer sends these when it stops, which must not end a touch that is still down.
 void MidiReceiver::applyChannelMode(int channel, int controller) {
   const auto isAddressed = [&](const Note& note) {
-    const bool isUnderFinger = note.isTouch() && note.isKeyDown;
-    return !isUnderFinger && state_.isAddressed(channel, state_.getChannel(note));
+    const bool isTouchDown = note.isTouch() && note.isKeyDown;
+    return !isTouchDown && state_.isAddressed(channel, state_.getChannel(note));
   };
   if (controller == cc::kAllSoundOff) {
     keys_.silence(isAddressed);

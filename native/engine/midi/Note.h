@@ -38,7 +38,7 @@ struct Note {
   // Set by KeyTracker.
   std::uint64_t keyId = 0;  // Unique to one press of a key.
   bool isKeyDown = false;
-  // After note-off a member channel belongs to the next note, and this copy stands in for it.
+  // After note-off a member channel belongs to the next note, and this snapshot replaces it.
   ChannelControllers controllersAtKeyUp;
 };
 

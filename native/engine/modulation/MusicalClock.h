@@ -37,7 +37,7 @@ class MusicalClock {
   // 0 when no MIDI clock is followed.
   void setMidiTempo(double tempoBpm) { changeTempo(midiTempoBpm_, tempoBpm); }
 
-  // Call at each pulse of a playing MIDI clock. A small error is made up over the next beat, so
+  // Call at each pulse of a playing MIDI clock. A small error is corrected over the next beat, so
   // that jitter never moves the position backward.
   void followMidiPosition(double beatPosition) {
     if (hostTempoBpm_ > 0) {

@@ -150,7 +150,7 @@ void KeyTracker::markKeyUp(Note& note) const {
   }
 }
 
-// A key that is up is forgotten with its voice, so nothing can return to it.
+// A key that is up is erased with its voice, so nothing can return to it.
 void KeyTracker::updateVoices() {
   returnToKeyDown();
   for (const Key& key : keys_) {

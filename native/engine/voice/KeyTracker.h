@@ -18,7 +18,7 @@ class KeyTracker {
  public:
   KeyTracker(const RenderContext& context, VoicePool& voices);
 
-  // With the touchId of a touch that still sounds, it takes that voice back instead.
+  // With the touchId of a touch that still sounds, it resumes that voice instead.
   void pressKey(const Note& note);
   void applyNoteOff(int channel, int number);
   // `port` is the port that holds the pedal down, or none to lift it.

@@ -33,8 +33,8 @@ struct TakeMeasurement {
 };
 
 struct WindowRange {
-  int first;
-  int end;
+  int startIndex;
+  int endIndex;
 };
 
 // Calls `visit(left, right, sampleRate)` for each frame of `section`.
@@ -71,15 +71,15 @@ FileResult<TakeMeasurement> measureTake(const ByteSource& take) {
   return measurement;
 }
 
-// Silence is what lies within 10 dB of the room's noise, or 50 dB below the loudest window. Nothing
+// Silence is what lies within 10 dB of the noise floor, or 50 dB below the loudest window. Nothing
 // within 15 dB of the loudest is silence, so a steady texture stays whole.
 float findSilenceEnergy(std::vector<float> energies) {
   std::ranges::sort(energies);
-  const float noise = energies[energies.size() / 10];
-  return std::clamp(10 * noise, 1e-5f * energies.back(), 0.03f * energies.back());
+  const float noiseFloor = energies[energies.size() / 10];
+  return std::clamp(10 * noiseFloor, 1e-5f * energies.back(), 0.03f * energies.back());
 }
 
-WindowRange findSound(const std::vector<float>& energies) {
+WindowRange findAudibleRange(const std::vector<float>& energies) {
   const float silenceEnergy = findSilenceEnergy(energies);
   const auto windowCount = static_cast<int>(energies.size());
   const auto findEnd = [&](int end) {
@@ -141,7 +141,7 @@ FileResult<> trimTake(const ByteSource& take, ByteSink& sink) {
     return writeTake({}, format, sink);
   }
 
-  const auto [first, end] = findSound(measurement.windowEnergies);
+  const auto [first, end] = findAudibleRange(measurement.windowEnergies);
   const double windowSeconds = static_cast<double>(measurement.framesPerWindow) / format.sampleRate;
   std::vector<float> samples;
   FileResult<> result = forEachFrame(take, {first * windowSeconds, (end - first) * windowSeconds},

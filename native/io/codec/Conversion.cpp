@@ -12,7 +12,7 @@ namespace {
 
 constexpr uint32_t kMaxConvertedRate = 48000;
 
-// Remembers how far a decoder has read.
+// Records the end offset of the last read.
 class TrackedSource final : public ByteSource {
  public:
   explicit TrackedSource(const ByteSource& source) : source_(source) {}
@@ -33,14 +33,14 @@ class TrackedSource final : public ByteSource {
   mutable uint64_t endOffset_ = 0;
 };
 
-void keepLeftChannel(std::vector<float>& samples) {
+void extractLeftChannel(std::vector<float>& samples) {
   for (size_t frame = 0; frame < samples.size() / 2; ++frame) {
     samples[frame] = samples[2 * frame];
   }
   samples.resize(samples.size() / 2);
 }
 
-void lowerToFullScale(std::vector<float>& samples) {
+void attenuateToFullScale(std::vector<float>& samples) {
   float peak = 1;
   for (const float sample : samples) {
     peak = std::max(peak, std::abs(sample));
@@ -98,9 +98,9 @@ FileResult<ConversionSource> convertToWav(const ByteSource& source, ByteSink& si
   WavWriter::Format format{std::min(stream.getFormat().sampleRate, kMaxConvertedRate)};
   if (stream.getFormat().channelCount == 1) {
     format.channelCount = 1;
-    keepLeftChannel(samples);
+    extractLeftChannel(samples);
   }
-  lowerToFullScale(samples);
+  attenuateToFullScale(samples);
   format.bitDepth = std::all_of(samples.begin(), samples.end(), isExactIn16Bits) ? 16 : 24;
   if (!writeWav(sink, format, samples)) {
     return createWriteError();
