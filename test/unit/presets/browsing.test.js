@@ -180,6 +180,17 @@ describe('previous and next', () => {
     expect(app.findPreset('D').revision).toBe(1);
   });
 
+  test('a preset that is chosen during its own save opens as saved', async () => {
+    app.setGrainRate(7);
+
+    await Promise.all([
+      app.dispatch(savePreset()),
+      app.dispatch(loadPreset(app.findPreset('D'))),
+    ]);
+
+    expect(app.getPatch().params.grainRate).toBe(7);
+  });
+
   test('Undo during a load cancels only the load', async () => {
     app.setGrainRate(7);
     const loading = app.dispatch(loadAdjacentPreset(1));

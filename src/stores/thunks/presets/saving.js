@@ -2,7 +2,7 @@ import {STORAGE_ADVICE} from '../../../constants/messages';
 import {RevisionConflictError} from '../../../services/presets/userBank';
 import {getSaveAsMetadata} from '../../../utils/presetMetadata';
 import {selectIsLoadingPreset, selectUserPresets} from '../../presetSelectors';
-import {selectPatch, selectPreset} from '../../selectors';
+import {selectPatch} from '../../selectors';
 import {presetReplaced, presetSaved} from '../../slices/history';
 import {noticeShown} from '../../slices/notice';
 import {dialogClosed, dialogOpened} from '../../slices/presets';
@@ -48,9 +48,8 @@ const completeSave =
   };
 
 const overwritePreset =
-  () =>
-  async (dispatch, getState, {userBank}) => {
-    const patch = selectPatch(getState());
+  patch =>
+  async (dispatch, _, {userBank}) => {
     try {
       const preset = await userBank.updatePreset(patch.preset, patch);
       await dispatch(completeSave(preset, patch));
@@ -71,9 +70,13 @@ export const savePreset =
     if (selectIsLoadingPreset(getState())) {
       await enqueueLoad(() => {});
     }
+    const patch = selectPatch(getState());
+    // A load that overtook the save would open the revision that it replaces.
+    const enqueueSave = () =>
+      enqueueLoad(() => dispatch(overwritePreset(patch)));
     await dispatch(
-      selectPreset(getState())?.bank === 'user'
-        ? runActivity('save', SAVE_FAILURE, () => dispatch(overwritePreset()))
+      patch.preset?.bank === 'user'
+        ? runActivity('save', SAVE_FAILURE, enqueueSave)
         : dialogOpened({type: 'saveAs'}),
     );
   };
