@@ -8,7 +8,7 @@ async function getStatus() {
 }
 
 /** A browser asks only when a stream opens. */
-async function request() {
+async function requestPermission() {
   try {
     const stream = await navigator.mediaDevices.getUserMedia({audio: true});
     stream.getTracks().forEach(track => track.stop());
@@ -21,7 +21,7 @@ async function request() {
 
 export const browserMicrophonePermission = {
   getStatus,
-  request,
+  request: requestPermission,
   async openSettings() {
     throw new UserError(
       "A page can't open the browser's settings",

@@ -112,7 +112,7 @@ const createStack = (span, ...cards) => ({span, cards});
 
 /**
  * A tablet's two rows. A stack shows one of its `cards`, and `span` is its
- * share of the row. In landscape the display shares the first row.
+ * fraction of the row. In landscape the display shares the first row.
  */
 export const TABLET_ROWS = {
   landscape: [

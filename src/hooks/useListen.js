@@ -8,18 +8,18 @@ import {useServices} from './useServices';
  * Plays a file, or its part between two times, unprocessed. One sound plays at a
  * time. It stops with the component, with a change of the arguments, and in the
  * background. While it plays, the status has its time as `auditionSeconds`.
- * `play` is a stable function that replaces `audioEngine.playAudition`.
+ * An optional, stable `playAudition` replaces the engine's.
  */
 export function useListen({
   path,
   startSeconds,
   endSeconds,
   isEnabled = true,
-  play,
+  ...options
 }) {
   const dispatch = useDispatch();
   const {audioEngine} = useServices();
-  const playAudition = play ?? audioEngine.playAudition;
+  const {playAudition = audioEngine.playAudition} = options;
   const canPlay = useIsAppActive() && isEnabled;
   const source = JSON.stringify([path, startSeconds, endSeconds]);
   const [playingSource, setPlayingSource] = useState(null);

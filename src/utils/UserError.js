@@ -8,7 +8,7 @@ export class UserError extends Error {
 }
 
 /** Returns `{message, detail}`: a UserError's own, or else `fallback`'s. */
-export function describeError(error, fallback) {
+export function getErrorText(error, fallback) {
   const {message, detail} = error instanceof UserError ? error : fallback;
   return {message, detail};
 }

@@ -1,6 +1,6 @@
 import {DIVISIONS} from '../constants/parameters';
 
-const MS_PER_MINUTE = 60000;
+export const MS_PER_MINUTE = 60000;
 
 export function getDivisionBeats(division) {
   return DIVISIONS.find(({value}) => value === division).beats;

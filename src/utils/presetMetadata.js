@@ -7,7 +7,7 @@ export const UNTITLED_NAME = 'Untitled';
 export const splitTags = text => text.split(',');
 
 /** Returns the distinct, non-empty tags in lower case. */
-export function normalizeTags(tags) {
+function normalizeTags(tags) {
   const texts = tags.map(tag =>
     normalizeText(tag.toLowerCase(), LIMITS.maxTagLength),
   );

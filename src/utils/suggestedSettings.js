@@ -4,6 +4,7 @@ import {
   PARAMETERS,
 } from '../constants/parameters';
 import {getAtPath} from './objectPath';
+import {clamp} from './parameterScale';
 
 // A `description` is the result of `audioEngine.decode`. Results map parameter
 // paths to values. docs/sample-analysis.md gives the reasons.
@@ -54,7 +55,7 @@ const DEFAULT_GRAIN_VALUES = Object.fromEntries(
 
 function fitToParameter(path, value, decimalCount) {
   const {min, max} = findParameter(path);
-  return Number(Math.min(Math.max(value, min), max).toFixed(decimalCount));
+  return Number(clamp(value, min, max).toFixed(decimalCount));
 }
 
 /** Returns whether `params` already has all of `values`. */
@@ -118,15 +119,15 @@ function getGrainValues(kind, {startSeconds, endSeconds}) {
 /** Returns what belongs to the sample, which every load sets. */
 export function getSampleValues(description) {
   const {analysis} = description;
-  const getShare = seconds => seconds / analysis.durationSeconds;
+  const getFraction = seconds => seconds / analysis.durationSeconds;
   return {
     sampleKind: 'auto',
     regionStart: fitToParameter(
       'regionStart',
-      getShare(analysis.startSeconds),
+      getFraction(analysis.startSeconds),
       6,
     ),
-    regionEnd: fitToParameter('regionEnd', getShare(analysis.endSeconds), 6),
+    regionEnd: fitToParameter('regionEnd', getFraction(analysis.endSeconds), 6),
     beatCount: analysis.beatCount,
     ...getRootValues(description, analysis.kind),
     ...getPlaybackValues(description, analysis.kind, analysis),
@@ -140,7 +141,7 @@ export function getSampleValues(description) {
 export function getSuggestedValues(description, params) {
   const kind = resolveKind(description, params.sampleKind);
   const [startSeconds, endSeconds] = [params.regionStart, params.regionEnd]
-    .map(share => share * description.analysis.durationSeconds)
+    .map(fraction => fraction * description.analysis.durationSeconds)
     .sort((first, second) => first - second);
   const region = {startSeconds, endSeconds};
   const isRootCorrected = Object.keys(GRAIN_VALUES_BY_KIND).every(

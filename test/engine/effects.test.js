@@ -89,7 +89,7 @@ describe('the reverb', () => {
   }
 
   test('is as dense as Gaussian noise from 40 ms on', () => {
-    // Abel and Huang's echo density: the share of samples beyond one standard
+    // Abel and Huang's echo density: the fraction of samples beyond one standard
     // deviation, relative to the 31.73% of Gaussian noise.
     const densities = [0.04, 0.08, 0.15, 0.5, 1].map(start => {
       const window = sliceSeconds(hall.left, start, start + 0.02);

@@ -1,3 +1,5 @@
+import {createSerialQueue} from '../../../src/utils/createSerialQueue';
+
 const RAW_AUDIO = {
   autoGainControl: false,
   echoCancellation: false,
@@ -10,7 +12,7 @@ const RAW_AUDIO = {
  */
 export function createBrowserInput({node, runInWorklet}) {
   let source = null;
-  let lastChange = Promise.resolve();
+  const enqueue = createSerialQueue();
 
   function disconnect() {
     source?.mediaStream.getTracks().forEach(track => track.stop());
@@ -24,7 +26,7 @@ export function createBrowserInput({node, runInWorklet}) {
     return runInWorklet('openInput');
   }
 
-  async function open() {
+  async function openStream() {
     if (source) {
       return;
     }
@@ -41,12 +43,14 @@ export function createBrowserInput({node, runInWorklet}) {
     }
   }
 
-  function close() {
+  function closeStream() {
     disconnect();
     return runInWorklet('closeInput');
   }
 
   // In order, so that a stream which opens late is still closed.
-  const enqueue = change => () => (lastChange = lastChange.then(change));
-  return {openInput: enqueue(open), closeInput: enqueue(close)};
+  return {
+    openInput: () => enqueue(openStream),
+    closeInput: () => enqueue(closeStream),
+  };
 }

@@ -1,3 +1,5 @@
+import {createSerialQueue} from '../../../src/utils/createSerialQueue';
+
 // Small enough that an AudioWorklet copies one chunk well within a block.
 const CHUNK_BYTE_COUNT = 256 * 1024;
 const TAKE_STORE_INTERVAL_MS = 1000;
@@ -16,7 +18,7 @@ export async function createLoader({
   const runInWorklet = async (name, args) =>
     (await callWorklet('runCommand', [name, args])).value;
   const fileCommandNames = await runInWorklet('listFileCommands');
-  let lastCommand = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   /** Resolves with `{path, content}` for each argument that names a file. */
   async function openInputFiles(args) {
@@ -112,12 +114,6 @@ export async function createLoader({
     const {value, writtenFiles} = await runRemotely(name, args, inputFiles);
     await storeFiles(writtenFiles);
     return value;
-  }
-
-  function enqueueTask(task) {
-    const result = lastCommand.then(task);
-    lastCommand = result.catch(() => {});
-    return result;
   }
 
   return {

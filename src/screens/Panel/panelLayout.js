@@ -15,8 +15,8 @@ const STACKED_CARD_HEADER_MIN_HEIGHT = 362;
 const DENSE_CELL_WIDTH = 64;
 const DENSE_CHIPS_WIDTH = 366;
 
-const SPLIT_DISPLAY_SHARE = 0.44;
-const LANDSCAPE_CARD_SHARE = 0.37;
+const SPLIT_DISPLAY_FRACTION = 0.44;
+const LANDSCAPE_CARD_FRACTION = 0.37;
 
 // A card's columns: five controls, and without a header one more for its title.
 const HEADER_COLUMN_COUNT = 5;
@@ -24,11 +24,14 @@ const HEADERLESS_COLUMN_COUNT = 6;
 
 // The most that one card takes of the Panel: `[width, height]` as fractions.
 const TABLET_CARD_SHARES = {
-  landscape: {primary: [LANDSCAPE_CARD_SHARE, 0.56], secondary: [0.31, 0.39]},
+  landscape: {
+    primary: [LANDSCAPE_CARD_FRACTION, 0.56],
+    secondary: [0.31, 0.39],
+  },
   portrait: {primary: [0.54, 0.3], secondary: [0.44, 0.25]},
   large: {primary: [0.44, 0.3], secondary: [0.3, 0.23]},
 };
-const STACKED_CARD_SHARE = 0.47;
+const STACKED_CARD_FRACTION = 0.47;
 
 function chooseArrangement({layout, scale}, size) {
   const canHold = view =>
@@ -86,14 +89,14 @@ function getGrid(
 
 function getTabletLayout(theme, size, arrangement) {
   const {primary, secondary} = TABLET_CARD_SHARES[arrangement];
-  const getSharedGrid = ([widthShare, heightShare], maxDialSize) =>
+  const getSharedGrid = ([widthFraction, heightFraction], maxDialSize) =>
     getGrid(theme, {
-      width: size.width * widthShare,
-      height: size.height * heightShare,
+      width: size.width * widthFraction,
+      height: size.height * heightFraction,
       maxDialSize,
     });
   return {
-    cardsWidth: size.width * LANDSCAPE_CARD_SHARE,
+    cardsWidth: size.width * LANDSCAPE_CARD_FRACTION,
     grid: getSharedGrid(primary),
     secondaryGrid: {
       ...getSharedGrid(secondary, theme.sizes.knob),
@@ -107,7 +110,7 @@ function getSectionedLayout(theme, size, arrangement) {
   const isStacked = arrangement === 'stacked';
   const splitDisplayWidth = Math.max(
     SPLIT_DISPLAY_MIN_WIDTH * scale,
-    size.width * SPLIT_DISPLAY_SHARE,
+    size.width * SPLIT_DISPLAY_FRACTION,
   );
   const cardsWidth =
     size.width - (arrangement === 'split' ? splitDisplayWidth + spacing.sm : 0);
@@ -124,7 +127,7 @@ function getSectionedLayout(theme, size, arrangement) {
       width: cardsWidth,
       height:
         (size.height - sizes.touchTarget) *
-        (isStacked ? STACKED_CARD_SHARE : 1),
+        (isStacked ? STACKED_CARD_FRACTION : 1),
       hasHeader: size.height >= headerMinHeight * scale,
       rowCount: isSingleRow ? 1 : 2,
     }),

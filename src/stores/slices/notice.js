@@ -1,5 +1,5 @@
 import {createSlice, isAnyOf, nanoid} from '@reduxjs/toolkit';
-import {describeError} from '../../utils/UserError';
+import {getErrorText} from '../../utils/UserError';
 import {editUndone} from './history';
 import {isPatchEdit, patchLoaded} from './patch';
 
@@ -29,7 +29,7 @@ export const {noticeShown, noticeHidden} = noticeSlice.actions;
 
 /** A UserError speaks for itself; any other error is shown as `fallback`. */
 export function errorShown(error, fallback) {
-  return noticeShown({kind: 'error', ...describeError(error, fallback)});
+  return noticeShown({kind: 'error', ...getErrorText(error, fallback)});
 }
 
 export default noticeSlice.reducer;

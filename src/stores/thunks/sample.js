@@ -1,6 +1,6 @@
 import {PICKER_FAILURE, STORAGE_ADVICE} from '../../constants/messages';
 import {createSampleReference} from '../../services/sampleLibrary';
-import {describeError} from '../../utils/UserError';
+import {getErrorText} from '../../utils/UserError';
 import {selectFileImport, selectIsRestored} from '../selectors';
 import {fileImportChanged} from '../slices/sample';
 import {setDecodedSample} from './suggestedSettings';
@@ -17,7 +17,7 @@ function getFailureState(error) {
   const text =
     error.code === 'writeFailed'
       ? STORAGE_FAILURE
-      : describeError(error, STORAGE_FAILURE);
+      : getErrorText(error, STORAGE_FAILURE);
   return {status: 'failed', ...text};
 }
 
@@ -96,7 +96,7 @@ export const pickSample =
       .pickFiles({kind: 'audio', onCopyStart})
       .catch(error => {
         if (!isCancelled()) {
-          const failure = describeError(error, PICKER_FAILURE);
+          const failure = getErrorText(error, PICKER_FAILURE);
           dispatch(fileImportChanged({status: 'failed', ...failure}));
         }
         return [];

@@ -44,7 +44,7 @@ export function createSpeech({seconds = 2, delaySeconds = 0} = {}) {
 
 /**
  * Returns a hit on each eighth note, and on each beat's last sixteenth, which
- * `swing` delays by that share of a sixteenth.
+ * `swing` delays by that fraction of a sixteenth.
  */
 export function createDrumLoop({
   tempoBpm = 120,

@@ -48,7 +48,7 @@ export function measureMaxDifference(first, second) {
 }
 
 /** Returns the largest change from one sample to the next. */
-export function measureMaxStep(samples) {
+function measureMaxStep(samples) {
   return measureMaxDifference(samples.subarray(1), samples.subarray(0, -1));
 }
 

@@ -20,7 +20,7 @@ export const CARRIER_NOTE = 105;
 /** Seven notes, one more than there are voices. */
 export const NOTES = [72, 74, 76, 77, 79, 81, 83];
 
-export const TONE_PARAMS = {
+const TONE_PARAMS = {
   oscLevel: 1,
   volume: 1,
   velocityAmount: 0,

@@ -1,9 +1,9 @@
+import {findInactiveReason} from '../../../src/components/feature/matrix/inactiveRoutes';
 import {
   createAmountScale,
   formatRouteEffect,
 } from '../../../src/components/feature/matrix/routeAmount';
 import {createDefaultParams} from '../../../src/utils/defaultPatch';
-import {findInactiveReason} from '../../../src/utils/inactiveRoutes';
 import {setAtPath} from '../../../src/utils/objectPath';
 
 test.each([

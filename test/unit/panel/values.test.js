@@ -1,16 +1,16 @@
 import {
+  findTypedValueError,
+  formatEditableValue,
+  isUnsignedNumber,
+  parseValue,
+} from '../../../src/components/common/ValueSheet/parseValue';
+import {
   ENGINE_SETTINGS,
   ENVELOPE_STEP_FIELDS,
   findParameter,
   PARAMETERS,
 } from '../../../src/constants/parameters';
 import {formatValue} from '../../../src/utils/formatValue';
-import {
-  findTypedValueError,
-  formatEditableValue,
-  isUnsignedNumber,
-  parseValue,
-} from '../../../src/utils/parseValue';
 
 const NUMERIC_DEFINITIONS = [
   ...PARAMETERS,

@@ -34,7 +34,7 @@ export function useKnobGesture({
 
   const changeNumber = useStableCallback(onChange);
   const setIsDragging = useStableCallback(onDraggingChange);
-  const reset = useStableCallback(onReset);
+  const handleReset = useStableCallback(onReset);
   const handleLongPress = useStableCallback(onLongPress);
 
   useEffect(() => {
@@ -80,7 +80,7 @@ export function useKnobGesture({
       .withTestId(`${label} double tap`)
       .numberOfTaps(2)
       .runOnJS(true)
-      .onStart(reset);
+      .onStart(handleReset);
     const longPress = Gesture.LongPress()
       .withTestId(`${label} long press`)
       .minDuration(LONG_PRESS_MS)
@@ -102,7 +102,7 @@ export function useKnobGesture({
     label,
     position,
     range,
-    reset,
+    handleReset,
     setIsDragging,
   ]);
 

@@ -3,7 +3,7 @@ import {ControlCaption} from '../ControlCaption';
 import {Touchable} from '../Touchable';
 import {useStyles} from './style';
 
-const DIAMETER_SHARE = 0.76;
+const DIAMETER_FRACTION = 0.76;
 
 /** A button with a Knob's footprint and caption; `children` are its face. */
 export function RoundButton({
@@ -19,7 +19,7 @@ export function RoundButton({
   ...props
 }) {
   const styles = useStyles();
-  const diameter = Math.round(size * DIAMETER_SHARE);
+  const diameter = Math.round(size * DIAMETER_FRACTION);
   return (
     <View style={style}>
       <Touchable

@@ -103,7 +103,9 @@ export function Sheet({
     onClose,
   });
   const isOpen = useIsMountedRef();
-  const {scrollRef, contentRef, revealedRef, reveal} = useReveal(layout.height);
+  const {scrollRef, contentRef, revealedRef, scrollToRevealed} = useReveal(
+    layout.height,
+  );
   useBackButton(onClose);
 
   return (
@@ -121,7 +123,7 @@ export function Sheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={isWide ? styles.wideSheet : styles.sheet}
-      onChange={reveal}>
+      onChange={scrollToRevealed}>
       <BottomSheetScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled">

@@ -1,6 +1,6 @@
 import {createContext, useContext, useRef} from 'react';
 
-// Leaves this share of the view above the revealed element.
+// Leaves this fraction of the view above the revealed element.
 const LEADING_FRACTION = 0.4;
 
 export const RevealedRefContext = createContext(null);
@@ -10,16 +10,16 @@ export function useRevealedRef() {
   return useContext(RevealedRefContext);
 }
 
-/** The library allows scrolling only once the sheet is open, so call `reveal` then. */
+/** The library allows scrolling only once the sheet is open, so call `scrollToRevealed` then. */
 export function useReveal(viewHeight) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const revealedRef = useRef(null);
-  const reveal = () =>
+  const scrollToRevealed = () =>
     revealedRef.current?.measureLayout(contentRef.current, (_, y) =>
       scrollRef.current?.scrollTo({
         y: Math.max(0, y - LEADING_FRACTION * viewHeight),
       }),
     );
-  return {scrollRef, contentRef, revealedRef, reveal};
+  return {scrollRef, contentRef, revealedRef, scrollToRevealed};
 }

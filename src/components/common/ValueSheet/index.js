@@ -1,4 +1,7 @@
 import {useForm} from 'react-hook-form';
+import {ButtonRow} from '../ButtonRow';
+import {Sheet} from '../Sheet';
+import {TextField} from '../TextField';
 import {
   findTypedValueError,
   formatEditableValue,
@@ -6,10 +9,7 @@ import {
   getTypedUnitName,
   isUnsignedNumber,
   parseValue,
-} from '../../../utils/parseValue';
-import {ButtonRow} from '../ButtonRow';
-import {Sheet} from '../Sheet';
-import {TextField} from '../TextField';
+} from './parseValue';
 
 // The decimal pad has no minus sign and no letters. Android has no punctuation
 // layout, and shows its text keyboard for that type.

@@ -1,6 +1,6 @@
 // Raises quiet passages, which a linear scale would draw as a flat line.
 const LEVEL_EXPONENT = 0.8;
-const AMPLITUDE_SHARE = 0.47;
+const AMPLITUDE_FRACTION = 0.47;
 // Silence stays visible as a hairline; in points.
 const MIN_AMPLITUDE = 0.4;
 
@@ -19,7 +19,10 @@ export function getOutlinePath(levels, {width, height}) {
   }
   const columnCount = Math.min(levels.length, Math.ceil(width));
   const amplitudes = reduceToColumns(levels, columnCount).map(level =>
-    Math.max(MIN_AMPLITUDE, level ** LEVEL_EXPONENT * AMPLITUDE_SHARE * height),
+    Math.max(
+      MIN_AMPLITUDE,
+      level ** LEVEL_EXPONENT * AMPLITUDE_FRACTION * height,
+    ),
   );
   const getEdge = sign =>
     amplitudes.map((amplitude, column) => {

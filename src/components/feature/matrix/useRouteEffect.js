@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
 import {selectParam, selectParams} from '../../../stores/selectors';
-import {findInactiveReason} from '../../../utils/inactiveRoutes';
+import {findInactiveReason} from './inactiveRoutes';
 import {formatRouteEffect} from './routeAmount';
 
 /** Returns `{effectText, inactiveReason}` of a slot; the reason is null while it works. */

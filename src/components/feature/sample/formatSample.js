@@ -18,8 +18,7 @@ export function formatSampleDetails({frames, sampleRate, channels}) {
   ].join(' · ');
 }
 
-export const formatKind = kind =>
-  formatValue(findParameter('sampleKind'), kind);
+const formatKind = kind => formatValue(findParameter('sampleKind'), kind);
 
 function formatKindDetail(kind, {beatCount, retune, rootNote}) {
   switch (kind) {

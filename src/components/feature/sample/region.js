@@ -8,8 +8,8 @@ import {clamp, clampToRange} from '../../../utils/parameterScale';
 export const MIN_REGION_SECONDS = 0.01;
 
 const BEAT_COUNT = findParameter('beatCount');
-const SHARE_DECIMAL_COUNT = 6;
-// Above the error of a stored share, and below the distance between onsets.
+const FRACTION_DECIMAL_COUNT = 6;
+// Above the error of a stored fraction, and below the distance between onsets.
 const SAME_TIME_SECONDS = 0.001;
 // In points. Beats reach further, so that only a zoomed view leaves the grid.
 const BEAT_SNAP_DISTANCE = 24;
@@ -24,9 +24,9 @@ export function getRegion({durationSeconds}, {regionStart, regionEnd}) {
 }
 
 export function getRegionValues({durationSeconds}, {start, end}) {
-  const getShare = seconds =>
-    Number((seconds / durationSeconds).toFixed(SHARE_DECIMAL_COUNT));
-  return {regionStart: getShare(start), regionEnd: getShare(end)};
+  const getFraction = seconds =>
+    Number((seconds / durationSeconds).toFixed(FRACTION_DECIMAL_COUNT));
+  return {regionStart: getFraction(start), regionEnd: getFraction(end)};
 }
 
 /** The engine plays a synced region in `beatCount` beats, whatever its length. */

@@ -8,7 +8,7 @@ import {useStableCallback} from '../../../hooks/useStableCallback';
  */
 export function useSampleListen({sample, preset, startSeconds, endSeconds}) {
   const {audioEngine, patchSamples, sampleLibrary} = useServices();
-  const play = useStableCallback(source => {
+  const playAudition = useStableCallback(source => {
     let playback = null;
     let isStopped = false;
     const finished = patchSamples.getSamplePath({sample, preset}).then(() => {
@@ -24,5 +24,5 @@ export function useSampleListen({sample, preset, startSeconds, endSeconds}) {
     };
   });
   const path = sampleLibrary.getPath(sample.sha256);
-  return useListen({path, startSeconds, endSeconds, play});
+  return useListen({path, startSeconds, endSeconds, playAudition});
 }

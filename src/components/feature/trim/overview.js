@@ -43,7 +43,7 @@ export function getFileSeconds({sections, failedIndex}) {
 const getSectionCount = overview =>
   Math.ceil(getFileSeconds(overview) / SECTION_SECONDS);
 
-/** Returns the measured share of the file, from 0 to 1. */
+/** Returns the measured fraction of the file, from 0 to 1. */
 export const getProgress = overview =>
   overview.sections.filter(Boolean).length /
   Math.max(1, getSectionCount(overview));

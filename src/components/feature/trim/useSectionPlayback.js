@@ -6,10 +6,10 @@ import {useServices} from '../../../hooks/useServices';
 export function useSectionPlayback(path, startSeconds) {
   const {reader} = useServices().sampleLibrary;
   const [originSeconds, setOriginSeconds] = useState(0);
-  const play = useCallback(
+  const playAudition = useCallback(
     source =>
       reader.playSection(source.path, source.startSeconds, setOriginSeconds),
     [reader],
   );
-  return {...useListen({path, startSeconds, play}), originSeconds};
+  return {...useListen({path, startSeconds, playAudition}), originSeconds};
 }

@@ -1,7 +1,7 @@
 import {PICKER_FAILURE, STORAGE_ADVICE} from '../../../constants/messages';
 import {NotPresetError} from '../../../formats/preset';
 import {removeExtension} from '../../../utils/fileName';
-import {UserError, describeError} from '../../../utils/UserError';
+import {UserError, getErrorText} from '../../../utils/UserError';
 import {errorShown, noticeShown} from '../../slices/notice';
 import {importReportChanged} from '../../slices/presets';
 import {runActivity} from './activity';
@@ -59,7 +59,7 @@ async function importFile(file, addDocument, presetFiles) {
     const preset = await addDocument(document, removeExtension(file.name));
     return {label: file.name, preset, warnings: document.warnings};
   } catch (error) {
-    return {label: file.name, failure: describeError(error, IMPORT_FAILURE)};
+    return {label: file.name, failure: getErrorText(error, IMPORT_FAILURE)};
   }
 }
 

@@ -1,6 +1,6 @@
 import {createStylesHook} from '../../../../hooks/useTheme';
 
-const KEYS_HEIGHT_SHARE = 0.122;
+const KEYS_HEIGHT_FRACTION = 0.122;
 
 export const useStyles = createStylesHook(({layout, sizes, spacing}) => ({
   toolRow: {
@@ -15,7 +15,7 @@ export const useStyles = createStylesHook(({layout, sizes, spacing}) => ({
     height: Math.round(
       Math.min(
         sizes.keysMax,
-        Math.max(sizes.keysMin, layout.height * KEYS_HEIGHT_SHARE),
+        Math.max(sizes.keysMin, layout.height * KEYS_HEIGHT_FRACTION),
       ),
     ),
     flexDirection: 'row',

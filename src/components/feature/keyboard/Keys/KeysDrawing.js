@@ -27,8 +27,8 @@ function getOutline({left, width, height}, radius) {
 const LayerDrawing = memo(function Drawing({keys, size, inset}) {
   const {colors, sizes} = useTheme();
   const id = useSvgId();
-  const [{isBlack, height: heightShare}] = keys;
-  const height = heightShare * size.height;
+  const [{isBlack, height: heightFraction}] = keys;
+  const height = heightFraction * size.height;
   const getPath = pathInset =>
     keys
       .map(key =>

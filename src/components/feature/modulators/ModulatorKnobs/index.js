@@ -18,7 +18,10 @@ function getKnobSize(theme) {
   return isTall && !hasNarrowControls(theme) ? sizes.knob : sizes.knobMin;
 }
 
-/** A row of knobs in the colour of `source`, below an optional `toolbar`. `actions` are RoundButtons' props, with an `icon`. */
+/**
+ * A row of knobs in the colour of `source`, below an optional `toolbar`.
+ * `actions` are RoundButtons' props, with an `icon`.
+ */
 export function ModulatorKnobs({source, paths, actions = [], toolbar}) {
   const styles = useStyles();
   const theme = useTheme();

@@ -11,7 +11,8 @@ const roundToHundredths = value => Math.round(value * 100) / 100;
 /**
  * Lays equal steps out in a view of `size`, scrolled by `scrollX` where they
  * overflow. From the top: the numbers and loop flags, the bars, the times and
- * the curve handle, and an overview if the steps overflow. The result holds only numbers, so a worklet can capture it.
+ * the curve handle, and an overview if the steps overflow. The result holds
+ * only numbers, so a worklet can capture it.
  */
 export function createStepGeometry({size, sizes, stepCount, scrollX}) {
   const viewportWidth = size.width - 2 * sizes.graphInset;

@@ -20,10 +20,10 @@ export function StepOverview({envelope, geometry, onScroll}) {
       geometry.overviewHeight - spacing.xs,
     ),
   };
-  const pitch = viewportWidth / steps.length;
-  const zoom = stepWidth / pitch;
+  const overviewStepWidth = viewportWidth / steps.length;
+  const zoom = stepWidth / overviewStepWidth;
   const points = [{level: 0}, ...steps].map(({level}, index) => [
-    index * pitch,
+    index * overviewStepWidth,
     spacing.xs + (1 - level) * (size.height - 2 * spacing.xs),
   ]);
 
@@ -57,8 +57,8 @@ export function StepOverview({envelope, geometry, onScroll}) {
               style={[
                 styles.loop,
                 {
-                  left: loopStart * pitch,
-                  width: (loopEnd + 1 - loopStart) * pitch,
+                  left: loopStart * overviewStepWidth,
+                  width: (loopEnd + 1 - loopStart) * overviewStepWidth,
                 },
               ]}
             />

@@ -6,7 +6,7 @@ import {formatValue} from '../../../../utils/formatValue';
 import {EnumSheet} from '../../../common/EnumSheet';
 import {RoundButton} from '../../../common/RoundButton';
 
-const GLYPH_SHARE = 0.46;
+const GLYPH_FRACTION = 0.46;
 
 // Paths in a 24-unit square, by option value.
 const GLYPHS = {
@@ -35,7 +35,7 @@ export function OptionButton({path, color, size, ...props}) {
   const {options} = definition;
   const index = options.findIndex(option => option.value === value);
   const valueText = formatValue(definition, value);
-  const glyphSize = size * GLYPH_SHARE;
+  const glyphSize = size * GLYPH_FRACTION;
   return (
     <RoundButton
       label={`${definition.label}: ${valueText}`}

@@ -2,10 +2,10 @@ import {useTheme} from '../../../../hooks/useTheme';
 import {GrainClouds} from '.';
 import {scatterGrain} from './cloudShape';
 
-// An injected grain has no part in a sample; its streak has this share of the width.
-const INJECTED_SPAN_SHARE = 0.1;
-// An octave's offset takes at most this share of the picture's height.
-const HEIGHT_SHARE = 0.26;
+// An injected grain has no part in a sample; its streak has this fraction of the width.
+const INJECTED_SPAN_FRACTION = 0.1;
+// An octave's offset takes at most this fraction of the picture's height.
+const HEIGHT_FRACTION = 0.26;
 // Low, because the voices' clouds overlap here.
 const STREAK_COUNT = 18;
 
@@ -18,11 +18,11 @@ export function SourceGrains({size: {width, height}}) {
         ? grain.startPosition * width
         : scatterGrain(grain) * width,
     getY: () => height / 2,
-    getSpan: grain => (grain.length || INJECTED_SPAN_SHARE) * width,
+    getSpan: grain => (grain.length || INJECTED_SPAN_FRACTION) * width,
   };
   return (
     <GrainClouds
-      heightScale={Math.min(1, (HEIGHT_SHARE * height) / sizes.grainOctave)}
+      heightScale={Math.min(1, (HEIGHT_FRACTION * height) / sizes.grainOctave)}
       streakCount={STREAK_COUNT}
       createProjection={() => projection}
     />

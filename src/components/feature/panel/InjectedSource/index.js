@@ -7,7 +7,7 @@ import {GradientStroke} from '../../../common/GradientStroke';
 import {SourceGrains} from '../GrainClouds/SourceGrains';
 
 const CYCLE_COUNT = 4;
-const AMPLITUDE_SHARE = 0.36;
+const AMPLITUDE_FRACTION = 0.36;
 
 /** The amounts that feed the grains or, when none does, the direct levels. */
 export function selectGeneratorMix(state) {
@@ -29,7 +29,7 @@ export function GeneratorPlot({size}) {
   const points = getInjectedLevels(mix, CYCLE_COUNT).map(
     (level, index, {length}) => {
       const x = (index / (length - 1)) * size.width;
-      const y = (0.5 - level * AMPLITUDE_SHARE) * size.height;
+      const y = (0.5 - level * AMPLITUDE_FRACTION) * size.height;
       return `${x.toFixed(1)} ${y.toFixed(1)}`;
     },
   );

@@ -3,7 +3,7 @@ import {clamp} from '../../../../utils/parameterScale';
 
 // How far past a row's edge, in rows, a finger goes before its note steps.
 const ROW_HYSTERESIS = 0.12;
-// The share of a ring's pressure that remains after each status poll.
+// The fraction of a ring's pressure that remains after each status poll.
 const PRESSURE_DECAY = 0.92;
 const MIN_PRESSURE = 0.01;
 

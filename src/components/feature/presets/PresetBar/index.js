@@ -33,11 +33,11 @@ function useRefreshOnForeground() {
 function SaveButton() {
   const dispatch = useDispatch();
   const {layout, sizes} = useTheme();
-  const save = () => dispatch(savePreset());
+  const handlePress = () => dispatch(savePreset());
   return layout.width < sizes.narrowBarWidth ? (
-    <IconButton icon={Save} label="Save" tone="accent" onPress={save} />
+    <IconButton icon={Save} label="Save" tone="accent" onPress={handlePress} />
   ) : (
-    <Button title="Save" variant="primary" onPress={save} />
+    <Button title="Save" variant="primary" onPress={handlePress} />
   );
 }
 

@@ -61,7 +61,7 @@ function MetadataSheet({
   children,
 }) {
   const isWriting = useSelector(selectIsWriting);
-  const submit = form.handleSubmit(values => onSubmit(getFields(values)));
+  const submitForm = form.handleSubmit(values => onSubmit(getFields(values)));
   return (
     <Sheet title={title} isPersistent onClose={onClose}>
       {message && <Typography tone="textSecondary">{message}</Typography>}
@@ -76,7 +76,7 @@ function MetadataSheet({
           }}
           autoCorrect={false}
           enterKeyHint="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
       ))}
       {children}
@@ -87,7 +87,7 @@ function MetadataSheet({
             title: isWriting ? 'Saving…' : submitTitle,
             variant: 'primary',
             isDisabled: isWriting,
-            onPress: submit,
+            onPress: submitForm,
           },
         ]}
       />

@@ -29,13 +29,13 @@ const ACTIVITY_LABELS = {
   list: 'Reading',
 };
 
-function describePreset(preset) {
+function formatPresetCaption(preset) {
   return preset
     ? formatTags([preset.bank, ...preset.tags.slice(0, 1)])
     : 'Not saved';
 }
 
-function describeActivity(name, {completedCount, totalCount}) {
+function formatActivityCaption(name, {completedCount, totalCount}) {
   return totalCount > 1
     ? `${ACTIVITY_LABELS[name]} ${completedCount + 1} of ${totalCount}`
     : `${ACTIVITY_LABELS[name]}…`;
@@ -65,7 +65,7 @@ export function PresetSelector() {
   const activities = useSelector(state => state.presets.activities);
   const [activity, progress] = Object.entries(activities).pop() ?? [];
   const name = preset?.name ?? UNTITLED_NAME;
-  const idleCaption = isLoading ? 'Loading…' : describePreset(preset);
+  const idleCaption = isLoading ? 'Loading…' : formatPresetCaption(preset);
   return (
     <View style={styles.selector}>
       <View style={styles.pill} />
@@ -88,7 +88,7 @@ export function PresetSelector() {
             variant="caption"
             tone={activity ? 'textActive' : 'textSecondary'}
             numberOfLines={1}>
-            {activity ? describeActivity(activity, progress) : idleCaption}
+            {activity ? formatActivityCaption(activity, progress) : idleCaption}
           </Typography>
         </View>
       </Touchable>

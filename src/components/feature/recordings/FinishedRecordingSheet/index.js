@@ -11,25 +11,31 @@ import {useLoadRecording} from '../useLoadRecording';
 function RecordingSheet({recording}) {
   const dispatch = useDispatch();
   const loadRecording = useLoadRecording();
-  const close = () => dispatch(recordingsChanged({finishedRecording: null}));
-  const share = () => {
-    close();
+  const closeSheet = () =>
+    dispatch(recordingsChanged({finishedRecording: null}));
+  const shareAndClose = () => {
+    closeSheet();
     dispatch(shareRecording(recording));
   };
-  const load = () => {
-    close();
+  const loadAndClose = () => {
+    closeSheet();
     loadRecording(recording);
   };
   return (
-    <Sheet title="Recording saved" onClose={close}>
+    <Sheet title="Recording saved" onClose={closeSheet}>
       <RecordingRow recording={recording} />
       <Typography variant="detail" tone="textSecondary">
         It stays in Settings, under Recordings, until you delete it.
       </Typography>
       <ButtonRow
         buttons={[
-          {title: 'Use as sample', onPress: load},
-          {title: 'Share WAV', icon: Share, variant: 'primary', onPress: share},
+          {title: 'Use as sample', onPress: loadAndClose},
+          {
+            title: 'Share WAV',
+            icon: Share,
+            variant: 'primary',
+            onPress: shareAndClose,
+          },
         ]}
       />
     </Sheet>

@@ -11,7 +11,7 @@ import {getRegion, MIN_REGION_SECONDS} from '../region';
 import {SettingRow} from '../SettingRow';
 import {useStyles} from './style';
 
-function describeTempo(state, analysis, clockBpm) {
+function formatTempoDetail(state, analysis, clockBpm) {
   const params = selectParams(state);
   const {start, end} = getRegion(analysis, params);
   const regionSeconds = Math.max(end - start, MIN_REGION_SECONDS);
@@ -30,7 +30,9 @@ export function BeatCountRow({analysis}) {
   const openSheet = useOpenSheet();
   const {definition, value, setValue} = useParameter('beatCount');
   const clockBpm = useEngineStatusValue(status => Math.round(status.tempoBpm));
-  const detail = useSelector(state => describeTempo(state, analysis, clockBpm));
+  const detail = useSelector(state =>
+    formatTempoDetail(state, analysis, clockBpm),
+  );
   return (
     <SettingRow isFirst title={definition.label} detail={detail}>
       <Stepper

@@ -3,7 +3,7 @@ import {Icon} from '../../../common/Icon';
 import {Typography} from '../../../common/Typography';
 import {useStyles} from './style';
 
-/** Stands in the place of the waveform. */
+/** Replaces the waveform. */
 export function RecorderMessage({icon, title, detail}) {
   const styles = useStyles();
   return (

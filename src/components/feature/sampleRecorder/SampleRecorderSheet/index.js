@@ -105,7 +105,7 @@ function RecorderContent() {
   );
 }
 
-function OpenSheet() {
+function RecorderSheet() {
   const dispatch = useDispatch();
   const isAppActive = useIsAppActive();
   const isIdle = useSelector(state => state.sampleRecorder.status === 'idle');
@@ -130,5 +130,5 @@ function OpenSheet() {
 /** Opened by RecordSampleButton. The input is open for as long as it is. */
 export function SampleRecorderSheet() {
   const isOpen = useSelector(state => state.sampleRecorder.isOpen);
-  return isOpen && <OpenSheet />;
+  return isOpen && <RecorderSheet />;
 }

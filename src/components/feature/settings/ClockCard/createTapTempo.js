@@ -1,7 +1,8 @@
 import {ENGINE_SETTINGS} from '../../../../constants/parameters';
+import {MS_PER_MINUTE} from '../../../../utils/divisions';
+import {clamp} from '../../../../utils/parameterScale';
 
 const {min: MIN_TEMPO_BPM, max: MAX_TEMPO_BPM} = ENGINE_SETTINGS.tempoBpm;
-const MS_PER_MINUTE = 60000;
 const MAX_TAP_COUNT = 8;
 // An interval this far from the average is a pause, or another tempo.
 const MAX_INTERVAL_RATIO = 1.5;
@@ -31,6 +32,6 @@ export function createTapTempo() {
     }
     timesMs = [...timesMs, timeMs].slice(-MAX_TAP_COUNT);
     const tempoBpm = Math.round(MS_PER_MINUTE / getMeanIntervalMs(timesMs));
-    return Math.min(Math.max(tempoBpm, MIN_TEMPO_BPM), MAX_TEMPO_BPM);
+    return clamp(tempoBpm, MIN_TEMPO_BPM, MAX_TEMPO_BPM);
   };
 }

@@ -10,7 +10,7 @@ import {useSetting} from '../../../../hooks/useSetting';
 import {selectTuningTable} from '../../../../stores/selectors';
 import {tuningTableChanged} from '../../../../stores/slices/tuning';
 import {pickTuningTable} from '../../../../stores/thunks/tuning';
-import {describeError} from '../../../../utils/UserError';
+import {getErrorText} from '../../../../utils/UserError';
 import {Button} from '../../../common/Button';
 import {Card} from '../../../common/Card';
 import {SegmentedControl} from '../../../common/SegmentedControl';
@@ -58,7 +58,7 @@ export function TuningCard() {
   const loadTable = () => {
     setFailure(null);
     dispatch(pickTuningTable()).catch(error =>
-      setFailure(describeError(error, PICKER_FAILURE)),
+      setFailure(getErrorText(error, PICKER_FAILURE)),
     );
   };
   const clearTable = () => {

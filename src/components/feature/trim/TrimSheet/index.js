@@ -35,9 +35,9 @@ function TrimOffer({file}) {
   const advice = layout.isCompact
     ? 'Drag to choose a section.'
     : 'Load its start, or drag to another section. Your file stays as it is.';
-  const decline = () => dispatch(dismissSampleImport());
+  const declineOffer = () => dispatch(dismissSampleImport());
   return (
-    <Sheet title="Trim this sample?" onClose={decline}>
+    <Sheet title="Trim this sample?" onClose={declineOffer}>
       <Typography variant="detail" tone="textSecondary">
         {`“${file.name}” is longer than ${MAX_LENGTH}. ${advice}`}
       </Typography>
@@ -52,7 +52,7 @@ function TrimOffer({file}) {
       </View>
       <ButtonRow
         buttons={[
-          {title: 'Cancel', onPress: decline},
+          {title: 'Cancel', onPress: declineOffer},
           {
             title: `Trim to ${MAX_LENGTH}`,
             variant: 'primary',

@@ -1,4 +1,4 @@
-import {getAtPath} from './objectPath';
+import {getAtPath} from '../../../utils/objectPath';
 
 const SYNC_PATHS = {
   delayTimeMs: 'delaySync',

@@ -1,5 +1,5 @@
-import {formatValue, WAVEFORM_NAMES} from './formatValue';
-import {formatNoteName, parseNoteName} from './noteName';
+import {formatValue, WAVEFORM_NAMES} from '../../../utils/formatValue';
+import {formatNoteName, parseNoteName} from '../../../utils/noteName';
 
 const QUANTITY = /^([+-]?(?:\d+\.?\d*|\.\d+))(.*)$/;
 // "1,000" and "1.000" are a thousand in some locales. The app itself writes
