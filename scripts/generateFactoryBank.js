@@ -5,9 +5,9 @@
 const {createHash} = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
+const {getSamplePath, PRESET_DIRECTORY} = require('./lib/bundledFiles');
 const {PROJECT_DIRECTORY} = require('./lib/paths');
 const {requireSource} = require('./lib/requireSource');
-const {PRESET_DIRECTORY, SAMPLE_DIRECTORY} = require('./stageAssets');
 
 const {readPreset} = requireSource('src/formats/preset/index.js');
 const {getArtworkTraits} = requireSource('src/utils/presetArtwork.js');
@@ -19,19 +19,42 @@ const INDEX_PATH = path.join(
 // STREAMINFO packs rate (20 bits), channels - 1 (3), depth (5) and frames (36).
 const FLAC_FORMAT_OFFSET = 18;
 
-function readBundledSample({bundled, fileName}) {
-  if (!bundled?.endsWith('.flac')) {
-    throw new Error('<sample> must name a FLAC file in its bundled attribute');
-  }
-  const bytes = fs.readFileSync(path.join(SAMPLE_DIRECTORY, bundled));
+function readFlacHeader(bytes) {
   const fields = bytes.readBigUInt64BE(FLAC_FORMAT_OFFSET);
   return {
-    sha256: createHash('sha256').update(bytes).digest('hex'),
-    fileName,
-    format: 'flac',
     sampleRate: Number(fields / 2n ** 44n),
     channels: Number((fields / 2n ** 41n) % 8n) + 1,
     frames: Number(fields % 2n ** 36n),
+  };
+}
+
+// Offsets count from a chunk's id, which its byte count follows.
+function readWavHeader(bytes) {
+  const formatChunk = bytes.subarray(bytes.indexOf('fmt '));
+  const dataChunk = bytes.subarray(bytes.indexOf('data'));
+  const bytesPerFrame = formatChunk.readUInt16LE(20);
+  return {
+    sampleRate: formatChunk.readUInt32LE(12),
+    channels: formatChunk.readUInt16LE(10),
+    frames: dataChunk.readUInt32LE(4) / bytesPerFrame,
+  };
+}
+
+const HEADER_READERS = {flac: readFlacHeader, wav: readWavHeader};
+
+function readBundledSample({bundled, fileName}) {
+  const format = path.extname(bundled ?? '').slice(1);
+  if (!HEADER_READERS[format]) {
+    throw new Error(
+      '<sample> must name a FLAC or WAV file in its bundled attribute',
+    );
+  }
+  const bytes = fs.readFileSync(getSamplePath(bundled));
+  return {
+    sha256: createHash('sha256').update(bytes).digest('hex'),
+    fileName,
+    format,
+    ...HEADER_READERS[format](bytes),
   };
 }
 

@@ -6,7 +6,7 @@
  */
 const fs = require('node:fs');
 const path = require('node:path');
-const {PRESET_DIRECTORY, SAMPLE_DIRECTORY} = require('./lib/bundledFiles');
+const {getSamplePath, PRESET_DIRECTORY} = require('./lib/bundledFiles');
 const {PROJECT_DIRECTORY} = require('./lib/paths');
 
 const FONT_DIRECTORY = path.join(
@@ -28,9 +28,9 @@ const BUNDLED_SAMPLE_PATTERN = /<sample\s[^>]*?\bbundled="([^"]+)"/;
 function findBundledSampleName(presetPath) {
   const xml = fs.readFileSync(presetPath, 'utf8');
   const sampleName = BUNDLED_SAMPLE_PATTERN.exec(xml)?.[1];
-  if (sampleName && !fs.existsSync(path.join(SAMPLE_DIRECTORY, sampleName))) {
+  if (sampleName && !fs.existsSync(getSamplePath(sampleName))) {
     throw new Error(
-      `${presetPath}: bundled sample "${sampleName}" is not in ${SAMPLE_DIRECTORY}`,
+      `${presetPath}: bundled sample "${sampleName}" is not at ${getSamplePath(sampleName)}`,
     );
   }
   return sampleName;
@@ -65,8 +65,10 @@ function stageAssets(outputDirectory, presetDirectory = PRESET_DIRECTORY) {
     presetNames,
     getPresetPath,
   );
-  stageDirectory(path.join(outputDirectory, 'samples'), sampleNames, name =>
-    path.join(SAMPLE_DIRECTORY, name),
+  stageDirectory(
+    path.join(outputDirectory, 'samples'),
+    sampleNames,
+    getSamplePath,
   );
 }
 
@@ -79,9 +81,4 @@ if (require.main === module) {
   stageAssets(outputDirectory);
 }
 
-module.exports = {
-  PRESET_DIRECTORY,
-  SAMPLE_DIRECTORY,
-  stageAssets,
-  FONT_FILE_NAMES: Object.keys(FONT_SOURCES),
-};
+module.exports = {stageAssets, FONT_FILE_NAMES: Object.keys(FONT_SOURCES)};

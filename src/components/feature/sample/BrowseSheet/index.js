@@ -7,6 +7,7 @@ import FACTORY_PRESETS from '../../../../resource/factoryBank.json';
 import {selectSample} from '../../../../stores/selectors';
 import {loadRecordingAsSample} from '../../../../stores/thunks/recordings';
 import {loadBundledSample, pickSample} from '../../../../stores/thunks/sample';
+import {removeExtension} from '../../../../utils/fileName';
 import {Button} from '../../../common/Button';
 import {Sheet} from '../../../common/Sheet';
 import {Typography} from '../../../common/Typography';
@@ -38,7 +39,7 @@ function UseButton({name, isInUse = false, onPress}) {
 
 function BundledRow({sample, onUse}) {
   const styles = useStyles();
-  const title = sample.fileName.replace(/\.flac$/, '');
+  const title = removeExtension(sample.fileName);
   const isInUse = useSelector(
     state => selectSample(state)?.sha256 === sample.sha256,
   );

@@ -10,7 +10,12 @@ import {useStyles} from './style';
 
 const CREDITS = [
   {
-    name: 'Factory recordings',
+    name: 'Cello and flute recordings',
+    detail:
+      'Cello by flcellogrl, flute from VSCO 2 by Versilian Studios, as edited for tonejs-instruments by Nicholaus Brosowsky. CC BY 3.0 (creativecommons.org/licenses/by/3.0).',
+  },
+  {
+    name: 'Other factory recordings',
     detail: 'From Sonic Pi. CC0 1.0 (public domain).',
   },
   {
