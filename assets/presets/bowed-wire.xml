@@ -6,7 +6,7 @@
   -->
   <name>Bowed Wire</name>
   <author>Sirocco</author>
-  <tags><tag>keys</tag><tag>designer</tag><tag>mpe</tag><tag>lead</tag></tags>
+  <tags><tag>lead</tag><tag>designer</tag><tag>mpe</tag></tags>
   <params>
     <rootNote>55</rootNote>
     <grainRate>60</grainRate>
@@ -17,14 +17,16 @@
     <rateRandom>0.5</rateRandom>
     <grainLevel>0.45</grainLevel>
     <oscShape>0.67</oscShape>
-    <oscLevel>0.42</oscLevel>
-    <noiseColor>0.2</noiseColor>
+    <oscLevel>0.44</oscLevel>
+    <noiseColor>0.1</noiseColor>
     <reverbMix>0.3</reverbMix>
     <reverbSize>0.6</reverbSize>
     <rootCents>-3</rootCents>
-    <volume>0.48</volume>
+    <chorusMix>0.2</chorusMix>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>0.4</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="2100" resonance="0.18" poles="2"/>
+      <filter type="lp" cutoff="3800" resonance="0.18" poles="2"/>
       <filter type="hp" cutoff="170" resonance="0.25" poles="2"/>
     </filters>
     <envelopes>
@@ -47,16 +49,17 @@
     </lfos>
   </params>
   <modSlots>
-    <modSlot source="env2" destination="noiseToGrain" amount="18"/>
+    <modSlot source="env2" destination="noiseToGrain" amount="26"/>
     <modSlot source="lfo1" destination="fineTuneCents" amount="5"/>
     <modSlot source="noteNumber" destination="filters.0.cutoff" amount="36"/>
-    <modSlot source="pressure" destination="filters.0.cutoff" amount="20"/>
-    <modSlot source="pressure" destination="oscLevel" amount="22"/>
+    <modSlot source="noteNumber" destination="filters.1.cutoff" amount="25"/>
+    <modSlot source="modwheel" destination="noiseToGrain" amount="36"/>
+    <modSlot source="modwheel" destination="grainLevel" amount="40"/>
+    <modSlot source="pressure" destination="filters.0.cutoff" amount="16"/>
+    <modSlot source="pressure" destination="oscLevel" amount="13"/>
     <modSlot source="pressure" destination="lfos.0.rateHz" amount="2"/>
     <modSlot source="timbre" destination="filters.1.cutoff" amount="14"/>
     <modSlot source="timbre" destination="filters.0.resonance" amount="25"/>
-    <modSlot source="modwheel" destination="noiseToGrain" amount="35"/>
-    <modSlot source="modwheel" destination="grainLevel" amount="40"/>
   </modSlots>
   <sample bundled="loop_drone_g_97.flac" fileName="Drone in G.flac"/>
 </preset>

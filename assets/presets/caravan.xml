@@ -11,10 +11,10 @@
     <rootNote>71</rootNote>
     <grainRate>60</grainRate>
     <length>70</length>
-    <position>0.37</position>
+    <position>0.74</position>
     <panRandom>0.5</panRandom>
     <oscShape>0.9</oscShape>
-    <oscToGrain>0.45</oscToGrain>
+    <oscToGrain>1</oscToGrain>
     <pitchQuantizeScale>octaves</pitchQuantizeScale>
     <delayMix>0.22</delayMix>
     <delaySync>true</delaySync>
@@ -22,9 +22,13 @@
     <reverbMix>0.22</reverbMix>
     <rootCents>-5</rootCents>
     <grainLevel>0.83</grainLevel>
-    <volume>0.96</volume>
+    <volume>0.83</volume>
+    <drive>0.2</drive>
+    <regionEnd>0.5</regionEnd>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>6.9</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="1000" resonance="0.3" poles="4"/>
+      <filter type="lp" cutoff="1600" resonance="0.3" poles="4"/>
       <filter enabled="false"/>
     </filters>
     <envelopes>

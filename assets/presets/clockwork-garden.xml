@@ -24,9 +24,12 @@
     <reverbMix>0.28</reverbMix>
     <rootCents>-4</rootCents>
     <grainLevel>0.86</grainLevel>
-    <volume>0.15</volume>
+    <volume>0.12</volume>
+    <drive>0.15</drive>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>6.9</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="1200" resonance="0.3" poles="2"/>
+      <filter type="lp" cutoff="1700" resonance="0.3" poles="2"/>
       <filter enabled="false"/>
     </filters>
     <envelopes>
@@ -60,11 +63,11 @@
     </envelopes>
   </params>
   <modSlots>
-    <modSlot source="env2" destination="volume" amount="85"/>
-    <modSlot source="env3" destination="oscLevel" amount="45"/>
+    <modSlot source="env2" destination="volume" amount="70"/>
+    <modSlot source="env3" destination="oscLevel" amount="100"/>
     <modSlot source="env3" destination="filters.0.cutoff" amount="12"/>
     <modSlot source="env4" destination="filters.0.cutoff" amount="18"/>
-    <modSlot source="env4" destination="oscToGrain" amount="45"/>
+    <modSlot source="env4" destination="oscToGrain" amount="100"/>
     <modSlot source="env4" destination="pan" amount="-25"/>
     <modSlot source="env3" destination="pan" amount="25"/>
     <modSlot source="modwheel" destination="pitchRandom" amount="78"/>

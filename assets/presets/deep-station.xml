@@ -12,24 +12,27 @@
     <rootCents>-28</rootCents>
     <grainRate>14</grainRate>
     <length>900</length>
-    <position>0.35</position>
-    <positionRandom>0.3</positionRandom>
+    <position>0.5</position>
+    <positionRandom>0.56</positionRandom>
     <pitchRandom>12</pitchRandom>
     <pitchQuantizeScale>fifths</pitchQuantizeScale>
-    <grainPitch>-12</grainPitch>
     <grainAlign>false</grainAlign>
     <panRandom>0.8</panRandom>
     <rateRandom>0.6</rateRandom>
     <noiseColor>-0.9</noiseColor>
-    <noiseToGrain>0.12</noiseToGrain>
+    <noiseToGrain>0.22</noiseToGrain>
     <reverbMix>0.45</reverbMix>
     <reverbSize>0.95</reverbSize>
     <reverbDamping>0.7</reverbDamping>
     <grainLevel>0.87</grainLevel>
-    <volume>0.95</volume>
+    <drive>0.2</drive>
+    <regionStart>0.08</regionStart>
+    <regionEnd>0.62</regionEnd>
+    <reverbLowCutHz>80</reverbLowCutHz>
+    <sampleGainDb>5.3</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="2400" resonance="0.3" poles="2"/>
-      <filter enabled="false"/>
+      <filter type="lp" cutoff="3400" resonance="0.3" poles="2"/>
+      <filter type="hp" cutoff="60" resonance="0" poles="2"/>
     </filters>
     <envelopes>
       <envelope loopStart="1" loopEnd="1">
@@ -48,7 +51,7 @@
     <modSlot source="lfo1" destination="filters.0.cutoff" amount="10"/>
     <modSlot source="modwheel" destination="length" amount="-46"/>
     <modSlot source="modwheel" destination="grainRate" amount="10"/>
-    <modSlot source="pressure" destination="noiseToGrain" amount="60"/>
+    <modSlot source="pressure" destination="noiseToGrain" amount="73"/>
   </modSlots>
   <sample bundled="ambi_haunted_hum.flac" fileName="Haunted hum.flac"/>
 </preset>

@@ -19,19 +19,21 @@
     <levelRandom>0.35</levelRandom>
     <pitchRandom>12</pitchRandom>
     <pitchQuantizeScale>octaves</pitchQuantizeScale>
-    <oscShape>0.6</oscShape>
-    <oscToGrain>0.16</oscToGrain>
+    <oscShape>0.66</oscShape>
+    <oscToGrain>0.5</oscToGrain>
     <delayMix>0.14</delayMix>
     <delaySync>true</delaySync>
     <delayFeedback>0.45</delayFeedback>
     <reverbMix>0.42</reverbMix>
     <reverbSize>0.75</reverbSize>
-    <reverbDamping>0.35</reverbDamping>
-    <rootCents>-4</rootCents>
-    <volume>0.74</volume>
+    <reverbDamping>0.25</reverbDamping>
+    <rootCents>-6</rootCents>
+    <chorusMix>0.25</chorusMix>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>5.7</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="3200" resonance="0.2" poles="4"/>
-      <filter type="hp" cutoff="70" resonance="0" poles="2"/>
+      <filter type="lp" cutoff="6500" resonance="0.2" poles="2"/>
+      <filter type="hp" cutoff="190" resonance="0" poles="2"/>
     </filters>
     <envelopes>
       <envelope loopStart="1" loopEnd="1">
@@ -58,13 +60,14 @@
     <modSlot source="env2" destination="position" amount="16"/>
     <modSlot source="lfo1" destination="grainRate" amount="12"/>
     <modSlot source="lfo2" destination="shape" amount="18"/>
-    <modSlot source="env2" destination="filters.0.cutoff" amount="9"/>
+    <modSlot source="env2" destination="filters.0.cutoff" amount="6"/>
+    <modSlot source="noteNumber" destination="filters.1.cutoff" amount="45"/>
     <modSlot source="modwheel" destination="shape" amount="-45"/>
     <modSlot source="modwheel" destination="delayMix" amount="25"/>
-    <modSlot source="modwheel" destination="filters.0.cutoff" amount="14"/>
-    <modSlot source="pressure" destination="filters.0.cutoff" amount="18"/>
+    <modSlot source="modwheel" destination="filters.0.cutoff" amount="10"/>
+    <modSlot source="pressure" destination="filters.0.cutoff" amount="14"/>
     <modSlot source="pressure" destination="grainLevel" amount="15"/>
-    <modSlot source="timbre" destination="oscToGrain" amount="20"/>
+    <modSlot source="timbre" destination="oscToGrain" amount="39"/>
   </modSlots>
   <sample bundled="ambi_glass_rub.flac" fileName="Rubbed glass.flac"/>
 </preset>

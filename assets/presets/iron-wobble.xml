@@ -6,19 +6,22 @@
   -->
   <name>Iron Wobble</name>
   <author>Sirocco</author>
-  <tags><tag>bass</tag><tag>synced</tag></tags>
+  <tags><tag>bass</tag><tag>synced</tag><tag>mono</tag></tags>
   <params>
     <rootNote>24</rootNote>
     <grainRate>32</grainRate>
     <length>130</length>
     <position>0.2</position>
-    <oscPitch>0</oscPitch>
-    <oscLevel>0.25</oscLevel>
+    <oscLevel>0.46</oscLevel>
     <velocityAmount>0.3</velocityAmount>
     <rootCents>-7</rootCents>
-    <volume>0.52</volume>
+    <voiceMode>mono</voiceMode>
+    <glideMs>25</glideMs>
+    <drive>0.5</drive>
+    <oscShape>0.2</oscShape>
+    <sampleGainDb>5.3</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="620" resonance="0.4" poles="4"/>
+      <filter type="lp" cutoff="900" resonance="0.4" poles="4"/>
       <filter enabled="false"/>
     </filters>
     <envelopes>
@@ -31,7 +34,7 @@
       </envelope>
     </envelopes>
     <lfos>
-      <lfo sync="true" division="1/8" retrigger="true" phase="0.75"/>
+      <lfo phase="0.75" division="1/8" sync="true" retrigger="true"/>
     </lfos>
   </params>
   <modSlots>

@@ -8,26 +8,30 @@
   <author>Sirocco</author>
   <tags><tag>keys</tag><tag>pluck</tag></tags>
   <params>
-    <rootNote>78</rootNote>
+    <rootNote>66</rootNote>
     <grainRate>5.3</grainRate>
-    <length>420</length>
+    <length>330</length>
     <shape>0</shape>
-    <position>0.3</position>
-    <positionRandom>0.2</positionRandom>
+    <position>0.02</position>
+    <positionRandom>0.04</positionRandom>
     <panRandom>0.7</panRandom>
     <rateRandom>0.35</rateRandom>
     <levelRandom>0.3</levelRandom>
     <pitchQuantizeScale>pentatonic</pitchQuantizeScale>
-    <oscShape>0.33</oscShape>
-    <oscToGrain>0.35</oscToGrain>
+    <oscShape>0.52</oscShape>
+    <oscToGrain>1</oscToGrain>
     <delayMix>0.22</delayMix>
     <delayTimeMs>280</delayTimeMs>
     <reverbMix>0.3</reverbMix>
-    <rootCents>-4</rootCents>
-    <volume>0.95</volume>
+    <rootCents>-6</rootCents>
+    <volume>0.92</volume>
+    <drive>0.1</drive>
+    <grainLevel>1</grainLevel>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>6</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="5200" resonance="0" poles="2"/>
-      <filter enabled="false"/>
+      <filter type="lp" cutoff="7500" resonance="0" poles="2"/>
+      <filter type="hp" cutoff="190" resonance="0" poles="4"/>
     </filters>
     <envelopes>
       <envelope loopStart="1" loopEnd="1">
@@ -40,6 +44,7 @@
     </envelopes>
   </params>
   <modSlots>
+    <modSlot source="noteNumber" destination="filters.1.cutoff" amount="50"/>
     <modSlot source="modwheel" destination="pitchRandom" amount="80"/>
     <modSlot source="pressure" destination="grainRate" amount="26"/>
   </modSlots>

@@ -10,22 +10,25 @@
   <params>
     <grainRate>14</grainRate>
     <length>160</length>
-    <position>0.4</position>
-    <positionRandom>0.6</positionRandom>
+    <position>0.41</position>
+    <positionRandom>0.71</positionRandom>
     <grainPitch>-7</grainPitch>
     <grainAlign>false</grainAlign>
     <panRandom>0.7</panRandom>
-    <noiseToGrain>0.08</noiseToGrain>
+    <noiseToGrain>0.14</noiseToGrain>
     <oscShape>0.67</oscShape>
-    <oscToGrain>0.1</oscToGrain>
+    <oscToGrain>0.18</oscToGrain>
     <delayMix>0.15</delayMix>
     <delaySync>true</delaySync>
     <reverbMix>0.32</reverbMix>
     <reverbSize>0.8</reverbSize>
     <grainLevel>1</grainLevel>
-    <volume>1</volume>
+    <regionStart>0.05</regionStart>
+    <regionEnd>0.9</regionEnd>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>4.9</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="1500" resonance="0.35" poles="2"/>
+      <filter type="lp" cutoff="2200" resonance="0.35" poles="2"/>
       <filter type="hp" cutoff="80" resonance="0.3" poles="2"/>
     </filters>
     <envelopes>
@@ -47,9 +50,9 @@
   <modSlots>
     <modSlot source="env2" destination="grainPitch" amount="25"/>
     <modSlot source="env2" destination="grainRate" amount="36"/>
-    <modSlot source="env2" destination="filters.0.cutoff" amount="34"/>
+    <modSlot source="env2" destination="filters.0.cutoff" amount="30"/>
     <modSlot source="env2" destination="filters.1.cutoff" amount="26"/>
-    <modSlot source="env2" destination="noiseToGrain" amount="15"/>
+    <modSlot source="env2" destination="noiseToGrain" amount="26"/>
     <modSlot source="modwheel" destination="delayMix" amount="30"/>
     <modSlot source="modwheel" destination="pitchRandom" amount="70"/>
     <modSlot source="pressure" destination="grainPitch" amount="7"/>

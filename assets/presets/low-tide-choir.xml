@@ -17,15 +17,18 @@
     <panRandom>0.8</panRandom>
     <rateRandom>0.5</rateRandom>
     <oscShape>0.35</oscShape>
-    <oscToGrain>0.16</oscToGrain>
+    <oscToGrain>0.26</oscToGrain>
     <velocityAmount>0.3</velocityAmount>
     <reverbMix>0.45</reverbMix>
     <reverbSize>0.8</reverbSize>
     <rootCents>4</rootCents>
     <grainLevel>1</grainLevel>
-    <volume>1</volume>
+    <chorusMix>0.3</chorusMix>
+    <chorusRateHz>0.3</chorusRateHz>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>6.6</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="1500" resonance="0.35" poles="2"/>
+      <filter type="lp" cutoff="3000" resonance="0.25" poles="2"/>
       <filter type="hp" cutoff="110" resonance="0" poles="2"/>
     </filters>
     <envelopes>
@@ -43,6 +46,7 @@
   </params>
   <modSlots>
     <modSlot source="lfo1" destination="position" amount="5"/>
+    <modSlot source="noteNumber" destination="filters.0.cutoff" amount="20"/>
     <modSlot source="modwheel" destination="position" amount="14"/>
     <modSlot source="modwheel" destination="filters.0.cutoff" amount="8"/>
     <modSlot source="pressure" destination="filters.0.cutoff" amount="20"/>

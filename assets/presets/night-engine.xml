@@ -15,14 +15,17 @@
     <positionRandom>0.3</positionRandom>
     <panRandom>0.5</panRandom>
     <oscShape>0.67</oscShape>
-    <oscToGrain>0.3</oscToGrain>
+    <oscToGrain>0.64</oscToGrain>
     <delayMix>0.2</delayMix>
     <delaySync>true</delaySync>
     <reverbMix>0.16</reverbMix>
     <rootCents>-3</rootCents>
-    <volume>0.14</volume>
+    <volume>0.12</volume>
+    <drive>0.22</drive>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>6.6</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="520" resonance="0.35" poles="4"/>
+      <filter type="lp" cutoff="750" resonance="0.35" poles="4"/>
       <filter type="hp" cutoff="70" resonance="0" poles="2"/>
     </filters>
     <envelopes>
@@ -48,11 +51,11 @@
     </envelopes>
   </params>
   <modSlots>
-    <modSlot source="env2" destination="volume" amount="78"/>
+    <modSlot source="env2" destination="volume" amount="68"/>
     <modSlot source="env2" destination="filters.0.cutoff" amount="24"/>
     <modSlot source="env3" destination="filters.0.cutoff" amount="14"/>
     <modSlot source="modwheel" destination="filters.0.cutoff" amount="22"/>
-    <modSlot source="pressure" destination="oscLevel" amount="35"/>
+    <modSlot source="pressure" destination="oscLevel" amount="75"/>
     <modSlot source="pressure" destination="filters.0.cutoff" amount="8"/>
   </modSlots>
   <sample bundled="loop_drone_g_97.flac" fileName="Drone in G.flac"/>

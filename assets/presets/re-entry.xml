@@ -20,12 +20,14 @@
     <velocityAmount>0.2</velocityAmount>
     <oscShape>0.5</oscShape>
     <oscPitch>-6</oscPitch>
-    <oscToGrain>0.24</oscToGrain>
+    <oscToGrain>0.64</oscToGrain>
     <reverbMix>0.4</reverbMix>
     <reverbSize>0.9</reverbSize>
-    <volume>1</volume>
+    <drive>0.2</drive>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>8.6</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="9000" resonance="0.2" poles="2"/>
+      <filter type="lp" cutoff="12000" resonance="0.2" poles="2"/>
       <filter enabled="false"/>
     </filters>
     <envelopes>
@@ -46,8 +48,8 @@
   </params>
   <modSlots>
     <modSlot source="env2" destination="grainPitch" amount="22"/>
-    <modSlot source="modwheel" destination="length" amount="-45"/>
-    <modSlot source="modwheel" destination="grainRate" amount="-18"/>
+    <modSlot source="modwheel" destination="length" amount="-32"/>
+    <modSlot source="modwheel" destination="grainRate" amount="-8"/>
     <modSlot source="modwheel" destination="pitchRandom" amount="75"/>
     <modSlot source="pressure" destination="grainPitch" amount="14"/>
   </modSlots>

@@ -8,22 +8,25 @@
   <author>Sirocco</author>
   <tags><tag>fx</tag><tag>glitch</tag></tags>
   <params>
-    <rootNote>74</rootNote>
+    <rootNote>62</rootNote>
     <grainRate>9</grainRate>
     <length>85</length>
-    <position>0.1</position>
-    <positionRandom>0.15</positionRandom>
+    <position>0.22</position>
+    <positionRandom>0.33</positionRandom>
     <pitchRandom>9</pitchRandom>
     <panRandom>1</panRandom>
     <rateRandom>1</rateRandom>
     <lengthRandom>0.7</lengthRandom>
     <grainAlign>false</grainAlign>
-    <oscPitch>24</oscPitch>
-    <oscToGrain>0.55</oscToGrain>
+    <oscPitch>36</oscPitch>
+    <oscToGrain>0.58</oscToGrain>
     <delayMix>0.22</delayMix>
     <delayTimeMs>190</delayTimeMs>
     <reverbMix>0.25</reverbMix>
-    <volume>0.67</volume>
+    <oscShape>0.3</oscShape>
+    <regionEnd>0.45</regionEnd>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>3.3</sampleGainDb>
     <filters>
       <filter type="hp" cutoff="300" resonance="0" poles="2"/>
       <filter enabled="false"/>
@@ -47,6 +50,7 @@
     <modSlot source="sh" destination="lfos.0.rateHz" amount="10"/>
     <modSlot source="sh" destination="lfos.0.skew" amount="45"/>
     <modSlot source="modwheel" destination="grainRate" amount="32"/>
+    <modSlot source="modwheel" destination="grainLevel" amount="-25"/>
     <modSlot source="pressure" destination="lfos.0.rateHz" amount="14"/>
     <modSlot source="pressure" destination="grainPitch" amount="7"/>
   </modSlots>

@@ -13,14 +13,18 @@
     <length>60</length>
     <position>0</position>
     <scanSpeed>0.6</scanSpeed>
-    <oscShape>0.67</oscShape>
-    <oscLevel>0.13</oscLevel>
+    <oscShape>1</oscShape>
+    <oscLevel>0.77</oscLevel>
     <velocityAmount>0.6</velocityAmount>
     <rootCents>-3</rootCents>
-    <grainLevel>0.84</grainLevel>
-    <volume>0.96</volume>
+    <grainLevel>1</grainLevel>
+    <drive>0.3</drive>
+    <scanMode>once</scanMode>
+    <pulseWidth>0.28</pulseWidth>
+    <sampleGainDb>5.1</sampleGainDb>
+    <regionEnd>0.75</regionEnd>
     <filters>
-      <filter type="lp" cutoff="420" resonance="0.4" poles="4"/>
+      <filter type="lp" cutoff="800" resonance="0.4" poles="4"/>
       <filter enabled="false"/>
     </filters>
     <envelopes>
@@ -45,8 +49,8 @@
     <modSlot source="velocity" destination="filters.0.cutoff" amount="8"/>
     <modSlot source="modwheel" destination="scanSpeed" amount="-14"/>
     <modSlot source="modwheel" destination="filters.0.cutoff" amount="18"/>
-    <modSlot source="pressure" destination="oscLevel" amount="35"/>
     <modSlot source="pressure" destination="filters.0.cutoff" amount="14"/>
+    <modSlot source="pressure" destination="drive" amount="28"/>
   </modSlots>
   <sample bundled="bass_woodsy_c.flac" fileName="Wooden bass.flac"/>
 </preset>

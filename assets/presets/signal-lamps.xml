@@ -17,9 +17,11 @@
     <delaySync>true</delaySync>
     <delayFeedback>0.4</delayFeedback>
     <reverbMix>0.18</reverbMix>
-    <volume>0.03</volume>
+    <volume>0.06</volume>
+    <drive>0.2</drive>
+    <reverbLowCutHz>160</reverbLowCutHz>
     <filters>
-      <filter type="lp" cutoff="1300" resonance="0.5" poles="2"/>
+      <filter type="lp" cutoff="2300" resonance="0.5" poles="2"/>
       <filter enabled="false"/>
     </filters>
     <envelopes>
@@ -40,10 +42,10 @@
     <lfos>
       <lfo rateHz="0.19"/>
     </lfos>
-    <sh sync="true" division="1/16"/>
+    <sh sync="true"/>
   </params>
   <modSlots>
-    <modSlot source="env2" destination="volume" amount="19"/>
+    <modSlot source="env2" destination="volume" amount="40"/>
     <modSlot source="sh" destination="filters.0.cutoff" amount="18"/>
     <modSlot source="sh" destination="pan" amount="35"/>
     <modSlot source="lfo1" destination="pulseWidth" amount="18"/>

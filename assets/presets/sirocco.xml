@@ -13,17 +13,18 @@
     <panRandom>0.9</panRandom>
     <rateRandom>0.8</rateRandom>
     <levelRandom>0.4</levelRandom>
-    <noiseColor>-0.45</noiseColor>
+    <noiseColor>-0.25</noiseColor>
     <noiseToGrain>1</noiseToGrain>
     <grainLevel>1</grainLevel>
     <velocityAmount>0.2</velocityAmount>
     <filterRouting>parallel</filterRouting>
     <reverbMix>0.35</reverbMix>
     <reverbSize>0.8</reverbSize>
-    <volume>0.49</volume>
+    <volume>1</volume>
+    <reverbLowCutHz>160</reverbLowCutHz>
     <filters>
       <filter type="lp" cutoff="620" resonance="0.8" poles="2"/>
-      <filter type="lp" cutoff="420" resonance="0.55" poles="2"/>
+      <filter type="lp" cutoff="1500" resonance="0.3" poles="2"/>
     </filters>
     <envelopes>
       <envelope loopStart="1" loopEnd="1">
@@ -46,7 +47,7 @@
       </envelope>
     </envelopes>
     <lfos>
-      <lfo rateHz="0.23" retrigger="true" skew="0.7"/>
+      <lfo rateHz="0.23" skew="0.7" retrigger="true"/>
       <lfo rateHz="0.07"/>
     </lfos>
   </params>
@@ -57,12 +58,12 @@
     <modSlot source="env2" destination="filters.1.cutoff" amount="12"/>
     <modSlot source="lfo1" destination="filters.0.cutoff" amount="3"/>
     <modSlot source="lfo2" destination="pan" amount="35"/>
-    <modSlot source="pressure" destination="filters.0.cutoff" amount="12"/>
-    <modSlot source="pressure" destination="filters.1.cutoff" amount="22"/>
-    <modSlot source="timbre" destination="filters.0.resonance" amount="22"/>
     <modSlot source="modwheel" destination="length" amount="-50"/>
     <modSlot source="modwheel" destination="grainRate" amount="20"/>
     <modSlot source="modwheel" destination="noiseColor" amount="35"/>
-    <modSlot source="modwheel" destination="filters.1.cutoff" amount="40"/>
+    <modSlot source="modwheel" destination="filters.1.cutoff" amount="24"/>
+    <modSlot source="pressure" destination="filters.0.cutoff" amount="12"/>
+    <modSlot source="pressure" destination="filters.1.cutoff" amount="16"/>
+    <modSlot source="timbre" destination="filters.0.resonance" amount="22"/>
   </modSlots>
 </preset>

@@ -6,13 +6,12 @@
   -->
   <name>Slow Cinema</name>
   <author>Sirocco</author>
-  <tags><tag>pad</tag><tag>chord</tag><tag>dark</tag></tags>
+  <tags><tag>pad</tag><tag>chord</tag></tags>
   <params>
     <rootNote>55</rootNote>
-    <grainRate>20</grainRate>
     <length>800</length>
-    <position>0.3</position>
-    <positionRandom>0.5</positionRandom>
+    <position>0.29</position>
+    <positionRandom>0.53</positionRandom>
     <direction>random</direction>
     <grainAlign>false</grainAlign>
     <panRandom>0.7</panRandom>
@@ -21,10 +20,15 @@
     <reverbMix>0.4</reverbMix>
     <reverbSize>0.9</reverbSize>
     <rootCents>4</rootCents>
-    <volume>0.89</volume>
+    <reverbDamping>0.35</reverbDamping>
+    <chorusMix>0.2</chorusMix>
+    <regionStart>0.03</regionStart>
+    <regionEnd>0.97</regionEnd>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>7.4</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="900" resonance="0.25" poles="4"/>
-      <filter type="hp" cutoff="60" resonance="0" poles="2"/>
+      <filter type="lp" cutoff="2200" resonance="0.25" poles="2"/>
+      <filter type="hp" cutoff="110" resonance="0" poles="2"/>
     </filters>
     <envelopes>
       <envelope loopStart="1" loopEnd="1">
@@ -45,6 +49,8 @@
   </params>
   <modSlots>
     <modSlot source="env2" destination="filters.0.cutoff" amount="16"/>
+    <modSlot source="noteNumber" destination="filters.0.cutoff" amount="20"/>
+    <modSlot source="noteNumber" destination="filters.1.cutoff" amount="30"/>
     <modSlot source="modwheel" destination="filters.0.cutoff" amount="24"/>
     <modSlot source="pressure" destination="pitchRandom" amount="82"/>
     <modSlot source="pressure" destination="filters.0.cutoff" amount="12"/>

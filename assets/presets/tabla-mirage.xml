@@ -19,11 +19,14 @@
     <velocityAmount>0.2</velocityAmount>
     <delayMix>0.15</delayMix>
     <delaySync>true</delaySync>
-    <reverbMix>0.14</reverbMix>
+    <reverbMix>0.1</reverbMix>
     <reverbSize>0.35</reverbSize>
-    <volume>0.14</volume>
+    <volume>0.12</volume>
+    <drive>0.4</drive>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>10.8</sampleGainDb>
     <filters>
-      <filter type="hp" cutoff="110" resonance="0.4" poles="2"/>
+      <filter type="hp" cutoff="80" resonance="0.1" poles="2"/>
       <filter enabled="false"/>
     </filters>
     <envelopes>
@@ -41,11 +44,12 @@
         </steps>
       </envelope>
     </envelopes>
-    <sh sync="true" division="1/16"/>
+    <sh sync="true"/>
   </params>
   <modSlots>
-    <modSlot source="env2" destination="volume" amount="79"/>
+    <modSlot source="env2" destination="volume" amount="68"/>
     <modSlot source="sh" destination="position" amount="48"/>
+    <modSlot source="noteNumber" destination="filters.0.cutoff" amount="40"/>
     <modSlot source="modwheel" destination="length" amount="30"/>
     <modSlot source="modwheel" destination="positionRandom" amount="10"/>
     <modSlot source="modwheel" destination="reverbMix" amount="25"/>

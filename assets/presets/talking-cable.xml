@@ -11,13 +11,14 @@
     <grainRate>45</grainRate>
     <length>90</length>
     <position>0.02</position>
-    <oscLevel>0.22</oscLevel>
+    <oscLevel>0.54</oscLevel>
     <velocityAmount>0.35</velocityAmount>
     <rootCents>4</rootCents>
     <grainLevel>0.81</grainLevel>
-    <volume>0.95</volume>
+    <drive>0.2</drive>
+    <sampleGainDb>7.7</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="2600" resonance="0.3" poles="2"/>
+      <filter type="lp" cutoff="4200" resonance="0.3" poles="2"/>
       <filter enabled="false"/>
     </filters>
     <envelopes>
@@ -40,11 +41,11 @@
   <modSlots>
     <modSlot source="env2" destination="position" amount="14"/>
     <modSlot source="velocity" destination="position" amount="3"/>
-    <modSlot source="timbre" destination="position" amount="8"/>
     <modSlot source="modwheel" destination="position" amount="12"/>
     <modSlot source="modwheel" destination="filters.0.cutoff" amount="8"/>
-    <modSlot source="pressure" destination="filters.0.cutoff" amount="20"/>
+    <modSlot source="pressure" destination="filters.0.cutoff" amount="16"/>
     <modSlot source="pressure" destination="position" amount="5"/>
+    <modSlot source="timbre" destination="position" amount="8"/>
   </modSlots>
   <sample bundled="bass_voxy_c.flac" fileName="Vowel bass.flac"/>
 </preset>

@@ -11,17 +11,24 @@
     <rootNote>52</rootNote>
     <grainRate>40</grainRate>
     <length>380</length>
-    <position>0.15</position>
-    <positionRandom>0.05</positionRandom>
+    <position>0.34</position>
+    <positionRandom>0.13</positionRandom>
     <velocityAmount>0.3</velocityAmount>
     <grainAlign>false</grainAlign>
     <panRandom>0.8</panRandom>
     <rateRandom>0.5</rateRandom>
     <reverbMix>0.2</reverbMix>
     <grainLevel>1</grainLevel>
-    <volume>0.15</volume>
+    <volume>0.12</volume>
+    <chorusMix>0.25</chorusMix>
+    <drive>0.15</drive>
+    <rootCents>8</rootCents>
+    <regionStart>0.02</regionStart>
+    <regionEnd>0.4</regionEnd>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>9.4</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="2400" resonance="0.15" poles="2"/>
+      <filter type="lp" cutoff="3400" resonance="0.15" poles="2"/>
       <filter type="hp" cutoff="90" resonance="0" poles="2"/>
     </filters>
     <envelopes>
@@ -42,9 +49,9 @@
     </envelopes>
   </params>
   <modSlots>
-    <modSlot source="env2" destination="volume" amount="85"/>
+    <modSlot source="env2" destination="volume" amount="68"/>
     <modSlot source="env2" destination="filters.0.cutoff" amount="10"/>
-    <modSlot source="modwheel" destination="position" amount="-9"/>
+    <modSlot source="modwheel" destination="position" amount="-24"/>
     <modSlot source="modwheel" destination="filters.0.cutoff" amount="12"/>
     <modSlot source="pressure" destination="filters.0.cutoff" amount="20"/>
   </modSlots>

@@ -9,12 +9,12 @@
   <tags><tag>texture</tag><tag>designer</tag><tag>chord</tag></tags>
   <params>
     <rootNote>52</rootNote>
-    <rootCents>12</rootCents>
+    <rootCents>8</rootCents>
     <grainRate>28</grainRate>
     <length>340</length>
-    <position>0.04</position>
+    <position>0.07</position>
     <scanSpeed>0.07</scanSpeed>
-    <positionRandom>0.01</positionRandom>
+    <positionRandom>0.02</positionRandom>
     <grainAlign>false</grainAlign>
     <panRandom>0.3</panRandom>
     <rateRandom>0.5</rateRandom>
@@ -24,9 +24,12 @@
     <delayTimeMs>520</delayTimeMs>
     <reverbMix>0.35</reverbMix>
     <reverbSize>0.75</reverbSize>
-    <volume>0.55</volume>
+    <scanMode>bounce</scanMode>
+    <regionEnd>0.6</regionEnd>
+    <reverbLowCutHz>160</reverbLowCutHz>
+    <sampleGainDb>2.4</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="7000" resonance="0" poles="2"/>
+      <filter type="lp" cutoff="10000" resonance="0" poles="2"/>
       <filter type="hp" cutoff="80" resonance="0" poles="2"/>
     </filters>
     <envelopes>
@@ -50,13 +53,13 @@
   <modSlots>
     <modSlot source="env2" destination="scanSpeed" amount="-2"/>
     <modSlot source="env2" destination="panRandom" amount="70"/>
-    <modSlot source="env2" destination="positionRandom" amount="14"/>
+    <modSlot source="env2" destination="positionRandom" amount="23"/>
     <modSlot source="env2" destination="grainRate" amount="-18"/>
     <modSlot source="env2" destination="shape" amount="-45"/>
     <modSlot source="modwheel" destination="length" amount="-34"/>
     <modSlot source="modwheel" destination="scanSpeed" amount="-2"/>
     <modSlot source="pressure" destination="pitchRandom" amount="82"/>
-    <modSlot source="timbre" destination="position" amount="8"/>
+    <modSlot source="timbre" destination="position" amount="13"/>
   </modSlots>
   <sample bundled="guit_em9.flac" fileName="Guitar minor ninth.flac"/>
 </preset>

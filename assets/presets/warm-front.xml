@@ -17,9 +17,13 @@
     <oscToGrain>1</oscToGrain>
     <reverbMix>0.3</reverbMix>
     <reverbSize>0.65</reverbSize>
-    <volume>0.35</volume>
+    <volume>0.62</volume>
+    <chorusMix>0.45</chorusMix>
+    <chorusRateHz>0.55</chorusRateHz>
+    <chorusDepth>0.4</chorusDepth>
+    <reverbLowCutHz>160</reverbLowCutHz>
     <filters>
-      <filter type="lp" cutoff="1500" resonance="0.12" poles="4"/>
+      <filter type="lp" cutoff="3400" resonance="0.12" poles="2"/>
       <filter enabled="false"/>
     </filters>
     <envelopes>
@@ -46,7 +50,7 @@
     <modSlot source="env2" destination="filters.0.cutoff" amount="10"/>
     <modSlot source="lfo1" destination="filters.0.cutoff" amount="3"/>
     <modSlot source="noteNumber" destination="filters.0.cutoff" amount="30"/>
-    <modSlot source="modwheel" destination="filters.0.cutoff" amount="24"/>
+    <modSlot source="modwheel" destination="filters.0.cutoff" amount="18"/>
     <modSlot source="pressure" destination="pitchRandom" amount="8"/>
     <modSlot source="pressure" destination="filters.0.cutoff" amount="12"/>
   </modSlots>

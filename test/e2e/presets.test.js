@@ -9,7 +9,7 @@ import {waitUntil} from '../support/waitUntil';
 import {openApp, openTab, pickFiles} from './support/app';
 
 // No factory preset uses this recording.
-const SAMPLE_PATH = getBundledPath('samples/guit_e_slide.flac');
+const SAMPLE_PATH = getBundledPath('samples/ambi_drone.flac');
 const SAMPLE_HASH = createHash('sha256')
   .update(readFileSync(SAMPLE_PATH))
   .digest('hex');
@@ -98,25 +98,25 @@ test('Acceptance check 1: an empty user bank says how to save a preset', async (
 
 test('Acceptance check 8: a copied preset pastes back with its sample and sounds the same', async () => {
   const page = await openWithOwnSample();
-  await saveAs(page, 'Slide');
+  await saveAs(page, 'Drone');
   const enginePatch = await getEnginePatch(page);
   const audioBefore = await renderCurrentSound(page);
 
   await openUserBank(page);
-  await chooseAction(page, 'Actions for Slide', 'Copy XML');
-  await page.getByText('Copied “Slide”').waitFor();
+  await chooseAction(page, 'Actions for Drone', 'Copy XML');
+  await page.getByText('Copied “Drone”').waitFor();
   await chooseAction(page, /^Current sound/, 'Init sound');
   await waitForEngineSample(page, null);
-  await chooseAction(page, 'Actions for Slide', 'Delete');
+  await chooseAction(page, 'Actions for Drone', 'Delete');
   await page
-    .getByRole('dialog', {name: 'Delete “Slide”?'})
+    .getByRole('dialog', {name: 'Delete “Drone”?'})
     .getByRole('button', {name: 'Delete'})
     .tap();
   // From here on the clipboard holds the only copy of the sample.
   await removeWorkingSample(page);
   await tapButton(page, 'Paste XML');
 
-  await getButton(page, 'Load Slide').waitFor();
+  await getButton(page, 'Load Drone').waitFor();
   await waitForEngineSample(page, SAMPLE_HASH);
   expect(await getEnginePatch(page)).toEqual(enginePatch);
   expect((await renderCurrentSound(page)).equals(audioBefore)).toBe(true);
@@ -189,7 +189,7 @@ test('the chosen tag stays in view when the screen narrows', async () => {
 
 test('a saved preset opens on a full disk after its working sample was pruned', async () => {
   const page = await openWithOwnSample();
-  await saveAs(page, 'Slide');
+  await saveAs(page, 'Drone');
   await chooseAction(page, /^Current sound/, 'Init sound');
   await waitForEngineSample(page, null);
   await removeWorkingSample(page);
@@ -203,7 +203,7 @@ test('a saved preset opens on a full disk after its working sample was pruned', 
   });
 
   await openUserBank(page);
-  await tapButton(page, 'Load Slide');
+  await tapButton(page, 'Load Drone');
 
   await waitForEngineSample(page, SAMPLE_HASH);
   expect(

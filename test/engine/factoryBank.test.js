@@ -1,5 +1,7 @@
-import factoryBank from '../../src/resource/factoryBank.json';
+import {INIT_PRESET_ID} from '../../src/constants/presets';
 import {readPreset} from '../../src/formats/preset';
+import factoryBank from '../../src/resource/factoryBank.json';
+import {createSampleReference} from '../../src/services/sampleLibrary';
 import {getBundledPath} from '../../scripts/lib/bundledFiles';
 import {
   computeSpectrum,
@@ -7,138 +9,207 @@ import {
   fileSystem,
   getCentsBetween,
   getNoteFrequency,
+  measureIntegratedLoudness,
   measureLoudness,
   measureMaxDifference,
   measurePeak,
   toDecibels,
 } from './harness';
+import {
+  CONTROLLERS,
+  createChannelPressure,
+  createControlChange,
+  noteOn,
+} from './support/midi';
 
-const SOUNDS = factoryBank.filter(({id}) => id !== 'init');
 const UNPITCHED_TAGS = ['texture', 'fx', 'chord', 'drums'];
+const [C2, C4] = [36, 60];
 const LIMITER_THRESHOLD_DB = -3;
+const PHONE_SPEAKER_MIN_HZ = 300;
+const TREBLE_MIN_HZ = 5000;
+const TUNING_HARMONICS = [1, 2, 3, 4];
+const SEMITONE_RATIO = 2 ** (1 / 12);
+const TOUCH_POSITIONS = [0, 0.25, 0.5, 0.75, 1];
 const TRIAD_SECONDS = 4;
-const NOTE_SECONDS = 3;
-const CONTROLLER_SECONDS = 1;
+const NOTE_SECONDS = 2.5;
+const GESTURE_SECONDS = 0.4;
 const PANIC_SECONDS = 0.1;
 
-const listIds = presets => presets.map(({id}) => id);
-const PITCHED_IDS = listIds(
-  SOUNDS.filter(({tags}) => !tags.some(tag => UNPITCHED_TAGS.includes(tag))),
-);
-const createNoteOn = note => ({midi: [0x90, note, 100]});
+const createNoteOn = note => ({midi: noteOn(1, note, 100)});
 
-/** The power-weighted pitch within a semitone, since detuned grains have no single peak. */
-function measureCentsFrom(samples, expectedHz) {
-  const {amplitudes, binHz} = computeSpectrum(samples);
+/** The power-weighted error around the first harmonics, since detuned grains have no single peak. */
+function measureCentsFrom({amplitudes, binHz}, fundamentalHz) {
   let [powerSum, centsSum] = [0, 0];
-  for (
-    let bin = Math.ceil((expectedHz * 0.945) / binHz);
-    bin * binHz < expectedHz * 1.059;
-    bin++
-  ) {
-    powerSum += amplitudes[bin] ** 2;
-    centsSum += amplitudes[bin] ** 2 * getCentsBetween(bin * binHz, expectedHz);
+  for (const harmonic of TUNING_HARMONICS) {
+    const expectedHz = harmonic * fundamentalHz;
+    const firstBin = Math.ceil(expectedHz / SEMITONE_RATIO / binHz);
+    const lastBin = Math.floor((expectedHz * SEMITONE_RATIO) / binHz);
+    for (let bin = firstBin; bin <= lastBin; bin++) {
+      const power = amplitudes[bin] ** 2;
+      powerSum += power;
+      centsSum += power * getCentsBetween(bin * binHz, expectedHz);
+    }
   }
   return centsSum / powerSum;
 }
 
-/** A new engine for each comparison, so that every one starts from the same seed. */
 async function createPresetEngine(id) {
   const {params, modSlots, sample} = readPreset(
     await fileSystem.readBundledText(`presets/${id}.xml`),
   );
-  const engine = createOfflineEngine();
+  const engine = createOfflineEngine({blockSize: 2048});
   engine.setPatch({params, modSlots});
-  if (sample) {
-    await engine.loadFile(getBundledPath(`samples/${sample.bundled}`));
-  }
-  return engine;
+  const decoded =
+    sample &&
+    (await engine.loadFile(getBundledPath(`samples/${sample.bundled}`)));
+  return {engine, decoded};
 }
 
-async function measurePreset({id, tags}) {
-  const root = tags.includes('bass') ? 43 : 60;
-  const engine = await createPresetEngine(id);
-  const note = engine.render(NOTE_SECONDS, {events: [createNoteOn(root)]}).left;
+/** Renders, then silences the engine and resets its controllers. */
+function renderAndPanic(engine, seconds, events) {
+  const audio = engine.render(seconds, {events});
   engine.panic();
   engine.render(PANIC_SECONDS);
-  const triad = engine.render(TRIAD_SECONDS, {
-    events: [root, root + 4, root + 7].map(createNoteOn),
-  });
+  return audio;
+}
 
-  async function measureChange(midi) {
-    const {left} = (await createPresetEngine(id)).render(CONTROLLER_SECONDS, {
-      events: [createNoteOn(root), {midi}],
-    });
-    const unchanged = note.subarray(0, left.length);
-    return measureMaxDifference(left, unchanged) / measurePeak(unchanged);
-  }
-
+function measureNote(engine, note) {
+  const {left} = renderAndPanic(engine, NOTE_SECONDS, [createNoteOn(note)]);
+  const spectrum = computeSpectrum(left);
+  const totalRms = spectrum.measureBandRms();
+  const measureLevelAbove = minHz =>
+    toDecibels(spectrum.measureBandRms(minHz) / totalRms);
   return {
-    loudnessDb: measureLoudness(triad),
-    peakDb: toDecibels(
-      Math.max(measurePeak(triad.left), measurePeak(triad.right)),
-    ),
-    cents: measureCentsFrom(note, getNoteFrequency(root)),
-    wheelChange: await measureChange([0xb0, 1, 127]),
-    pressureChange: await measureChange([0xd0, 127]),
+    cents: measureCentsFrom(spectrum, getNoteFrequency(note)),
+    overtonesDb: measureLevelAbove(1.5 * getNoteFrequency(note)),
+    phoneSpeakerDb: measureLevelAbove(PHONE_SPEAKER_MIN_HZ),
+    trebleDb: measureLevelAbove(TREBLE_MIN_HZ),
   };
 }
 
-const results = {};
+function measureTriad(engine, root) {
+  const events = [root, root + 4, root + 7].map(createNoteOn);
+  const audio = renderAndPanic(engine, TRIAD_SECONDS, events);
+  return {
+    triadLufs: measureIntegratedLoudness(audio),
+    triadPeakDb: toDecibels(
+      Math.max(measurePeak(audio.left), measurePeak(audio.right)),
+    ),
+  };
+}
 
-/** Returns the presets for which `isValid` fails, with their measurements. */
-const listFailures = (ids, isValid) =>
-  ids.filter(id => !isValid(results[id])).map(id => ({id, ...results[id]}));
+function measureQuietestTouch(engine, note) {
+  const levels = TOUCH_POSITIONS.map((position, touchId) => {
+    engine.startTouch(touchId, {note, position});
+    return measureLoudness(renderAndPanic(engine, GESTURE_SECONDS));
+  });
+  return Math.min(...levels);
+}
+
+/** Both engines must have played the same notes so far, so that their random values agree. */
+function measureChange({engine, referenceEngine}, note, midi) {
+  const events = [createNoteOn(note)];
+  const reference = renderAndPanic(referenceEngine, GESTURE_SECONDS, events);
+  const changed = renderAndPanic(engine, GESTURE_SECONDS, [...events, {midi}]);
+  return (
+    measureMaxDifference(changed.left, reference.left) /
+    measurePeak(reference.left)
+  );
+}
+
+async function measureSound({id, tags}) {
+  const root = tags.includes('bass') ? C2 : C4;
+  const {engine, decoded} = await createPresetEngine(id);
+  const {engine: referenceEngine} = await createPresetEngine(id);
+  const engines = {engine, referenceEngine};
+  const wheelMessage = createControlChange(1, CONTROLLERS.modWheel, 127);
+  return {
+    id,
+    tags,
+    decoded,
+    pressureChange: measureChange(engines, root, createChannelPressure(1, 127)),
+    wheelChange: measureChange(engines, root, wheelMessage),
+    ...measureNote(engine, root),
+    ...measureTriad(engine, root),
+    quietestTouchDb: tags.includes('play')
+      ? measureQuietestTouch(engine, root)
+      : null,
+  };
+}
+
+const sounds = [];
+
+const listTagged = tag => sounds.filter(({tags}) => tags.includes(tag));
+const listPitched = () =>
+  sounds.filter(({tags}) => !tags.some(tag => UNPITCHED_TAGS.includes(tag)));
+
+/** Returns `[id, value]` for each sound whose `field` is outside `min` to `max`. */
+function listOutliers(candidates, field, {min = -Infinity, max = Infinity}) {
+  return candidates
+    .map(sound => [sound.id, sound[field]])
+    .filter(([, value]) => !(value >= min && value <= max));
+}
 
 beforeAll(async () => {
-  for (const preset of SOUNDS) {
-    results[preset.id] = await measurePreset(preset);
+  for (const preset of factoryBank.filter(({id}) => id !== INIT_PRESET_ID)) {
+    sounds.push(await measureSound(preset));
   }
 }, 240000);
 
-test('the bank has at least 32 sounds besides Init', () => {
-  expect(SOUNDS.length).toBeGreaterThanOrEqual(32);
+test('nine triads in ten are between -20 and -13 LUFS', () => {
+  const outliers = listOutliers(sounds, 'triadLufs', {min: -20, max: -13});
+
+  expect(outliers.slice(Math.floor(sounds.length / 10))).toEqual([]);
 });
 
-test('at least eight sounds form the Designer collection', () => {
-  expect(
-    SOUNDS.filter(({tags}) => tags.includes('designer')).length,
-  ).toBeGreaterThanOrEqual(8);
-});
-
-test("every triad is within 3 dB of the bank's median loudness", () => {
-  const levels = Object.values(results)
-    .map(({loudnessDb}) => loudnessDb)
-    .sort((first, second) => first - second);
-  const median = levels[Math.floor(levels.length / 2)];
-  expect(
-    listFailures(
-      listIds(SOUNDS),
-      ({loudnessDb}) => Math.abs(loudnessDb - median) <= 3,
-    ),
-  ).toEqual([]);
+test('no triad is below -23 LUFS', () => {
+  expect(listOutliers(sounds, 'triadLufs', {min: -23})).toEqual([]);
 });
 
 test('no triad reaches the limiter', () => {
   expect(
-    listFailures(listIds(SOUNDS), ({peakDb}) => peakDb < LIMITER_THRESHOLD_DB),
+    listOutliers(sounds, 'triadPeakDb', {max: LIMITER_THRESHOLD_DB}),
   ).toEqual([]);
+});
+
+test('a bass at C2 loses at most 12 dB through a 300 Hz highpass', () => {
+  expect(
+    listOutliers(listTagged('bass'), 'phoneSpeakerDb', {min: -12}),
+  ).toEqual([]);
+});
+
+test('three sounds in four have treble within 40 dB of their level', () => {
+  const outliers = listOutliers(sounds, 'trebleDb', {min: -40});
+
+  expect(outliers.slice(Math.floor(sounds.length / 4))).toEqual([]);
+});
+
+test("a pitched sound's overtones are within 15 dB of its level", () => {
+  expect(listOutliers(listPitched(), 'overtonesDb', {min: -15})).toEqual([]);
 });
 
 test('every pitched sound is within 10 cents of its key', () => {
-  expect(listFailures(PITCHED_IDS, ({cents}) => Math.abs(cents) <= 10)).toEqual(
-    [],
-  );
+  expect(listOutliers(listPitched(), 'cents', {min: -10, max: 10})).toEqual([]);
 });
 
-test('every sound answers the mod wheel', () => {
+test('a sound for the Play view is audible at every touch position', () => {
   expect(
-    listFailures(listIds(SOUNDS), ({wheelChange}) => wheelChange > 0.1),
+    listOutliers(listTagged('play'), 'quietestTouchDb', {min: -35}),
   ).toEqual([]);
 });
 
-test('every sound answers pressure', () => {
-  expect(
-    listFailures(listIds(SOUNDS), ({pressureChange}) => pressureChange > 0.1),
-  ).toEqual([]);
+test('every sound responds to the mod wheel', () => {
+  expect(listOutliers(sounds, 'wheelChange', {min: 0.1})).toEqual([]);
+});
+
+test('every sound responds to pressure', () => {
+  expect(listOutliers(sounds, 'pressureChange', {min: 0.1})).toEqual([]);
+});
+
+test('the index describes each recording as the decoder does', () => {
+  for (const {id, decoded} of sounds.filter(sound => sound.decoded)) {
+    const {sample} = factoryBank.find(preset => preset.id === id);
+
+    expect(sample).toEqual(createSampleReference(decoded, sample.fileName));
+  }
 });

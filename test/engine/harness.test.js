@@ -5,6 +5,7 @@ import {
   getCentsBetween,
   measureClickLevel,
   measureFrequency,
+  measureIntegratedLoudness,
   measureRms,
 } from './harness';
 
@@ -25,6 +26,12 @@ describe('the measurements that the sound tests rely on', () => {
     const noise = createNoise();
     const bandRms = computeSpectrum(noise).measureBandRms();
     expect(bandRms).toBeCloseTo(measureRms(noise), 2);
+  });
+
+  test('read a stereo 997 Hz sine at -20 dBFS as -20 LUFS', () => {
+    const sine = createSine(997, {amplitude: 0.1});
+    const loudnessLufs = measureIntegratedLoudness({left: sine, right: sine});
+    expect(loudnessLufs).toBeCloseTo(-20, 1);
   });
 
   test('tell a cut sine from a continuous one', () => {
