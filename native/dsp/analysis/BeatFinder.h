@@ -6,6 +6,9 @@
 
 namespace sirocco {
 
+// About one chance in a thousand.
+inline constexpr double kMinGridEvidence = 7;
+
 // A span of whole beats.
 struct BeatGrid {
   double startSeconds = 0;
@@ -13,6 +16,8 @@ struct BeatGrid {
   int beatCount = 1;
   // About the negative natural logarithm of the probability that random onsets fit as well.
   double evidence = 0;
+
+  bool isSure() const { return evidence >= kMinGridEvidence; }
 };
 
 // Returns the grid that the onsets fit best: the whole duration, unless the sample is clearly not

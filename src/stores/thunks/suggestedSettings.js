@@ -9,14 +9,6 @@ import {selectParams, selectPatch, selectSampleDescription} from '../selectors';
 import {noticeShown} from '../slices/notice';
 import {paramsChanged, sampleLoaded} from '../slices/patch';
 
-const OFFER_MESSAGES_BY_KIND = {
-  note: 'This sample is a note',
-  chord: 'This sample is a chord',
-  voice: 'This sample is a voice',
-  loop: 'This sample is a loop',
-  texture: 'This sample is a texture',
-};
-
 /** Sets the values that suit the sample's kind, or `sampleKind`, in one undo step. */
 export const applySuggestedSettings = () => (dispatch, getState) => {
   const description = selectSampleDescription(getState());
@@ -46,7 +38,7 @@ export const setDecodedSample =
     if (!hasValues(selectParams(getState()), suggestedValues)) {
       dispatch(
         noticeShown({
-          message: OFFER_MESSAGES_BY_KIND[description.analysis.kind],
+          message: `This sample is a ${description.analysis.kind}`,
           detail: 'Use grain settings that suit it?',
           button: {title: 'Use', action: applySuggestedSettings()},
         }),
