@@ -193,7 +193,7 @@ class Excerpt {
 
 double findPeriodFrames(std::span<const float> signal) {
   DifferenceMeter meter;
-  return Excerpt(signal).findPeriod(meter);
+  return Excerpt(signal.first(std::min<size_t>(signal.size(), kExcerptFrames))).findPeriod(meter);
 }
 
 void trackAlignment(const Sample& sample, std::span<AnalysisPoint> points) {

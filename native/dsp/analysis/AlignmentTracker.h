@@ -11,7 +11,7 @@ namespace sirocco {
 void trackAlignment(const Sample& sample, std::span<AnalysisPoint> points);
 
 // Returns the period in frames of a mono signal that holds three periods or more, or 0 if it is not
-// periodic. Not on the audio thread.
+// periodic. It reads at most 2,688 frames. Not on the audio thread.
 double findPeriodFrames(std::span<const float> signal);
 
 }  // namespace sirocco

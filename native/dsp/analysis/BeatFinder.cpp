@@ -147,9 +147,9 @@ TempoFit fitAnyTempo(const OnsetPattern& pattern, double durationSeconds) {
   constexpr int kRefinementCount = 6;
   for (int refinement = 0; refinement <= kRefinementCount; ++refinement) {
     const double offsetBpm = std::ldexp(stepBpm, -refinement);
-    best = std::ranges::max({best, pattern.fitTempo(best.tempoBpm - offsetBpm),
-                             pattern.fitTempo(best.tempoBpm + offsetBpm)},
-                            {}, &TempoFit::fit);
+    const TempoFit slower = pattern.fitTempo(best.tempoBpm - offsetBpm);
+    const TempoFit faster = pattern.fitTempo(best.tempoBpm + offsetBpm);
+    best = std::ranges::max(std::array{best, slower, faster}, {}, &TempoFit::fit);
   }
   // The best of many tempos fits well by chance.
   best.evidence -= std::log(stepCount) + kUncutCost;
