@@ -92,7 +92,8 @@ void GrainPool::advanceRun() {
   const auto hasEnded = [](const Grain& grain) {
     return grain.window.getRemainingFrames() <= 0 || isFadedOut(grain);
   };
-  grainCount_ -= static_cast<int>(std::ranges::remove_if(grains, hasEnded).size());
+  grainCount_ =
+      static_cast<int>(std::remove_if(grains.begin(), grains.end(), hasEnded) - grains.begin());
 }
 
 }  // namespace sirocco
