@@ -6,7 +6,7 @@ import {createSampleReference} from '../../src/services/sampleLibrary';
 import {createDefaultPatch} from '../../src/utils/defaultPatch';
 import {getAtPath, setAtPath} from '../../src/utils/objectPath';
 import {
-  getSampleAndSuggestedValues,
+  getValuesOverInit,
   getSampleValues,
   isUneditedInit,
 } from '../../src/utils/suggestedSettings';
@@ -57,9 +57,11 @@ async function loadSample(services, options, patch) {
       basename(options.samplePath),
     );
     const getValues = isUneditedInit(patch, null)
-      ? getSampleAndSuggestedValues
+      ? getValuesOverInit
       : getSampleValues;
-    Object.assign(patch.params, getValues(sample.stored));
+    Object.entries(getValues(sample.stored)).forEach(entry =>
+      setAtPath(patch.params, ...entry),
+    );
     return sample;
   }
   if (patch.sample) {

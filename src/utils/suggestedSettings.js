@@ -1,9 +1,6 @@
-import {
-  DEFAULT_ENVELOPE,
-  findParameter,
-  PARAMETERS,
-} from '../constants/parameters';
-import {getAtPath} from './objectPath';
+import {findParameter} from '../constants/parameters';
+import {createDefaultParams} from './defaultPatch';
+import {getAtPath, setAtPath} from './objectPath';
 import {clamp} from './parameterScale';
 
 // A `description` is the result of `audioEngine.decode`. Results map parameter
@@ -17,6 +14,10 @@ const UNPITCHED_KINDS = ['loop', 'texture'];
 const SUSTAINED_KINDS = ['note', 'chord'];
 const SPREAD_SECONDS = 0.08;
 
+// Init's attack would take 9 dB off a first hit.
+const ATTACK_PATH = 'envelopes.0.steps.0.durationMs';
+const UNPITCHED_ATTACK_MS = 1;
+
 const GRAIN_VALUES_BY_KIND = {
   note: {},
   chord: {rateRandom: 0.5},
@@ -25,9 +26,7 @@ const GRAIN_VALUES_BY_KIND = {
   texture: {scanSpeed: 1},
 };
 
-const INIT_VALUES = Object.fromEntries(
-  PARAMETERS.map(({path, default: value}) => [path, value]),
-);
+const INIT_PARAMS = createDefaultParams();
 
 // What a designed sound may have changed that would undo the suggestions.
 const DEFAULT_GRAIN_VALUES = Object.fromEntries(
@@ -50,7 +49,7 @@ const DEFAULT_GRAIN_VALUES = Object.fromEntries(
     'levelRandom',
     'oscToGrain',
     'noiseToGrain',
-  ].map(path => [path, INIT_VALUES[path]]),
+  ].map(path => [path, INIT_PARAMS[path]]),
 );
 
 function fitToParameter(path, value, decimalCount) {
@@ -64,13 +63,12 @@ export const hasValues = (params, values) =>
     ([path, value]) => getAtPath(params, path) === value,
   );
 
-function isDefaultEnvelope({steps, loopStart, loopEnd}) {
-  return (
-    loopStart === DEFAULT_ENVELOPE.loopStart &&
-    loopEnd === DEFAULT_ENVELOPE.loopEnd &&
-    steps.length === DEFAULT_ENVELOPE.steps.length &&
-    steps.every((step, index) => hasValues(step, DEFAULT_ENVELOPE.steps[index]))
-  );
+function isDeepEqual(first, second) {
+  if ([first, second].some(value => typeof value !== 'object' || !value)) {
+    return first === second;
+  }
+  const keys = Object.keys({...first, ...second});
+  return keys.every(key => isDeepEqual(first[key], second[key]));
 }
 
 /** Returns the kind in effect, given the value of `sampleKind`. */
@@ -84,8 +82,8 @@ export function getRootValues({root, analysis}, kind) {
     : (root ?? analysis.pitch);
   const pitch = kind === analysis.kind ? root : correctedRoot;
   return {
-    rootNote: pitch?.note ?? INIT_VALUES.rootNote,
-    rootCents: pitch?.cents ?? INIT_VALUES.rootCents,
+    rootNote: pitch?.note ?? INIT_PARAMS.rootNote,
+    rootCents: pitch?.cents ?? INIT_PARAMS.rootCents,
   };
 }
 
@@ -160,17 +158,30 @@ export function getSampleAndSuggestedValues(description) {
   return {...sampleValues, ...getSuggestedValues(description, sampleValues)};
 }
 
+/** Returns what a load sets over Init, whose attack it may change too. */
+export function getValuesOverInit(description) {
+  const attackMs = UNPITCHED_KINDS.includes(description.analysis.kind)
+    ? UNPITCHED_ATTACK_MS
+    : getAtPath(INIT_PARAMS, ATTACK_PATH);
+  return {...getSampleAndSuggestedValues(description), [ATTACK_PATH]: attackMs};
+}
+
 /**
  * Returns whether `patch` is Init, apart from what its sample set and suggested.
  * `description` is that sample's, or null.
  */
 export function isUneditedInit({params, modSlots}, description) {
-  const isInitWith = values => hasValues(params, {...INIT_VALUES, ...values});
+  function isInitWith(values) {
+    const expectedParams = createDefaultParams();
+    Object.entries(values).forEach(entry =>
+      setAtPath(expectedParams, ...entry),
+    );
+    return isDeepEqual(params, expectedParams);
+  }
   return (
     modSlots.length === 0 &&
-    params.envelopes.every(isDefaultEnvelope) &&
     (isInitWith({}) ||
       (Boolean(description?.analysis) &&
-        isInitWith(getSampleAndSuggestedValues(description))))
+        isInitWith(getValuesOverInit(description))))
   );
 }

@@ -3,6 +3,7 @@ import {readFileSync} from 'node:fs';
 import {getBundledPath} from '../../scripts/lib/bundledFiles';
 import {PROJECT_DIRECTORY} from '../../scripts/lib/paths';
 import {runRenderCommand} from '../../scripts/render/runRenderCommand';
+import {createDrumLoop} from './analysis/support';
 import {
   createSine,
   createTemporaryPath,
@@ -73,6 +74,29 @@ test('--sample reports the source file', async () => {
 test('--sample applies the detected root, so note 60 is middle C', async () => {
   const {left, sampleRate} = await renderAudio('--sample', writeSine(440));
   expect(measureFrequency(left, sampleRate)).toBeCloseTo(261.6, 0);
+});
+
+test.each([
+  ['no preset', true, []],
+  ['Init', true, ['--preset', `${PROJECT_DIRECTORY}/assets/presets/init.xml`]],
+  [
+    'a designed sound',
+    false,
+    ['--preset', `${PROJECT_DIRECTORY}/assets/presets/tape-lead.xml`],
+  ],
+])('--sample with %s syncs a loop: %s', async (_, scanSync, args) => {
+  const samplePath = writeTemporaryFile(createWavBytes(createDrumLoop()));
+  const presetPath = createTemporaryPath();
+  await runRender('--sample', samplePath, '--save-preset', presetPath, ...args);
+  expect(readFileSync(presetPath, 'utf8')).toContain(`<scanSync>${scanSync}<`);
+});
+
+test('--sample reports the kind and the beat count', async () => {
+  const samplePath = writeTemporaryFile(createWavBytes(createDrumLoop()));
+  expect((await runRender('--sample', samplePath)).analysis).toEqual({
+    kind: 'loop',
+    beatCount: 4,
+  });
 });
 
 describe('a sample over 60 s', () => {

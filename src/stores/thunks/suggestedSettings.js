@@ -2,6 +2,7 @@ import {
   getSampleAndSuggestedValues,
   getSampleValues,
   getSuggestedValues,
+  getValuesOverInit,
   hasValues,
   isUneditedInit,
 } from '../../utils/suggestedSettings';
@@ -25,15 +26,15 @@ export const applySuggestedSettings = () => (dispatch, getState) => {
 export const setDecodedSample =
   (sample, description, {appliesSuggestions}) =>
   (dispatch, getState) => {
-    const isReplaceable = isUneditedInit(
+    const suggestedValues = getSampleAndSuggestedValues(description);
+    const isInit = isUneditedInit(
       selectPatch(getState()),
       selectSampleDescription(getState()),
     );
-    const suggestedValues = getSampleAndSuggestedValues(description);
-    const params =
-      appliesSuggestions || isReplaceable
-        ? suggestedValues
-        : getSampleValues(description);
+    const valuesOverDesign = appliesSuggestions
+      ? suggestedValues
+      : getSampleValues(description);
+    const params = isInit ? getValuesOverInit(description) : valuesOverDesign;
     dispatch(sampleLoaded({sample, params}));
     if (!hasValues(selectParams(getState()), suggestedValues)) {
       dispatch(

@@ -40,6 +40,14 @@ describe('over Init', () => {
     });
   });
 
+  test('only an unpitched sample shortens the attack', async () => {
+    const getAttackMs = () => getParam('envelopes.0.steps.0.durationMs');
+    await loadSample('loop');
+    const loopAttackMs = getAttackMs();
+    await loadSample('note');
+    expect([loopAttackMs, getAttackMs()]).toEqual([1, 5]);
+  });
+
   test('nothing is offered', async () => {
     await loadSample('loop');
     expect(getOffer()).toBeUndefined();
