@@ -63,3 +63,13 @@ test('after a pinch, a handle snaps to a hit between two beats', async () => {
   );
   expect(seconds).toBeCloseTo(0.25, 2);
 });
+
+test('a drag or a pinch down the waveform leaves the sheet in place', async () => {
+  const {page, touchscreen} = await openLoopSheet();
+  const points = [await getPlotPoint(page, 0.4), await getPlotPoint(page, 0.6)];
+  for (const [id, {x, y}] of points.entries()) {
+    await touchscreen.press(id, {x, y});
+    await touchscreen.move(id, {x, y: y + 80}, 16);
+  }
+  expect(await getPlotPoint(page, 0.4)).toEqual(points[0]);
+});

@@ -66,7 +66,7 @@ async function touchPlot(...frames) {
   const [first, ...moves] = frames.map(xs => ({
     allTouches: xs.map(x => ({x: x + PLOT_INSET, y: 0})),
   }));
-  getHandlers().onTouchesDown(first, {activate() {}});
+  getHandlers().onTouchesDown(first);
   for (const event of moves) {
     getHandlers().onTouchesMove(event);
     await advanceTime(100);
@@ -235,6 +235,16 @@ test('settings that are in place are not offered again', async () => {
   expect(
     screen.getByRole('button', {name: 'Set up as a voice'}),
   ).toBeDisabled();
+});
+
+test('opening the sheet hides the offer of suggested settings', async () => {
+  const {services, store} = await renderWithSample('loop');
+  act(() => store.dispatch(paramChanged({path: 'length', value: 500})));
+  services.filePicker.queueFiles({'other.wav': 'other'});
+  await pressControl('button', 'Load sample');
+  await screen.findByText('This sample is a loop');
+  await pressControl('button', /^Sample: /);
+  expect(screen.queryByText('This sample is a loop')).toBeNull();
 });
 
 test('removing the sample closes the sheet', async () => {

@@ -4,6 +4,7 @@ import {
   selectSampleDescription,
   selectSampleKind,
 } from '../selectors';
+import {noticeHidden} from '../slices/notice';
 import {paramsChanged} from '../slices/patch';
 
 /** Sets the sample's kind, and that kind's root unless the user corrected the root. */
@@ -22,4 +23,12 @@ export const correctSampleKind = kind => (dispatch, getState) => {
     ...(isRootDetected && getRootValues(description, kind)),
   };
   dispatch(paramsChanged({values}));
+};
+
+/** Hides a notice that has a button, such as the offer of suggested settings. */
+export const dismissOffer = () => (dispatch, getState) => {
+  const {notice} = getState();
+  if (notice?.button) {
+    dispatch(noticeHidden(notice.id));
+  }
 };

@@ -1,11 +1,12 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {
   selectParams,
   selectPeaks,
   selectSampleKind,
 } from '../../../stores/selectors';
+import {dismissOffer} from '../../../stores/thunks/sampleEdits';
 import {SelectButton} from '../../common/SelectButton';
 import {formatFinding} from './formatSample';
 import {SampleSheet} from './SampleSheet';
@@ -20,7 +21,13 @@ function selectTitle(state) {
 
 /** Says what the sample was found to be, and opens its sheet. */
 export function SampleChip({style}) {
+  const dispatch = useDispatch();
   const openSheet = useOpenSheet();
+  const openSampleSheet = () => {
+    // The sheet makes the same offer, and the notice would cover its header.
+    dispatch(dismissOffer());
+    openSheet(SampleSheet);
+  };
   return (
     <SelectButton
       hasChevron
@@ -28,7 +35,7 @@ export function SampleChip({style}) {
       title={useSelector(selectTitle)}
       icon={Sparkles}
       style={style}
-      onPress={() => openSheet(SampleSheet)}
+      onPress={openSampleSheet}
     />
   );
 }

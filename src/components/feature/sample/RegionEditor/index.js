@@ -5,13 +5,12 @@ import {View} from 'react-native';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {shallowEqual, useSelector} from 'react-redux';
 import {useStableCallback} from '../../../../hooks/useStableCallback';
-import {useTheme} from '../../../../hooks/useTheme';
 import {selectPreset} from '../../../../stores/selectors';
 import {getAdjustableProps} from '../../../common/adjustableProps';
 import {IconButton} from '../../../common/IconButton';
 import {ListenButton} from '../../recordings/ListenButton';
 import {RangeRow} from '../../recordings/RangeRow';
-import {findNextStop, moveEdge} from '../region';
+import {findNextStop, MIN_REGION_SECONDS, moveEdge} from '../region';
 import {RegionView} from '../RegionView';
 import {useSampleListen} from '../useSampleListen';
 import {placeViewport} from '../viewport';
@@ -23,12 +22,9 @@ const ZOOMED_SHARE = 0.25;
 const MAX_ZOOMED_SECONDS = 2;
 // A screen reader's step, as a share of the visible time.
 const ADJUST_SHARE = 0.05;
-// In scaled points.
-const LISTEN_TITLE_MIN_WIDTH = 360;
 
 /** The waveform, its region and Listen. `description` must have an analysis. */
-export function RegionEditor({sample, description}) {
-  const {layout, scale} = useTheme();
+export function RegionEditor({sample, description, hasListenTitle}) {
   const {durationSeconds, isSingleCycle} = description.analysis;
   const {region, sharedRegion, rules, setRegion, continueDrag, endDrag} =
     useRegionDrag(description.analysis);
@@ -41,7 +37,7 @@ export function RegionEditor({sample, description}) {
     sample,
     preset: useSelector(selectPreset),
     startSeconds: region.start,
-    endSeconds: region.end,
+    endSeconds: Math.max(region.end, region.start + MIN_REGION_SECONDS),
   });
 
   const handleDrag = useStableCallback((nextRegion, edge, isSnapped) => {
@@ -103,7 +99,7 @@ export function RegionEditor({sample, description}) {
           <ListenButton
             playback={playback}
             name="the region"
-            hasTitle={layout.width >= LISTEN_TITLE_MIN_WIDTH * scale}
+            hasTitle={hasListenTitle}
           />
         )}
       </RangeRow>

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {Gesture} from 'react-native-gesture-handler';
-import {useSharedValue} from 'react-native-reanimated';
+import {Gesture, State} from 'react-native-gesture-handler';
+import {cancelAnimation, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useTheme} from '../../../../hooks/useTheme';
 import {findSnapSeconds, moveEdge} from '../region';
@@ -8,6 +8,8 @@ import {convertSecondsToX, placeViewport} from '../viewport';
 
 // In points. The first finger of a pinch must not move a handle under it.
 const DRAG_START_DISTANCE = 4;
+// In points. Below the distance at which the sheet starts to follow a finger.
+const SECOND_FINGER_DISTANCE = 2;
 // In points. Keeps the zoom finite when the fingers meet.
 const MIN_PINCH_SPAN = 24;
 
@@ -98,14 +100,17 @@ export function useRegionGesture({
       viewport.set(placeViewport(placement, rules.durationSeconds));
     }
 
-    return Gesture.Manual()
+    const touchGesture = Gesture.Manual()
       .withTestId('region')
-      .onTouchesDown(({allTouches}, manager) => {
+      .onTouchesDown(({allTouches}) => {
+        cancelAnimation(viewport);
         setAnchor(allTouches, allTouches.length === 1);
-        // At once, so that the sheet does not follow the finger.
-        manager.activate();
       })
-      .onTouchesMove(({allTouches}) => {
+      .onTouchesMove(({allTouches, state}, manager) => {
+        // By now the sheet's own pan has begun too, so this cancels it.
+        if (state === State.BEGAN) {
+          manager.activate();
+        }
         const origin = anchor.get();
         const {x, span} = measureTouches(allTouches, regionInset);
         if (allTouches.length !== origin.touchCount) {
@@ -122,6 +127,11 @@ export function useRegionGesture({
         }
       })
       .onFinalize(() => scheduleOnRN(onRest, viewport.get()));
+    // A later finger restarts the sheet's pan, which only a new activation cancels.
+    const secondFingerPan = Gesture.Pan()
+      .minPointers(2)
+      .minDistance(SECOND_FINGER_DISTANCE);
+    return Gesture.Simultaneous(touchGesture, secondFingerPan);
   }, [
     anchor,
     isDragging,

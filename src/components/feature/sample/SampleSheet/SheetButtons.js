@@ -15,7 +15,7 @@ import {
   hasValues,
 } from '../../../../utils/suggestedSettings';
 import {Button} from '../../../common/Button';
-import {hasTwoColumns, useStyles} from './style';
+import {getColumnWidth, useStyles} from './style';
 
 // The least width of a column, in scaled points, that fits each beside "Set up as a texture".
 const MIN_WIDTHS = {largeText: 330, browseTitle: 385, browseIcon: 410};
@@ -32,12 +32,10 @@ function selectHasSuggestedValues(state) {
 /** Browse, and the button that applies the suggested settings. */
 export function SheetButtons({onBrowse}) {
   const styles = useStyles();
-  const {layout, scale, sizes} = useTheme();
+  const width = getColumnWidth(useTheme());
   const dispatch = useDispatch();
   const kind = useSelector(selectSampleKind);
   const isSetUp = useSelector(selectHasSuggestedValues);
-  const sheetWidth = Math.min(layout.width, sizes.wideSheetWidth) / scale;
-  const width = hasTwoColumns({layout, sizes}) ? sheetWidth / 2 : sheetWidth;
   const isLarge = width >= MIN_WIDTHS.largeText;
   const applySettings = () => {
     if (!isSetUp) {

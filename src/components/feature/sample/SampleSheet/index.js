@@ -28,14 +28,22 @@ import {BeatCountRow} from './BeatCountRow';
 import {KindControl} from './KindControl';
 import {RootRow} from './RootRow';
 import {SheetButtons} from './SheetButtons';
-import {hasTwoColumns, useStyles} from './style';
+import {getColumnWidth, hasTwoColumns, useStyles} from './style';
+
+// In scaled points.
+const LISTEN_TITLE_MIN_WIDTH = 375;
 
 function Editor({sample, description, onBrowse}) {
   const styles = useStyles();
+  const hasListenTitle = getColumnWidth(useTheme()) >= LISTEN_TITLE_MIN_WIDTH;
   return (
     <View style={styles.columns}>
       <View style={styles.column}>
-        <RegionEditor sample={sample} description={description} />
+        <RegionEditor
+          sample={sample}
+          description={description}
+          hasListenTitle={hasListenTitle}
+        />
         <KindControl detectedKind={description.analysis.kind} />
       </View>
       <View style={styles.column}>

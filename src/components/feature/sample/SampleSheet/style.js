@@ -4,6 +4,16 @@ import {createStylesHook} from '../../../../hooks/useTheme';
 export const hasTwoColumns = ({layout, sizes}) =>
   layout.isCompact && layout.width >= 2 * sizes.sampleColumnWidth;
 
+/** Returns the width, in scaled points, of a phone whose sheet is as wide as a column. */
+export function getColumnWidth(theme) {
+  const {layout, scale, sizes, spacing} = theme;
+  const sheetWidth = Math.min(layout.width, sizes.wideSheetWidth);
+  const width = hasTwoColumns(theme)
+    ? (sheetWidth + spacing.lg) / 2
+    : sheetWidth;
+  return width / scale;
+}
+
 export const useStyles = createStylesHook(theme => {
   const {layout, sizes, spacing} = theme;
   const gap = layout.isShort ? spacing.xxs : spacing.sm;
