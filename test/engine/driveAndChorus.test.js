@@ -4,11 +4,13 @@ import {
   getNoteFrequency,
   measureClickLevel,
   measureMaxDifference,
+  measurePeak,
   measureRms,
   sliceSeconds,
   toDecibels,
 } from './harness';
-import {createToneEngine} from './support/toneEngine';
+import {noteOn} from './support/midi';
+import {createToneEngine, VOICE_AMPLITUDE} from './support/toneEngine';
 
 function startTone(params, note = 69) {
   const engine = createToneEngine({params});
@@ -59,6 +61,16 @@ describe('the drive', () => {
       ).toBeLessThan(-70);
     },
   );
+
+  test('does not overshoot when a note starts from silence, at any frame of a tick', () => {
+    const peaks = Array.from({length: 32}, (_, frame) => {
+      const engine = createToneEngine({params: {drive: 0.3}});
+      const events = [{midi: noteOn(1, 55), frame}];
+      return measurePeak(engine.render(0.02, {events}).left);
+    });
+
+    expect(measurePeak(peaks)).toBeLessThan(1.1 * VOICE_AMPLITUDE);
+  });
 
   test('switches on without a click', () => {
     const engine = startTone({});

@@ -40,8 +40,8 @@ void Drive::update(float amount) {
   if (!wasRunning) {
     state_ = {};
   }
-  const auto averagePower = [this](float power, StereoVector& energy) {
-    return interpolate(power, sumLanes(std::exchange(energy, StereoVector{})) + kDriveEnergyFloor,
+  const auto averagePower = [this](float power, FramePair& energy) {
+    return interpolate(power, sumLanes(std::exchange(energy, FramePair{})) + kDriveEnergyFloor,
                        powerSmoothing_);
   };
   state_.inputPower = averagePower(state_.inputPower, state_.inputEnergy);
@@ -57,8 +57,6 @@ void Drive::process(std::span<StereoVector> frames) {
   }
   for (StereoVector& frame : frames) {
     const StereoVector saturated = processFrame(frame + kAntiDenormal, gain_.advance());
-    state_.inputEnergy += frame * frame;
-    state_.outputEnergy += saturated * saturated;
     frame = interpolate(frame, saturated * makeupGain_.advance(), mix_.advance());
   }
 }
@@ -71,6 +69,10 @@ inline FramePair Drive::saturate(FramePair input, float gain) {
                     std::sqrt(square[3])};
   const FramePair output = (input + delayByOneFrame(state_.previousInput, input)) /
                            (root + delayByOneFrame(state_.previousRoot, root));
+  // Summed here, where both have the same delay. Across the half-band filters, the input of a
+  // note's first tick would precede its output, and the makeup gain would overshoot.
+  state_.inputEnergy += input * input;
+  state_.outputEnergy += output * output;
   state_.previousInput = input;
   state_.previousRoot = root;
   return output;

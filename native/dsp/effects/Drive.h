@@ -34,8 +34,8 @@ class Drive {
     FramePair previousInput{};
     FramePair previousRoot{1, 1, 1, 1};
     // Sums over the running tick, and their averages.
-    StereoVector inputEnergy{};
-    StereoVector outputEnergy{};
+    FramePair inputEnergy{};
+    FramePair outputEnergy{};
     float inputPower = 0;
     float outputPower = 0;
   };
