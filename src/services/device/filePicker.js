@@ -10,6 +10,12 @@ import {UserError} from '../../utils/UserError';
 
 const READ_ERROR_MESSAGE = "Can't read this file";
 
+// The second tap of a double tap finds the picker of the first one open.
+const NO_CHOICE_ERROR_CODES = [
+  errorCodes.OPERATION_CANCELED,
+  errorCodes.IN_PROGRESS,
+];
+
 const getName = document => document.name ?? 'Untitled';
 
 function getDocumentTypes(kind) {
@@ -30,7 +36,7 @@ async function pickDocuments({kind, allowMultiple = false}) {
       allowMultiSelection: allowMultiple,
     });
   } catch (error) {
-    if (error.code === errorCodes.OPERATION_CANCELED) {
+    if (NO_CHOICE_ERROR_CODES.includes(error.code)) {
       return [];
     }
     throw error;

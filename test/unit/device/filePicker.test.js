@@ -44,6 +44,12 @@ test('a picked file has its name, and the path and size of its copy', async () =
   ]);
 });
 
+test('a pick while the picker is open is no error', async () => {
+  nativePicker.pick.mockRejectedValue({code: 'ASYNC_OP_IN_PROGRESS'});
+
+  expect(await pickFiles({kind: 'audio'})).toEqual([]);
+});
+
 test('files with the same name get separate copies', async () => {
   selectDocuments({name: 'pad.xml', size: 1}, {name: 'pad.xml', size: 1});
 
