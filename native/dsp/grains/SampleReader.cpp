@@ -36,10 +36,11 @@ int selectLevel(const Sample& sample, int nearIndex, double secondsPerFrame, dou
 void shortenToFit(Grain& grain, double durationSeconds, double secondsPerFrame) {
   const double secondsToEdge =
       grain.head.direction > 0 ? durationSeconds - grain.head.seconds : grain.head.seconds;
+  constexpr double kMinFrames = 1e-3;
+  const double remainingFrames = grain.window.getRemainingFrames();
   // A grain that has not begun was placed for the current speed.
-  if (grain.window.hasBegun() &&
-      grain.window.getRemainingFrames() * secondsPerFrame > secondsToEdge) {
-    constexpr double kMinFrames = 1e-3;
+  if (grain.window.hasBegun() && remainingFrames > kMinFrames &&
+      remainingFrames * secondsPerFrame > secondsToEdge) {
     grain.window.shorten(std::max(secondsToEdge / secondsPerFrame, kMinFrames));
   }
 }
