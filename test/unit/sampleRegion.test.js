@@ -5,7 +5,7 @@ import {
   moveEdge,
 } from '../../src/components/feature/sample/region';
 import {listRulerMarks} from '../../src/components/feature/sample/RegionView/rulerMarks';
-import {placeViewport} from '../../src/components/feature/sample/viewport';
+import {fitViewport} from '../../src/components/feature/sample/viewport';
 
 const LOOP_ANALYSIS = {startSeconds: 0, endSeconds: 4, beatCount: 8};
 
@@ -29,12 +29,12 @@ test.each([
 
 test('a zoom stops at 50 ms', () => {
   const placement = {seconds: 30, fraction: 0.5, length: 0.001};
-  expect(placeViewport(placement, 60).length).toBe(0.05);
+  expect(fitViewport(placement, 60).length).toBe(0.05);
 });
 
 test('a viewport stays within a sample shorter than 50 ms', () => {
   const placement = {seconds: 0.02, fraction: 0.5, length: 0.001};
-  expect(placeViewport(placement, 0.02)).toEqual({start: 0, length: 0.02});
+  expect(fitViewport(placement, 0.02)).toEqual({start: 0, length: 0.02});
 });
 
 test("bars count from the sample's start, wherever the region starts", () => {

@@ -23,6 +23,7 @@ function selectTitle(state) {
 export function SampleChip({style}) {
   const dispatch = useDispatch();
   const openSheet = useOpenSheet();
+  const isAnalyzed = useSelector(selectSampleKind) !== null;
   const openSampleSheet = () => {
     // The sheet makes the same offer, and the notice would cover its header.
     dispatch(dismissOffer());
@@ -33,7 +34,7 @@ export function SampleChip({style}) {
       hasChevron
       label="Sample"
       title={useSelector(selectTitle)}
-      icon={Sparkles}
+      icon={isAnalyzed ? Sparkles : undefined}
       style={style}
       onPress={openSampleSheet}
     />

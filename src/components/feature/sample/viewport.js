@@ -6,7 +6,7 @@ import {clamp} from '../../../utils/parameterScale';
 const MIN_VIEWPORT_SECONDS = 0.05;
 
 /** Returns a viewport of about `length` that has `seconds` at `fraction` of its width. */
-export function placeViewport({seconds, fraction, length}, durationSeconds) {
+export function fitViewport({seconds, fraction, length}, durationSeconds) {
   'worklet';
   const fittedLength = Math.min(
     Math.max(length, MIN_VIEWPORT_SECONDS),

@@ -13,15 +13,15 @@ import {RangeRow} from '../../recordings/RangeRow';
 import {findNextStop, MIN_REGION_SECONDS, moveEdge} from '../region';
 import {RegionView} from '../RegionView';
 import {useSampleListen} from '../useSampleListen';
-import {placeViewport} from '../viewport';
+import {fitViewport} from '../viewport';
 import {useRegionDrag} from './useRegionDrag';
 
 const ZOOM_ANIMATION = {duration: 180};
-// The zoom button shows this share of the sample, and at most this long a part.
-const ZOOMED_SHARE = 0.25;
+// The zoom button shows this fraction of the sample, and at most this long a part.
+const ZOOMED_FRACTION = 0.25;
 const MAX_ZOOMED_SECONDS = 2;
-// A screen reader's step, as a share of the visible time.
-const ADJUST_SHARE = 0.05;
+// A screen reader's step, as a fraction of the visible time.
+const ADJUST_FRACTION = 0.05;
 
 /** The waveform, its region and Listen. `description` must have an analysis. */
 export function RegionEditor({sample, description, hasListenTitle}) {
@@ -55,18 +55,18 @@ export function RegionEditor({sample, description, hasListenTitle}) {
     const placement = {
       seconds: region[lastMovedEdge.current],
       fraction: 0.5,
-      length: Math.min(ZOOMED_SHARE * durationSeconds, MAX_ZOOMED_SECONDS),
+      length: Math.min(ZOOMED_FRACTION * durationSeconds, MAX_ZOOMED_SECONDS),
     };
     const nextViewport = isZoomed
       ? wholeViewport
-      : placeViewport(placement, durationSeconds);
+      : fitViewport(placement, durationSeconds);
     viewport.set(withTiming(nextViewport, ZOOM_ANIMATION));
     setRestViewport(nextViewport);
   }
 
-  function describeEdge(edge) {
+  function getEdgeProps(edge) {
     const text = `${region[edge].toFixed(restViewport.length < 1 ? 3 : 2)} s`;
-    const stepSeconds = ADJUST_SHARE * restViewport.length;
+    const stepSeconds = ADJUST_FRACTION * restViewport.length;
     const onAdjust = direction => {
       const seconds = findNextStop(region[edge], direction, rules, stepSeconds);
       setRegion(moveEdge(region, edge, seconds, rules));
@@ -87,7 +87,7 @@ export function RegionEditor({sample, description, hasListenTitle}) {
         onDrag={handleDrag}
         onRest={handleRest}
       />
-      <RangeRow start={describeEdge('start')} end={describeEdge('end')}>
+      <RangeRow start={getEdgeProps('start')} end={getEdgeProps('end')}>
         <IconButton
           icon={isZoomed ? ZoomOut : ZoomIn}
           label={isZoomed ? 'Show the whole sample' : 'Zoom in'}

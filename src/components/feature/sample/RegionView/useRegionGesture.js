@@ -4,7 +4,7 @@ import {cancelAnimation, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useTheme} from '../../../../hooks/useTheme';
 import {findSnapSeconds, moveEdge} from '../region';
-import {convertSecondsToX, placeViewport} from '../viewport';
+import {convertSecondsToX, fitViewport} from '../viewport';
 
 // In points. The first finger of a pinch must not move a handle under it.
 const DRAG_START_DISTANCE = 4;
@@ -97,7 +97,7 @@ export function useRegionGesture({
         fraction: x / width,
         length: length * (origin.span / span),
       };
-      viewport.set(placeViewport(placement, rules.durationSeconds));
+      viewport.set(fitViewport(placement, rules.durationSeconds));
     }
 
     const touchGesture = Gesture.Manual()
