@@ -62,6 +62,6 @@ svg {
 
 /* A phone moves a view without repainting what is behind it. */
 [data-testid='finger layer'],
-[data-testid='grain cloud'] {
+[aria-label='Play surface'] [data-testid='grain cloud'] {
   will-change: transform;
 }

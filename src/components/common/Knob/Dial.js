@@ -45,7 +45,7 @@ export function Dial({size, position, origin, color, isActive}) {
         animatedProps={fillProps}
         stroke={`url(#${id}arc)`}
       />
-      <Circle cy={3} r={CAP_RADIUS + 1} fill={colors.scrim} opacity={0.4} />
+      <Circle cy={3} r={CAP_RADIUS + 1} fill={colors.scrim} fillOpacity={0.4} />
       <Circle
         r={CAP_RADIUS}
         fill={`url(#${id}cap)`}

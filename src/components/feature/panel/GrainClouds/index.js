@@ -8,6 +8,7 @@ import Animated, {
 import Svg from 'react-native-svg';
 import {LIMITS} from '../../../../constants/limits';
 import {useEngineStatusListener} from '../../../../hooks/useEngineStatus';
+import {useFrameScheduler} from '../../../../hooks/useFrameScheduler';
 import {useServices} from '../../../../hooks/useServices';
 import {useTheme} from '../../../../hooks/useTheme';
 import {AnimatedPath} from '../../../common/AnimatedPath';
@@ -17,8 +18,8 @@ import {styles} from './style';
 
 // Android repaints a whole Svg in software on the UI thread. Together these
 // keep the area repainted in one frame under a tenth of the view.
-const CLOUD_AREA_SHARE = 1 / 32;
-const MAX_REPAINTS_PER_POLL = 3;
+const CLOUD_AREA_SHARE = 1 / 36;
+const MAX_REPAINTS_PER_FRAME = 3;
 
 const VIEW_BOX = `0 0 ${CLOUD_UNITS} ${CLOUD_UNITS}`;
 const TABLET_HEAD_SCALE = 1.25;
@@ -86,12 +87,13 @@ export function GrainClouds({createProjection, heightScale, streakCount}) {
   const [addPoll] = useState(() => createGrainHistory(streakCount));
   const nextIndex = useRef(0);
   const shownCount = useRef(0);
+  const latestPoll = useRef(null);
 
-  useEngineStatusListener(status => {
-    const groups = addPoll(audioEngine.getGrains());
+  const scheduleDrawing = useFrameScheduler(() => {
+    const {status, groups} = latestPoll.current;
     const count = Math.min(groups.length, clouds.length);
     const projection = createProjection(status);
-    for (let step = 0; step < Math.min(count, MAX_REPAINTS_PER_POLL); step++) {
+    for (let step = 0; step < Math.min(count, MAX_REPAINTS_PER_FRAME); step++) {
       const index = nextIndex.current % count;
       const cloud = createCloud(groups[index], projection, metrics);
       clouds[index].paths.set(cloud.paths);
@@ -102,6 +104,13 @@ export function GrainClouds({createProjection, heightScale, streakCount}) {
       .slice(count, shownCount.current)
       .forEach(({transform}) => transform.set(null));
     shownCount.current = count;
+  });
+  useEngineStatusListener(status => {
+    const groups = addPoll(audioEngine.getGrains());
+    latestPoll.current = {status, groups};
+    if (groups.length > 0 || shownCount.current > 0) {
+      scheduleDrawing();
+    }
   });
 
   return (

@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {makeMutable} from 'react-native-reanimated';
 import {shallowEqual} from 'react-redux';
+import {useFrameScheduler} from '../../../../hooks/useFrameScheduler';
 import {getRingPoint} from './createSurfaceTracker';
 
 /** Keeps the shared `placement` of a ring that is already among `views`. */
@@ -30,27 +31,20 @@ export function useRingViews(tracker, {grid, width}) {
   const [views, setViews] = useState([]);
   const latestViews = useRef(views);
 
-  useEffect(() => {
-    let frameId = null;
-    function updateViews() {
-      frameId = null;
-      const nextViews = tracker
-        .getRings()
-        .map(ring => updateView(ring, latestViews.current, {grid, width}));
-      if (!areViewsEqual(nextViews, latestViews.current)) {
-        latestViews.current = nextViews;
-        setViews(nextViews);
-      }
+  const scheduleUpdate = useFrameScheduler(() => {
+    const nextViews = tracker
+      .getRings()
+      .map(ring => updateView(ring, latestViews.current, {grid, width}));
+    if (!areViewsEqual(nextViews, latestViews.current)) {
+      latestViews.current = nextViews;
+      setViews(nextViews);
     }
-    updateViews();
-    tracker.setListener(() => {
-      frameId ??= requestAnimationFrame(updateViews);
-    });
-    return () => {
-      tracker.setListener(null);
-      cancelAnimationFrame(frameId);
-    };
-  }, [grid, tracker, width]);
+  });
+  useEffect(() => {
+    tracker.setListener(scheduleUpdate);
+    return () => tracker.setListener(null);
+  }, [scheduleUpdate, tracker]);
+  useEffect(scheduleUpdate, [grid, scheduleUpdate, width]);
 
   return views;
 }
