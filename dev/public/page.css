@@ -61,7 +61,6 @@ svg {
 }
 
 /* A phone moves a view without repainting what is behind it. */
-[data-testid='finger layer'],
-[aria-label='Play surface'] [data-testid='grain cloud'] {
+[data-testid='finger layer'] {
   will-change: transform;
 }

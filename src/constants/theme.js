@@ -61,7 +61,7 @@ export const COLORS = {
 
 export const OPACITY = {
   waveform: 0.36,
-  waveGlow: 0.46,
+  waveGlow: 0.42,
   wavePeaks: 0.5,
   surfaceWaveform: 0.27,
   litWaveform: 0.72,
@@ -70,7 +70,7 @@ export const OPACITY = {
   tonicRow: 0.045,
   soundingRow: 0.11,
   fingerLine: 0.2,
-  ringFace: 0.62,
+  ringFace: 0.74,
   pressed: 0.6,
   disabled: 0.38,
   scrim: 0.66,
@@ -181,7 +181,7 @@ const SIZES = {
   minPitchRow: 36,
   ring: 52,
   ringLine: 2.5,
-  ringGlow: 240,
+  ringGlow: 220,
   grainHead: 2.5,
   grainScatter: 28,
   grainOctave: 54,

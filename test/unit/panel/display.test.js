@@ -94,7 +94,7 @@ test('a wide cloud stretches its drawing in place of enlarging it', () => {
   expect(Object.assign({}, ...transform)).toEqual({
     translateX: 500,
     translateY: 200,
-    scaleX: 8.04,
+    scaleX: 8.08,
     scaleY: 1,
   });
 });

@@ -10,7 +10,7 @@ const MAX_DRAWN_OCTAVES = 2;
 // In head radii at full level.
 const LENGTH_RANGE = {min: 4, max: 22};
 const QUIETEST_RADIUS = 0.55;
-const TAIL_THICKNESS = 0.55;
+const TAIL_THICKNESS = 0.5;
 
 /** Returns a steady number from 0 to 1, unrelated to the grain's height. */
 export function scatterGrain({id}) {
@@ -57,7 +57,7 @@ function getExtent(values, margin, minLength) {
   };
 }
 
-/** A tapering tail and a round head. Both wind clockwise, so they fill as one. */
+/** A tapering tail and a round head, clockwise in both directions so that overlaps fill. */
 function getStreakPath(streak, horizontal, vertical) {
   const toUnits = (distance, {length}) =>
     Math.round((CLOUD_UNITS * distance) / length);
@@ -68,11 +68,9 @@ function getStreakPath(streak, horizontal, vertical) {
   const radiusX = toUnits(streak.radius, horizontal);
   const radiusY = toUnits(streak.radius, vertical);
   const tailOffset = streak.direction * Math.ceil(radiusY * TAIL_THICKNESS);
-  const arc = `a${radiusX} ${radiusY} 0 1 1`;
   return (
-    `M${toCoordinate(streak.tailX, horizontal)} ${y}` +
-    `L${x} ${y - tailOffset}v${2 * tailOffset}Z` +
-    `M${x - radiusX} ${y}${arc} ${2 * radiusX} 0${arc} ${-2 * radiusX} 0Z`
+    `M${toCoordinate(streak.tailX, horizontal)} ${y}L${x} ${y - tailOffset}` +
+    `a${radiusX} ${radiusY} 0 1 1 0 ${2 * tailOffset}Z`
   );
 }
 
@@ -89,7 +87,7 @@ export function createCloud(grains, projection, metrics) {
   );
   const xs = streaks.flatMap(({x, tailX}) => [x, tailX]);
   const ys = streaks.map(({y}) => y);
-  const horizontal = getExtent(xs, headRadius, side);
+  const horizontal = getExtent(xs, 2 * headRadius, side);
   const vertical = getExtent(ys, headRadius, side);
   const paths = [EMPTY_PATH, EMPTY_PATH, EMPTY_PATH];
   streaks.forEach(streak => {

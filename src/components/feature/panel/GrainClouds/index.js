@@ -20,6 +20,8 @@ import {styles} from './style';
 // keep the area repainted in one frame under a tenth of the view.
 const CLOUD_AREA_SHARE = 1 / 36;
 const MAX_REPAINTS_PER_FRAME = 3;
+// Once a frame has drawn this many streaks, the other clouds wait their turn.
+const FRAME_STREAK_BUDGET = 60;
 
 const VIEW_BOX = `0 0 ${CLOUD_UNITS} ${CLOUD_UNITS}`;
 const TABLET_HEAD_SCALE = 1.25;
@@ -45,9 +47,7 @@ const Cloud = memo(function VoiceCloud({paths, transform, side}) {
     transform: transform.get() ?? [],
   }));
   return (
-    <Animated.View
-      testID="grain cloud"
-      style={[styles.cloud, {margin: -side / 2}, placementStyle]}>
+    <Animated.View style={[styles.cloud, {margin: -side / 2}, placementStyle]}>
       <Svg width={side} height={side} viewBox={VIEW_BOX}>
         {colors.grains.map((color, colorIndex) => (
           <StreakLayer
@@ -93,11 +93,18 @@ export function GrainClouds({createProjection, heightScale, streakCount}) {
     const {status, groups} = latestPoll.current;
     const count = Math.min(groups.length, clouds.length);
     const projection = createProjection(status);
-    for (let step = 0; step < Math.min(count, MAX_REPAINTS_PER_FRAME); step++) {
+    const repaintCount = Math.min(count, MAX_REPAINTS_PER_FRAME);
+    let drawnStreakCount = 0;
+    for (
+      let step = 0;
+      step < repaintCount && drawnStreakCount < FRAME_STREAK_BUDGET;
+      step++
+    ) {
       const index = nextIndex.current % count;
       const cloud = createCloud(groups[index], projection, metrics);
       clouds[index].paths.set(cloud.paths);
       clouds[index].transform.set(cloud.transform);
+      drawnStreakCount += groups[index].length;
       nextIndex.current = index + 1;
     }
     clouds

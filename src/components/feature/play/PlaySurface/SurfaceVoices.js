@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useScale} from '../../../../hooks/useScale';
 import {useSetting} from '../../../../hooks/useSetting';
-import {FingerGlow, FingerRing} from './FingerRings';
+import {FingerRing} from './FingerRing';
 import {PitchRows} from './PitchRows';
 import {useStyles} from './style';
 import {SurfaceGrains} from './SurfaceSource';
@@ -24,10 +24,8 @@ export function SurfaceVoices({tracker, grid, size, isEnabled, onActivateRow}) {
         isEnabled={isEnabled}
         onActivate={onActivateRow}
       />
+      <View style={styles.outline} />
       <View aria-hidden style={styles.overlay}>
-        {rings.map(({touchId, placement}) => (
-          <FingerGlow key={touchId} placement={placement} />
-        ))}
         {isFocused && mainDisplay === 'wave' && (
           <SurfaceGrains grid={grid} size={size} />
         )}
@@ -41,7 +39,6 @@ export function SurfaceVoices({tracker, grid, size, isEnabled, onActivateRow}) {
           />
         ))}
       </View>
-      <View style={styles.outline} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import {Typography} from '../../../common/Typography';
 import {VerticalGradient} from '../../../common/VerticalGradient';
 import {useStyles} from './style';
 
+// Of the ring and its glow.
 const FULL_PRESSURE_GROWTH = 0.25;
 
 const RingDrawing = memo(function Drawing({isLatched}) {
@@ -40,23 +41,6 @@ const RingDrawing = memo(function Drawing({isLatched}) {
   );
 });
 
-/** The light behind a ring's grains. */
-export const FingerGlow = memo(function Glow({placement}) {
-  const styles = useStyles();
-  const {ringGlow} = useTheme().sizes;
-  const placementStyle = useAnimatedStyle(() => {
-    const {x, y} = placement.get();
-    return {transform: [{translateX: x}, {translateY: y}]};
-  });
-  return (
-    <Animated.View
-      testID="finger layer"
-      style={[styles.anchor, placementStyle]}>
-      <RadialGlow width={ringGlow} height={ringGlow} />
-    </Animated.View>
-  );
-});
-
 /** `placement` is a shared `{x, y, pressure}`; `height` is the surface's. */
 export const FingerRing = memo(function Ring({
   placement,
@@ -65,6 +49,7 @@ export const FingerRing = memo(function Ring({
   height,
 }) {
   const styles = useStyles();
+  const {ringGlow} = useTheme().sizes;
   const placementStyle = useAnimatedStyle(() => {
     const {x, y, pressure} = placement.get();
     const scale = 1 + FULL_PRESSURE_GROWTH * pressure;
@@ -74,6 +59,7 @@ export const FingerRing = memo(function Ring({
     <Animated.View
       testID="finger layer"
       style={[styles.anchor, placementStyle]}>
+      <RadialGlow width={ringGlow} height={ringGlow} />
       <View style={[styles.fingerLine, {top: -height, height: 2 * height}]} />
       <RingDrawing isLatched={isLatched} />
       <Typography
