@@ -18,7 +18,7 @@ import {styles} from './style';
 
 // Android repaints a whole Svg in software on the UI thread. Together these
 // keep the area repainted in one frame under a tenth of the view.
-const CLOUD_AREA_SHARE = 1 / 36;
+const CLOUD_AREA_FRACTION = 1 / 36;
 const MAX_REPAINTS_PER_FRAME = 3;
 // Once a frame has drawn this many streaks, the other clouds wait their turn.
 const FRAME_STREAK_BUDGET = 60;
@@ -65,7 +65,7 @@ const Cloud = memo(function VoiceCloud({paths, transform, side}) {
 function getCloudMetrics({layout, sizes}, heightScale) {
   return {
     side: Math.floor(
-      Math.sqrt(layout.width * layout.height * CLOUD_AREA_SHARE),
+      Math.sqrt(layout.width * layout.height * CLOUD_AREA_FRACTION),
     ),
     headRadius: sizes.grainHead * (layout.isTablet ? TABLET_HEAD_SCALE : 1),
     scatterHeight: sizes.grainScatter * heightScale,
