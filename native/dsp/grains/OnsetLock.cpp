@@ -22,12 +22,25 @@ constexpr double kJumpGuardSeconds = 0.0015;
 // An onset that the playhead skipped by less, as at a late note-on, still plays.
 constexpr double kMaxOnsetDelaySeconds = 0.01;
 
-bool canLockOnsets(const PlaybackRun& run, double overlap) {
+// A steady sound that was cut out of a longer one has onsets at the cuts. They are no attacks when
+// the start follows the end, and the grains crossfade over them more smoothly unlocked.
+bool hasAttack(const PlaybackRun& run) {
   const SampleRange& region = run.scanner.getRegion();
+  const double startEdge = region.start + kMaxOnsetDelaySeconds;
+  const double endEdge = region.end - kSliceAttackSeconds;
+  const auto getAmplitude = [&](double seconds) {
+    return run.sample.getAnalysis(run.clampToSample(seconds)).amplitude;
+  };
+  return run.hasOnsetIn({startEdge, endEdge}) ||
+         (run.hasOnsetIn({region.start - kMaxOnsetDelaySeconds, startEdge}) &&
+          getAmplitude(startEdge) > 2 * getAmplitude(endEdge));
+}
+
+bool canLockOnsets(const PlaybackRun& run, double overlap) {
   return run.scanner.getSpeed() >= kMinLockedScanSpeed &&
          run.params.direction == GrainDirection::kForward && run.params.retune == 0 &&
          overlap >= kMinLockedOverlap && run.getSpreadSeconds() <= kMaxLockedSpreadSeconds &&
-         run.hasOnsetIn({region.start - kMaxOnsetDelaySeconds, region.end});
+         hasAttack(run);
 }
 
 }  // namespace

@@ -72,6 +72,11 @@ test('the downbeat plays with grainAlign off too', async () => {
   expectHitsAt(left, getTimesMs(1));
 });
 
+test('a region with one hit, at its start, repeats it', async () => {
+  const left = await playPattern({regionEnd: 0.2}, {seconds: 0.7});
+  expectHitsAt(left, [0, 200, 400, 600]);
+});
+
 test('a region loops its own hits', async () => {
   const left = await playPattern(
     {regionStart: 0.25, regionEnd: 0.5, scanSpeed: 0.5},

@@ -119,6 +119,8 @@ describe('a sample that starts and ends at its peak', () => {
     {position: 0.9, shape: 1, grainRate: 3},
     {position: 0, shape: 0, grainRate: 3},
     {length: 1000, grainPitch: 24, direction: 'random'},
+    {scanSpeed: 1},
+    {scanSpeed: 1.5},
     {scanSpeed: 2, positionRandom: 0.3, lengthRandom: 1},
   ])('does not click with %j', async params => {
     const engine = await createGrainEngine({signal, params});
