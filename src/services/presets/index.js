@@ -14,7 +14,10 @@ export function createPresetServices(services) {
     factoryBank: createFactoryBank(services),
     favourites: createFavourites(services),
     userBank: createUserBank({...services, presetFiles}),
-    /** Sounds load one at a time, so that a replaced choice is never decoded. */
+    /**
+     * Sounds load one at a time, so that a replaced choice is never decoded.
+     * Save and Rename queue here too, so that each sees the other's revision.
+     */
     enqueueLoad: createSerialQueue(),
   };
 }

@@ -16,6 +16,7 @@ import {
 } from '../../../src/stores/thunks/presets/loading';
 import {
   deletePreset,
+  renamePreset,
   savePreset,
   savePresetAs,
 } from '../../../src/stores/thunks/presets/saving';
@@ -189,6 +190,20 @@ describe('previous and next', () => {
     ]);
 
     expect(app.getPatch().params.grainRate).toBe(7);
+  });
+
+  test('a preset that is renamed during its own save keeps both changes', async () => {
+    const fields = {name: 'E', author: '', tags: []};
+    app.setGrainRate(7);
+
+    await Promise.all([
+      app.dispatch(savePreset()),
+      app.dispatch(renamePreset(app.findPreset('D'), fields)),
+    ]);
+
+    expect(await app.userBank.readPatch(app.findPreset('E'))).toMatchObject({
+      params: {grainRate: 7},
+    });
   });
 
   test('Undo during a load cancels only the load', async () => {

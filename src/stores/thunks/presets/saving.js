@@ -126,13 +126,13 @@ export const duplicatePreset =
 /** Rewrites the stored preset only: unsaved edits stay unsaved. */
 export const renamePreset =
   (preset, fields) =>
-  (dispatch, getState, {userBank}) =>
+  (dispatch, getState, {enqueueLoad, userBank}) =>
     dispatch(
       runActivity('rename', RENAME_FAILURE, async () => {
-        const renamed = await userBank.updateMetadata(
-          preset,
-          fields,
-          createFormCheck(getState),
+        const checkForm = createFormCheck(getState);
+        // Queued, so that it builds on a save that is in progress.
+        const renamed = await enqueueLoad(() =>
+          userBank.updateMetadata(preset, fields, checkForm),
         );
         dispatch(presetReplaced({id: preset.id, preset: renamed}));
         dispatch(dialogClosed());
