@@ -44,7 +44,7 @@ Grain GrainFactory::createGrain(double onsetFrame, float id, Random& random) con
   grain.id = id;
   const float semitones =
       quantizePitch(params_.pitchRandom * random.nextBipolar(), params_.pitchQuantizeScale);
-  grain.pitchFactor = std::exp2(semitones / 12);
+  grain.pitchFactor = semitones == 0 ? 1 : std::exp2(semitones / 12);
   grain.head.direction = chooseDirection(params_.direction, random);
 
   const double lengthScale = 1 + kMaxLengthDeviation * params_.lengthRandom * random.nextBipolar();

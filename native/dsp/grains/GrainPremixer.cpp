@@ -48,7 +48,7 @@ void GrainPremixer::flush(GrainKernel& kernel) {
 }
 
 // Returns the frame under the first tap.
-const int16_t* GrainPremixer::getFirstFrame(const KernelJob& job) const {
+inline const int16_t* GrainPremixer::getFirstFrame(const KernelJob& job) const {
   return levelFrames_ + 2 * (((job.position - fraction_ + kWholeFrame / 2) >> 32) - 1);
 }
 

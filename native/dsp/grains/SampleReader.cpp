@@ -92,15 +92,15 @@ WindowSegment applyFade(WindowSegment segment, float startGain, float endGain) {
   return segment;
 }
 
-// Adds the frames of `path` that lie inside the sample, under a fade.
-void addClippedPath(const ReadPath& path, const Grain& grain, double durationSeconds,
-                    float startGain, float endGain, GrainKernel& kernel) {
+// Adds the frames of `path` that lie between 0 and `endSeconds`, under a fade.
+void addClippedPath(const ReadPath& path, const Grain& grain, double endSeconds, float startGain,
+                    float endGain, GrainKernel& kernel) {
   const auto findFrame = [&](double seconds) {
     const double frame = std::ceil((seconds - path.startSeconds) / path.velocity);
     return static_cast<int>(std::clamp<double>(frame, 0, kGrainRunFrames));
   };
-  const int firstFrame = findFrame(path.velocity > 0 ? 0 : durationSeconds);
-  const int endFrame = findFrame(path.velocity > 0 ? durationSeconds : 0);
+  const int firstFrame = findFrame(path.velocity > 0 ? 0 : endSeconds);
+  const int endFrame = findFrame(path.velocity > 0 ? endSeconds : 0);
   grain.window.forEachSegment([&](const WindowSegment& segment) {
     const WindowSegment clipped = segment.clip(firstFrame, endFrame);
     if (clipped.frameCount > 0) {
@@ -112,11 +112,11 @@ void addClippedPath(const ReadPath& path, const Grain& grain, double durationSec
 // Before its downbeat a loop plays its own end, and any other sample is silent.
 void addFadedPath(const PlaybackRun& run, ReadPath path, const Grain& grain, float startGain,
                   float endGain, GrainKernel& kernel) {
-  const double durationSeconds = run.sample.getDurationSeconds();
-  addClippedPath(path, grain, durationSeconds, startGain, endGain, kernel);
+  addClippedPath(path, grain, run.sample.getDurationSeconds(), startGain, endGain, kernel);
   if (path.startSeconds < 0 && run.getKind() == SampleKind::kLoop) {
-    path.startSeconds += durationSeconds;
-    addClippedPath(path, grain, durationSeconds, startGain, endGain, kernel);
+    const double loopEndSeconds = run.scanner.getRegion().end;
+    path.startSeconds += loopEndSeconds;
+    addClippedPath(path, grain, loopEndSeconds, startGain, endGain, kernel);
   }
 }
 
@@ -136,7 +136,8 @@ ReadHead findUnisonHead(std::span<const Grain> grains) {
 
 // Moves `head` by up to half a frame, to a whole number of frames from the start of `path`.
 void snapToPath(ReadHead& head, const ReadPath& path) {
-  head.seconds -= std::remainder(head.seconds - path.startSeconds, 1 / path.level.rate);
+  const double frameCount = std::rint((head.seconds - path.startSeconds) * path.level.rate);
+  head.seconds = path.startSeconds + frameCount / path.level.rate;
 }
 
 void updateRetuneFactor(Grain& grain, const Transposer& transposer, double runSeconds) {
