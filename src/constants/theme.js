@@ -60,12 +60,12 @@ export const COLORS = {
 };
 
 export const OPACITY = {
-  waveform: 0.36,
+  waveform: 0.5,
   waveGlow: 0.42,
   wavePeaks: 0.5,
-  surfaceWaveform: 0.27,
+  surfaceWaveform: 0.3,
   litWaveform: 0.72,
-  outsideRegion: 0.72,
+  outsideRegion: 0.58,
   grains: 0.9,
   tonicRow: 0.045,
   soundingRow: 0.11,
@@ -183,7 +183,7 @@ const SIZES = {
   ringLine: 2.5,
   ringGlow: 220,
   grainHead: 2.5,
-  grainScatter: 28,
+  grainScatter: 34,
   grainOctave: 54,
   rubTravel: 500,
   playKnob: 52,

@@ -38,8 +38,8 @@ function measureStreak(fields) {
 }
 
 test('a one-column transient keeps its height in a narrower waveform', () => {
-  const path = getOutlinePath([0, 0, 0, 1, 0, 0], {width: 2, height: 100});
-  expect(path).toBe('M0.5 49.6L1.5 3.0L1.5 97.0L0.5 50.4Z');
+  const path = getOutlinePath([0, 0, 0, 1, 0, 0], {width: 4, height: 100});
+  expect(path).toBe('M0.0 49.6L4.0 3.0L4.0 97.0L0.0 50.4Z');
 });
 
 describe('the grain history', () => {
@@ -90,7 +90,7 @@ test.each([
 });
 
 test('a wide cloud stretches its drawing in place of enlarging it', () => {
-  const {transform} = drawGrains({position: 0.1}, {position: 0.86});
+  const {transform} = drawGrains({position: 0.12}, {position: 0.88});
   expect(Object.assign({}, ...transform)).toEqual({
     translateX: 500,
     translateY: 200,

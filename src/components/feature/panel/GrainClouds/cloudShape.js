@@ -8,7 +8,9 @@ export const EMPTY_PATH = 'M0 0';
 const UNISON_TOLERANCE = 0.4;
 const MAX_DRAWN_OCTAVES = 2;
 // In head radii at full level.
-const LENGTH_RANGE = {min: 4, max: 22};
+const LENGTH_RANGE = {min: 4, max: 18};
+// In streak lengths: it centres a cloud on its finger.
+const HEAD_START_LEAD = 0.5;
 const QUIETEST_RADIUS = 0.55;
 const TAIL_THICKNESS = 0.5;
 
@@ -27,19 +29,20 @@ function createStreak(grain, maxLevel, projection, metrics) {
   // The square root keeps a small detune apart from the unison.
   const octaves = Math.min(Math.abs(grain.pitch) / 12, MAX_DRAWN_OCTAVES);
   const rise = Math.sign(grain.pitch) * Math.sqrt(octaves) * octaveHeight;
-  // A streak grows from where its grain began; a long grain's is shortened.
   const fullLength = clamp(
     projection.getSpan(grain),
     LENGTH_RANGE.min * headRadius,
     LENGTH_RANGE.max * headRadius,
   );
-  const length = (fullLength * (1 + 2 * grain.progress)) / 3;
-  const tailX = projection.getStartX(grain);
+  // The head passes where the grain began, and drifts on while it fades.
+  const travel = (grain.progress + grain.fade - HEAD_START_LEAD) * fullLength;
+  const x = projection.getStartX(grain) + grain.direction * travel;
+  const length = fullLength * (1 - grain.fade);
   const loudness = grain.level / maxLevel;
   const radius = QUIETEST_RADIUS + (1 - QUIETEST_RADIUS) * loudness;
   return {
-    x: tailX + grain.direction * length,
-    tailX,
+    x,
+    tailX: x - grain.direction * length,
     y: projection.getY(grain) - rise + (2 * grain.id - 1) * scatterHeight,
     radius: headRadius * radius * (1 - grain.fade ** 2),
     direction: grain.direction,

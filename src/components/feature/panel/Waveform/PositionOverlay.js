@@ -24,7 +24,11 @@ const RandomRange = memo(function Range({playX, levels, region, size}) {
   const {value: positionRandom} = useParameter('positionRandom');
   const regionLeft = region.start * size.width;
   const regionWidth = region.length * size.width;
-  const width = clamp(positionRandom * regionWidth, sizes.dot, regionWidth);
+  const width = clamp(
+    positionRandom * regionWidth,
+    sizes.touchTarget,
+    regionWidth,
+  );
   // As in the engine, the range slides to stay inside the region.
   const left = useDerivedValue(() =>
     clamp(

@@ -12,11 +12,13 @@ import {useStyles} from './style';
 import {useRegionLevels} from './useRegionLevels';
 
 const STREAK_COUNT = 40;
+// Leaves dark ground around a loud, steady sample.
+const PLOT_HEIGHT_FRACTION = 0.76;
 
 const selectHasSample = state => selectSample(state) !== null;
 
 function RegionPlot({size}) {
-  const levels = useRegionLevels(size.width);
+  const levels = useRegionLevels();
   return levels && <WaveformPlot {...levels} size={size} />;
 }
 
@@ -26,7 +28,7 @@ export const SurfaceBackdrop = memo(function Backdrop({size}) {
   const Plot = useSelector(selectHasSample) ? RegionPlot : GeneratorPlot;
   return (
     <View style={styles.backdrop}>
-      <Plot size={size} />
+      <Plot size={{...size, height: size.height * PLOT_HEIGHT_FRACTION}} />
     </View>
   );
 });

@@ -14,7 +14,11 @@ export const useStyles = createStylesHook(theme => {
   return {
     surface: {flex: 1},
     disabled: {opacity: opacity.disabled},
-    backdrop: {...overlay, opacity: opacity.surfaceWaveform},
+    backdrop: {
+      ...overlay,
+      justifyContent: 'center',
+      opacity: opacity.surfaceWaveform,
+    },
     overlay,
     outline: {
       ...overlay,
