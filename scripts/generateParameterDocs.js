@@ -7,6 +7,8 @@ const {PROJECT_DIRECTORY} = require('./lib/paths');
 const PAGE_PATH = path.join(PROJECT_DIRECTORY, 'docs/preset-format.md');
 const GENERATED_SECTION =
   /(<!-- prettier-ignore-start -->\n)[\s\S]*(<!-- prettier-ignore-end -->)/;
+// Every filter, envelope and LFO has the fields of the one at index 0.
+const NONZERO_INDEX = /\.[1-9]\./;
 
 // The other units describe how a knob shows a plain number.
 const UNIT_SYMBOLS = {
@@ -14,6 +16,7 @@ const UNIT_SYMBOLS = {
   milliseconds: ' ms',
   semitones: ' semitones',
   cents: ' cents',
+  decibels: ' dB',
 };
 
 const formatCode = value => `\`${value}\``;
@@ -64,7 +67,11 @@ function formatOptionSets() {
 
 function createPage() {
   const section = [
-    formatDefinitions(definitions.parameters),
+    formatDefinitions(
+      definitions.parameters.filter(
+        ({path: parameterPath}) => !NONZERO_INDEX.test(parameterPath),
+      ),
+    ),
     '### Envelope step fields',
     formatDefinitions(definitions.envelopeStepFields),
     '### Option sets',
