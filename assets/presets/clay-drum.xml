@@ -61,6 +61,7 @@
     <modSlot source="modwheel" destination="scanSpeed" amount="-13"/>
     <modSlot source="modwheel" destination="panRandom" amount="70"/>
     <modSlot source="pressure" destination="grainPitch" amount="2.083"/>
+    <modSlot source="pressure" destination="oscPitch" amount="2.083"/>
   </modSlots>
   <sample bundled="tabla_tun2.flac" fileName="Open tabla.flac"/>
 </preset>

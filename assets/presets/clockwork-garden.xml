@@ -63,7 +63,7 @@
     </envelopes>
   </params>
   <modSlots>
-    <modSlot source="env2" destination="volume" amount="70"/>
+    <modSlot source="env2" destination="volume" amount="68"/>
     <modSlot source="env3" destination="oscLevel" amount="100"/>
     <modSlot source="env3" destination="filters.0.cutoff" amount="12"/>
     <modSlot source="env4" destination="filters.0.cutoff" amount="18"/>

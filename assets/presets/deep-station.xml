@@ -29,7 +29,7 @@
     <regionStart>0.08</regionStart>
     <regionEnd>0.62</regionEnd>
     <reverbLowCutHz>80</reverbLowCutHz>
-    <sampleGainDb>5.3</sampleGainDb>
+    <sampleGainDb>5.4</sampleGainDb>
     <filters>
       <filter type="lp" cutoff="3400" resonance="0.3" poles="2"/>
       <filter type="hp" cutoff="60" resonance="0" poles="2"/>
@@ -51,7 +51,7 @@
     <modSlot source="lfo1" destination="filters.0.cutoff" amount="10"/>
     <modSlot source="modwheel" destination="length" amount="-46"/>
     <modSlot source="modwheel" destination="grainRate" amount="10"/>
-    <modSlot source="pressure" destination="noiseToGrain" amount="73"/>
+    <modSlot source="pressure" destination="noiseToGrain" amount="74"/>
   </modSlots>
   <sample bundled="ambi_haunted_hum.flac" fileName="Haunted hum.flac"/>
 </preset>

@@ -6,7 +6,7 @@
   -->
   <name>Finger Drummer</name>
   <author>Sirocco</author>
-  <tags><tag>loop</tag><tag>play</tag><tag>stutter</tag><tag>synced</tag><tag>drums</tag></tags>
+  <tags><tag>loop</tag><tag>play</tag><tag>stutter</tag><tag>synced</tag></tags>
   <params>
     <regionEnd>0.25</regionEnd>
     <position>0</position>

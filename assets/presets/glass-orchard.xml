@@ -20,7 +20,7 @@
     <pitchRandom>12</pitchRandom>
     <pitchQuantizeScale>octaves</pitchQuantizeScale>
     <oscShape>0.66</oscShape>
-    <oscToGrain>0.5</oscToGrain>
+    <oscToGrain>0.52</oscToGrain>
     <delayMix>0.14</delayMix>
     <delaySync>true</delaySync>
     <delayFeedback>0.45</delayFeedback>
@@ -30,7 +30,7 @@
     <rootCents>-6</rootCents>
     <chorusMix>0.25</chorusMix>
     <reverbLowCutHz>160</reverbLowCutHz>
-    <sampleGainDb>5.7</sampleGainDb>
+    <sampleGainDb>6.1</sampleGainDb>
     <filters>
       <filter type="lp" cutoff="6500" resonance="0.2" poles="2"/>
       <filter type="hp" cutoff="190" resonance="0" poles="2"/>
@@ -67,7 +67,7 @@
     <modSlot source="modwheel" destination="filters.0.cutoff" amount="10"/>
     <modSlot source="pressure" destination="filters.0.cutoff" amount="14"/>
     <modSlot source="pressure" destination="grainLevel" amount="15"/>
-    <modSlot source="timbre" destination="oscToGrain" amount="39"/>
+    <modSlot source="timbre" destination="oscToGrain" amount="40"/>
   </modSlots>
   <sample bundled="ambi_glass_rub.flac" fileName="Rubbed glass.flac"/>
 </preset>

@@ -14,14 +14,14 @@
     <position>0.08</position>
     <panRandom>0.3</panRandom>
     <oscPitch>24</oscPitch>
-    <oscLevel>0.15</oscLevel>
+    <oscLevel>0.16</oscLevel>
     <velocityAmount>0.4</velocityAmount>
     <delayMix>0.2</delayMix>
     <delaySync>true</delaySync>
     <reverbMix>0.3</reverbMix>
     <rootCents>-5</rootCents>
     <grainLevel>1</grainLevel>
-    <sampleGainDb>15.7</sampleGainDb>
+    <sampleGainDb>16.5</sampleGainDb>
     <oscShape>0.4</oscShape>
     <noiseColor>0.6</noiseColor>
     <drive>0.15</drive>
@@ -57,13 +57,13 @@
     </envelopes>
   </params>
   <modSlots>
-    <modSlot source="env2" destination="oscLevel" amount="53"/>
+    <modSlot source="env2" destination="oscLevel" amount="58"/>
     <modSlot source="noteRandom" destination="pan" amount="30"/>
-    <modSlot source="env3" destination="noiseLevel" amount="60"/>
+    <modSlot source="env3" destination="noiseLevel" amount="66"/>
     <modSlot source="noteNumber" destination="filters.0.cutoff" amount="45"/>
     <modSlot source="modwheel" destination="grainRate" amount="-27"/>
     <modSlot source="modwheel" destination="shape" amount="-50"/>
-    <modSlot source="pressure" destination="oscLevel" amount="53"/>
+    <modSlot source="pressure" destination="oscLevel" amount="58"/>
   </modSlots>
   <sample bundled="guit_harmonics.flac" fileName="Guitar harmonics.flac"/>
 </preset>

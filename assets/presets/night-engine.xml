@@ -15,7 +15,7 @@
     <positionRandom>0.3</positionRandom>
     <panRandom>0.5</panRandom>
     <oscShape>0.67</oscShape>
-    <oscToGrain>0.64</oscToGrain>
+    <oscToGrain>0.67</oscToGrain>
     <delayMix>0.2</delayMix>
     <delaySync>true</delaySync>
     <reverbMix>0.16</reverbMix>
@@ -23,7 +23,7 @@
     <volume>0.12</volume>
     <drive>0.22</drive>
     <reverbLowCutHz>160</reverbLowCutHz>
-    <sampleGainDb>6.6</sampleGainDb>
+    <sampleGainDb>6.9</sampleGainDb>
     <filters>
       <filter type="lp" cutoff="750" resonance="0.35" poles="4"/>
       <filter type="hp" cutoff="70" resonance="0" poles="2"/>
@@ -55,7 +55,7 @@
     <modSlot source="env2" destination="filters.0.cutoff" amount="24"/>
     <modSlot source="env3" destination="filters.0.cutoff" amount="14"/>
     <modSlot source="modwheel" destination="filters.0.cutoff" amount="22"/>
-    <modSlot source="pressure" destination="oscLevel" amount="75"/>
+    <modSlot source="pressure" destination="oscLevel" amount="78"/>
     <modSlot source="pressure" destination="filters.0.cutoff" amount="8"/>
   </modSlots>
   <sample bundled="loop_drone_g_97.flac" fileName="Drone in G.flac"/>

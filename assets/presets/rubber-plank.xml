@@ -14,17 +14,17 @@
     <position>0</position>
     <scanSpeed>0.6</scanSpeed>
     <oscShape>1</oscShape>
-    <oscLevel>0.77</oscLevel>
+    <oscLevel>0.86</oscLevel>
     <velocityAmount>0.6</velocityAmount>
     <rootCents>-3</rootCents>
     <grainLevel>1</grainLevel>
     <drive>0.3</drive>
     <scanMode>once</scanMode>
-    <pulseWidth>0.28</pulseWidth>
-    <sampleGainDb>5.1</sampleGainDb>
+    <pulseWidth>0.16</pulseWidth>
+    <sampleGainDb>3.2</sampleGainDb>
     <regionEnd>0.75</regionEnd>
     <filters>
-      <filter type="lp" cutoff="800" resonance="0.4" poles="4"/>
+      <filter type="lp" cutoff="1000" resonance="0.45" poles="4"/>
       <filter enabled="false"/>
     </filters>
     <envelopes>
@@ -45,7 +45,7 @@
     </envelopes>
   </params>
   <modSlots>
-    <modSlot source="env2" destination="filters.0.cutoff" amount="26"/>
+    <modSlot source="env2" destination="filters.0.cutoff" amount="24"/>
     <modSlot source="velocity" destination="filters.0.cutoff" amount="8"/>
     <modSlot source="modwheel" destination="scanSpeed" amount="-14"/>
     <modSlot source="modwheel" destination="filters.0.cutoff" amount="18"/>

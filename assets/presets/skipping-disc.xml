@@ -6,7 +6,7 @@
   -->
   <name>Skipping Disc</name>
   <author>Sirocco</author>
-  <tags><tag>loop</tag><tag>designer</tag><tag>stutter</tag><tag>synced</tag><tag>drums</tag></tags>
+  <tags><tag>loop</tag><tag>designer</tag><tag>stutter</tag><tag>synced</tag></tags>
   <params>
     <beatCount>16</beatCount>
     <position>0</position>

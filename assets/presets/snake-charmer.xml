@@ -24,7 +24,7 @@
     <reverbMix>0.3</reverbMix>
     <reverbSize>0.6</reverbSize>
     <reverbLowCutHz>160</reverbLowCutHz>
-    <volume>0.31</volume>
+    <volume>0.32</volume>
     <filters>
       <filter type="lp" cutoff="3600" resonance="0.45" poles="2"/>
       <filter type="hp" cutoff="520" resonance="0.4" poles="2"/>

@@ -27,7 +27,7 @@
     <reverbMix>0.26</reverbMix>
     <reverbSize>0.58</reverbSize>
     <reverbLowCutHz>160</reverbLowCutHz>
-    <sampleGainDb>6.1</sampleGainDb>
+    <sampleGainDb>7.3</sampleGainDb>
     <filters>
       <filter type="lp" cutoff="5000" resonance="0" poles="2"/>
       <filter type="hp" cutoff="150" resonance="0" poles="2"/>

@@ -20,10 +20,11 @@
     <delayMix>0.14</delayMix>
     <delaySync>true</delaySync>
     <reverbMix>0.18</reverbMix>
+    <rootNote>65</rootNote>
     <reverbLowCutHz>160</reverbLowCutHz>
-    <sampleGainDb>2.4</sampleGainDb>
+    <sampleGainDb>3.6</sampleGainDb>
     <filters>
-      <filter type="lp" cutoff="9000" resonance="0.15" poles="2"/>
+      <filter type="lp" cutoff="7000" resonance="0.15" poles="2"/>
       <filter type="hp" cutoff="110" resonance="0" poles="2"/>
     </filters>
     <envelopes>

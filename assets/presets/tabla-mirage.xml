@@ -24,7 +24,7 @@
     <volume>0.12</volume>
     <drive>0.4</drive>
     <reverbLowCutHz>160</reverbLowCutHz>
-    <sampleGainDb>10.8</sampleGainDb>
+    <sampleGainDb>10.9</sampleGainDb>
     <filters>
       <filter type="hp" cutoff="80" resonance="0.1" poles="2"/>
       <filter enabled="false"/>

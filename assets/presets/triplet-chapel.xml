@@ -6,7 +6,7 @@
   -->
   <name>Triplet Chapel</name>
   <author>Sirocco</author>
-  <tags><tag>pulse</tag><tag>stutter</tag><tag>synced</tag><tag>vocal</tag><tag>chord</tag></tags>
+  <tags><tag>pulse</tag><tag>stutter</tag><tag>synced</tag><tag>chord</tag></tags>
   <params>
     <rootNote>61</rootNote>
     <rootCents>47</rootCents>

@@ -56,7 +56,7 @@
     <modSlot source="env2" destination="positionRandom" amount="23"/>
     <modSlot source="env2" destination="grainRate" amount="-18"/>
     <modSlot source="env2" destination="shape" amount="-45"/>
-    <modSlot source="modwheel" destination="length" amount="-34"/>
+    <modSlot source="modwheel" destination="length" amount="-22"/>
     <modSlot source="modwheel" destination="scanSpeed" amount="-2"/>
     <modSlot source="pressure" destination="pitchRandom" amount="82"/>
     <modSlot source="timbre" destination="position" amount="13"/>

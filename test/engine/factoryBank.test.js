@@ -22,7 +22,7 @@ import {
   noteOn,
 } from './support/midi';
 
-const UNPITCHED_TAGS = ['texture', 'fx', 'chord', 'drums'];
+const UNPITCHED_TAGS = ['texture', 'fx', 'chord', 'drums', 'loop'];
 const [C2, C4] = [36, 60];
 const LIMITER_THRESHOLD_DB = -3;
 const PHONE_SPEAKER_MIN_HZ = 300;
