@@ -17,7 +17,7 @@ const createGrain = fields => ({
   position: 0.5,
   pan: 0,
   level: 1,
-  length: 0.04,
+  length: 0.03,
   direction: 1,
   pitch: 0,
   id: 0.5,
@@ -73,11 +73,11 @@ describe('the grain history', () => {
 });
 
 test("a streak is as long as its grain's part of the sample", () => {
-  expect([0.02, 0.04].map(length => measureStreak({length}))).toEqual([20, 40]);
+  expect([0.02, 0.03].map(length => measureStreak({length}))).toEqual([20, 30]);
 });
 
 test('a reversed grain points left', () => {
-  expect(measureStreak({direction: -1})).toBe(-40);
+  expect(measureStreak({direction: -1})).toBe(-30);
 });
 
 test.each([
@@ -94,7 +94,7 @@ test('a wide cloud stretches its drawing in place of enlarging it', () => {
   expect(Object.assign({}, ...transform)).toEqual({
     translateX: 500,
     translateY: 200,
-    scaleX: 8.08,
+    scaleX: 7.98,
     scaleY: 1,
   });
 });
