@@ -6,6 +6,8 @@ import {scatterGrain} from './cloudShape';
 const INJECTED_SPAN_FRACTION = 0.1;
 // An octave's offset takes at most this fraction of the picture's height.
 const HEIGHT_FRACTION = 0.26;
+// Of an octave's offset.
+const SCATTER_FRACTION = 0.6;
 // Low, because the voices' clouds overlap here.
 const STREAK_COUNT = 18;
 
@@ -20,9 +22,15 @@ export function SourceGrains({size: {width, height}}) {
     getY: () => height / 2,
     getSpan: grain => (grain.length || INJECTED_SPAN_FRACTION) * width,
   };
+  const octaveHeight = Math.min(sizes.grainOctave, HEIGHT_FRACTION * height);
+  const streakSizes = {
+    minLength: sizes.grainStreak,
+    scatterHeight: SCATTER_FRACTION * octaveHeight,
+    octaveHeight,
+  };
   return (
     <GrainClouds
-      heightScale={Math.min(1, (HEIGHT_FRACTION * height) / sizes.grainOctave)}
+      streakSizes={streakSizes}
       streakCount={STREAK_COUNT}
       createProjection={() => projection}
     />

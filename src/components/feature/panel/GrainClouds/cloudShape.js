@@ -1,5 +1,3 @@
-import {clamp} from '../../../../utils/parameterScale';
-
 /** A cloud's paths are in whole numbers from 0 to this, on both axes. */
 export const CLOUD_UNITS = 1000;
 export const EMPTY_PATH = 'M0 0';
@@ -8,7 +6,7 @@ export const EMPTY_PATH = 'M0 0';
 const UNISON_TOLERANCE = 0.4;
 const MAX_DRAWN_OCTAVES = 2;
 // In head radii at full level.
-const LENGTH_RANGE = {min: 4, max: 18};
+const MAX_LENGTH = 18;
 // In streak lengths: it centres a cloud on its finger.
 const HEAD_START_LEAD = 0.5;
 const QUIETEST_RADIUS = 0.55;
@@ -25,14 +23,14 @@ function getColorIndex(pitch) {
 }
 
 function createStreak(grain, maxLevel, projection, metrics) {
-  const {headRadius, scatterHeight, octaveHeight} = metrics;
+  const {headRadius, minLength, scatterHeight, octaveHeight} = metrics;
   // The square root keeps a small detune apart from the unison.
   const octaves = Math.min(Math.abs(grain.pitch) / 12, MAX_DRAWN_OCTAVES);
   const rise = Math.sign(grain.pitch) * Math.sqrt(octaves) * octaveHeight;
-  const fullLength = clamp(
-    projection.getSpan(grain),
-    LENGTH_RANGE.min * headRadius,
-    LENGTH_RANGE.max * headRadius,
+  // A short grain's varies, so that equal grains do not merge into a block.
+  const fullLength = Math.max(
+    Math.min(projection.getSpan(grain), MAX_LENGTH * headRadius),
+    minLength * (1 + scatterGrain(grain)),
   );
   // The head passes where the grain began, and drifts on while it fades.
   const travel = (grain.progress + grain.fade - HEAD_START_LEAD) * fullLength;

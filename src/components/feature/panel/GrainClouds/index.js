@@ -62,25 +62,25 @@ const Cloud = memo(function VoiceCloud({paths, transform, side}) {
   );
 });
 
-function getCloudMetrics({layout, sizes}, heightScale) {
+function getCloudMetrics({layout, sizes}, streakSizes) {
   return {
+    ...streakSizes,
     side: Math.floor(
       Math.sqrt(layout.width * layout.height * CLOUD_AREA_FRACTION),
     ),
     headRadius: sizes.grainHead * (layout.isTablet ? TABLET_HEAD_SCALE : 1),
-    scatterHeight: sizes.grainScatter * heightScale,
-    octaveHeight: sizes.grainOctave * heightScale,
   };
 }
 
 /**
  * Polls the engine's grains while mounted, and draws each voice's as streaks
- * over its parent. `createProjection(status)` places them (see createCloud),
- * `heightScale` multiplies a cloud's height, and `streakCount` is its density.
+ * over its parent. `createProjection(status)` places them (see createCloud) and
+ * `streakCount` is a cloud's density. `streakSizes` are in points: `minLength`,
+ * `scatterHeight` to each side of a pitch, and `octaveHeight`.
  */
-export function GrainClouds({createProjection, heightScale, streakCount}) {
+export function GrainClouds({createProjection, streakCount, streakSizes}) {
   const {audioEngine} = useServices();
-  const metrics = getCloudMetrics(useTheme(), heightScale);
+  const metrics = getCloudMetrics(useTheme(), streakSizes);
   const [clouds] = useState(() =>
     Array.from({length: LIMITS.voiceCount}, createCloudState),
   );

@@ -63,9 +63,16 @@ export const SurfaceGrains = memo(function Grains({grid, size}) {
     getSpan: () => injectedSpan / 4,
   });
 
+  // Larger than a ring, so that its finger hides no cloud.
+  const streakSizes = {
+    minLength: sizes.surfaceGrainStreak,
+    scatterHeight: sizes.surfaceGrainScatter,
+    octaveHeight: sizes.surfaceGrainOctave,
+  };
+
   return (
     <GrainClouds
-      heightScale={Math.min(1, grid.rowHeight / sizes.grainOctave)}
+      streakSizes={streakSizes}
       streakCount={STREAK_COUNT}
       createProjection={
         hasSample ? createSampleProjection : createInjectedProjection
