@@ -11,7 +11,13 @@ const PROJECTION = {
   getY: () => 200,
   getSpan: grain => 1000 * grain.length,
 };
-const METRICS = {side: 100, headRadius: 2, scatterHeight: 0, octaveHeight: 40};
+const METRICS = {
+  side: 100,
+  headRadius: 2,
+  minLength: 8,
+  scatterHeight: 0,
+  octaveHeight: 40,
+};
 
 const createGrain = fields => ({
   position: 0.5,
@@ -40,6 +46,21 @@ function measureStreak(fields) {
 test('a one-column transient keeps its height in a narrower waveform', () => {
   const path = getOutlinePath([0, 0, 0, 1, 0, 0], {width: 4, height: 100});
   expect(path).toBe('M0.0 49.6L4.0 3.0L4.0 97.0L0.0 50.4Z');
+});
+
+describe('a waveform with a peak in every third column', () => {
+  const levels = [1, 0, 0, 1, 0, 0, 1];
+  const size = {width: 2 * levels.length, height: 100};
+
+  test('is solid where they are the cycles of a low note', () => {
+    expect(getOutlinePath(levels, size, 0.05)).toBe(
+      getOutlinePath([1, 1, 1, 1, 1, 1, 1], size),
+    );
+  });
+
+  test('keeps its gaps where they are the hits of a drum', () => {
+    expect(getOutlinePath(levels, size, 1)).toBe(getOutlinePath(levels, size));
+  });
 });
 
 describe('the grain history', () => {
@@ -74,6 +95,12 @@ describe('the grain history', () => {
 
 test("a streak is as long as its grain's part of the sample", () => {
   expect([0.02, 0.03].map(length => measureStreak({length}))).toEqual([20, 30]);
+});
+
+test('very short grains have streaks of differing lengths, from the minimum up', () => {
+  expect([0, 0.5].map(id => measureStreak({id, length: 0.001}))).toEqual([
+    8, 12,
+  ]);
 });
 
 test('a reversed grain points left', () => {

@@ -19,10 +19,15 @@ function SampleView({size}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const peaks = useSelector(selectPeaks);
-  const rmsLevels = useSelector(
-    state => selectSampleDescription(state)?.rmsLevels,
+  const description = useSelector(selectSampleDescription);
+  const levels = useMemo(
+    () => ({
+      peaks,
+      rmsLevels: description?.rmsLevels,
+      durationSeconds: description?.analysis?.durationSeconds,
+    }),
+    [description, peaks],
   );
-  const levels = useMemo(() => ({peaks, rmsLevels}), [peaks, rmsLevels]);
   return peaks ? (
     <Waveform levels={levels} size={size} />
   ) : (

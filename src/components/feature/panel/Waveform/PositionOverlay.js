@@ -57,7 +57,12 @@ export function PositionOverlay({levels, region, size}) {
   const status = useEngineStatus();
   const {value: position} = useParameter('position');
   const {width} = size;
-  const knobX = (region.start + position * region.length) * width;
+  const handleRadius = useTheme().sizes.positionHandle / 2;
+  const knobX = clamp(
+    (region.start + position * region.length) * width,
+    handleRadius,
+    width - handleRadius,
+  );
   const handleX = useSharedValue(knobX);
   useEffect(() => handleX.set(knobX), [handleX, knobX]);
   const playX = useDerivedValue(() => {

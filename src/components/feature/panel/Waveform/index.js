@@ -13,6 +13,9 @@ import {SourceGrains} from '../GrainClouds/SourceGrains';
 import {PositionOverlay} from './PositionOverlay';
 import {useStyles} from './style';
 
+// A thinner shade would show only its edge, as a stray border of the display.
+const MIN_SHADE_SHARE = 0.015;
+
 function useScrubGesture(width, region) {
   const dispatch = useDispatch();
   const gestureId = useRef(null);
@@ -44,7 +47,7 @@ function RegionShades({region: {start, length}}) {
   const styles = useStyles();
   const shares = {before: start, after: 1 - start - length};
   return Object.entries(shares)
-    .filter(([, share]) => share > 0)
+    .filter(([, share]) => share >= MIN_SHADE_SHARE)
     .map(([side, share]) => (
       <View
         key={side}

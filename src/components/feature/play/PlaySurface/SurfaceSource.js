@@ -18,7 +18,7 @@ const PLOT_HEIGHT_FRACTION = 0.76;
 const selectHasSample = state => selectSample(state) !== null;
 
 function RegionPlot({size}) {
-  const levels = useRegionLevels();
+  const levels = useRegionLevels(size.width);
   return levels && <WaveformPlot {...levels} size={size} />;
 }
 

@@ -3,14 +3,11 @@ import {useSelector} from 'react-redux';
 import {useRegion} from '../../../../hooks/useRegion';
 import {useServices} from '../../../../hooks/useServices';
 import {selectSampleDescription} from '../../../../stores/selectors';
-import {clamp} from '../../../../utils/parameterScale';
 
-// A shorter column would fall between a low note's cycles, and draw a comb.
-const MIN_COLUMN_SECONDS = 0.016;
-const COLUMN_COUNT_RANGE = {min: 16, max: 1024};
+const MAX_COLUMN_COUNT = 1024;
 
-/** Returns the region's `{peaks, rmsLevels}`, or null while there are none. */
-export function useRegionLevels() {
+/** Returns the region's levels for WaveformPlot, a column a point, or null while there are none. */
+export function useRegionLevels(width) {
   const {audioEngine} = useServices();
   const {start, length} = useRegion();
   const analysis = useSelector(
@@ -26,18 +23,18 @@ export function useRegionLevels() {
         .getWaveform({
           startSeconds: start * durationSeconds,
           endSeconds: Math.min(1, start + length) * durationSeconds,
-          columnCount: clamp(
-            Math.floor((length * durationSeconds) / MIN_COLUMN_SECONDS),
-            COLUMN_COUNT_RANGE.min,
-            COLUMN_COUNT_RANGE.max,
-          ),
+          columnCount: Math.min(MAX_COLUMN_COUNT, Math.ceil(width)),
         })
-        .then(result => isCurrent && setLevels(result));
+        .then(
+          result =>
+            isCurrent &&
+            setLevels({...result, durationSeconds: length * durationSeconds}),
+        );
     }
     return () => {
       isCurrent = false;
     };
-  }, [analysis, audioEngine, length, start]);
+  }, [analysis, audioEngine, length, start, width]);
 
   return analysis ? levels : null;
 }

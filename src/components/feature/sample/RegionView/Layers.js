@@ -87,7 +87,11 @@ export const WaveformLayers = memo(function Waveforms({
       viewport={viewport}
       viewWidth={size.width}
       style={styles.waveformLayer}>
-      <WaveformPlot {...levels} size={{width, height}} />
+      <WaveformPlot
+        {...levels}
+        durationSeconds={range.length}
+        size={{width, height}}
+      />
     </Layer>
   );
   return (
