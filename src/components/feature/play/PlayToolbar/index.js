@@ -24,7 +24,8 @@ import {useStyles} from './style';
 const MIN_WIDTHS = {
   scale: 330,
   chevron: 356,
-  singleRow: 520,
+  singleRow: 476,
+  panicTitle: 520,
   meter: 700,
   longNames: 780,
 };
@@ -96,7 +97,7 @@ export function PlayToolbar({width}) {
         <HoldButton />
         {isSingleRow && <GlideButton />}
         {hasMeter ? <VoiceMeter isListBelow /> : <View style={styles.spacer} />}
-        <PanicButton isCompact={!isSingleRow} />
+        <PanicButton isCompact={scaledWidth < MIN_WIDTHS.panicTitle} />
         <RecordButton />
         {!isSingleRow && (
           <IconButton

@@ -29,14 +29,16 @@ function getKnobLayout({layout, sizes, spacing, text}, {width, height}) {
   }
   const captionHeight = text.label.lineHeight + text.value.lineHeight;
   const freeHeight = height - sizes.touchTarget - spacing.sm;
-  const maxRowCount = Math.floor(freeHeight / (sizes.knobMin + captionHeight));
+  const maxRowCount = Math.floor(
+    freeHeight / (sizes.playKnobMin + captionHeight),
+  );
   const columnCount = Math.ceil(knobCount / Math.max(1, maxRowCount));
   const rowHeight = freeHeight / Math.ceil(knobCount / columnCount);
   const cellWidth = columnCount > 1 ? sizes.playKnobCell : sizes.playKnobColumn;
   return {
     dialSize: clamp(
       rowHeight - captionHeight - spacing.lg,
-      sizes.knobMin,
+      Math.min(sizes.knobMin, rowHeight - captionHeight - spacing.xxs),
       Math.min(sizes.modulatorKnob, cellWidth - spacing.md),
     ),
     cellStyle: {width: cellWidth},
