@@ -45,3 +45,8 @@ test("bars count from the sample's start, wherever the region starts", () => {
     {seconds: 2, label: '2'},
   ]);
 });
+
+test('the ruler has no label that the end of the sample would cut', () => {
+  const marks = listRulerMarks({start: 0, length: 2.1}, 100, null);
+  expect(marks.map(({label}) => label)).toEqual(['0 s', '1 s', null]);
+});

@@ -5,6 +5,7 @@ const BEAT_TOLERANCE = 0.01;
 const MIN_LINE_SPACING = 12;
 const MIN_BAR_LABEL_SPACING = 36;
 const MIN_TIME_LABEL_SPACING = 56;
+const MAX_LABEL_WIDTH = 40;
 const BEAT_STRIDES = [1, 4, 16, 64, 256, 1024, 4096];
 const TIME_STEPS = [0.01, 0.02, 0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20];
 
@@ -53,7 +54,13 @@ function listTimeMarks({start, length}, pointsPerSecond) {
 
 /** Returns `{seconds, label, isStrong}` in `range`: beats on a `grid`, else times. */
 export function listRulerMarks(range, pointsPerSecond, grid) {
-  return grid
+  const marks = grid
     ? listBeatMarks(range, pointsPerSecond, grid)
     : listTimeMarks(range, pointsPerSecond);
+  // A later label would run past the end of the sample.
+  const lastLabelSeconds =
+    range.start + range.length - MAX_LABEL_WIDTH / pointsPerSecond;
+  return marks.map(mark =>
+    mark.seconds > lastLabelSeconds ? {...mark, label: null} : mark,
+  );
 }

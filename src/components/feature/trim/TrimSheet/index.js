@@ -32,15 +32,18 @@ function TrimOffer({file}) {
   const sectionProps = {overview, startSeconds, onChange: setStartSeconds};
   // An unmeasured section may lie past the end, which is only an estimate.
   const isReadable = startSeconds === 0 || isMeasuredAt(overview, startSeconds);
-  const advice = layout.isCompact
-    ? 'Drag to choose a section.'
-    : 'Load its start, or drag to another section. Your file stays as it is.';
+  const reason = `“${file.name}” is longer than ${MAX_LENGTH}.`;
   const declineOffer = () => dispatch(dismissSampleImport());
   return (
-    <Sheet title="Trim this sample?" onClose={declineOffer}>
-      <Typography variant="detail" tone="textSecondary">
-        {`“${file.name}” is longer than ${MAX_LENGTH}. ${advice}`}
-      </Typography>
+    <Sheet
+      title="Trim this sample?"
+      detail={layout.isCompact && `${reason} Drag to choose a section.`}
+      onClose={declineOffer}>
+      {!layout.isCompact && (
+        <Typography variant="detail" tone="textSecondary">
+          {`${reason} Load its start, or drag to another section. Your file stays as it is.`}
+        </Typography>
+      )}
       <View style={styles.editor}>
         <SectionView {...sectionProps} playback={playback} />
         <RangeRow
