@@ -59,7 +59,8 @@ function MountedNotice({notice}) {
   const dispatch = useDispatch();
   const {sizes, spacing} = useTheme();
   const insets = useSafeAreaInsets();
-  const topOffset = insets.top + sizes.touchTarget + spacing.md;
+  // Below the preset bar and each tab's first row of buttons.
+  const topOffset = insets.top + 2 * sizes.touchTarget + spacing.md;
   useEffect(() => {
     Toast.show({
       type: 'notice',
