@@ -18,11 +18,22 @@ const SPREAD_SECONDS = 0.08;
 const ATTACK_PATH = 'envelopes.0.steps.0.durationMs';
 const UNPITCHED_ATTACK_MS = 1;
 
+// InstrumentCore starts a plug-in on Init with these, so that it is not silent.
+const NEW_PLUGIN_VALUES = {oscToGrain: 1};
+
+// A voice's and a loop's grains rebuild the source, which random pan would roughen.
 const GRAIN_VALUES_BY_KIND = {
   note: {},
   chord: {rateRandom: 0.5},
-  voice: {grainRate: 80, length: 50, scanSpeed: 1, position: 0},
-  loop: {grainRate: 50, length: 60, scanSpeed: 1, position: 0, scanSync: true},
+  voice: {grainRate: 80, length: 50, scanSpeed: 1, position: 0, panRandom: 0},
+  loop: {
+    grainRate: 50,
+    length: 60,
+    scanSpeed: 1,
+    position: 0,
+    panRandom: 0,
+    scanSync: true,
+  },
   texture: {scanSpeed: 1},
 };
 
@@ -170,7 +181,11 @@ export function getValuesOverInit(description) {
  * Returns whether `patch` is Init, apart from what its sample set and suggested.
  * `description` is that sample's, or null.
  */
-export function isUneditedInit({params, modSlots}, description) {
+export function isUneditedInit(
+  {params, modSlots},
+  description,
+  {isPlugin = false} = {},
+) {
   function isInitWith(values) {
     const expectedParams = createDefaultParams();
     Object.entries(values).forEach(entry =>
@@ -181,6 +196,7 @@ export function isUneditedInit({params, modSlots}, description) {
   return (
     modSlots.length === 0 &&
     (isInitWith({}) ||
+      (isPlugin && isInitWith(NEW_PLUGIN_VALUES)) ||
       (Boolean(description?.analysis) &&
         isInitWith(getValuesOverInit(description))))
   );

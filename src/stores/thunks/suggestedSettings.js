@@ -25,11 +25,12 @@ export const applySuggestedSettings = () => (dispatch, getState) => {
  */
 export const setDecodedSample =
   (sample, description, {appliesSuggestions}) =>
-  (dispatch, getState) => {
+  (dispatch, getState, {instance}) => {
     const suggestedValues = getSampleAndSuggestedValues(description);
     const isInit = isUneditedInit(
       selectPatch(getState()),
       selectSampleDescription(getState()),
+      instance,
     );
     const valuesOverDesign = appliesSuggestions
       ? suggestedValues

@@ -8,6 +8,7 @@ import {paramChanged, patchLoaded} from '../../../src/stores/slices/patch';
 import {loadSampleFile} from '../../../src/stores/thunks/sample';
 import {applySuggestedSettings} from '../../../src/stores/thunks/suggestedSettings';
 import {createDefaultPatch} from '../../../src/utils/defaultPatch';
+import {createFakeServices} from '../../fakes/services';
 import {startStore} from '../support/startStore';
 
 let store;
@@ -77,6 +78,26 @@ describe('over Init', () => {
   });
 });
 
+describe('over Init with the oscillator injected', () => {
+  test("a new plug-in's first sample replaces the oscillator", async () => {
+    ({store, services} = await startStore(
+      createFakeServices({isPlugin: true}),
+    ));
+    setParam('oscToGrain', 1);
+    await loadSample('loop');
+    expect(selectParams(store.getState())).toMatchObject({
+      oscToGrain: 0,
+      scanSync: true,
+    });
+  });
+
+  test('the app keeps the oscillator, which its user chose', async () => {
+    setParam('oscToGrain', 1);
+    await loadSample('loop');
+    expect(getParam('oscToGrain')).toBe(1);
+  });
+});
+
 describe('over a designed sound', () => {
   beforeEach(() => setParam('length', 333));
 
@@ -110,6 +131,15 @@ describe('over a designed sound', () => {
     await loadSample('voice', {appliesSuggestions: true});
     expect(getParam('scanSpeed')).toBe(1);
   });
+
+  test.each(['voice', 'loop'])(
+    "a %s's suggestions end the random pan",
+    async kind => {
+      setParam('panRandom', 0.85);
+      await loadSample(kind, {appliesSuggestions: true});
+      expect(getParam('panRandom')).toBe(0);
+    },
+  );
 
   test('the suggestions leave the effects alone', async () => {
     setParam('reverbMix', 0.4);
