@@ -190,7 +190,6 @@ const SIZES = {
   surfaceGrainOctave: 64,
   rubTravel: 500,
   playKnob: 52,
-  playKnobMin: 40,
   playKnobCell: 64,
   playKnobColumn: 96,
 

@@ -33,6 +33,8 @@ export const useStyles = createStylesHook(
     header: {
       flexDirection: 'row',
       alignItems: 'center',
+      // Lines Close up with the content, despite its larger target.
+      marginRight: (sizes.control - sizes.touchTarget) / 2,
       marginBottom: -spacing.sm,
     },
     // A title of two lines keeps the clearance that centring gives to one.

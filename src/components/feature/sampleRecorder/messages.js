@@ -24,7 +24,7 @@ const INPUT_MESSAGES = {
   unavailable: {
     icon: MicOff,
     title: 'No microphone found',
-    detail: 'Connect one, or close another app that is using it.',
+    detail: 'Connect one, or close any app using it.',
     action: 'retry',
   },
   interrupted: {

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {VIEW_SETTINGS} from '../../../../constants/viewSettings';
+import {useServices} from '../../../../hooks/useServices';
 import {useSetting} from '../../../../hooks/useSetting';
 import {useTheme} from '../../../../hooks/useTheme';
 import {MeasuredView} from '../../../common/MeasuredView';
@@ -14,7 +15,8 @@ import {useStyles} from './style';
 
 // In scaled points.
 const WIDE_MIN_WIDTH = 500;
-const PLAY_TITLE_MIN_WIDTH = 334;
+// A plug-in's header has no microphone button.
+const PLAY_TITLE_MIN_WIDTHS = {app: 334, plugin: 290};
 const FOOTER_MIN_HEIGHT = 160;
 const TWO_ROWS_MIN_HEIGHT = 196;
 
@@ -24,6 +26,9 @@ function DisplayContent({size}) {
   const [mainDisplay, setMainDisplay] = useSetting('mainDisplay');
   const width = size.width / scale;
   const height = size.height / scale;
+  const {isPlugin} = useServices().instance;
+  const hasPlayTitle =
+    width >= PLAY_TITLE_MIN_WIDTHS[isPlugin ? 'plugin' : 'app'];
   const isWide = width >= WIDE_MIN_WIDTH;
   return (
     <>
@@ -35,7 +40,7 @@ function DisplayContent({size}) {
           onChange={setMainDisplay}
         />
         <SampleActions isNarrow={!isWide} />
-        <PlayButton hasTitle={width >= PLAY_TITLE_MIN_WIDTH} />
+        <PlayButton hasTitle={hasPlayTitle} />
       </View>
       {mainDisplay === 'wave' ? (
         <SourceView isShort={height < FOOTER_MIN_HEIGHT} isWide={isWide} />

@@ -15,7 +15,7 @@ import {hasKnobsBeside, useStyles} from './style';
 
 /**
  * The knobs are a row below the surface in portrait, and beside it in
- * landscape, in as few columns as `height` allows.
+ * landscape, in one column or, if `height` is too low for that, in two.
  */
 function getKnobLayout({layout, sizes, spacing, text}, {width, height}) {
   const knobCount = PLAY_KNOBS.length;
@@ -29,10 +29,8 @@ function getKnobLayout({layout, sizes, spacing, text}, {width, height}) {
   }
   const captionHeight = text.label.lineHeight + text.value.lineHeight;
   const freeHeight = height - sizes.touchTarget - spacing.sm;
-  const maxRowCount = Math.floor(
-    freeHeight / (sizes.playKnobMin + captionHeight),
-  );
-  const columnCount = Math.ceil(knobCount / Math.max(1, maxRowCount));
+  const maxRowCount = Math.floor(freeHeight / (sizes.knobMin + captionHeight));
+  const columnCount = maxRowCount >= knobCount ? 1 : 2;
   const rowHeight = freeHeight / Math.ceil(knobCount / columnCount);
   const cellWidth = columnCount > 1 ? sizes.playKnobCell : sizes.playKnobColumn;
   return {

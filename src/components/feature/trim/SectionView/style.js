@@ -5,9 +5,10 @@ export const useStyles = createStylesHook(
   ({colors, layout, radii, sizes, spacing}) => ({
     display: {
       ...getDisplayStyle({colors, radii, sizes}),
-      height: layout.isCompact
-        ? sizes.touchTarget + spacing.md
-        : sizes.liveWaveformHeight,
+      height:
+        layout.height < sizes.regionViewMinViewHeight
+          ? sizes.touchTarget + spacing.md
+          : sizes.liveWaveformHeight,
       alignItems: 'center',
       justifyContent: 'center',
       backgroundColor: colors.background,
