@@ -24,13 +24,11 @@ const LINK_FLAGS = [
 ];
 const INCLUDE_DIRECTIVE = /^\s*#\s*include\s*["<](.+?)[">]/gm;
 
-// Clang takes seconds to start, so each unit is a unity build of whole directories.
+// Parsing the standard headers takes seconds, so each unit is a unity build of whole directories.
 const SOURCE_DIRECTORIES_BY_UNIT = {
   miniaudio: ['native/io/miniaudio'],
-  codec: ['native/io/bytes', 'native/io/codec'],
-  dsp: ['native/dsp'],
-  engine: ['native/engine'],
-  binding: ['native/io', 'native/binding', 'dev/engine/wasm'],
+  synthesizer: ['native/dsp', 'native/engine'],
+  instrument: ['native/io', 'native/binding', 'dev/engine/wasm'],
 };
 // These need threads, a device, a plug-in host or POSIX files.
 const PHONE_ONLY_SOURCE =
