@@ -63,7 +63,7 @@ export const OPACITY = {
   waveform: 0.5,
   waveGlow: 0.42,
   wavePeaks: 0.5,
-  surfaceWaveform: 0.3,
+  surfaceWaveform: 0.28,
   litWaveform: 0.72,
   outsideRegion: 0.58,
   grains: 0.9,

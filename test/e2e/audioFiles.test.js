@@ -72,3 +72,18 @@ test('the last minute of a long file is chosen on its overview', async () => {
     root: {note: 69},
   });
 });
+
+test("the trim sheet's buttons are whole at 568 by 320", async () => {
+  const sampleRate = 4000;
+  const signal = createSine(440, {seconds: 61, sampleRate});
+  const buffer = Buffer.from(createWavBytes(signal, {sampleRate}));
+  const viewport = {width: 568, height: 320};
+  const {page} = await openApp({viewport});
+  await loadFile(page, {name: 'long.wav', buffer});
+
+  // A trial tap waits until the sheet has stopped moving.
+  await page.getByRole('button', {name: 'Close'}).tap({trial: true});
+  const button = page.getByRole('button', {name: 'Trim to 60 s'});
+
+  expect((await getPoint(button, 0.5, 1)).y).toBeLessThan(viewport.height);
+});

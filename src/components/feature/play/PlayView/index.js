@@ -32,11 +32,16 @@ function getKnobLayout({layout, sizes, spacing, text}, {width, height}) {
   const maxRowCount = Math.floor(freeHeight / (sizes.knobMin + captionHeight));
   const columnCount = maxRowCount >= knobCount ? 1 : 2;
   const rowHeight = freeHeight / Math.ceil(knobCount / columnCount);
+  const minDialSize = clamp(
+    rowHeight - captionHeight - spacing.xxs,
+    sizes.control,
+    sizes.knobMin,
+  );
   const cellWidth = columnCount > 1 ? sizes.playKnobCell : sizes.playKnobColumn;
   return {
     dialSize: clamp(
       rowHeight - captionHeight - spacing.lg,
-      Math.min(sizes.knobMin, rowHeight - captionHeight - spacing.xxs),
+      minDialSize,
       Math.min(sizes.modulatorKnob, cellWidth - spacing.md),
     ),
     cellStyle: {width: cellWidth},
