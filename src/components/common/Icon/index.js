@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useTheme} from '../../../hooks/useTheme';
 
 /** `glyph` is a Lucide component; `size` and `tone` name theme values. */
-export function Icon({
+export const Icon = memo(function ThemedIcon({
   glyph: Glyph,
   size = 'icon',
   tone = 'text',
@@ -18,4 +19,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

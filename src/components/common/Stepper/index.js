@@ -1,26 +1,33 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import {memo} from 'react';
 import {View} from 'react-native';
+import {useStableCallback} from '../../../hooks/useStableCallback';
 import {IconButton} from '../IconButton';
 import {useStyles} from './style';
+
+// Memoized, so that a new value renders only `children`.
+const StepButton = memo(IconButton);
 
 /** Steps an integer `value`, which `children` show. `name` starts its buttons' labels. */
 export function Stepper({name, value, min, max, onChange, children}) {
   const styles = useStyles();
+  const decrement = useStableCallback(() => onChange(value - 1));
+  const increment = useStableCallback(() => onChange(value + 1));
   return (
     <View style={styles.stepper}>
-      <IconButton
+      <StepButton
         icon={Minus}
         label={`${name} down`}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={decrement}
       />
       {children}
-      <IconButton
+      <StepButton
         icon={Plus}
         label={`${name} up`}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={increment}
       />
     </View>
   );

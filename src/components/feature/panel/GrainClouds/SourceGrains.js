@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTheme} from '../../../../hooks/useTheme';
 import {GrainClouds} from '.';
 import {scatterGrain} from './cloudShape';
@@ -12,7 +13,7 @@ const SCATTER_FRACTION = 0.6;
 const STREAK_COUNT = 18;
 
 /** The grains of every voice along the middle of a picture of the whole source. */
-export function SourceGrains({size: {width, height}}) {
+export const SourceGrains = memo(function Grains({size: {width, height}}) {
   const {sizes} = useTheme();
   const projection = {
     getStartX: grain =>
@@ -35,4 +36,4 @@ export function SourceGrains({size: {width, height}}) {
       createProjection={() => projection}
     />
   );
-}
+});

@@ -41,6 +41,9 @@ function groupByVoice(values) {
 
 /** Appends the `previousGrains` that have ended to `grains`, newest first. */
 function appendEndedGrains(grains, previousGrains, streakCount) {
+  if (grains.length >= streakCount) {
+    return;
+  }
   const soundingIds = new Set(grains.map(({id}) => id));
   previousGrains.forEach(grain => {
     const fade = grain.fade + FADE_PER_POLL;

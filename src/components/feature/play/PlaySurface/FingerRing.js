@@ -12,7 +12,7 @@ import {useStyles} from './style';
 // Of the ring and its glow.
 const FULL_PRESSURE_GROWTH = 0.25;
 
-const RingDrawing = memo(function Drawing({isLatched}) {
+function RingDrawing({isLatched}) {
   const {colors, opacity, sizes} = useTheme();
   const id = useSvgId();
   const {ring: diameter, ringLine} = sizes;
@@ -39,6 +39,19 @@ const RingDrawing = memo(function Drawing({isLatched}) {
       />
     </Svg>
   );
+}
+
+// Memoized, so that a new note renders only the ring's name.
+const RingShape = memo(function Shape({isLatched, height}) {
+  const styles = useStyles();
+  const {ringGlow} = useTheme().sizes;
+  return (
+    <>
+      <RadialGlow width={ringGlow} height={ringGlow} />
+      <View style={[styles.fingerLine, {top: -height, height: 2 * height}]} />
+      <RingDrawing isLatched={isLatched} />
+    </>
+  );
 });
 
 /** `placement` is a shared `{x, y, pressure}`; `height` is the surface's. */
@@ -49,7 +62,6 @@ export const FingerRing = memo(function Ring({
   height,
 }) {
   const styles = useStyles();
-  const {ringGlow} = useTheme().sizes;
   const placementStyle = useAnimatedStyle(() => {
     const {x, y, pressure} = placement.get();
     const scale = 1 + FULL_PRESSURE_GROWTH * pressure;
@@ -59,9 +71,7 @@ export const FingerRing = memo(function Ring({
     <Animated.View
       testID="finger layer"
       style={[styles.anchor, placementStyle]}>
-      <RadialGlow width={ringGlow} height={ringGlow} />
-      <View style={[styles.fingerLine, {top: -height, height: 2 * height}]} />
-      <RingDrawing isLatched={isLatched} />
+      <RingShape isLatched={isLatched} height={height} />
       <Typography
         testID={isLatched ? 'latched ring' : 'ring'}
         variant="control"

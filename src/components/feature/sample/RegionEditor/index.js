@@ -1,6 +1,6 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import {useRef, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {shallowEqual, useSelector} from 'react-redux';
@@ -22,6 +22,34 @@ const ZOOMED_FRACTION = 0.25;
 const MAX_ZOOMED_SECONDS = 2;
 // A screen reader's step, as a fraction of the visible time.
 const ADJUST_FRACTION = 0.05;
+
+// Memoized, so that a handle drag renders only the times beside them.
+const RegionButtons = memo(function Buttons({
+  isZoomed,
+  canListen,
+  isPlaying,
+  hasListenTitle,
+  onToggleZoom,
+  onToggleListen,
+}) {
+  return (
+    <>
+      <IconButton
+        icon={isZoomed ? ZoomOut : ZoomIn}
+        label={isZoomed ? 'Show the whole sample' : 'Zoom in'}
+        tone="textActive"
+        onPress={onToggleZoom}
+      />
+      {canListen && (
+        <ListenButton
+          playback={{isPlaying, toggle: onToggleListen}}
+          name="the region"
+          hasTitle={hasListenTitle}
+        />
+      )}
+    </>
+  );
+});
 
 /** The waveform, its region and Listen. `description` must have an analysis. */
 export function RegionEditor({sample, description, hasListenTitle}) {
@@ -51,7 +79,8 @@ export function RegionEditor({sample, description, hasListenTitle}) {
     }
   });
 
-  function toggleZoom() {
+  const toggleListen = useStableCallback(playback.toggle);
+  const toggleZoom = useStableCallback(() => {
     const placement = {
       seconds: region[lastMovedEdge.current],
       fraction: 0.5,
@@ -62,7 +91,7 @@ export function RegionEditor({sample, description, hasListenTitle}) {
       : fitViewport(placement, durationSeconds);
     viewport.set(withTiming(nextViewport, ZOOM_ANIMATION));
     setRestViewport(nextViewport);
-  }
+  });
 
   function getEdgeProps(edge) {
     const text = `${region[edge].toFixed(restViewport.length < 1 ? 3 : 2)} s`;
@@ -88,20 +117,15 @@ export function RegionEditor({sample, description, hasListenTitle}) {
         onRest={handleRest}
       />
       <RangeRow start={getEdgeProps('start')} end={getEdgeProps('end')}>
-        <IconButton
-          icon={isZoomed ? ZoomOut : ZoomIn}
-          label={isZoomed ? 'Show the whole sample' : 'Zoom in'}
-          tone="textActive"
-          onPress={toggleZoom}
+        <RegionButtons
+          isZoomed={isZoomed}
+          // The file of a single cycle is a click, and not the tone that is drawn.
+          canListen={!isSingleCycle}
+          isPlaying={playback.isPlaying}
+          hasListenTitle={hasListenTitle}
+          onToggleZoom={toggleZoom}
+          onToggleListen={toggleListen}
         />
-        {/* The file of a single cycle is a click, and not the tone that is drawn. */}
-        {!isSingleCycle && (
-          <ListenButton
-            playback={playback}
-            name="the region"
-            hasTitle={hasListenTitle}
-          />
-        )}
       </RangeRow>
     </View>
   );
