@@ -59,6 +59,13 @@ div[data-testid='grain markers'],
 svg {
   display: block;
 }
+[data-testid='grain markers'] {
+  contain: strict;
+}
+[data-testid='grain markers'] > div,
+[data-testid='finger layer'] {
+  contain: layout size;
+}
 
 /* A phone moves a view without repainting what is behind it. */
 [data-testid='finger layer'] {

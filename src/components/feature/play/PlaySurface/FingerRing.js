@@ -7,12 +7,13 @@ import {useTheme} from '../../../../hooks/useTheme';
 import {RadialGlow} from '../../../common/RadialGlow';
 import {Typography} from '../../../common/Typography';
 import {VerticalGradient} from '../../../common/VerticalGradient';
+import {useRingNote} from './ringNotes';
 import {useStyles} from './style';
 
 // Of the ring and its glow.
 const FULL_PRESSURE_GROWTH = 0.25;
 
-function RingDrawing({isLatched}) {
+const RingDrawing = memo(function Drawing({isLatched}) {
   const {colors, opacity, sizes} = useTheme();
   const id = useSvgId();
   const {ring: diameter, ringLine} = sizes;
@@ -39,29 +40,30 @@ function RingDrawing({isLatched}) {
       />
     </Svg>
   );
-}
-
-// Memoized, so that a new note renders only the ring's name.
-const RingShape = memo(function Shape({isLatched, height}) {
-  const styles = useStyles();
-  const {ringGlow} = useTheme().sizes;
-  return (
-    <>
-      <RadialGlow width={ringGlow} height={ringGlow} />
-      <View style={[styles.fingerLine, {top: -height, height: 2 * height}]} />
-      <RingDrawing isLatched={isLatched} />
-    </>
-  );
 });
+
+function RingName({noteStore, touchId, scale, isLatched}) {
+  const styles = useStyles();
+  const note = useRingNote(noteStore, touchId);
+  return (
+    <Typography
+      testID={isLatched ? 'latched ring' : 'ring'}
+      variant="control"
+      style={styles.ringName}>
+      {note !== undefined && scale.formatNote(note)}
+    </Typography>
+  );
+}
 
 /** `placement` is a shared `{x, y, pressure}`; `height` is the surface's. */
 export const FingerRing = memo(function Ring({
   placement,
-  noteName,
   isLatched,
   height,
+  ...nameProps
 }) {
   const styles = useStyles();
+  const {ringGlow} = useTheme().sizes;
   const placementStyle = useAnimatedStyle(() => {
     const {x, y, pressure} = placement.get();
     const scale = 1 + FULL_PRESSURE_GROWTH * pressure;
@@ -71,13 +73,10 @@ export const FingerRing = memo(function Ring({
     <Animated.View
       testID="finger layer"
       style={[styles.anchor, placementStyle]}>
-      <RingShape isLatched={isLatched} height={height} />
-      <Typography
-        testID={isLatched ? 'latched ring' : 'ring'}
-        variant="control"
-        style={styles.ringName}>
-        {noteName}
-      </Typography>
+      <RadialGlow width={ringGlow} height={ringGlow} />
+      <View style={[styles.fingerLine, {top: -height, height: 2 * height}]} />
+      <RingDrawing isLatched={isLatched} />
+      <RingName isLatched={isLatched} {...nameProps} />
     </Animated.View>
   );
 });

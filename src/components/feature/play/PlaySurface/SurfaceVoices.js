@@ -14,12 +14,12 @@ export function SurfaceVoices({tracker, grid, size, isEnabled, onActivateRow}) {
   const scale = useScale();
   const isFocused = useIsFocused();
   const [mainDisplay] = useSetting('mainDisplay');
-  const rings = useRingViews(tracker, {grid, width: size.width});
+  const {rings, noteStore} = useRingViews(tracker, {grid, width: size.width});
   return (
     <>
       <PitchRows
         notes={grid.notes}
-        soundingNotes={rings.map(({note}) => note)}
+        noteStore={noteStore}
         scale={scale}
         isEnabled={isEnabled}
         onActivate={onActivateRow}
@@ -29,11 +29,13 @@ export function SurfaceVoices({tracker, grid, size, isEnabled, onActivateRow}) {
         {isFocused && mainDisplay === 'wave' && (
           <SurfaceGrains grid={grid} size={size} />
         )}
-        {rings.map(({touchId, placement, note, isLatched}) => (
+        {rings.map(({touchId, placement, isLatched}) => (
           <FingerRing
             key={touchId}
             placement={placement}
-            noteName={scale.formatNote(note)}
+            touchId={touchId}
+            noteStore={noteStore}
+            scale={scale}
             isLatched={isLatched}
             height={size.height}
           />

@@ -3,6 +3,7 @@ import {makeMutable} from 'react-native-reanimated';
 import {shallowEqual} from 'react-redux';
 import {useFrameScheduler} from '../../../../hooks/useFrameScheduler';
 import {getRingPoint} from './createSurfaceTracker';
+import {createRingNoteStore} from './ringNotes';
 
 /** Keeps the shared `placement` of a ring that is already among `views`. */
 function updateView(ring, views, layout) {
@@ -12,8 +13,7 @@ function updateView(ring, views, layout) {
     views.find(view => view.touchId === touchId)?.placement ??
     makeMutable(value);
   placement.set(value);
-  const note = Math.round(ring.note);
-  return {touchId, placement, note, isLatched: ring.pointerId === null};
+  return {touchId, placement, isLatched: ring.pointerId === null};
 }
 
 function areViewsEqual(views, otherViews) {
@@ -24,17 +24,21 @@ function areViewsEqual(views, otherViews) {
 }
 
 /**
- * Returns a view of each of the tracker's rings, updated at most once a frame.
- * A movement sets its shared `placement`; only a new `note` or `isLatched` renders.
+ * Returns `{rings, noteStore}`, updated from the tracker at most once a frame.
+ * A movement sets a ring's shared `placement` and its note in `noteStore`; only
+ * a press or a lift renders the caller.
  */
 export function useRingViews(tracker, {grid, width}) {
   const [views, setViews] = useState([]);
   const latestViews = useRef(views);
+  const [noteStore] = useState(createRingNoteStore);
 
   const scheduleUpdate = useFrameScheduler(() => {
-    const nextViews = tracker
-      .getRings()
-      .map(ring => updateView(ring, latestViews.current, {grid, width}));
+    const rings = tracker.getRings();
+    noteStore.setRings(rings);
+    const nextViews = rings.map(ring =>
+      updateView(ring, latestViews.current, {grid, width}),
+    );
     if (!areViewsEqual(nextViews, latestViews.current)) {
       latestViews.current = nextViews;
       setViews(nextViews);
@@ -46,5 +50,5 @@ export function useRingViews(tracker, {grid, width}) {
   }, [scheduleUpdate, tracker]);
   useEffect(scheduleUpdate, [grid, scheduleUpdate, width]);
 
-  return views;
+  return {rings: views, noteStore};
 }
