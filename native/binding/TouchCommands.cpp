@@ -44,10 +44,6 @@ CommandResult cancelTouch(CommandCall& call) {
   return call.withEngine([&](AudioEngine& engine) { engine.cancelTouch(id); });
 }
 
-CommandResult cancelAllTouches(CommandCall& call) {
-  return call.withEngine([](AudioEngine& engine) { engine.cancelAllTouches(); });
-}
-
 CommandResult setHold(CommandCall& call) {
   const bool isOn = call["isOn"].readBool();
   return call.withEngine([&](AudioEngine& engine) { engine.setHold(isOn); });
@@ -76,7 +72,6 @@ std::span<const Command> getTouchCommands() {
       {"moveTouch", {"id", "touch"}, command::moveTouch},
       {"endTouch", {"id"}, command::endTouch},
       {"cancelTouch", {"id"}, command::cancelTouch},
-      {"cancelAllTouches", {}, command::cancelAllTouches},
       {"setHold", {"isOn"}, command::setHold},
       {"setPitchWheel", {"bend"}, command::setPitchWheel},
       {"setModWheel", {"value"}, command::setModWheel},

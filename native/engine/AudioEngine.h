@@ -109,8 +109,6 @@ class AudioEngine {
   // Hold or a pedal may keep an ended touch, but not a cancelled one.
   void endTouch(int id);
   void cancelTouch(int id);
-  // Cancels the touches that have not ended.
-  void cancelAllTouches();
   // Latches every note whose key lifts, MIDI included.
   void setHold(bool isOn);
   Result setPitchWheel(float bend);  // -1 to 1.

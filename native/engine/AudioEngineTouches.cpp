@@ -15,7 +15,6 @@ Result AudioEngine::moveTouch(const Touch& touch) {
 
 void AudioEngine::endTouch(int id) { sendTouchEvent(TouchEvent::Type::kEnd, {.id = id}); }
 void AudioEngine::cancelTouch(int id) { sendTouchEvent(TouchEvent::Type::kCancel, {.id = id}); }
-void AudioEngine::cancelAllTouches() { sendTouchEvent(TouchEvent::Type::kCancelAll, {}); }
 void AudioEngine::setHold(bool isOn) { sendTouchEvent(TouchEvent::Type::kHold, {}, isOn ? 1 : 0); }
 void AudioEngine::releaseViewControls() { sendTouchEvent(TouchEvent::Type::kViewClosed, {}); }
 

@@ -6,8 +6,8 @@ import {
   getValueText,
   openAppWithPatch,
 } from './support/editors';
+import {restOnKnob} from './support/playing';
 
-const LONG_PRESS_MS = 600;
 const STEP = {level: 0.5, curve: 0, durationMs: 100, division: '1/8'};
 
 async function openModulators(envelope) {
@@ -25,14 +25,8 @@ test('Acceptance check 5: a long press on a knob opens the Matrix with its row i
   }));
   const {page, touchscreen} = await openAppWithPatch({modSlots});
   await getControl(page, 'radio', 'Filter').tap();
-  const knob = await getPoint(getControl(page, 'slider', 'Cutoff 2'), 0.5, 0.3);
-  await touchscreen.press(1, knob);
-  // The page's timers fire in order, so the knob's has fired after this one.
-  await page.evaluate(
-    delayMs => new Promise(resolve => setTimeout(resolve, delayMs)),
-    LONG_PRESS_MS,
-  );
-  await touchscreen.release(1);
+  await restOnKnob({page, touchscreen}, 'Cutoff 2');
+  await touchscreen.release(0);
   const row = getControl(page, 'listitem', 'LFO 1 to Cutoff 2');
   await row.waitFor();
 

@@ -11,15 +11,13 @@ import {
   loadFile,
   openWithSample,
   readStatus,
+  restOnKnob,
   turnHoldOn,
   typeValue,
   waitForAudibleOutput,
   waitForNotes,
   waitForStreaks,
 } from './support/playing';
-
-// Longer than the knob's long press.
-const REST_MS = 700;
 
 /** Resolves with the first voice's highest grain count during `durationMs`. */
 async function measureMaxGrainCount(page, durationMs) {
@@ -30,18 +28,6 @@ async function measureMaxGrainCount(page, durationMs) {
     maxCount = Math.max(maxCount, voices[0].grainCount);
   }
   return maxCount;
-}
-
-/** Presses a knob's dial, and resolves once the page's clock has passed a long press. */
-async function restOnKnob({page, touchscreen}, name) {
-  const point = await getPoint(getKnob(page, name), 0.5, 0.3);
-  await touchscreen.press(0, point);
-  // Queued behind the gesture's own timer, so the order holds under any load.
-  await page.evaluate(
-    delayMs => new Promise(resolve => setTimeout(resolve, delayMs)),
-    REST_MS,
-  );
-  return point;
 }
 
 test('Acceptance check 2: a loaded FLAC shows its waveform, and a held note plays its grains', async () => {

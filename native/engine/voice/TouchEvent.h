@@ -21,7 +21,6 @@ struct TouchEvent {
     kMove,
     kEnd,
     kCancel,
-    kCancelAll,
     kHold,
     kPitchWheel,
     kModWheel,

@@ -58,9 +58,6 @@ void TouchReceiver::applyEvent(const TouchEvent& event) {
     case TouchEvent::Type::kCancel:
       keys_.cancelKeys(hasTouchId);
       break;
-    case TouchEvent::Type::kCancelAll:
-      keys_.cancelKeys([](const Note& note) { return note.isTouch() && note.isKeyDown; });
-      break;
     case TouchEvent::Type::kHold:
       keys_.setHold(event.value != 0);
       break;

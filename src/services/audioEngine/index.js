@@ -20,7 +20,6 @@ const SYNCHRONOUS_COMMANDS = [
   'moveTouch',
   'endTouch',
   'cancelTouch',
-  'cancelAllTouches',
   'setHold',
   'setPitchWheel',
   'setModWheel',

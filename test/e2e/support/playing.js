@@ -84,3 +84,18 @@ export async function typeValue(page, knobName, text) {
   await dialog.getByRole('button', {name: 'Set'}).tap();
   await dialog.waitFor({state: 'detached'});
 }
+
+// Longer than the knob's long press.
+const REST_MS = 700;
+
+/** Presses a knob's dial, and resolves once the page's clock has passed a long press. */
+export async function restOnKnob({page, touchscreen}, name) {
+  const point = await getPoint(getKnob(page, name), 0.5, 0.3);
+  await touchscreen.press(0, point);
+  // Queued behind the gesture's own timer, so the order holds under any load.
+  await page.evaluate(
+    delayMs => new Promise(resolve => setTimeout(resolve, delayMs)),
+    REST_MS,
+  );
+  return point;
+}

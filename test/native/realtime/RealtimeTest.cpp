@@ -63,7 +63,7 @@ TEST_CASE("rendering never blocks under more touches than there are keys") {
     requireOk(engine.startTouch({.id = id, .note = 60.5f, .position = 0.5f}));
     requireOk(engine.moveTouch({.id = id, .note = 62, .pressure = 1}));
   }
-  engine.cancelAllTouches();
+  engine.releaseViewControls();
 
   CHECK(countBlockingCallsInRender(engine) == 0);
 }
