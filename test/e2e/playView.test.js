@@ -105,6 +105,21 @@ test('with no sample a finger plays and draws the injected source', async () => 
   await waitForStreaks(page);
 });
 
+test("a tall cloud of grains is centred on its finger's row", async () => {
+  const {page, touchscreen} = await openWithOscillator();
+  await page.evaluate(() =>
+    window.services.audioEngine.setParam('pitchRandom', 12),
+  );
+  const finger = await getRowPoint(page, 'G3', 0.5);
+  await touchscreen.press(0, finger);
+  const cloud = page.locator('[data-testid="grain markers"] svg').first();
+
+  await waitUntil(
+    () => cloud.boundingBox(),
+    ({y, height}) => height > 160 && Math.abs(y + height / 2 - finger.y) < 15,
+  );
+});
+
 test('a moving finger changes its pitch on the same voice', async () => {
   const {page, touchscreen} = await openWithOscillator();
   await touchscreen.press(0, await getRowPoint(page, 'C3', 0.2));

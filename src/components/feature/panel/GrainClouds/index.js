@@ -46,8 +46,10 @@ const Cloud = memo(function VoiceCloud({paths, transform, side}) {
     opacity: transform.get() ? visibleOpacity : 0,
     transform: transform.get() ?? [],
   }));
+  // The transform scales about the centre of this frame.
+  const frame = {left: -side / 2, top: -side / 2, width: side, height: side};
   return (
-    <Animated.View style={[styles.cloud, {margin: -side / 2}, placementStyle]}>
+    <Animated.View style={[styles.cloud, frame, placementStyle]}>
       <Svg width={side} height={side} viewBox={VIEW_BOX}>
         {colors.grains.map((color, colorIndex) => (
           <StreakLayer
