@@ -23,7 +23,7 @@ const VIEWS = [
   {
     name: 'phone',
     viewport: {width: 390, height: 844},
-    tabs: ['Synth', 'Modulators', 'Matrix', 'Presets'],
+    tabs: ['Synth', 'Modulators', 'Presets'],
   },
 ];
 
