@@ -19,8 +19,11 @@ async function openLoopSheet() {
     buffer: Buffer.from(createWavBytes(createDrumLoop(4), {bitDepth: 16})),
   });
   await getButton(app.page, 'Sample: Loop · 8 beats').tap();
-  // A trial tap waits until the sheet has stopped moving.
-  await getButton(app.page, 'Browse sounds').tap({trial: true});
+  // The sheet has stopped moving when its bottom edge is the view's.
+  await waitUntil(
+    () => getPoint(app.page.getByRole('dialog'), 0.5, 1),
+    ({y}) => y === app.page.viewportSize().height,
+  );
   return app;
 }
 
