@@ -34,6 +34,14 @@ function indexByPath(entries) {
 /** Ordered by host address. Enum entries have `options: [{value, label}]`. */
 export const PARAMETERS = definitions.parameters.map(resolveOptions);
 export const DESTINATIONS = PARAMETERS.filter(entry => entry.isDestination);
+/** By path, the switch that replaces a rate or time with a division. */
+export const SYNC_PATHS = {
+  delayTimeMs: 'delaySync',
+  grainRate: 'grainRateSync',
+  'lfos.0.rateHz': 'lfos.0.sync',
+  'lfos.1.rateHz': 'lfos.1.sync',
+  'sh.rateHz': 'sh.sync',
+};
 export const DIVISIONS = OPTION_SETS.division;
 export const DEFAULT_ENVELOPE = definitions.defaultEnvelope;
 export const ENVELOPE_STEP_FIELDS = indexByPath(

@@ -1,12 +1,6 @@
+import {SYNC_PATHS} from '../../../constants/parameters';
 import {getAtPath} from '../../../utils/objectPath';
 
-const SYNC_PATHS = {
-  delayTimeMs: 'delaySync',
-  grainRate: 'grainRateSync',
-  'lfos.0.rateHz': 'lfos.0.sync',
-  'lfos.1.rateHz': 'lfos.1.sync',
-  'sh.rateHz': 'sh.sync',
-};
 const FILTER_PATH = /^filters\.(\d)\./;
 
 /** Returns why the engine ignores routes to `destination`, in the user's words, or null. */

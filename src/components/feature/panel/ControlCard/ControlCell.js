@@ -1,6 +1,6 @@
 import Power from 'lucide-react-native/icons/power';
 import {useSelector} from 'react-redux';
-import {findParameter} from '../../../../constants/parameters';
+import {findParameter, SYNC_PATHS} from '../../../../constants/parameters';
 import {useParameter} from '../../../../hooks/useParameter';
 import {useTheme} from '../../../../hooks/useTheme';
 import {selectParam, selectParams} from '../../../../stores/selectors';
@@ -17,12 +17,10 @@ const FILTER_PATH = /^filters\.(\d)\./;
 const OPTION_BUTTON_PATH = /(\.type|\.poles|^scanMode|^voiceMode)$/;
 const SYNCABLE_PARAMETERS = {
   delayTimeMs: {
-    syncPath: 'delaySync',
     divisionPath: 'delayDivision',
     DivisionKnob: DelayDivisionKnob,
   },
   grainRate: {
-    syncPath: 'grainRateSync',
     divisionPath: 'grainRateDivision',
     DivisionKnob: ParameterKnob,
   },
@@ -53,8 +51,8 @@ function SwitchCell({path, size, isDense, style}) {
 
 /** Turns through divisions in place of its own value while it is synced. */
 function SyncableKnob({path, ...props}) {
-  const {syncPath, divisionPath, DivisionKnob} = SYNCABLE_PARAMETERS[path];
-  const isSynced = useSelector(state => selectParam(state, syncPath));
+  const {divisionPath, DivisionKnob} = SYNCABLE_PARAMETERS[path];
+  const isSynced = useSelector(state => selectParam(state, SYNC_PATHS[path]));
   const Control = isSynced ? DivisionKnob : ParameterKnob;
   return (
     <Control
